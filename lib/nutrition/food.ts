@@ -1,0 +1,82 @@
+import type { NutrientValue } from './nutrient';
+
+export const FOOD_GROUPS = [
+  'vegetable',
+  'fruit',
+  'meat',
+  'seafood',
+  'dairy',
+  'nut',
+  'grain',
+  'other',
+] as const;
+
+export type FoodGroup = (typeof FOOD_GROUPS)[number];
+
+export const FOOD_GROUP_LABELS: Record<FoodGroup, string> = {
+  vegetable: 'Vegetables',
+  fruit: 'Fruits',
+  meat: 'Meats',
+  seafood: 'Seafood',
+  dairy: 'Dairy & eggs',
+  nut: 'Nuts & seeds',
+  grain: 'Grains',
+  other: 'Other',
+};
+
+/** A household measure, such as `{ label: '1 cup, chopped', grams: 91 }`. */
+export interface Measure {
+  label: string;
+  grams: number;
+}
+
+export interface Serving {
+  /** The household measure's label, or null where the serving is a plain weight. */
+  label: string | null;
+  grams: number;
+}
+
+export interface Food {
+  /** `<tableId>-<sourceCode>`. User data refers to it, so it never changes. */
+  id: string;
+  /** Index in the catalog's food list and in every nutrient column. Foods are sorted by name. */
+  index: number;
+  tableId: string;
+  sourceCode: string;
+  /** The source's full name. */
+  name: string;
+  /** Short name for list rows, such as "Beef liver". */
+  title: string;
+  /** The words that distinguish foods with the same title, such as "Pan-fried". May be empty. */
+  subtitle: string;
+  /** The name in the source's language, where that differs from `name`. */
+  localName: string | null;
+  group: FoodGroup;
+  /** The source's own category name. */
+  category: string;
+  /** Foods of one family, such as "Cheese" or "Leafy greens", can replace each other in a meal. */
+  family: string;
+  /** Forms of one food share this number. It is less than the catalog's food count. */
+  variantGroup: number;
+  moistureG: number | null;
+  energyKcal: number | null;
+  serving: Serving;
+  isEveryday: boolean;
+  isPlant: boolean;
+  isFortified: boolean;
+  /** In the source's fruit or vegetable category, which is the scope of the powerhouse score. */
+  isProduce: boolean;
+}
+
+/** A food with all that the catalog records about it. */
+export interface FoodProfile extends Food {
+  aliasList: readonly string[];
+  measures: readonly Measure[];
+  /** Values per 100 g by nutrient id. An absent key means not measured. */
+  values: ReadonlyMap<string, NutrientValue>;
+}
+
+/** Returns the amount per 100 g, or null if it is not measured. */
+export function getAmount(food: FoodProfile, nutrientId: string): number | null {
+  return food.values.get(nutrientId)?.amount ?? null;
+}

@@ -1,0 +1,58 @@
+export const NUTRIENT_CATEGORIES = [
+  'macro',
+  'vitamin',
+  'mineral',
+  'amino-acid',
+  'fatty-acid',
+  'other',
+] as const;
+
+export type NutrientCategory = (typeof NUTRIENT_CATEGORIES)[number];
+
+export const NUTRIENT_CATEGORY_LABELS: Record<NutrientCategory, string> = {
+  macro: 'Macros',
+  vitamin: 'Vitamins',
+  mineral: 'Minerals',
+  'amino-acid': 'Amino acids',
+  'fatty-acid': 'Fatty acids',
+  other: 'Other compounds',
+};
+
+export type MassUnit = 'g' | 'mg' | 'mcg';
+export type NutrientUnit = MassUnit | 'kcal';
+
+export interface Nutrient {
+  /** User data refers to it, so it never changes. */
+  id: string;
+  name: string;
+  category: NutrientCategory;
+  unit: NutrientUnit;
+  synonyms: readonly string[];
+  isRadarAxis: boolean;
+  isCompareCore: boolean;
+  /** For a derived nutrient, one sentence for users on how it is calculated. */
+  derivation: string | null;
+  /** The number of foods that have a value. */
+  foodCount: number;
+}
+
+/** The catalog stores an origin as its one-digit index in this list. */
+export const VALUE_ORIGINS = [
+  'unrecorded',
+  'analysed',
+  'calculated',
+  'manufacturer',
+  'assumed-zero',
+  'aggregated',
+  'trace',
+  'derived',
+] as const;
+
+export type ValueOrigin = (typeof VALUE_ORIGINS)[number];
+
+export interface NutrientValue {
+  /** Per 100 g, in the nutrient's unit. A trace is 0. */
+  amount: number;
+  origin: ValueOrigin;
+  sampleCount: number | null;
+}

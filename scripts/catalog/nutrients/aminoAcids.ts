@@ -1,0 +1,41 @@
+import type { NutrientDefinition } from '../source';
+
+export const AMINO_ACIDS: readonly NutrientDefinition[] = [
+  { id: 'leucine', name: 'Leucine', category: 'amino-acid', unit: 'g', synonyms: ['BCAA'] },
+  { id: 'isoleucine', name: 'Isoleucine', category: 'amino-acid', unit: 'g', synonyms: ['BCAA'] },
+  { id: 'valine', name: 'Valine', category: 'amino-acid', unit: 'g', synonyms: ['BCAA'] },
+  { id: 'histidine', name: 'Histidine', category: 'amino-acid', unit: 'g' },
+  { id: 'lysine', name: 'Lysine', category: 'amino-acid', unit: 'g' },
+  { id: 'methionine', name: 'Methionine', category: 'amino-acid', unit: 'g' },
+  {
+    id: 'phenylalanine',
+    name: 'Phenylalanine',
+    category: 'amino-acid',
+    unit: 'g',
+    synonyms: ['PKU'],
+  },
+  { id: 'threonine', name: 'Threonine', category: 'amino-acid', unit: 'g' },
+  { id: 'tryptophan', name: 'Tryptophan', category: 'amino-acid', unit: 'g' },
+  { id: 'alanine', name: 'Alanine', category: 'amino-acid', unit: 'g' },
+  { id: 'arginine', name: 'Arginine', category: 'amino-acid', unit: 'g' },
+  {
+    id: 'aspartic-acid',
+    name: 'Aspartic acid',
+    category: 'amino-acid',
+    unit: 'g',
+    synonyms: ['aspartate'],
+  },
+  { id: 'cystine', name: 'Cystine', category: 'amino-acid', unit: 'g', synonyms: ['cysteine'] },
+  {
+    id: 'glutamic-acid',
+    name: 'Glutamic acid',
+    category: 'amino-acid',
+    unit: 'g',
+    synonyms: ['glutamate'],
+  },
+  { id: 'glycine', name: 'Glycine', category: 'amino-acid', unit: 'g' },
+  { id: 'hydroxyproline', name: 'Hydroxyproline', category: 'amino-acid', unit: 'g' },
+  { id: 'proline', name: 'Proline', category: 'amino-acid', unit: 'g' },
+  { id: 'serine', name: 'Serine', category: 'amino-acid', unit: 'g' },
+  { id: 'tyrosine', name: 'Tyrosine', category: 'amino-acid', unit: 'g' },
+];

@@ -1,0 +1,61 @@
+import type { NutrientDefinition } from '../source';
+
+export const OTHER_COMPOUNDS: readonly NutrientDefinition[] = [
+  { id: 'cholesterol', name: 'Cholesterol', category: 'other', unit: 'mg', isCompareCore: true },
+  { id: 'caffeine', name: 'Caffeine', category: 'other', unit: 'mg' },
+  { id: 'theobromine', name: 'Theobromine', category: 'other', unit: 'mg' },
+  { id: 'alcohol', name: 'Alcohol', category: 'other', unit: 'g', synonyms: ['ethanol'] },
+  {
+    id: 'lycopene',
+    name: 'Lycopene',
+    category: 'other',
+    unit: 'mcg',
+    synonyms: ['carotenoids'],
+    isCompareCore: true,
+  },
+  {
+    id: 'lutein-zeaxanthin',
+    name: 'Lutein + zeaxanthin',
+    category: 'other',
+    unit: 'mcg',
+    synonyms: ['carotenoids'],
+    isCompareCore: true,
+  },
+  {
+    id: 'betaine',
+    name: 'Betaine',
+    category: 'other',
+    unit: 'mg',
+    synonyms: ['trimethylglycine', 'TMG'],
+  },
+  {
+    id: 'phytosterols',
+    name: 'Phytosterols',
+    category: 'other',
+    unit: 'mg',
+    synonyms: ['plant sterols'],
+  },
+  {
+    id: 'beta-sitosterol',
+    name: 'Beta-sitosterol',
+    category: 'other',
+    unit: 'mg',
+    synonyms: ['plant sterols'],
+  },
+  {
+    id: 'campesterol',
+    name: 'Campesterol',
+    category: 'other',
+    unit: 'mg',
+    synonyms: ['plant sterols'],
+  },
+  {
+    id: 'stigmasterol',
+    name: 'Stigmasterol',
+    category: 'other',
+    unit: 'mg',
+    synonyms: ['plant sterols'],
+  },
+  { id: 'ash', name: 'Ash', category: 'other', unit: 'g', synonyms: ['total minerals'] },
+  { id: 'adjusted-protein', name: 'Adjusted protein', category: 'other', unit: 'g' },
+];

@@ -1,0 +1,23 @@
+import { parseRows } from './parseRows';
+import type { UsdaFood } from './usdaFood';
+
+/** Parses FOOD_DES.txt into foods by food number, each with empty `measures` and `values`. */
+export function parseFoodDescriptions(bytes: Uint8Array): Map<string, UsdaFood> {
+  const foods = new Map<string, UsdaFood>();
+  parseRows(bytes, (fields) => {
+    const [foodNumber, groupCode, name, , commonNames, manufacturer, survey, , , scientificName] =
+      fields;
+    foods.set(foodNumber, {
+      foodNumber,
+      groupCode,
+      name,
+      commonNames,
+      manufacturer,
+      isSurveyFood: survey === 'Y',
+      scientificName,
+      measures: [],
+      values: new Map(),
+    });
+  });
+  return foods;
+}

@@ -26,6 +26,7 @@ export const REFERENCE_AMOUNTS = {
   // Beverages
   beverage: 360,
   juice: 240,
+  cookingWine: 30,
 
   // Cereals and grains
   cookedHotCereal: 240,
@@ -120,12 +121,13 @@ export const REFERENCE_AMOUNTS = {
   friedPotato: 70,
   mashedPotato: 140,
 
-  // Mixed dishes
+  // Mixed dishes and snacks
   appetizer: 85,
   mixedDish: 240,
   sandwichOrPizza: 140,
   salad: 100,
   soup: 245,
+  snack: 30,
 
   // Sauces and seasonings
   pastaSauce: 125,
@@ -150,6 +152,7 @@ export const REFERENCE_AMOUNTS = {
   babyJuice: 120,
   dryBabyCereal: 15,
   babySnack: 7,
+  babyMeat: 55,
 
   // US standard drinks
   beer: 355,
@@ -159,6 +162,12 @@ export const REFERENCE_AMOUNTS = {
 
   // Estimates for foods without a reference weight, most as the amount that makes one serving
   cocktail: 140,
+  espresso: 60,
+  toasterPastry: 55,
+  instantNoodles: 43,
+  rawSeaweed: 10,
+  driedTofu: 17,
+  babyBar: 20,
   condensedSoup: 125,
   drySoupMix: 18,
   bouillon: 4,
@@ -171,6 +180,7 @@ export const REFERENCE_AMOUNTS = {
   milkPowder: 25,
   proteinPowder: 30,
   drinkPowder: 22,
+  lightDrinkPowder: 12,
   instantCoffeeOrTea: 2,
   sugarFreeDrinkPowder: 2,
   juiceConcentrate: 70,

@@ -1,0 +1,11 @@
+import type { Serving } from '@/lib/nutrition/food';
+
+import { REFERENCE_AMOUNTS } from '../../referenceAmounts';
+import type { UsdaFood } from '../usdaFood';
+import { fitServing } from './fitServing';
+import { getFoodKind } from './getFoodKind';
+
+/** Returns the household measure that fits the food's reference amount, else that amount. */
+export function chooseServing(food: UsdaFood): Serving {
+  return fitServing(food.measures, REFERENCE_AMOUNTS[getFoodKind(food)]);
+}

@@ -1,0 +1,86 @@
+import type { Measure } from '@/lib/nutrition/food';
+
+import {
+  MEAL_NOUNS,
+  PIECE_NOUNS,
+  pluralizeNoun,
+  PREPARATION_WORDS,
+  SINGLE_SERVING_NOUNS,
+  SIZE_WORDS,
+  TEASPOONS_PER_VOLUME_UNIT,
+} from './householdUnits';
+
+/** One unit of a household measure. */
+export interface HouseholdUnit {
+  /** A standard unit ("cup"), a singular noun ("slice") or a size without a noun ("large"). */
+  name: string;
+  /** The preparation of a volume ("chopped") or the size of a noun ("thin"). */
+  modifier: string | null;
+  grams: number;
+}
+
+const GRAMS_PER_OUNCE = 28.35;
+const OUNCE_TOLERANCE_GRAMS = 1;
+
+const NOUNS = [...MEAL_NOUNS, ...SINGLE_SERVING_NOUNS, ...PIECE_NOUNS, 'cup'];
+const UNIT_NAMES_BY_WORD = new Map<string, string>([
+  ...NOUNS.map((noun) => [noun, noun] as const),
+  ...NOUNS.map((noun) => [pluralizeNoun(noun), noun] as const),
+  ['tablespoon', 'tbsp'],
+  ['tablespoons', 'tbsp'],
+  ['tbsp', 'tbsp'],
+  ['teaspoon', 'tsp'],
+  ['tsp', 'tsp'],
+  ['fl', 'fl oz'],
+  ['oz', 'oz'],
+]);
+
+/** Words that mark a volume of the food in another state, as in "1 cup, dry, yields". */
+const OTHER_STATE_WORDS = new Set(['yield', 'yields', 'shell', 'hulls', 'whipped']);
+
+const QUANTITY_AND_TEXT = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) (.+)$/;
+
+/** Converts text such as "2", "0.5", "1/2" or "1 1/2" to a number. */
+export function parseQuantity(text: string): number {
+  return text.split(' ').reduce((sum, term) => {
+    const [numerator, denominator = 1] = term.split('/').map(Number);
+    return sum + numerator / denominator;
+  }, 0);
+}
+
+function parseLabel(label: string, totalGrams: number): HouseholdUnit | null {
+  const match = QUANTITY_AND_TEXT.exec(label);
+  if (!match) return null;
+  const [, quantityText, text] = match;
+  const grams = totalGrams / parseQuantity(quantityText);
+  if (!Number.isFinite(grams) || grams <= 0) return null;
+
+  const words = text.split(/[\s,()]+/).filter((word) => word !== 'each');
+  const [firstWord, secondWord] = words;
+  if (SIZE_WORDS.has(firstWord)) {
+    const noun = UNIT_NAMES_BY_WORD.get(secondWord);
+    return noun
+      ? { name: noun, modifier: firstWord, grams }
+      : { name: firstWord, modifier: null, grams };
+  }
+
+  const name = UNIT_NAMES_BY_WORD.get(firstWord);
+  if (!name) return null;
+  if (name === 'oz') {
+    const isEdibleOunce = Math.abs(grams - GRAMS_PER_OUNCE) <= OUNCE_TOLERANCE_GRAMS;
+    return isEdibleOunce ? { name, modifier: null, grams } : null;
+  }
+  if (TEASPOONS_PER_VOLUME_UNIT.has(name)) {
+    if (words.some((word) => OTHER_STATE_WORDS.has(word))) return null;
+    return { name, modifier: PREPARATION_WORDS.has(secondWord) ? secondWord : null, grams };
+  }
+  return { name, modifier: SIZE_WORDS.has(secondWord) ? secondWord : null, grams };
+}
+
+/** Returns one unit of `measure`, or null if it cannot name a serving, as "1 roast" cannot. */
+export function parseMeasure(measure: Measure): HouseholdUnit | null {
+  // In "6 inch sub" the number is a length, and in "1 serving 1/2 cup" the unit comes second.
+  const label = measure.label.toLowerCase().replace(/^6 inch sub/, '1 sub');
+  const innerLabel = label.replace(/^1 serving,? \(?/, '');
+  return parseLabel(innerLabel, measure.grams) ?? parseLabel(label, measure.grams);
+}

@@ -31,7 +31,8 @@ const RULES_BY_GROUP: Readonly<Record<string, readonly SugarsRule[] | undefined>
     {
       result: 'none',
       starts: 'milk, butter, cheese, cream, sour cream, whey, egg',
-      lacks: `${NOT_PLAIN}, fruit, shake, dessert, topping, process, processed, product, omelet`,
+      lacks: `${NOT_PLAIN}, fruit, shake, dessert, topping, process, processed, product, omelet,
+        mixture, half and half fat free, cheese cream fat free`,
     },
   ],
   // Spices and herbs
@@ -53,17 +54,18 @@ const RULES_BY_GROUP: Readonly<Record<string, readonly SugarsRule[] | undefined>
   // Fruits
   '0900': [
     { result: 'none', lacks: `${NOT_PLAIN}, nectar, relish, maraschino, smoothie` },
-    { result: 'none', has: 'juice pack, water pack' },
+    { result: 'none', has: 'juice pack, water pack, without added sugar' },
   ],
   // Pork
   '1000': MEAT_RULES,
-  // Vegetables
+  // Vegetables. Canners often add sugar to some kinds without a change of name.
   '1100': [
-    { result: 'unknown', has: 'canned', alsoHas: 'corn, peas, beets, succotash, stewed, potato' },
+    { result: 'unknown', has: 'canned', alsoHas: 'corn, peas, beets, succotash, sweet potato' },
+    { result: 'unknown', starts: 'potatoes mashed' },
     {
       result: 'none',
       lacks: `${NOT_PLAIN}, catsup, pickle, relish, kimchi, harvard, pudding, souffle, pancake,
-        puff, rings, french fried, hash brown, wedges, o'brien, au gratin, scalloped, mashed,
+        puff, rings, french fried, hash brown, wedges, o'brien, au gratin, scalloped,
         stewed, cocktail, smoothie, vegetable juice, campbell's, pace`,
     },
   ],
@@ -76,10 +78,11 @@ const RULES_BY_GROUP: Readonly<Record<string, readonly SugarsRule[] | undefined>
   // Beverages
   '1400': [
     { result: 'none', has: 'brewed, tap, distilled, unsweetened, wine table', lacks: SWEETENED },
+    { result: 'none', has: 'coffee instant regular, coffee instant decaffeinated, beer regular' },
     { result: 'none', has: 'water bottled, spring water, mineral water', lacks: SWEETENED },
     {
       result: 'all',
-      has: 'carbonated, soft drink, energy drink, gatorade, powerade',
+      has: 'carbonated, soft drink, energy drink, gatorade, powerade, flavor drink',
       lacks: `milk, juice, ${SUGAR_FREE}`,
     },
     {
@@ -93,10 +96,12 @@ const RULES_BY_GROUP: Readonly<Record<string, readonly SugarsRule[] | undefined>
   '1500': MEAT_RULES,
   // Legumes
   '1600': [
+    { result: 'unknown', has: 'canned', alsoHas: 'kidney, lima' },
     {
       result: 'none',
-      has: 'mature seeds, raw, boiled, peanuts, flour, tofu, tempeh, natto, okara, unsweetened',
-      lacks: `${NOT_PLAIN}, canned, yogurt, fermented, baked`,
+      has: `mature seeds, raw, boiled, pinto, peanuts, flour, tofu, tempeh, natto, okara,
+        soy protein, unsweetened`,
+      lacks: `${NOT_PLAIN}, pork, yogurt, fermented, baked`,
     },
   ],
   // Lamb, veal and game
@@ -117,13 +122,13 @@ const RULES_BY_GROUP: Readonly<Record<string, readonly SugarsRule[] | undefined>
   ],
   // Grains and pasta
   '2000': [{ result: 'none', lacks: `${NOT_PLAIN}, chow mein, crunchy` }],
+  // Snacks
+  '2500': [{ result: 'none', has: 'popcorn air popped' }],
   // American Indian and Alaska Native foods
   '3500': [
-    { result: 'none', has: 'raw, wild', lacks: `${NOT_PLAIN}, agutuk` },
     {
       result: 'none',
-      starts: 'fish, oil, bear, caribou, moose, seal, sea lion, walrus, whale, elk, buffalo',
-      lacks: NOT_PLAIN,
+      lacks: `${NOT_PLAIN}, agutuk, stew, soup, beverage, bread, frybread, tortilla, tamale`,
     },
   ],
 };

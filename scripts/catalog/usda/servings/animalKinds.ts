@@ -5,7 +5,8 @@ const UNCOOKED = 'raw, unprepared, uncooked';
 export const DAIRY_KINDS: KindTable = {
   defaultKind: 'milk',
   rules: [
-    { kind: 'iceCream', has: 'ice cream, dessert bar' },
+    { kind: 'iceCream', has: 'ice cream, dessert bar, yogurt frozen' },
+    { kind: 'yogurt', starts: 'yogurt' },
     { kind: 'eggnog', has: 'eggnog' },
     { kind: 'driedEgg', has: 'egg', ...DRY },
     { kind: 'eggDish', has: 'omelet, scrambled' },
@@ -33,15 +34,16 @@ export const MEAT_KINDS: KindTable = {
   defaultKind: 'cookedMeat',
   rules: [
     { kind: 'luncheonMeat', has: 'canadian' },
+    { kind: 'luncheonMeat', has: 'cured ham', alsoHas: 'country style' },
     { kind: 'fatOrOil', has: 'rendered fat' },
-    { kind: 'rawBacon', has: 'bacon, breakfast strips, salt pork', alsoHas: UNCOOKED },
+    { kind: 'rawBacon', has: 'bacon, breakfast strips, salt pork, jowl', alsoHas: UNCOOKED },
     { kind: 'cookedBacon', has: 'bacon, breakfast strips' },
     {
       kind: 'fatOrOil',
       has: `separable fat, external fat, seam fat, subcutaneous fat, intermuscular fat, backfat,
-        leaf fat, suet, skin only, chicken skin, turkey skin`,
+        leaf fat, suet, skin only, chicken skin, turkey skin, bbq skin`,
     },
-    { kind: 'driedMeat', has: 'dried, jerky' },
+    { kind: 'driedMeat', has: 'dried, dehydrated, jerky' },
     { kind: 'luncheonMeat', has: 'pate, pastrami, luncheon, sausage, bologna, thin sliced, deli' },
     { kind: 'meatWithSauce', has: 'gravy' },
     { kind: 'rawMeat', has: `${UNCOOKED}, always tender` },
@@ -51,7 +53,7 @@ export const MEAT_KINDS: KindTable = {
 export const SAUSAGE_KINDS: KindTable = {
   defaultKind: 'luncheonMeat',
   rules: [
-    { kind: 'driedMeat', has: 'pepperoni, dry, hard, stick' },
+    { kind: 'driedMeat', has: 'pepperoni, dry, dried, hard, stick', lacks: 'dry milk' },
     { kind: 'rawBacon', has: 'bacon', alsoHas: UNCOOKED },
     { kind: 'cookedBacon', has: 'bacon', lacks: 'canadian, sausage' },
     { kind: 'rawSausage', has: UNCOOKED, lacks: 'fully cooked' },
@@ -72,7 +74,8 @@ export const SEAFOOD_KINDS: KindTable = {
 export const FAT_KINDS: KindTable = {
   defaultKind: 'fatOrOil',
   rules: [
-    { kind: 'cookingSpray', has: 'spray' },
+    { kind: 'cookingSpray', has: 'cooking spray' },
+    { kind: 'minorCondiment', has: 'spray style' },
     { kind: 'fishOil', starts: 'fish oil' },
     { kind: 'creamerPowder', starts: 'butter replacement' },
     { kind: 'mayonnaise', has: 'mayonnaise, mayo, miracle whip, sandwich spread' },

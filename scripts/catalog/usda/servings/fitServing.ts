@@ -1,126 +1,67 @@
 import type { Measure, Serving } from '@/lib/nutrition/food';
 
-import {
-  MEAL_NOUNS,
-  pluralizeNoun,
-  QUANTITIES_BY_UNIT,
-  SINGLE_SERVING_NOUNS,
-  SIZE_WORDS,
-  TEASPOONS_PER_VOLUME_UNIT,
-} from './householdUnits';
-import { type HouseholdUnit, parseMeasure, parseQuantity } from './parseMeasure';
+import { type Candidate, type CandidateType, listCandidates } from './listCandidates';
+import type { PreferredMeasure } from './preferredMeasures';
 
-/** The allowed ratios of a serving's weight to the reference amount. */
-interface RatioRange {
-  min: number;
-  max: number;
-}
-
-interface Candidate {
-  label: string;
-  grams: number;
-  range: RatioRange;
-  /** Added to the candidate's error: 0.1 is as bad as missing the reference amount by 10%. */
+interface Tolerance {
+  /** Bounds on the candidate's weight divided by the reference amount. */
+  minRatio: number;
+  maxRatio: number;
+  /** Added to the cost: 0.1 is about as bad as missing the reference amount by 10%. */
   penalty: number;
 }
 
-const MEASURED_RANGE: RatioRange = { min: 0.75, max: 1.3 };
-const PIECE_RANGE: RatioRange = { min: 0.67, max: 1.5 };
-const SINGLE_SERVING_RANGE: RatioRange = { min: 0.5, max: 2 };
-const MEAL_RANGE: RatioRange = { min: 0.5, max: 3 };
-
-const PENALTIES = {
-  meal: -1,
-  singleServing: -0.4,
-  mediumSize: -0.1,
-  severalPieces: 0.08,
-  convertedVolume: 0.08,
-  uncommonQuantity: 0.12,
-  vagueUnit: 0.3,
+const TOLERANCES: Readonly<Record<CandidateType, Tolerance>> = {
+  meal: { minRatio: 0.5, maxRatio: 3, penalty: -1 },
+  singleServing: { minRatio: 0.5, maxRatio: 2, penalty: -0.55 },
+  mediumPiece: { minRatio: 0.67, maxRatio: 1.5, penalty: -0.1 },
+  piece: { minRatio: 0.67, maxRatio: 1.5, penalty: 0 },
+  standardUnit: { minRatio: 0.75, maxRatio: 1.3, penalty: 0 },
+  convertedVolume: { minRatio: 0.75, maxRatio: 1.3, penalty: 0.08 },
+  fewPieces: { minRatio: 0.75, maxRatio: 1.3, penalty: 0.08 },
+  manyPieces: { minRatio: 0.75, maxRatio: 1.3, penalty: 0.25 },
+  vagueUnit: { minRatio: 0.67, maxRatio: 1.5, penalty: 0.3 },
 };
+const REFERENCE_VOLUME_TOLERANCE: Tolerance = { minRatio: 0.25, maxRatio: 2, penalty: -1 };
 
-const COMMON_QUANTITIES = new Set(['1/4', '1/2', '1', '2', '3', '4', '8', '12']);
-const VAGUE_UNITS = new Set(['serving', 'package', 'can', 'bottle']);
-const MAX_PIECE_COUNT = 20;
+const PREFERRED_UNIT_PENALTY = -0.25;
+const UNCOMMON_QUANTITY_PENALTY = 0.12;
+const UNCOMMON_QUANTITIES = new Set(['1/3', '2/3', '3/4', '1 1/4', '1 1/2', '1.5', '2.5', '3.5']);
 
-/** Returns the spoons and cups that `units` lacks, converted from its first volume. */
-function convertVolumes(units: readonly HouseholdUnit[]): HouseholdUnit[] {
-  for (const unit of units) {
-    const unitTeaspoons = TEASPOONS_PER_VOLUME_UNIT.get(unit.name);
-    if (unitTeaspoons === undefined) continue;
-    return [...TEASPOONS_PER_VOLUME_UNIT]
-      .filter(([name]) => name !== 'fl oz' && !units.some((other) => other.name === name))
-      .map(([name, teaspoons]) => ({
-        ...unit,
-        name,
-        grams: (unit.grams * teaspoons) / unitTeaspoons,
-      }));
-  }
-  return [];
-}
+/** Returns how badly `candidate` fits `referenceGrams`, or Infinity if it is out of tolerance. */
+function getCost(
+  candidate: Candidate,
+  referenceGrams: number,
+  preferred?: PreferredMeasure
+): number {
+  const isPreferredUnit = candidate.unitName === preferred?.unitName;
+  const isReferenceVolume = isPreferredUnit && candidate.quantityText === preferred?.quantityText;
+  const tolerance = isReferenceVolume ? REFERENCE_VOLUME_TOLERANCE : TOLERANCES[candidate.type];
 
-function createMeasuredCandidate(unit: HouseholdUnit, quantityText: string): Candidate {
-  const quantity = parseQuantity(quantityText);
-  const name = unit.name === 'cup' && quantity > 1 ? 'cups' : unit.name;
-  return {
-    label: unit.modifier ? `${quantityText} ${name}, ${unit.modifier}` : `${quantityText} ${name}`,
-    grams: unit.grams * quantity,
-    range: MEASURED_RANGE,
-    penalty: COMMON_QUANTITIES.has(quantityText) ? 0 : PENALTIES.uncommonQuantity,
-  };
-}
-
-function getCountPreference(
-  unit: HouseholdUnit,
-  count: number
-): Pick<Candidate, 'range' | 'penalty'> {
-  if (count > 1) return { range: MEASURED_RANGE, penalty: PENALTIES.severalPieces };
-  if (MEAL_NOUNS.has(unit.name)) return { range: MEAL_RANGE, penalty: PENALTIES.meal };
-  if (SINGLE_SERVING_NOUNS.has(unit.name)) {
-    return { range: SINGLE_SERVING_RANGE, penalty: PENALTIES.singleServing };
-  }
-  if (VAGUE_UNITS.has(unit.name)) return { range: PIECE_RANGE, penalty: PENALTIES.vagueUnit };
-  const isMedium = unit.name === 'medium' || unit.modifier === 'medium';
-  return { range: PIECE_RANGE, penalty: isMedium ? PENALTIES.mediumSize : 0 };
-}
-
-function createCountedCandidate(unit: HouseholdUnit, count: number): Candidate {
-  const name = count > 1 && !SIZE_WORDS.has(unit.name) ? pluralizeNoun(unit.name) : unit.name;
-  return {
-    label: unit.modifier ? `${count} ${unit.modifier} ${name}` : `${count} ${name}`,
-    grams: unit.grams * count,
-    ...getCountPreference(unit, count),
-  };
-}
-
-function listCandidates(unit: HouseholdUnit, referenceGrams: number): Candidate[] {
-  const quantities = QUANTITIES_BY_UNIT.get(unit.name);
-  if (quantities) return quantities.map((quantity) => createMeasuredCandidate(unit, quantity));
-
-  const nearestCount = Math.round(referenceGrams / unit.grams);
-  const allowsSeveral =
-    nearestCount > 1 && nearestCount <= MAX_PIECE_COUNT && !VAGUE_UNITS.has(unit.name);
-  const counts = allowsSeveral ? [1, nearestCount] : [1];
-  return counts.map((count) => createCountedCandidate(unit, count));
+  const ratio = candidate.grams / referenceGrams;
+  if (ratio < tolerance.minRatio || ratio > tolerance.maxRatio) return Infinity;
+  return (
+    Math.abs(Math.log(ratio)) +
+    tolerance.penalty +
+    (isPreferredUnit ? PREFERRED_UNIT_PENALTY : 0) +
+    (UNCOMMON_QUANTITIES.has(candidate.quantityText) ? UNCOMMON_QUANTITY_PENALTY : 0)
+  );
 }
 
 /** Returns the multiple of one of `measures` that best fits `referenceGrams`, else that weight. */
-export function fitServing(measures: readonly Measure[], referenceGrams: number): Serving {
-  const units = measures.map(parseMeasure).filter((unit) => unit !== null);
-  const listedCandidates = units.flatMap((unit) => listCandidates(unit, referenceGrams));
-  const convertedCandidates = convertVolumes(units)
-    .flatMap((unit) => listCandidates(unit, referenceGrams))
-    .map((candidate) => ({ ...candidate, penalty: candidate.penalty + PENALTIES.convertedVolume }));
-
-  const isInRange = ({ grams, range }: Candidate): boolean =>
-    grams >= referenceGrams * range.min && grams <= referenceGrams * range.max;
-  const getCost = ({ grams, penalty }: Candidate): number =>
-    Math.abs(Math.log(grams / referenceGrams)) + penalty;
-  const best = [...listedCandidates, ...convertedCandidates]
-    .filter(isInRange)
-    .sort((first, second) => getCost(first) - getCost(second))
-    .at(0);
-
-  if (!best) return { label: null, grams: referenceGrams };
-  return { label: best.label, grams: Math.round(best.grams * 100) / 100 };
+export function fitServing(
+  measures: readonly Measure[],
+  referenceGrams: number,
+  preferred?: PreferredMeasure
+): Serving {
+  let bestServing: Serving = { label: null, grams: referenceGrams };
+  let lowestCost = Infinity;
+  for (const candidate of listCandidates(measures, referenceGrams)) {
+    const cost = getCost(candidate, referenceGrams, preferred);
+    if (cost < lowestCost) {
+      lowestCost = cost;
+      bestServing = { label: candidate.label, grams: Math.round(candidate.grams * 100) / 100 };
+    }
+  }
+  return bestServing;
 }

@@ -44,9 +44,13 @@ const TABLES_BY_GROUP: Readonly<Record<string, KindTable | undefined>> = {
 
 const PUFFED_CEREAL_MAX_CUP_GRAMS = 20;
 const DENSE_CEREAL_MIN_CUP_GRAMS = 43;
+const HIGH_FIBER_CEREAL_MIN_FIBER_GRAMS = 28;
 
-/** FDA classifies ready-to-eat cereals by the weight of a cup. */
+/** FDA classifies ready-to-eat cereals by fiber content and by the weight of a cup. */
 function getCerealKind(food: UsdaFood): FoodKind {
+  const fiber = food.values.get('fiber');
+  if (fiber && fiber.amount >= HIGH_FIBER_CEREAL_MIN_FIBER_GRAMS) return 'breakfastCereal';
+
   const cup = food.measures.map(parseMeasure).find((unit) => unit?.name === 'cup');
   if (!cup) return 'breakfastCereal';
   if (cup.grams < PUFFED_CEREAL_MAX_CUP_GRAMS) return 'puffedCereal';

@@ -17,7 +17,8 @@ export const CEREAL_KINDS: KindTable = {
   defaultKind: 'dryHotCereal',
   rules: [
     { kind: 'cookedHotCereal', above: { water: 50 } },
-    { kind: 'branOrGerm', has: 'wheat germ' },
+    { kind: 'branOrGerm', has: 'wheat germ, toasted wheat bran' },
+    { kind: 'puffedCereal', starts: 'millet puffed' },
     { kind: 'breakfastCereal', has: 'ready to eat' },
   ],
 };
@@ -28,6 +29,8 @@ export const BAKERY_KINDS: KindTable = {
   rules: [
     { kind: 'yeastOrGelatin', starts: 'leavening agents yeast' },
     { kind: 'leavening', starts: 'leavening' },
+    { kind: 'grainBar', has: 'cereal bar' },
+    { kind: 'snack', has: 'mini crisps, cheez it' },
     { kind: 'saladTopping', has: 'crouton' },
     { kind: 'flour', has: 'crumbs, cracker meal, coating', lacks: 'cookie, cake, doughnut, bar' },
     {
@@ -52,7 +55,7 @@ export const BAKERY_KINDS: KindTable = {
       ...DRY,
     },
     { kind: 'cookie', starts: 'cookie, keebler, archway, murray' },
-    { kind: 'waffle', has: 'waffle, wafflers' },
+    { kind: 'waffle', has: 'waffle, wafflers, simply eggo' },
     { kind: 'pancake', has: 'pancake, french toast, french toaster' },
     {
       kind: 'biscuitOrTortilla',

@@ -35,6 +35,12 @@ export const PIECE_NOUNS = splitWords(`
   strip thigh toast tomato wafer waffle wedge wing wrap wrapper
 `);
 
+/** Units whose name says little about their size. */
+export const VAGUE_NOUNS = splitWords('serving package can bottle');
+
+/** Units of which a serving is never more than one. */
+export const PACKAGE_NOUNS = splitWords('bowl container envelope jar packet pouch');
+
 export const SIZE_WORDS = splitWords('mini small medium large jumbo thin thick');
 
 /** Words that change the weight of a volume, and so stay in its label. */

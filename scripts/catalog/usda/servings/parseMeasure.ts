@@ -17,6 +17,8 @@ export interface HouseholdUnit {
   /** The preparation of a volume ("chopped") or the size of a noun ("thin"). */
   modifier: string | null;
   grams: number;
+  /** The source lists half a unit, as in "1/2 breast". */
+  isListedAsHalf: boolean;
 }
 
 const GRAMS_PER_OUNCE = 28.35;
@@ -48,33 +50,33 @@ export function parseQuantity(text: string): number {
   }, 0);
 }
 
-function parseLabel(label: string, totalGrams: number): HouseholdUnit | null {
-  const match = QUANTITY_AND_TEXT.exec(label);
-  if (!match) return null;
-  const [, quantityText, text] = match;
-  const grams = totalGrams / parseQuantity(quantityText);
-  if (!Number.isFinite(grams) || grams <= 0) return null;
-
-  const words = text.split(/[\s,()]+/).filter((word) => word !== 'each');
+function parseUnitName(words: readonly string[]): Pick<HouseholdUnit, 'name' | 'modifier'> | null {
   const [firstWord, secondWord] = words;
   if (SIZE_WORDS.has(firstWord)) {
     const noun = UNIT_NAMES_BY_WORD.get(secondWord);
-    return noun
-      ? { name: noun, modifier: firstWord, grams }
-      : { name: firstWord, modifier: null, grams };
+    return noun ? { name: noun, modifier: firstWord } : { name: firstWord, modifier: null };
   }
 
   const name = UNIT_NAMES_BY_WORD.get(firstWord);
   if (!name) return null;
-  if (name === 'oz') {
-    const isEdibleOunce = Math.abs(grams - GRAMS_PER_OUNCE) <= OUNCE_TOLERANCE_GRAMS;
-    return isEdibleOunce ? { name, modifier: null, grams } : null;
-  }
-  if (TEASPOONS_PER_VOLUME_UNIT.has(name)) {
-    if (words.some((word) => OTHER_STATE_WORDS.has(word))) return null;
-    return { name, modifier: PREPARATION_WORDS.has(secondWord) ? secondWord : null, grams };
-  }
-  return { name, modifier: SIZE_WORDS.has(secondWord) ? secondWord : null, grams };
+  const isVolume = TEASPOONS_PER_VOLUME_UNIT.has(name);
+  if (isVolume && words.some((word) => OTHER_STATE_WORDS.has(word))) return null;
+  const modifiers = isVolume ? PREPARATION_WORDS : SIZE_WORDS;
+  return { name, modifier: modifiers.has(secondWord) ? secondWord : null };
+}
+
+function parseLabel(label: string, totalGrams: number): HouseholdUnit | null {
+  const match = QUANTITY_AND_TEXT.exec(label);
+  if (!match) return null;
+  const [, quantityText, text] = match;
+  const quantity = parseQuantity(quantityText);
+  const grams = totalGrams / quantity;
+  const unit = parseUnitName(text.split(/[\s,()]+/).filter((word) => word !== 'each'));
+  if (!unit || !Number.isFinite(grams) || grams <= 0) return null;
+
+  // An ounce with another weight is the edible part of an ounce with bone or shell.
+  if (unit.name === 'oz' && Math.abs(grams - GRAMS_PER_OUNCE) > OUNCE_TOLERANCE_GRAMS) return null;
+  return { ...unit, grams, isListedAsHalf: quantity === 0.5 };
 }
 
 /** Returns one unit of `measure`, or null if it cannot name a serving, as "1 roast" cannot. */

@@ -48,6 +48,7 @@ export const BEVERAGE_KINDS: KindTable = {
     { kind: 'wine', has: 'wine, sake' },
     { kind: 'beer', has: 'beer, hard cider, malt liquor', lacks: 'root beer' },
     { kind: 'espresso', has: 'espresso' },
+    { kind: 'milk', has: 'prepared with whole milk' },
     { kind: 'beverage', has: 'coffee, tea, carbonated, energy drink, vitamin water' },
     { kind: 'milk', has: 'milk, shake, cocoa, dairy, meal, ensure, boost, horchata' },
     {

@@ -1,0 +1,37 @@
+import type { FoodKind } from '../../referenceAmounts';
+
+export interface PreferredMeasure {
+  unitName: string;
+  /** Present where the reference amount is defined as this volume, not as a weight. */
+  quantityText?: string;
+}
+
+/** The unit in which people usually state a serving of each kind of food. */
+export const PREFERRED_MEASURES: Readonly<Partial<Record<FoodKind, PreferredMeasure>>> = {
+  bread: { unitName: 'slice' },
+  cake: { unitName: 'piece' },
+  heavyCake: { unitName: 'piece' },
+  lightCake: { unitName: 'piece' },
+  pie: { unitName: 'piece' },
+  cookie: { unitName: 'cookie' },
+  egg: { unitName: 'large' },
+  fruit: { unitName: 'medium' },
+  vegetable: { unitName: 'cup' },
+  milk: { unitName: 'cup' },
+  cheese: { unitName: 'oz' },
+  nuts: { unitName: 'oz' },
+  tofu: { unitName: 'oz' },
+  cookedMeat: { unitName: 'oz' },
+  rawMeat: { unitName: 'oz' },
+  cookedSeafood: { unitName: 'oz' },
+  rawSeafood: { unitName: 'oz' },
+
+  beverage: { unitName: 'fl oz', quantityText: '12' },
+  spirits: { unitName: 'fl oz', quantityText: '1.5' },
+  mixedDish: { unitName: 'cup', quantityText: '1' },
+  iceCream: { unitName: 'cup', quantityText: '2/3' },
+  pudding: { unitName: 'cup', quantityText: '1/2' },
+  syrup: { unitName: 'tbsp', quantityText: '2' },
+  fatOrOil: { unitName: 'tbsp', quantityText: '1' },
+  spice: { unitName: 'tsp', quantityText: '1/4' },
+};

@@ -1,0 +1,78 @@
+import initSqlJs, { type Database } from 'sql.js';
+
+import { CATALOG_SCHEMA } from '@/lib/catalog/schema';
+import type { CatalogDetails } from '@/lib/nutrition/table';
+
+import { assertValidValues } from './assertValidValues';
+import {
+  createFoodRows,
+  createNutrientRows,
+  createSearchIndexRows,
+  createValueBlockRows,
+  type Row,
+} from './createRows';
+import { mergeFoods } from './mergeFoods';
+import { computeSha256 } from '../computeSha256';
+import { BASE_NUTRIENTS, UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
+import { DERIVED_NUTRIENT_DEFINITIONS } from '../nutrients/derivedNutrientDefinitions';
+import { orderNutrients } from '../nutrients/orderNutrients';
+import { buildSearchIndex } from '../search/buildSearchIndex';
+import type { SourceTable } from '../source';
+
+const VERSION_LENGTH = 12;
+
+export interface BuiltDatabase {
+  /** The content of an SQLite file. */
+  bytes: Uint8Array;
+  details: CatalogDetails;
+}
+
+/** Builds a catalog in memory. Equal `tables` give equal bytes. */
+export async function buildDatabase(tables: readonly SourceTable[]): Promise<BuiltDatabase> {
+  tables.forEach(assertValidValues);
+  const tableDetails = tables.map((table) => table.details);
+
+  const sqlJs = await initSqlJs();
+  const database = new sqlJs.Database();
+  try {
+    database.exec(CATALOG_SCHEMA);
+    database.run('BEGIN');
+    insertRows(database, 'catalog', [{ version: '', tables: JSON.stringify(tableDetails) }]);
+    insertContent(database, tables);
+    database.run('COMMIT');
+
+    const version = computeSha256(database.export()).slice(0, VERSION_LENGTH);
+    database.run('UPDATE catalog SET version = ?', [version]);
+    return { bytes: database.export(), details: { version, tables: tableDetails } };
+  } finally {
+    database.close();
+  }
+}
+
+function insertContent(database: Database, tables: readonly SourceTable[]): void {
+  const foods = mergeFoods(tables);
+  // Tables may share a definition object.
+  const extraNutrients = new Set(tables.flatMap((table) => table.extraNutrients));
+  const nutrients = orderNutrients(BASE_NUTRIENTS, [
+    ...DERIVED_NUTRIENT_DEFINITIONS,
+    ...extraNutrients,
+  ]);
+
+  insertRows(database, 'food', createFoodRows(foods));
+  insertRows(database, 'nutrient', createNutrientRows(nutrients, foods));
+  for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {
+    insertRows(database, 'value_block', createValueBlockRows(nutrientId, foods));
+  }
+  insertRows(database, 'search_index', createSearchIndexRows(buildSearchIndex(foods)));
+}
+
+function insertRows(database: Database, tableName: string, rows: readonly Row[]): void {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const placeholders = columns.map(() => '?');
+  const statement = database.prepare(
+    `INSERT INTO ${tableName} (${columns.join()}) VALUES (${placeholders.join()})`
+  );
+  for (const row of rows) statement.run(columns.map((column) => row[column]));
+  statement.free();
+}

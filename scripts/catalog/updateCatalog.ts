@@ -1,0 +1,74 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { CatalogDetails, TableDetails } from '@/lib/nutrition/table';
+
+import { computeSha256 } from './computeSha256';
+import { buildDatabase } from './database/buildDatabase';
+import type { Source, SourceTable } from './source';
+import { writeFileAtomically } from './writeFileAtomically';
+
+export interface CatalogOptions {
+  sources: readonly Source[];
+  dataDirectory: string;
+  outputDirectory: string;
+  /** The build's own code. A change in any of these files makes the catalog stale. */
+  codeFiles: readonly string[];
+  isFullEditionRequired: boolean;
+  logMessage: (message: string) => void;
+}
+
+/** Writes catalog.db and manifest.json to `outputDirectory`, unless they are up to date. */
+export async function updateCatalog(options: CatalogOptions): Promise<CatalogDetails> {
+  const { sources, dataDirectory, outputDirectory, isFullEditionRequired, logMessage } = options;
+  const databasePath = path.join(outputDirectory, 'catalog.db');
+  const manifestPath = path.join(outputDirectory, 'manifest.json');
+  const stampPath = path.join(outputDirectory, 'build.stamp');
+
+  const inputFiles = sources.flatMap((source) => source.listInputFiles(dataDirectory));
+  const inputHash = hashFiles([...options.codeFiles, ...inputFiles]);
+  // The stamp covers the outputs too, so a modified output or an interrupted build is stale.
+  const computeStamp = (): string => `${inputHash} ${hashFiles([databasePath, manifestPath])}\n`;
+
+  const hasOutputs = [databasePath, manifestPath, stampPath].every(existsSync);
+  if (hasOutputs && readFileSync(stampPath, 'utf8') === computeStamp()) {
+    const details: CatalogDetails = JSON.parse(readFileSync(manifestPath, 'utf8'));
+    if (isFullEditionRequired) assertFullEditions(details.tables);
+    logMessage('The food catalogue is up to date.');
+    return details;
+  }
+
+  logMessage('[1/3] Reading the food tables');
+  const tables = await readTables(sources, dataDirectory);
+  if (isFullEditionRequired) assertFullEditions(tables.map((table) => table.details));
+
+  logMessage('[2/3] Building the database and search index');
+  const { bytes, details } = await buildDatabase(tables);
+
+  logMessage(`[3/3] Writing ${databasePath} (${(bytes.length / 1_000_000).toFixed(1)} MB)`);
+  writeFileAtomically(databasePath, bytes);
+  writeFileAtomically(manifestPath, `${JSON.stringify(details, null, 2)}\n`);
+  writeFileAtomically(stampPath, computeStamp());
+  return details;
+}
+
+function hashFiles(filePaths: readonly string[]): string {
+  return computeSha256(filePaths.map((filePath) => computeSha256(readFileSync(filePath))).join());
+}
+
+async function readTables(
+  sources: readonly Source[],
+  dataDirectory: string
+): Promise<SourceTable[]> {
+  const tables = await Promise.all(sources.map((source) => source.readTable(dataDirectory)));
+  return tables.filter((table) => table !== null);
+}
+
+function assertFullEditions(tables: readonly TableDetails[]): void {
+  const table = tables.find(({ isFullEdition }) => !isFullEdition);
+  if (table) {
+    throw new Error(
+      `--require-full rejects ${table.shortName} ${table.edition}. Run \`npm run catalog\` to get the full edition.`
+    );
+  }
+}

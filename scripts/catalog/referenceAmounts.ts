@@ -160,7 +160,7 @@ export const REFERENCE_AMOUNTS = {
   dessertWine: 103,
   spirits: 42,
 
-  // Estimates for foods without a reference weight, most as the amount that makes one serving
+  // The project's own estimates, most as the amount that makes one serving
   cocktail: 140,
   espresso: 60,
   toasterPastry: 55,

@@ -29,6 +29,7 @@ export const PREFERRED_MEASURES: Readonly<Partial<Record<FoodKind, PreferredMeas
   beverage: { unitName: 'fl oz', quantityText: '12' },
   spirits: { unitName: 'fl oz', quantityText: '1.5' },
   mixedDish: { unitName: 'cup', quantityText: '1' },
+  soup: { unitName: 'cup', quantityText: '1' },
   iceCream: { unitName: 'cup', quantityText: '2/3' },
   pudding: { unitName: 'cup', quantityText: '1/2' },
   syrup: { unitName: 'tbsp', quantityText: '2' },

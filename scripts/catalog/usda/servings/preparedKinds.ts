@@ -116,6 +116,7 @@ export const INDIGENOUS_FOOD_KINDS: KindTable = {
     { kind: 'flour', has: 'cornmeal' },
     { kind: 'dryGrain', starts: 'corn, wocas', ...DRY },
     { kind: 'driedFruit', starts: 'agave', has: 'dried' },
+    { kind: 'anchovyOrCaviar', starts: 'fish', has: 'eggs', lacks: 'kelp' },
     { kind: 'driedMeat', has: 'dried, dry' },
     { kind: 'smokedSeafood', has: 'smoked, kippered' },
     { kind: 'ingredientFruit', starts: 'cranberry, cranberries, rose hips, chokecherries' },

@@ -1,13 +1,24 @@
-import { FOOD_GROUP_LABELS, type FoodGroup } from '@/lib/nutrition/food';
+import type { FoodGroup } from '@/lib/nutrition/food';
 
 import type { UsdaFood } from '../usdaFood';
+import type { Family } from './families';
+import { getFamily } from './getFamily';
 import { getFoodGroup } from './getFoodGroup';
+import { getVariantKey } from './getVariantKey';
+import { PRODUCE_GROUPS } from './groupCodes';
+import { isBranded } from './isBranded';
+import { isEveryday } from './isEveryday';
+import { isFortified } from './isFortified';
+import { isPlant } from './isPlant';
+import { buildDisplayName, type DisplayName } from './naming/buildDisplayName';
+import { disambiguateNames } from './naming/disambiguateNames';
+import { normalizeText } from './wordList';
 
 export interface FoodClassification {
   title: string;
   subtitle: string;
   group: FoodGroup;
-  family: string;
+  family: Family;
   variantKey: string;
   isEveryday: boolean;
   isPlant: boolean;
@@ -16,25 +27,33 @@ export interface FoodClassification {
   isBranded: boolean;
 }
 
-function classifyFood(food: UsdaFood): FoodClassification {
-  const [title, ...details] = food.name.split(', ');
-  const group = getFoodGroup(food.groupCode, food.name);
-  const isBranded = Boolean(food.manufacturer) || /\b(?!USDA)[A-Z]{3,}/.test(food.name);
+type NamedUsdaFood = UsdaFood & DisplayName & { hasBrand: boolean };
+
+function nameFood(food: UsdaFood): NamedUsdaFood {
+  const hasBrand = isBranded(food);
+  return { ...food, ...buildDisplayName(food.name, food.groupCode, hasBrand), hasBrand };
+}
+
+function classifyFood(food: NamedUsdaFood): FoodClassification {
+  const { groupCode, name, title, subtitle, values, hasBrand } = food;
+  const text = { groupCode, name: normalizeText(name), title: normalizeText(title) };
+  const subject = { ...text, family: getFamily(text) };
   return {
     title,
-    subtitle: details.join(', '),
-    group,
-    family: FOOD_GROUP_LABELS[group],
-    variantKey: title.toLowerCase(),
-    isEveryday: food.isSurveyFood && !isBranded,
-    isPlant: ['vegetable', 'fruit', 'nut'].includes(group),
-    isFortified: /\b(fortified|enriched)/i.test(food.name),
-    isProduce: ['0900', '1100'].includes(food.groupCode),
-    isBranded,
+    subtitle,
+    group: getFoodGroup(groupCode, name),
+    family: subject.family,
+    variantKey: getVariantKey(subject),
+    isEveryday: isEveryday(subject, hasBrand),
+    isPlant: isPlant(subject, values),
+    isFortified: isFortified(subject, values),
+    isProduce: PRODUCE_GROUPS.includes(groupCode),
+    isBranded: hasBrand,
   };
 }
 
 /** Classifies every food. The result is keyed by food number. */
 export function classifyFoods(foods: readonly UsdaFood[]): Map<string, FoodClassification> {
-  return new Map(foods.map((food) => [food.foodNumber, classifyFood(food)]));
+  const namedFoods = disambiguateNames(foods.map(nameFood));
+  return new Map(namedFoods.map((food) => [food.foodNumber, classifyFood(food)]));
 }

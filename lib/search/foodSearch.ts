@@ -1,6 +1,8 @@
 import type { Food } from '@/lib/nutrition/food';
 
-import { normalizeText } from './normalizeText';
+import type { SearchIndex } from './scoreDocuments';
+import { parseQuery, searchDocuments } from './searchDocuments';
+import { loadIndex } from './storedIndex';
 
 export interface FoodSearchResult {
   /** All matches, best first. */
@@ -16,16 +18,70 @@ export type FoodSearch = (
   isIncluded: (food: Food) => boolean
 ) => Promise<FoodSearchResult>;
 
+/** A normalized source code with an optional table id, such as "1123" or "usda 01123". */
+const FOOD_NUMBER = /^([a-z]*) ?(\d+)$/;
+
+/**
+ * Returns a search over `foods`, which must be in the order that the index was built in. The first
+ * query, even an empty one, loads the index. If that fails, the next query retries.
+ */
 export function createFoodSearch(
   foods: readonly Food[],
   readIndexPart: (partKey: string) => Promise<string>
 ): FoodSearch {
-  let loadedTexts: string[] | null = null;
-  return async (query, isIncluded) => {
-    const texts = (loadedTexts ??= (await readIndexPart('texts')).split('\n'));
-    const matchedTerms = normalizeText(query.slice(0, 200)).split(' ').filter(Boolean);
-    const isMatch = (food: Food): boolean =>
-      matchedTerms.length > 0 && matchedTerms.every((term) => texts[food.index].includes(term));
-    return { foods: foods.filter(isMatch).filter(isIncluded), correctedQuery: null, matchedTerms };
+  let indexPromise: Promise<SearchIndex> | null = null;
+
+  function getIndex(): Promise<SearchIndex> {
+    indexPromise ??= loadIndex(readIndexPart).catch((error: unknown) => {
+      indexPromise = null;
+      throw error;
+    });
+    return indexPromise;
+  }
+
+  return async function searchFoods(query, isIncluded) {
+    const result = findFoods(foods, await getIndex(), query);
+    const includedFoods = result.foods.filter((food) => isIncluded(food));
+    return {
+      foods: includedFoods,
+      correctedQuery: includedFoods.length > 0 ? result.correctedQuery : null,
+      matchedTerms: result.matchedTerms,
+    };
   };
+}
+
+function findFoods(foods: readonly Food[], index: SearchIndex, query: string): FoodSearchResult {
+  const words = parseQuery(query);
+  if (words.length === 0) {
+    return { foods: findByPunctuation(foods, query), correctedQuery: null, matchedTerms: [] };
+  }
+  const { documentIndexes, correctedQuery, matchedTerms } = searchDocuments(index, words);
+  const nameMatches = documentIndexes.map((documentIndex) => foods[documentIndex]);
+  const numberMatches = findByNumber(foods, words).sort(
+    (first, second) => index.baseCosts[first.index] - index.baseCosts[second.index]
+  );
+  if (numberMatches.length === 0) return { foods: nameMatches, correctedQuery, matchedTerms };
+  if (correctedQuery !== null) {
+    return { foods: numberMatches, correctedQuery: null, matchedTerms: [] };
+  }
+  const allMatches = Array.from(new Set([...numberMatches, ...nameMatches]));
+  return { foods: allMatches, correctedQuery: null, matchedTerms };
+}
+
+/** The index holds no punctuation, so a query such as "%" is matched against the names. */
+function findByPunctuation(foods: readonly Food[], query: string): Food[] {
+  const text = query.trim();
+  return text === '' ? [] : foods.filter((food) => food.name.includes(text));
+}
+
+/** The query may omit the leading zeros of a source code. */
+function findByNumber(foods: readonly Food[], words: readonly string[]): Food[] {
+  const match = FOOD_NUMBER.exec(words.join(' '));
+  if (match === null) return [];
+  const [, tableId, digits] = match;
+  return foods.filter(
+    (food) =>
+      (tableId === '' || food.tableId === tableId) &&
+      food.sourceCode === digits.padStart(food.sourceCode.length, '0')
+  );
 }

@@ -1,5 +1,6 @@
+import { rdaSource } from './rda/rdaSource';
 import type { Source } from './source';
 import { usdaSource } from './usda/usdaSource';
 
 /** The catalog's sources, in the order that Settings lists them. */
-export const SOURCES: readonly Source[] = [usdaSource];
+export const SOURCES: readonly Source[] = [usdaSource, rdaSource];

@@ -1,0 +1,93 @@
+import { REFERENCE_AMOUNTS } from '../../referenceAmounts';
+import type { SourceFood } from '../../source';
+import { splitSegments } from '../segments';
+import { toSentenceCase } from '../spelling';
+import { FORM_RULES } from './formRules';
+import { getFinalPreparation, getPreparation } from './preparation';
+import { type Category, findRuleMatch, type FoodTraits, type RuleMatch } from './rule';
+import { FORTIFIED_WORDS, ORDINARY_SEGMENTS, SEASONED_WORDS } from './terms';
+import { getDefaultTitle, getSubtitle } from './titles';
+
+type Classification = Pick<
+  SourceFood,
+  | 'title'
+  | 'subtitle'
+  | 'group'
+  | 'family'
+  | 'variantKey'
+  | 'serving'
+  | 'isEveryday'
+  | 'isPlant'
+  | 'isFortified'
+  | 'addedSugarsRule'
+>;
+
+interface FoodForm extends FoodTraits {
+  title: string;
+}
+
+/** Classifies by `koreanName`, which every food has. `englishName` only supplies display text. */
+export function classifyFood(
+  category: Category,
+  koreanName: string,
+  englishName: string | null
+): Classification {
+  const segments = splitSegments(koreanName);
+  const match = findRuleMatch(category, segments);
+  const plainForm: FoodForm = {
+    ...category.defaults,
+    ...match?.traits,
+    title: match?.title ?? getDefaultTitle(englishName ?? koreanName),
+  };
+  const form = applyFormRules(
+    plainForm,
+    segments.filter((segment) => !match?.terms.includes(segment))
+  );
+  const sharedVariantKey = form.title === plainForm.title ? match?.variantKey : undefined;
+  const hasAnyWord = (words: readonly string[]): boolean =>
+    words.some((word) => koreanName.includes(word));
+  const isSeasoned = form.addedSugarsRule === 'none' && hasAnyWord(SEASONED_WORDS);
+
+  return {
+    title: englishName ? form.title : segments[0],
+    subtitle: englishName
+      ? getSubtitle(englishName, form.title, { keepsSpecies: category.hasSpeciesNames })
+      : segments.slice(1).join(', '),
+    group: form.group,
+    family: form.family,
+    variantKey: sharedVariantKey ?? form.title.toLowerCase(),
+    serving: { label: null, grams: REFERENCE_AMOUNTS[form.kind] },
+    isEveryday: englishName !== null && isEverydayForm(category, match, segments),
+    isPlant: form.isPlant,
+    isFortified: hasAnyWord(FORTIFIED_WORDS),
+    addedSugarsRule: isSeasoned ? 'unknown' : form.addedSugarsRule,
+  };
+}
+
+function applyFormRules(plainForm: FoodForm, segments: readonly string[]): FoodForm {
+  const finalPreparation = getFinalPreparation(segments);
+  let form = plainForm;
+  for (const { kinds, terms = [], preparations = [], title = '*', traits } of FORM_RULES) {
+    const isStated =
+      terms.some((term) => segments.includes(term)) ||
+      preparations.some((preparation) => preparation === finalPreparation);
+    if (isStated && kinds.includes(form.kind)) {
+      form = { ...form, ...traits, title: toSentenceCase(title.replace('*', form.title)) };
+    }
+  }
+  return form;
+}
+
+/** An allow-list: any unlisted segment, such as a cultivar, grade or organ, excludes the food. */
+function isEverydayForm(
+  category: Category,
+  match: RuleMatch | undefined,
+  segments: readonly string[]
+): boolean {
+  if (!match?.isEveryday) return false;
+
+  const details = segments.slice(1).filter((segment) => !match.terms.includes(segment));
+  const preparation = getFinalPreparation(details);
+  if (preparation && !category.everydayPreparations.includes(preparation)) return false;
+  return details.every((segment) => getPreparation(segment) || ORDINARY_SEGMENTS.includes(segment));
+}

@@ -1,0 +1,30 @@
+import type { SourceFood } from '../source';
+import type { OfficialNames } from './nameSheet';
+import { getParenthetical, splitSegments } from './segments';
+import { toSentenceCase } from './spelling';
+
+type FoodNames = Pick<SourceFood, 'name' | 'localName' | 'aliasList'>;
+
+export function getFoodNames(
+  koreanName: string,
+  officialNames: OfficialNames | undefined
+): FoodNames {
+  if (!officialNames) return { name: koreanName, localName: null, aliasList: [] };
+
+  const name = tidyEnglishName(officialNames.englishName);
+  const aliasList = [getRomanisedName(name), officialNames.scientificName].filter(
+    (alias) => alias !== null
+  );
+  return { name, localName: koreanName, aliasList };
+}
+
+/** "Oat(Gwiri),Polished, Raw" gives "Oat (gwiri), polished, raw". */
+function tidyEnglishName(englishName: string): string {
+  return toSentenceCase(englishName.replace(/ ?, ?/g, ', ').replace(/ ?\(/g, ' ('));
+}
+
+/** RDA puts the romanised name in the first segment's parentheses. A list there is ingredients. */
+function getRomanisedName(name: string): string | null {
+  const parenthetical = getParenthetical(splitSegments(name)[0]);
+  return parenthetical?.includes(',') ? null : parenthetical;
+}

@@ -10,7 +10,7 @@ test.each([
   ['cheddar', 'usda-01009', 25, 33],
   ['raw egg', 'usda-01123', 50, 50],
   ['olive oil', 'usda-04053', 13.5, 13.5],
-  ['roasted chicken breast', 'usda-05064', 70, 90],
+  ['roasted chicken breast', 'usda-05064', 75, 95],
   ['dried thyme', 'usda-02042', 0.1, 3],
   ['table salt', 'usda-02047', 1.5, 1.5],
   ['whole milk', 'usda-01077', 244, 244],

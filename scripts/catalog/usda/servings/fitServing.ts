@@ -25,7 +25,7 @@ const TOLERANCES: Readonly<Record<CandidateType, Tolerance>> = {
 const REFERENCE_VOLUME_TOLERANCE: Tolerance = { minRatio: 0.25, maxRatio: 2, penalty: -1 };
 
 const PREFERRED_UNIT_PENALTY = -0.25;
-const UNCOMMON_QUANTITY_PENALTY = 0.12;
+const UNCOMMON_QUANTITY_PENALTY = 0.09;
 const UNCOMMON_QUANTITIES = new Set(['1/3', '2/3', '3/4', '1 1/4', '1 1/2', '1.5', '2.5', '3.5']);
 
 /** Returns how badly `candidate` fits `referenceGrams`, or Infinity if it is out of tolerance. */

@@ -1,0 +1,106 @@
+import { BLOCK_SIZE } from '@/lib/catalog/schema';
+import { buildDatabase } from '@/scripts/catalog/database/buildDatabase';
+import type { ExtraNutrientDefinition, SourceFood } from '@/scripts/catalog/source';
+
+import { queryDatabase } from './queryDatabase';
+import { createSourceFood, createSourceTable, createValues } from './sourceFixtures';
+
+const IODINE: ExtraNutrientDefinition = {
+  id: 'iodine',
+  name: 'Iodine',
+  category: 'mineral',
+  unit: 'mcg',
+  after: 'iron',
+};
+
+async function queryFoods(foods: SourceFood[], sql: string) {
+  const { bytes } = await buildDatabase([createSourceTable(foods)]);
+  return queryDatabase(bytes, sql);
+}
+
+function buildSingleFood(
+  amounts: Record<string, number>,
+  extraNutrients: ExtraNutrientDefinition[] = []
+) {
+  const table = createSourceTable([createSourceFood('kelp', { values: createValues(amounts) })]);
+  return buildDatabase([{ ...table, extraNutrients }]);
+}
+
+test('sorts foods by name, ignoring case', async () => {
+  const foods = ['CORN', 'Beet', 'apple'].map((name) => createSourceFood(name));
+  const rows = await queryFoods(foods, 'SELECT name FROM food ORDER BY food_index');
+  expect(rows.flat()).toEqual(['apple', 'Beet', 'CORN']);
+});
+
+test('shares a variant group across tables', async () => {
+  const { bytes } = await buildDatabase([
+    createSourceTable([createSourceFood('a', { variantKey: 'oats' }), createSourceFood('b')]),
+    createSourceTable([createSourceFood('c', { variantKey: 'oats' })], 'other'),
+  ]);
+  const rows = await queryDatabase(bytes, 'SELECT variant_group FROM food ORDER BY food_index');
+  expect(rows.flat()).toEqual([0, 1, 0]);
+});
+
+test('stores a measured zero, an absent value and a sample count distinctly', async () => {
+  const foods = [
+    createSourceFood('a', {
+      values: new Map([['iron', { amount: 0, origin: 'assumed-zero', sampleCount: null }]]),
+    }),
+    createSourceFood('b', { values: new Map() }),
+    createSourceFood('c', {
+      values: new Map([['iron', { amount: 2.5, origin: 'analysed', sampleCount: 12 }]]),
+    }),
+  ];
+  const rows = await queryFoods(foods, 'SELECT amounts, origins, sample_counts FROM value_block');
+  expect(rows).toEqual([['[0,null,2.5]', '4-1', '[0,0,12]']]);
+});
+
+test('omits a block without any value', async () => {
+  const foods = Array.from({ length: BLOCK_SIZE }, (_, index) => createSourceFood(`a${index}`));
+  foods.push(createSourceFood('b', { values: createValues({ iron: 1 }) }));
+  const rows = await queryFoods(
+    foods,
+    "SELECT block_index FROM value_block WHERE nutrient_id = 'iron'"
+  );
+  expect(rows).toEqual([[1]]);
+});
+
+test('lists measured and derived nutrients that have a value, but no IU column', async () => {
+  const { bytes } = await buildSingleFood({ sodium: 400, 'vitamin-a-iu': 10 });
+  const rows = await queryDatabase(bytes, 'SELECT id FROM nutrient ORDER BY display_order');
+  expect(rows.flat()).toEqual(['sodium', 'salt']);
+});
+
+test('lists an extra nutrient after the nutrient that it names', async () => {
+  const { bytes } = await buildSingleFood({ zinc: 1, iodine: 1, iron: 1 }, [IODINE]);
+  const rows = await queryDatabase(bytes, 'SELECT id FROM nutrient ORDER BY display_order');
+  expect(rows.flat()).toEqual(['iron', 'iodine', 'zinc']);
+});
+
+test('gives equal bytes for equal tables', async () => {
+  const first = await buildSingleFood({ iron: 1 });
+  const second = await buildSingleFood({ iron: 1 });
+  expect(Buffer.compare(first.bytes, second.bytes)).toBe(0);
+});
+
+test('changes the version when a value changes', async () => {
+  const first = await buildSingleFood({ iron: 1 });
+  const second = await buildSingleFood({ iron: 2 });
+  expect(first.details.version).not.toBe(second.details.version);
+});
+
+test('rejects a value for an undefined nutrient', async () => {
+  await expect(buildSingleFood({ iodine: 1 })).rejects.toThrow('test-kelp: "iodine"');
+});
+
+test.each([NaN, Infinity, -1])('rejects the amount %d', async (iron) => {
+  await expect(buildSingleFood({ iron })).rejects.toThrow('invalid amount');
+});
+
+test('rejects an extra nutrient with an existing id', async () => {
+  await expect(buildSingleFood({}, [{ ...IODINE, id: 'zinc' }])).rejects.toThrow('defined twice');
+});
+
+test('rejects an extra nutrient that follows an unknown id', async () => {
+  await expect(buildSingleFood({}, [{ ...IODINE, after: 'tin' }])).rejects.toThrow('"tin"');
+});

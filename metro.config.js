@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// expo-sqlite runs as WebAssembly in the browser.
-config.resolver.assetExts.push('wasm');
+// For the browser: expo-sqlite's WebAssembly build and the Hangul font.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = config;

@@ -10,3 +10,6 @@ const KILOJOULES_PER_KCAL = 4.184;
 export function convertEnergy(energyKcal: number, unit: EnergyUnit): number {
   return unit === 'kJ' ? energyKcal * KILOJOULES_PER_KCAL : energyKcal;
 }
+
+/** General Atwater factors. */
+export const KCAL_PER_GRAM = { protein: 4, carbohydrate: 4, fat: 9 } as const;

@@ -1,0 +1,26 @@
+import { formatNumber, isAtLeast } from '../numbers';
+import { MISSING_VALUE_TEXT } from '../quantity';
+
+const SIGNIFICANT_PERCENT = 10;
+
+export function computeDifferencePercent(first: number, second: number): number {
+  const larger = Math.max(first, second);
+  return larger === 0 ? 0 : (Math.abs(first - second) / larger) * 100;
+}
+
+export function isSignificant(differencePercent: number | null): boolean {
+  return differencePercent !== null && isAtLeast(differencePercent, SIGNIFICANT_PERCENT);
+}
+
+export function formatDifference(differencePercent: number | null): string {
+  return differencePercent === null ? MISSING_VALUE_TEXT : `${formatNumber(differencePercent)}%`;
+}
+
+/** Returns "40% more iron" or "3.2× the iron", for `larger > smaller`. */
+export function describeIncrease(larger: number, smaller: number, nutrientName: string): string {
+  if (smaller === 0) return `more ${nutrientName}`;
+  const ratio = larger / smaller;
+  return ratio < 1.995
+    ? `${formatNumber((ratio - 1) * 100, 2)}% more ${nutrientName}`
+    : `${formatNumber(ratio, 2)}× the ${nutrientName}`;
+}

@@ -1,0 +1,53 @@
+import { formatInteger } from './numbers';
+
+/** FDA Daily Values for adults and children from 4 years (21 CFR 101.9), in the catalog's units. */
+const DAILY_VALUES = new Map<string, number>(
+  Object.entries({
+    protein: 50,
+    fat: 78,
+    'saturated-fat': 20,
+    cholesterol: 300,
+    carbohydrate: 275,
+    fiber: 28,
+    'added-sugars': 50,
+    'vitamin-a': 900,
+    'vitamin-c': 90,
+    'vitamin-d': 20,
+    'vitamin-e': 15,
+    'vitamin-k': 120,
+    thiamin: 1.2,
+    riboflavin: 1.3,
+    niacin: 16,
+    'pantothenic-acid': 5,
+    'vitamin-b6': 1.7,
+    biotin: 30,
+    folate: 400,
+    'vitamin-b12': 2.4,
+    choline: 550,
+    calcium: 1300,
+    iron: 18,
+    magnesium: 420,
+    phosphorus: 1250,
+    potassium: 4700,
+    sodium: 2300,
+    zinc: 11,
+    copper: 0.9,
+    manganese: 2.3,
+    selenium: 55,
+    iodine: 150,
+    molybdenum: 45,
+  })
+);
+
+/** A serving is "high" in a nutrient from this percentage of its Daily Value (21 CFR 101.54). */
+export const HIGH_DAILY_VALUE_PERCENT = 20;
+
+/** Returns null for a nutrient that has no Daily Value. */
+export function getDailyValuePercent(nutrientId: string, amount: number): number | null {
+  const dailyValue = DAILY_VALUES.get(nutrientId);
+  return dailyValue === undefined ? null : (amount / dailyValue) * 100;
+}
+
+export function formatDailyValuePercent(percent: number): string {
+  return percent > 0 && percent < 1 ? '<1%' : `${formatInteger(Math.round(percent))}%`;
+}

@@ -1,0 +1,19 @@
+import type { Nutrient } from './nutrient';
+
+export function findNutrient(nutrients: readonly Nutrient[], id: string): Nutrient | undefined {
+  return nutrients.find((nutrient) => nutrient.id === id);
+}
+
+/** Falls back to the words of `id` for a nutrient that this catalog lacks. */
+export function getNutrientName(nutrients: readonly Nutrient[], id: string): string {
+  return findNutrient(nutrients, id)?.name ?? capitalizeText(id.replace(/-/g, ' '));
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns a nutrient's name for use inside a sentence: "vitamin C", but "DHA (omega-3)". */
+export function uncapitalizeName(name: string): string {
+  return /^[A-Z][a-z]/.test(name) ? name.charAt(0).toLowerCase() + name.slice(1) : name;
+}

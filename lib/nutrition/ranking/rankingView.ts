@@ -1,0 +1,98 @@
+import { getAllowedBasis, type Basis } from '../basis';
+import type { FoodGroup } from '../food';
+import { addLimit, type Limit } from './limit';
+import type { Preset } from '../scores/presets';
+
+export type SortOrder = 'desc' | 'asc';
+
+/** What is ranked. A preset is a formula with a fixed id. */
+export interface RankingTarget {
+  kind: 'nutrient' | 'score' | 'formula';
+  id: string;
+}
+
+/** An empty list or string does not filter. */
+export interface RankingFilters {
+  groups: readonly FoodGroup[];
+  everydayOnly: boolean;
+  groupVariants: boolean;
+  plantOnly: boolean;
+  hideFortified: boolean;
+  favouritesOnly: boolean;
+  tableIds: readonly string[];
+  categories: readonly string[];
+  requiredWords: string;
+  excludedWords: string;
+  limits: readonly Limit[];
+}
+
+/** Every control of the Rankings screen. */
+export interface RankingView extends RankingFilters {
+  target: RankingTarget;
+  basis: Basis;
+  order: SortOrder;
+  /** Sorts a formula's partial-data foods in with the complete ones. */
+  mergePartial: boolean;
+  /** Hides the foods that share the first rank. */
+  skipLeadingTie: boolean;
+}
+
+export const NO_FILTERS: RankingFilters = {
+  groups: [],
+  everydayOnly: false,
+  groupVariants: false,
+  plantOnly: false,
+  hideFortified: false,
+  favouritesOnly: false,
+  tableIds: [],
+  categories: [],
+  requiredWords: '',
+  excludedWords: '',
+  limits: [],
+};
+
+export const DEFAULT_VIEW: RankingView = {
+  ...NO_FILTERS,
+  target: { kind: 'nutrient', id: 'protein' },
+  basis: 'eaten',
+  order: 'desc',
+  mergePartial: false,
+  skipLeadingTie: false,
+};
+
+/** Applies `changes`, keeps the basis valid, and stops skipping a tie that belonged to the old list. */
+export function changeView(view: RankingView, changes: Partial<RankingView>): RankingView {
+  const next = { ...view, skipLeadingTie: false, ...changes };
+  if (next.target.kind !== 'nutrient') return next;
+  return { ...next, basis: getAllowedBasis(next.target.id, next.basis) };
+}
+
+function includesLimit(limits: readonly Limit[], limit: Limit): boolean {
+  return limits.some(
+    (other) =>
+      other.nutrientId === limit.nutrientId &&
+      other.bound === limit.bound &&
+      other.basis === limit.basis &&
+      other.amount === limit.amount
+  );
+}
+
+export function hasBestPicks(filters: RankingFilters, preset: Preset): boolean {
+  return (
+    filters.everydayOnly &&
+    filters.groupVariants &&
+    preset.bestPickLimits.every((limit) => includesLimit(filters.limits, limit))
+  );
+}
+
+/** Returns the changes that turn the preset's "Best picks" filters on or off. */
+export function getBestPickChanges(
+  filters: RankingFilters,
+  preset: Preset,
+  isEnabled: boolean
+): Partial<RankingFilters> {
+  const limits = isEnabled
+    ? preset.bestPickLimits.reduce(addLimit, filters.limits)
+    : filters.limits.filter((limit) => !includesLimit(preset.bestPickLimits, limit));
+  return { everydayOnly: isEnabled, groupVariants: isEnabled, limits };
+}

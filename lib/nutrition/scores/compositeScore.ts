@@ -1,0 +1,85 @@
+import type { FormulaTerm } from './formula';
+import { isTie, sumValues } from '../numbers';
+
+/** The norm of a missing value, and of every value in a term whose minimum equals its maximum. */
+const NEUTRAL_NORM = 0.5;
+/** A score nearer to zero than this is floating-point error from terms that cancel. */
+const ZERO_TOLERANCE = 1e-10;
+
+export interface TermColumn extends FormulaTerm {
+  /** Indexed by `Food.index`, on the ranking's basis. NaN is not measured. */
+  values: Float64Array;
+}
+
+interface TermScale {
+  minimum: number;
+  /** 0 if the scored foods have fewer than two distinct values. */
+  range: number;
+  /** The points for a norm of 1: 100 × weight ÷ Σ|weight|. */
+  maxPoints: number;
+}
+
+export interface CompositeScores {
+  /** Indexed by `Food.index`. Meaningful for the scored foods only. */
+  scores: Float64Array;
+  /** Indexed by `Food.index`: 1 if the food lacks a value for some term. */
+  partialFlags: Uint8Array;
+  /** Returns each term's contribution to one food's score, in term order. */
+  getPoints(foodIndex: number): number[];
+}
+
+function measureScale(
+  { values, weight }: TermColumn,
+  foodIndexes: readonly number[],
+  totalWeight: number
+): TermScale {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (let position = 0; position < foodIndexes.length; position++) {
+    const value = values[foodIndexes[position]];
+    if (value < minimum) minimum = value;
+    if (value > maximum) maximum = value;
+  }
+  const range = maximum > minimum && !isTie(maximum, minimum) ? maximum - minimum : 0;
+  return { minimum, range, maxPoints: (100 * weight) / totalWeight };
+}
+
+function computePoints(value: number, { minimum, range, maxPoints }: TermScale): number {
+  const norm = range === 0 || Number.isNaN(value) ? NEUTRAL_NORM : (value - minimum) / range;
+  return maxPoints * norm;
+}
+
+/** Scores the foods at `foodIndexes`, with each term min-max normalised across those foods. */
+export function computeCompositeScores(
+  terms: readonly TermColumn[],
+  foodIndexes: readonly number[],
+  foodCount: number
+): CompositeScores {
+  // Floating-point addition is not associative, so a fixed order keeps term order out of the score.
+  const sortedTerms = [...terms].sort((a, b) => (a.nutrientId < b.nutrientId ? -1 : 1));
+  const totalWeight = sumValues(sortedTerms.map((term) => Math.abs(term.weight)));
+  const scales = terms.map((term) => measureScale(term, foodIndexes, totalWeight));
+  const scores = new Float64Array(foodCount);
+  const partialFlags = new Uint8Array(foodCount);
+
+  for (const term of sortedTerms) {
+    const scale = scales[terms.indexOf(term)];
+    for (let position = 0; position < foodIndexes.length; position++) {
+      const foodIndex = foodIndexes[position];
+      const value = term.values[foodIndex];
+      scores[foodIndex] += computePoints(value, scale);
+      if (Number.isNaN(value)) partialFlags[foodIndex] = 1;
+    }
+  }
+  for (const foodIndex of foodIndexes) {
+    const score = scores[foodIndex];
+    scores[foodIndex] = Math.abs(score) < ZERO_TOLERANCE ? 0 : Math.max(-100, Math.min(100, score));
+  }
+
+  return {
+    scores,
+    partialFlags,
+    getPoints: (foodIndex) =>
+      terms.map((term, termIndex) => computePoints(term.values[foodIndex], scales[termIndex])),
+  };
+}

@@ -1,0 +1,65 @@
+import { DISCLAIMER_POINTS } from '@/lib/nutrition/disclaimer';
+import type { Food } from '@/lib/nutrition/food';
+import type { TableDetails } from '@/lib/nutrition/table';
+
+import { createBaseName } from '../createBaseName';
+import type { ExportFile } from '../exportFile';
+import { HANDOUT_STYLES } from './handoutStyles';
+import { html, type Markup } from './markup';
+
+/** The part of a handout that depends on what is shared. */
+export interface HandoutContent {
+  defaultTitle: string;
+  basisText: string;
+  /** The foods shown, whose tables are credited. */
+  foods: readonly Food[];
+  body: Markup;
+}
+
+/** The user's own text. Either may be empty. */
+export interface HandoutText {
+  title: string;
+  note: string;
+}
+
+export function createHandout(
+  { defaultTitle, basisText, foods, body }: HandoutContent,
+  text: HandoutText,
+  tables: readonly TableDetails[],
+  date: Date
+): ExportFile {
+  const customTitle = text.title.trim();
+  const note = text.note.trim();
+  const title = customTitle || defaultTitle;
+  const baseName = createBaseName([title, basisText], date);
+  const dateText = date.toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+  const credits = tables
+    .filter((table) => foods.some((food) => food.tableId === table.id))
+    .map((table) => html`<p>Data: ${table.credit}</p>`);
+
+  // A browser proposes the <title> as the PDF's file name.
+  const page = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${baseName}</title>
+        ${HANDOUT_STYLES}
+      </head>
+      <body>
+        <header><span class="brand">Pith</span><span class="muted">${dateText}</span></header>
+        <h1>${title}</h1>
+        <p class="muted">${customTitle && `${defaultTitle} · `}Basis: ${basisText}</p>
+        ${note && html`<p class="note">${note}</p>`} ${body}
+        <footer>
+          ${credits}
+          <p>${DISCLAIMER_POINTS.join(' ')}</p>
+        </footer>
+      </body>
+    </html>`;
+  return { baseName, type: 'pdf', content: page.source };
+}

@@ -1,0 +1,65 @@
+import { create } from 'zustand';
+
+import type { CatalogInstaller } from '@/lib/catalog/catalogInstaller';
+import type { FoodRepository } from '@/lib/catalog/foodRepository';
+import type { AcquireStorage } from '@/lib/catalog/storageAccess';
+import type { Food } from '@/lib/nutrition/food';
+import type { Nutrient } from '@/lib/nutrition/nutrient';
+import type { TableDetails } from '@/lib/nutrition/table';
+import type { OpenedUserStore } from '@/lib/user/userStore';
+
+/** What an entry point hands to the root. */
+export interface ServiceProviders {
+  acquireStorage: AcquireStorage;
+  catalogInstaller: CatalogInstaller;
+  openUserStore(canCreateFallback: boolean): Promise<OpenedUserStore>;
+}
+
+/** The open repository with the lookups that screens need. */
+export interface Catalog {
+  repository: FoodRepository;
+  nutrients: readonly Nutrient[];
+  tables: readonly TableDetails[];
+  /** The sources' own categories, sorted. */
+  categories: readonly string[];
+  findFood(foodId: string): Food | undefined;
+  /** Returns the food's source badge, or null if the catalog has only one table. */
+  getSourceLabel(food: Food): string | null;
+}
+
+interface ServicesState {
+  catalog: Catalog | null;
+  user: OpenedUserStore | null;
+}
+
+export const useServicesStore = create<ServicesState>(() => ({ catalog: null, user: null }));
+
+export function createCatalog(repository: FoodRepository): Catalog {
+  const foods = repository.listFoods();
+  const { tables } = repository.getDetails();
+  let foodsById: Map<string, Food> | undefined;
+  return {
+    repository,
+    nutrients: repository.nutrients(),
+    tables,
+    categories: [...new Set(foods.map((food) => food.category))].sort(),
+    findFood(foodId) {
+      foodsById ??= new Map(foods.map((food) => [food.id, food]));
+      return foodsById.get(foodId);
+    },
+    getSourceLabel(food) {
+      if (tables.length === 1) return null;
+      return tables.find((table) => table.id === food.tableId)?.shortName ?? null;
+    },
+  };
+}
+
+export function selectCatalog({ catalog }: ServicesState): Catalog {
+  if (!catalog) throw new Error('The catalog was read before it was opened');
+  return catalog;
+}
+
+export function selectUser({ user }: ServicesState): OpenedUserStore {
+  if (!user) throw new Error('The user store was read before it was opened');
+  return user;
+}

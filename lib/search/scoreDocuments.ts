@@ -16,15 +16,8 @@ export interface DocumentScores {
 /** The most query words that one joined word or phrase can match. */
 export const MAX_SEQUENCE_LENGTH = 4;
 
+/** A document need not match these: "leg of lamb" finds "Lamb, leg". */
 const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'with']);
-/** Descriptions that a food table usually leaves unstated. */
-const OPTIONAL_WORDS = new Set(
-  'fresh plain natural organic ripe regular large medium small fillet fillets slice slices sliced chopped grated homemade'.split(
-    ' '
-  )
-);
-const STOP_WORD_OMISSION_COST = 5;
-const OPTIONAL_WORD_OMISSION_COST = 30;
 
 /**
  * Returns the cost of each document that matches all of `words`. A term can match one word or a
@@ -32,25 +25,23 @@ const OPTIONAL_WORD_OMISSION_COST = 30;
  */
 export function scoreDocuments(index: SearchIndex, words: readonly string[]): DocumentScores {
   const { dictionary, baseCosts } = index;
-  const hasRequiredWord = words.some((word) => getOmissionCost(word) === null);
   const matchedTerms = new Set<string>();
   const costsByOffset = [baseCosts];
   const minCostByOffset = [0];
 
   words.forEach((word, wordIndex) => {
-    const omissionCost = hasRequiredWord ? getOmissionCost(word) : null;
-    const costs =
-      omissionCost === null
-        ? new Float64Array(baseCosts.length).fill(Infinity)
-        : costsByOffset[wordIndex].map((cost) => cost + omissionCost);
-    let minCost = minCostByOffset[wordIndex] + (omissionCost ?? Infinity);
+    // The last word is always required: it may be the "a" of "vitamin a" or the start of "onion".
+    const isOptional = STOP_WORDS.has(word) && wordIndex < words.length - 1;
+    const costs = isOptional
+      ? costsByOffset[wordIndex].slice()
+      : new Float64Array(baseCosts.length).fill(Infinity);
+    let minCost = isOptional ? minCostByOffset[wordIndex] : Infinity;
 
     const firstStart = Math.max(0, wordIndex + 1 - MAX_SEQUENCE_LENGTH);
     for (let start = firstStart; start <= wordIndex; start += 1) {
       if (minCostByOffset[start] === Infinity) continue;
       const isSingleWord = start === wordIndex;
-      // The last word may be incomplete: "on" can be the start of "onion".
-      const isExactOnly = isSingleWord && omissionCost !== null && wordIndex < words.length - 1;
+      const isExactOnly = isSingleWord && isOptional;
       const matches = isSingleWord
         ? dictionary.matchWord(word)
         : dictionary.matchSequence(words.slice(start, wordIndex + 1));
@@ -74,12 +65,6 @@ export function scoreDocuments(index: SearchIndex, words: readonly string[]): Do
     minCost: minCostByOffset[words.length],
     matchedTerms: Array.from(matchedTerms),
   };
-}
-
-/** Returns the cost for a document that lacks `word`, or null if `word` is required. */
-function getOmissionCost(word: string): number | null {
-  if (STOP_WORDS.has(word)) return STOP_WORD_OMISSION_COST;
-  return OPTIONAL_WORDS.has(word) ? OPTIONAL_WORD_OMISSION_COST : null;
 }
 
 /** Lowers `outputCosts` for the documents of `match`, and returns the lowest cost among them. */

@@ -1,5 +1,11 @@
 import { scoreDocuments, type DocumentScores, type SearchIndex } from './scoreDocuments';
-import { correctOneWord, correctUnknownWords, findUnknownWords, type Correction } from './spelling';
+import {
+  correctOneWord,
+  correctUnknownWords,
+  findUnknownWords,
+  removeDescriptors,
+  type Correction,
+} from './corrections';
 import { splitWords } from './words';
 
 export interface DocumentSearchResult {
@@ -29,12 +35,15 @@ export function searchDocuments(
 ): DocumentSearchResult {
   const scores = scoreDocuments(index, words);
   const documentIndexes = sortByCost(scores.costs);
-  const corrections = listCorrections(index, words, documentIndexes.length > 0);
+  const corrections = [
+    ...listRespellings(index, words, documentIndexes.length > 0),
+    ...removeDescriptors(words),
+  ];
   const best = findBestCorrection(index, corrections, scores.minCost);
   if (best === null) {
     return { documentIndexes, correctedQuery: null, matchedTerms: scores.matchedTerms };
   }
-  // A misspelling can also be a substring ("aple" in "maple"). Those matches come last.
+  // The query as typed can still have matches ("aple" in "maple"). They come last.
   const remainingIndexes = documentIndexes.filter(
     (documentIndex) => best.scores.costs[documentIndex] === Infinity
   );
@@ -45,7 +54,7 @@ export function searchDocuments(
   };
 }
 
-function listCorrections(
+function listRespellings(
   { dictionary }: SearchIndex,
   words: readonly string[],
   hasMatches: boolean

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { getPhraseTerm, listInflections } from './words';
+import { countLetters, getPhraseTerm, listInflections } from './words';
 
 export interface TermEntry {
   /** A normalized word, or a phrase from `getPhraseTerm`. */
@@ -81,7 +81,9 @@ export class TermDictionary {
 
   /** A radix tree cannot match inside a term, so this scans the vocabulary. */
   private findSubstringMatches(word: string, inflections: readonly string[]): TermMatch[] {
-    const suffixes = inflections.filter((inflection) => inflection.length >= MIN_SUFFIX_LENGTH);
+    const suffixes = inflections.filter(
+      (inflection) => countLetters(inflection) >= MIN_SUFFIX_LENGTH
+    );
     const commonPrefix = suffixes.reduce(getCommonPrefix, word);
     const matches: TermMatch[] = [];
     this.wordEntries

@@ -15,6 +15,11 @@ export function splitWords(text: string): string[] {
   return normalizedText === '' ? [] : normalizedText.split(' ');
 }
 
+/** Returns the length of `word` in letters. One Hangul character holds two or three. */
+export function countLetters(word: string): number {
+  return word.normalize('NFD').length;
+}
+
 /** Returns the key that the singular and the plural of `word` share. It need not be a word. */
 export function getStem(word: string): string {
   if (word.length < MIN_INFLECTED_LENGTH) return word;

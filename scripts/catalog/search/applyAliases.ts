@@ -1,4 +1,4 @@
-import { getPhraseTerm, getStem, splitWords } from '@/lib/search/words';
+import { countLetters, getPhraseTerm, getStem, splitWords } from '@/lib/search/words';
 
 import { BRITISH_AND_AUSTRALIAN_ALIASES } from './aliases/britishAndAustralian';
 import { EVERYDAY_ALIASES } from './aliases/everyday';
@@ -81,7 +81,9 @@ function listCompounds(
     for (let index = 1; index < words.length; index += 1) {
       const targetWords = [words[index - 1].word, words[index].word];
       const compound = targetWords.join('');
-      const hasShortPart = targetWords.some((word) => word.length < MIN_COMPOUND_PART_LENGTH);
+      const hasShortPart = targetWords.some(
+        (word) => countLetters(word) < MIN_COMPOUND_PART_LENGTH
+      );
       if (!hasShortPart && stems.has(getStem(compound))) {
         compounds.set(compound, { words: [compound], targetWords });
       }

@@ -3,7 +3,7 @@ import { buildTermEntries } from '@/lib/search/termEntries';
 import { getStem, splitWords } from '@/lib/search/words';
 
 import { addAliases, addDefaultVarieties, listAliases, listTargetWords } from './applyAliases';
-import type { SearchableFood } from './foodCost';
+import { hasEnglishSourceName, listFoodCosts, type SearchableFood } from './foodCost';
 import { buildFoodDocument } from './foodDocument';
 import { parseName, type NameSegment } from './parseName';
 
@@ -20,8 +20,11 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): Map<string, 
   addAliases(documents, aliases);
 
   const mentionCounts = countMentions(foods.filter((food) => food.isSurveyFood));
+  const foodCosts = listFoodCosts(foods);
   const baseCosts = documents.map((document, index) =>
-    Math.round(document.baseCost - getFamiliarityGain(names[index], mentionCounts))
+    Math.round(
+      foodCosts[index] + document.nameCost - getFamiliarityGain(names[index], mentionCounts)
+    )
   );
   const targetWordsByTerm = listTargetWords(aliases, names);
   const entries = buildTermEntries(documents.map((document) => document.gainsByTerm)).map(
@@ -33,7 +36,7 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): Map<string, 
 /** Returns the one-word subjects of raw foods, such as "banana" and "oyster". */
 function collectIngredientStems(foods: readonly SearchableFood[]): Set<string> {
   const subjects = foods
-    .filter((food) => food.localName === null && /\braw\b/.test(food.name))
+    .filter((food) => hasEnglishSourceName(food) && /\braw\b/.test(food.name))
     .map((food) => listSubjectStems(parseName(food.name, food.category, new Set())));
   return new Set(subjects.filter((stems) => stems.length === 1).flat());
 }

@@ -6,11 +6,14 @@ export type SearchableFood = Food & {
   isSurveyFood: boolean;
 };
 
-const BRANDED_COST = 40;
-const UNCOMMON_COST = 8;
-const NON_SURVEY_COST = 9;
-/** A translated name is weaker evidence than a name written in the query's language. */
-const TRANSLATED_NAME_COST = 24;
+const BRANDED_COST = 50;
+const UNCOMMON_FOOD_COST = 7;
+const NON_SURVEY_FOOD_COST = 6;
+// Together these cost less than a cooking word, so a raw food ranks above its cooked variants.
+const UNCOMMON_VARIANT_COST = 2;
+const NON_SURVEY_VARIANT_COST = 2;
+/** For an English query, a food that its source named in English is the likelier match. */
+const NON_ENGLISH_SOURCE_COST = 36;
 
 /** Costs by the source's category name. The first match applies. */
 const CATEGORY_COSTS: readonly (readonly [RegExp, number])[] = [
@@ -20,14 +23,30 @@ const CATEGORY_COSTS: readonly (readonly [RegExp, number])[] = [
   [/snacks|sweets|soups|luncheon/i, 6],
 ];
 
-/** Returns how unlikely a person is to mean `food`, whatever the query. */
-export function getFoodCost(food: SearchableFood): number {
-  const categoryCost = CATEGORY_COSTS.find(([pattern]) => pattern.test(food.category))?.[1] ?? 0;
-  return (
-    categoryCost +
-    (food.isBranded ? BRANDED_COST : 0) +
-    (food.isEveryday ? 0 : UNCOMMON_COST) +
-    (food.isSurveyFood ? 0 : NON_SURVEY_COST) +
-    (food.localName === null ? 0 : TRANSLATED_NAME_COST)
+/** Returns how unlikely a person is to mean each of `foods`, whatever the query. */
+export function listFoodCosts(foods: readonly SearchableFood[]): number[] {
+  const everydayGroups = collectVariantGroups(foods.filter((food) => food.isEveryday));
+  const surveyGroups = collectVariantGroups(foods.filter((food) => food.isSurveyFood));
+  return foods.map(
+    (food) =>
+      getCategoryCost(food.category) +
+      (food.isBranded ? BRANDED_COST : 0) +
+      (everydayGroups.has(food.variantGroup) ? 0 : UNCOMMON_FOOD_COST) +
+      (surveyGroups.has(food.variantGroup) ? 0 : NON_SURVEY_FOOD_COST) +
+      (food.isEveryday ? 0 : UNCOMMON_VARIANT_COST) +
+      (food.isSurveyFood ? 0 : NON_SURVEY_VARIANT_COST) +
+      (hasEnglishSourceName(food) ? 0 : NON_ENGLISH_SOURCE_COST)
   );
+}
+
+export function hasEnglishSourceName(food: Food): boolean {
+  return food.localName === null && /^[ -~]/.test(food.name);
+}
+
+function collectVariantGroups(foods: readonly SearchableFood[]): Set<number> {
+  return new Set(foods.map((food) => food.variantGroup));
+}
+
+function getCategoryCost(category: string): number {
+  return CATEGORY_COSTS.find(([pattern]) => pattern.test(category))?.[1] ?? 0;
 }

@@ -1,12 +1,13 @@
 import { MAX_SEQUENCE_LENGTH } from '@/lib/search/scoreDocuments';
 import { getPhraseTerm, getStem, splitWords } from '@/lib/search/words';
 
-import { getFoodCost, type SearchableFood } from './foodCost';
+import type { SearchableFood } from './foodCost';
 import { ROLE_COSTS, type NameSegment, type NameWord } from './parseName';
 
-/** A food in the index. Its cost for a query is `baseCost` less the matched terms' gains. */
+/** A food's names, as index terms. */
 export interface FoodDocument {
-  baseCost: number;
+  /** The cost of the name when the query matches none of its words. */
+  nameCost: number;
   gainsByTerm: Map<string, number>;
   /** The food's own words, with the gain that each passes on to an alias of it. */
   gainsByStem: Map<string, number>;
@@ -15,6 +16,7 @@ export interface FoodDocument {
 /** Breaks ties in favour of the shorter name. */
 const WORD_COUNT_COST = 0.3;
 const INCIDENTAL_MATCH_COST = 20;
+const NEUTRAL_MATCH_COST = 8;
 const NEGATED_MATCH_COST = 50;
 /** Lets "fish" rank "Fish, cod" above "Fish oil", although it leaves the subject unmatched. */
 const CLASS_HEADING_GAIN = 36;
@@ -23,15 +25,16 @@ const TITLE_ORDER_GAIN = 10;
 const SYNONYM_GAIN_RATIO = 0.8;
 /** A source's aliases also name related foods, such as "lasagna" for dry pasta. */
 const SOURCE_ALIAS_GAIN_RATIO = 0.3;
-/** The fraction of a phrase's gain that its words share when they are matched separately. */
-const PHRASE_WORD_GAIN_RATIO = 0.3;
+/** The fraction of a source alias's gain that its words share when matched separately. */
+const SEPARATE_WORD_GAIN_RATIO = 0.3;
+/** For a match on one word of a longer alias: "salad" does not mean "salad onions". */
+const PARTIAL_PHRASE_COST = 40;
 
 export function buildFoodDocument(
   food: SearchableFood,
   segments: readonly NameSegment[]
 ): FoodDocument {
   const document = buildNameDocument(segments);
-  document.baseCost += getFoodCost(food);
 
   for (const segment of segments) {
     const gain = Math.min(getSegmentCost(segment), ROLE_COSTS.subject) * SYNONYM_GAIN_RATIO;
@@ -41,15 +44,18 @@ export function buildFoodDocument(
   for (const alias of food.aliasList) {
     addOwnName(document, splitWords(alias), subjectCost * SOURCE_ALIAS_GAIN_RATIO);
   }
-  splitWords(food.localName ?? '').forEach((word, wordIndex) => {
-    addOwnName(document, [word], wordIndex === 0 ? subjectCost : ROLE_COSTS.qualifier);
+  food.localName?.split(',').forEach((segment, segmentIndex) => {
+    const gain = segmentIndex === 0 ? subjectCost : ROLE_COSTS.qualifier;
+    addOwnName(document, splitWords(segment), gain);
   });
-  splitWords(`${food.title} ${food.subtitle}`).forEach((word) => addOwnName(document, [word], 0));
+  splitWords(`${food.title} ${food.subtitle}`)
+    .filter((word) => !document.gainsByTerm.has(word))
+    .forEach((word) => addOwnName(document, [word], 0));
   if (!food.isBranded) addTitlePhrase(document, splitWords(food.title));
   return document;
 }
 
-/** Makes `words` match the document: in sequence with `gain`, and separately with less. */
+/** Makes `words` match the document: in sequence with `gain`, and separately at a cost. */
 export function addName(document: FoodDocument, words: readonly string[], gain: number): void {
   if (words.length === 1) {
     addTerm(document, words[0], gain);
@@ -59,8 +65,7 @@ export function addName(document: FoodDocument, words: readonly string[], gain: 
     addTerm(document, getPhraseTerm(words), gain);
   }
   const newWords = words.filter((word) => !document.gainsByTerm.has(word));
-  const wordGain = (gain * PHRASE_WORD_GAIN_RATIO) / words.length;
-  newWords.forEach((word) => addTerm(document, word, wordGain));
+  newWords.forEach((word) => addTerm(document, word, -PARTIAL_PHRASE_COST));
 }
 
 /** Returns the total gain of those of `words` that are the food's own. */
@@ -70,13 +75,13 @@ export function sumGains(document: FoodDocument, words: readonly string[]): numb
 }
 
 function buildNameDocument(segments: readonly NameSegment[]): FoodDocument {
-  const document: FoodDocument = { baseCost: 0, gainsByTerm: new Map(), gainsByStem: new Map() };
+  const document: FoodDocument = { nameCost: 0, gainsByTerm: new Map(), gainsByStem: new Map() };
   for (const segment of segments) {
     for (const nameWord of segment.words) {
       // A repeated word counts once, in the role of its first occurrence.
       const stem = getStem(nameWord.word);
       if (!document.gainsByStem.has(stem)) {
-        document.baseCost += ROLE_COSTS[nameWord.role] + WORD_COUNT_COST;
+        document.nameCost += ROLE_COSTS[nameWord.role] + WORD_COUNT_COST;
         document.gainsByStem.set(stem, ROLE_COSTS[nameWord.role]);
         addTerm(document, nameWord.word, getWordGain(nameWord, segment));
       } else if (!document.gainsByTerm.has(nameWord.word)) {
@@ -89,11 +94,13 @@ function buildNameDocument(segments: readonly NameSegment[]): FoodDocument {
 
 /** Adds a name that comes from the food's source, so that aliases can refer to its words. */
 function addOwnName(document: FoodDocument, words: readonly string[], gain: number): void {
-  addName(document, words, gain);
-  for (const word of words) {
-    const stem = getStem(word);
-    if (!document.gainsByStem.has(stem)) document.gainsByStem.set(stem, gain / words.length);
+  const wordGain = (gain * SEPARATE_WORD_GAIN_RATIO) / words.length;
+  const newWords = words.filter((word) => !document.gainsByStem.has(getStem(word)));
+  for (const word of newWords) {
+    document.gainsByStem.set(getStem(word), wordGain);
+    addTerm(document, word, wordGain);
   }
+  addName(document, words, gain);
 }
 
 /** Sets the gain of `term`, unless it already has a higher one. */
@@ -110,7 +117,8 @@ function addTitlePhrase(document: FoodDocument, titleWords: readonly string[]): 
 function getWordGain({ role, isIncidental, isNegated }: NameWord, segment: NameSegment): number {
   if (role === 'classHeading') return CLASS_HEADING_GAIN / segment.words.length;
   if (isNegated) return -NEGATED_MATCH_COST;
-  return ROLE_COSTS[role] - (isIncidental ? INCIDENTAL_MATCH_COST : 0);
+  const gain = role === 'neutral' ? -NEUTRAL_MATCH_COST : ROLE_COSTS[role];
+  return gain - (isIncidental ? INCIDENTAL_MATCH_COST : 0);
 }
 
 function getSegmentCost(segment: NameSegment): number {

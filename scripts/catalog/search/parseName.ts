@@ -20,15 +20,15 @@ import {
 /** The cost of a word that the query omits, by its role in the name. */
 export const ROLE_COSTS = {
   subject: 60,
-  derivative: 36,
+  derivative: 42,
   varietyHeading: 24,
   processing: 20,
   ingredient: 14,
   qualifier: 7,
+  cooking: 5,
   classHeading: 4,
   implied: 4,
   clause: 4,
-  cooking: 4,
   neutral: 0,
 } as const;
 
@@ -51,7 +51,7 @@ export interface NameSegment {
   synonyms: string[];
 }
 
-const SEGMENT = /(?:\([^)]*\)?|[^,(])+/g;
+const SEGMENT = /(?:\([^)]*\)?|[^,;(])+/g;
 const PARENTHESES = /\([^)]*\)?/g;
 const SYNONYM_SEPARATOR = /,| or | and /;
 

@@ -7,11 +7,11 @@ const createStemSet = (words: string): ReadonlySet<string> =>
 
 /** A first segment that only classifies the food, which the next segment names: "Fish, cod". */
 export const CLASS_HEADING =
-  /^(fish|nuts|seeds|spices|mollusks|crustaceans|game meat|leavening agents|melons|(alcoholic |carbonated )?beverages?|snacks?|candies|desserts|cereals( ready to eat)?|fast foods?|restaurant|side dishes|frozen novelties|fungi)$/;
+  /^(fish|nuts|seeds|spices|mollusks|crustaceans|game meat|leavening agents|melons|(alcoholic |carbonated )?beverages?|snacks?|candies|desserts|cereals( ready to eat)?|fast foods?|restaurant|side dishes|fungi)$/;
 
 /** A first segment that people omit when they name a variety: "Cheese, brie". */
 export const VARIETY_HEADING =
-  /^(cheese|squash|beans|lettuce|mushrooms?|peppers?|seaweed|cabbage|noodles|bread)$/;
+  /^(cheese|squash|beans|lettuce|mushrooms?|peppers?|seaweed|cabbage|noodles)$/;
 
 export const STOP_WORDS = createStemSet('a and or of the to s as by for on includes include type');
 

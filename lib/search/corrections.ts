@@ -1,6 +1,6 @@
 import { MAX_SEQUENCE_LENGTH } from './scoreDocuments';
 import type { TermDictionary } from './termDictionary';
-import { getStem } from './words';
+import { countLetters, getStem, splitWords } from './words';
 
 export interface Correction {
   words: string[];
@@ -22,6 +22,15 @@ const TRANSPOSITION_COST = 35;
 const PHONETIC_EDIT_COST = 25;
 const SPLIT_COST = 45;
 const MIN_SPLIT_PART_LENGTH = 3;
+const DESCRIPTOR_REMOVAL_COST = 85;
+
+/** Words that people add and a food table often leaves out, as in "baby spinach". */
+const DESCRIPTORS = new Set(
+  splitWords(`
+    fresh plain natural organic ripe regular whole wild homemade baby large medium small
+    red green yellow white black brown purple fillet fillets steak slice slices sliced chopped grated
+  `)
+);
 
 /** Returns the words that start no term, alone or in sequence with their neighbours. */
 export function findUnknownWords(dictionary: TermDictionary, words: readonly string[]): string[] {
@@ -63,6 +72,13 @@ export function correctOneWord(dictionary: TermDictionary, words: readonly strin
         }))
     )
   );
+}
+
+/** Returns the query without its descriptors, if it has both descriptors and other words. */
+export function removeDescriptors(words: readonly string[]): Correction[] {
+  const remainingWords = words.filter((word) => !DESCRIPTORS.has(word));
+  const isApplicable = remainingWords.length > 0 && remainingWords.length < words.length;
+  return isApplicable ? [{ words: remainingWords, cost: DESCRIPTOR_REMOVAL_COST }] : [];
 }
 
 function isInMatchedSequence(
@@ -150,11 +166,12 @@ function getPhoneticKey(word: string): string {
 /** Returns each way to read `word` as two terms, as in "peanutbutter" or "omega3". */
 function splitJoinedWord(dictionary: TermDictionary, word: string): Correction[] {
   const corrections: Correction[] = [];
-  for (let offset = MIN_SPLIT_PART_LENGTH; offset < word.length; offset += 1) {
+  for (let offset = 1; offset < word.length; offset += 1) {
     const head = word.slice(0, offset);
     const tail = word.slice(offset);
+    if (countLetters(head) < MIN_SPLIT_PART_LENGTH) continue;
     if (dictionary.hasWord(head) && dictionary.hasWord(tail)) {
-      const cost = tail.length < MIN_SPLIT_PART_LENGTH ? 2 * SPLIT_COST : SPLIT_COST;
+      const cost = countLetters(tail) < MIN_SPLIT_PART_LENGTH ? 2 * SPLIT_COST : SPLIT_COST;
       corrections.push({ words: [head, tail], cost });
     }
   }

@@ -24,7 +24,7 @@ export const INGREDIENT_RULES: readonly Condition[] = [
     except: 'prepared, cooked, oats regular and quick',
   },
   { groups: [GROUP.dairy], name: 'dried, milk dry, anhydrous' },
-  { families: ['Eggs'], name: 'frozen' },
+  { families: ['Eggs'], name: 'frozen, yolk' },
   { groups: [GROUP.vegetables], name: 'dried', except: 'packed in oil' },
   { groups: [GROUP.fats], title: 'shortening, lard, tallow, fat, grease, drippings, lecithin' },
   {
@@ -33,7 +33,9 @@ export const INGREDIENT_RULES: readonly Condition[] = [
       yeast extract, sofrito, wasabi, papad, lemon grass, coconut cream, bacon bits,
       cheese topping, cooking wine, puff shell`,
   },
-  { name: 'canned liquid, desiccated creamed, grape leaves raw, coconut milk frozen' },
+  {
+    name: 'canned liquid, desiccated creamed, grape leaves raw, coconut milk frozen, coconut milk raw',
+  },
 ];
 
 /** Products that nobody takes as a source of nutrients, or that are supplements in a bottle. */
@@ -63,7 +65,7 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
     except: `olive, canola, soybean salad, corn, peanut, sesame, sunflower, safflower, coconut,
       avocado, grapeseed, walnut, flaxseed, spread`,
   },
-  { families: ['Oils and cooking fats'], name: 'hydrogenated' },
+  { families: ['Oils and cooking fats'], name: 'hydrogenated, sliced flaxseed' },
   { groups: BUTCHER_GROUPS, families: ['Oils and cooking fats'] },
   { groups: BUTCHER_GROUPS, families: ['Organ meats'], except: 'liver' },
   {
@@ -78,7 +80,19 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
       ostrich, guinea hen, pheasant, grouse, quail, squab, goose`,
   },
   // These are export specifications that repeat the domestic cuts.
-  { groups: [GROUP.beef], name: 'new zealand' },
+  { groups: BUTCHER_GROUPS, name: 'new zealand' },
+  {
+    families: ['Ham and deli meats', 'Sausages and bacon', 'Organ meats'],
+    name: 'spread, jellied, scrapple, truffle',
+  },
+  {
+    groups: [GROUP.seafood],
+    name: 'eel, bluefin, turbot, pompano, greenland, cod atlantic canned',
+  },
+  {
+    groups: [GROUP.baked],
+    name: 'keikitos, pastelitos, salvadoran, paratha, rice bran, bread protein',
+  },
   {
     groups: [GROUP.sausages],
     title: `loaf, beerwurst, brotwurst, bockwurst, swisswurst, yachtwurst, cheesefurter,
@@ -129,7 +143,7 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
       pike, frog, jellyfish, turtle, abalone, cuttlefish, whelk, conch, snail, caviar, roe`,
   },
   { groups: [GROUP.grains], name: 'triticale, corn grain, wheat sprouted' },
-  { name: 'rennin, incaparina, syrups sorghum, sugars maple, carob, keikitos' },
+  { name: 'rennin, incaparina, syrups sorghum, sugars maple, carob' },
 ];
 
 /** Forms that are cooked, heated or soaked before eating. */

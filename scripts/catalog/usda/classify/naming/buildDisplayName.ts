@@ -32,6 +32,7 @@ const SHELF_NOUNS: readonly { shelf: RegExp; noun: string; completeTitle: RegExp
     noun: 'cereal',
     completeTitle: /cereal|farina|germ|granola|grits|oat bran|oatmeal|oats$|puffed/i,
   },
+  { shelf: /^GARDENBURGER/, noun: 'Burger', completeTitle: /burger/i },
   { shelf: /^ARCHWAY/, noun: 'Cookies', completeTitle: /cookie|macaroon|snaps/i },
 ];
 

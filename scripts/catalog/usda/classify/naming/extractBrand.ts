@@ -11,12 +11,15 @@ const MAKERS = `ABBOTT NUTRITION, ABBOTT, ARCHWAY Home Style Cookies, ARIZONA, B
   MARS, McDONALD'S, MINUTE MAID, MOM'S BEST, MORNINGSTAR FARMS, MOTTS, NABISCO,
   NATURE'S PATH, NESTLE, OCEAN SPRAY, OLD EL PASO, PAPA JOHN'S, PEPSICO QUAKER, PILLSBURY,
   PIZZA HUT, POST, PREGO Pasta, PROGRESSO, QUAKER OATS, QUAKER, RALSTON, SILK, SNAPPLE,
-  SUN COUNTRY, SWANSON BROTH, SWANSON, THE COCA-COLA COMPANY, COCA-COLA, UNILEVER, Vitasoy USA,
+  SUN COUNTRY, SWANSON BROTH, SWANSON, COCA-COLA, UNILEVER, Vitasoy USA,
+  Organic Nasoya, Nasoya, Azumaya, SMART SOUP, ICELANDIC, AMBER,
   WENDY'S, WORTHINGTON, FRANCO-AMERICAN, TOSTITOS, FRITO'S, Microwavable Bowls, Microwaveable Bowls,
   Fast foods, Fast food, Pizza Chain, Restaurant, family style, School Lunch`;
 
 const MAKER_PATTERN = new RegExp(`^(${buildAlternation(MAKERS)})(?: |$)`, 'i');
-const CUISINE_PATTERN = /^(Chinese|Italian|Latino|Mexican)$/;
+
+/** Cuisines and dietary ranges, which precede the product's own name. */
+const RANGE_PATTERN = /^(Chinese|Italian|Latino|Mexican|(sugar|gluten)[- ]free( bakery)?)$/i;
 
 export interface BrandMatch {
   brands: string[];
@@ -27,7 +30,7 @@ export interface BrandMatch {
 function startsWithLabel(segments: readonly string[], hasBrand: boolean): boolean {
   if (segments.length < 2) return false;
   const [first, second] = segments;
-  if (CUISINE_PATTERN.test(first)) return true;
+  if (RANGE_PATTERN.test(first)) return true;
   return !/[a-z]{2}/.test(first) && (!hasBrand || /^[A-Z0-9]/.test(second));
 }
 

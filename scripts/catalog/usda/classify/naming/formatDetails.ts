@@ -62,9 +62,12 @@ const TRAILING_DETAILS =
   compileWords(`made from, made with, principal use, principal uses, includes,
   vitamin, choice, select, prime, australian, new zealand, ready to eat`);
 
+const LAST_RANK = LEADING_DETAILS.length + 1;
+const INGREDIENT_LIST_PATTERN = /^made (with|from) .*(flour|starch|coconut|peanut butter)$/;
+
 function getDetailRank(detail: string): number {
   const text = normalizeText(detail);
-  if (TRAILING_DETAILS.test(text)) return LEADING_DETAILS.length + 1;
+  if (TRAILING_DETAILS.test(text)) return LAST_RANK;
   const index = LEADING_DETAILS.findIndex((pattern) => pattern.test(text));
   return index < 0 ? LEADING_DETAILS.length : index;
 }
@@ -93,9 +96,17 @@ export function formatDetails(segments: readonly string[]): string[] {
   const details = segments
     .filter((segment) => !NOISE_SEGMENTS.has(segment.toLowerCase()))
     .map(rewriteSegment);
-  return [...new Set(details)]
-    .filter((detail) => detail !== '' && !isImplied(detail, details))
-    .map((detail) => ({ detail, rank: getDetailRank(detail) }))
+  const keptDetails = [...new Set(details)].filter(
+    (detail) => detail !== '' && !isImplied(detail, details)
+  );
+
+  // An ingredient list ("made with rice flour, corn starch") stays whole, in its own order.
+  const listIndex = keptDetails.findIndex((detail) => INGREDIENT_LIST_PATTERN.test(detail));
+  return keptDetails
+    .map((detail, index) => ({
+      detail,
+      rank: listIndex >= 0 && index >= listIndex ? LAST_RANK : getDetailRank(detail),
+    }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ detail }) => detail);
 }

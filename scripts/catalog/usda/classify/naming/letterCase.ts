@@ -9,7 +9,7 @@ const PROPER_NOUNS = `${ACRONYMS}, Alaska, Alaska Native, American, Anjou, Apach
   Monterey Jack, Navajo, New England, New Zealand, Northern Plains Indians, Pacific, Pekin, Polish,
   Red Delicious, Russian, Salvadoran, Shoshone Bannock, Spanish, Swiss, Tahitian, Thompson,
   Thousand Island, Valencia, Vienna, Virginia, Wagyu, Worcestershire, KFC, USA, UV,
-  T-bone, O'Brien`;
+  T-bone, Arizona, West Indian, TLC, O'Brien`;
 
 const PROPER_NOUN_PATTERN = new RegExp(`\\b(${buildAlternation(PROPER_NOUNS)})\\b`, 'gi');
 const SPELLING_BY_LOWER_CASE = new Map(

@@ -129,7 +129,7 @@ const RULES_BY_ANIMAL = new Map([
 const IMPLIED_SEGMENTS = new Set(
   splitList(`fresh, cured, domestic, domesticated, retail parts, from retail parts, retail cuts, loin,
     short loin, round, rib, chuck, plate, eye, rib eye, shortribs, backribs, tip round, top loin,
-    striploin, plate steak, america's beef roast`)
+    striploin, plate steak, cornish game hens, denver cut, america's beef roast`)
 );
 
 function findTemplate(animal: string, segments: readonly string[]): string {

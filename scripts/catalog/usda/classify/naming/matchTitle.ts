@@ -7,7 +7,8 @@ import { compileWords, splitList } from '../wordList';
 const SHELF_WORDS = new Set(
   splitList(`alcoholic beverage, alcoholic beverages, beverage, beverages, candies, cereals,
     cereals ready to eat, crustaceans, desserts, fish, formulated bar, frozen novelties, fungi,
-    game meat, leavening agents, mollusks, nuts, seeds, snack, snacks, soups, spices`)
+    game meat, leavening agents, mollusks, nuts, seeds, snack, snacks, soups,
+    low sodium soups, spices`)
 );
 
 interface TitleRule {
@@ -63,14 +64,14 @@ function removeRepeatedNoun(title: string): string {
 }
 
 const PRODUCT_NOUNS =
-  compileWords(`bar, bread, cereal, chicken, chili, chips, cookie, cracker, drink,
+  compileWords(`bar, bites, bread, cereal, chicken, chili, chips, cookie, cracker, drink,
   granola, mix, oatmeal, pancake, pastries, pizza, roll, sandwich, sauce, shake, shrimp, soup, soymilk,
-  tea, tofu, waffle, water, cola`);
+  tea, tofu, waffle, water, cola, graham, milk, wafer, wrap, pops, eggo`);
 
 /** Finds the segment that names a branded product, as "soymilk" does in "Plain, soymilk". */
 function findProductIndex(keys: readonly string[]): number {
   const index = keys.findIndex(
-    (key) => PRODUCT_NOUNS.test(key) && !/\b(with|without|from|and) /.test(key)
+    (key) => PRODUCT_NOUNS.test(key) && !/\b(with|without|from|and|to) /.test(key)
   );
   return index < 0 || PRODUCT_NOUNS.test(keys[0]) ? 0 : index;
 }

@@ -156,6 +156,7 @@ export const PANTRY_TITLE_RULES: Record<string, string> = {
 
   'pizza, cheese topping': 'Cheese pizza',
   'pizza, pepperoni topping': 'Pepperoni pizza',
+  'fish, hand battered': 'Battered fish',
   'submarine sandwich': 'Sub sandwich',
   'potato, french fried in vegetable oil': 'French fries',
   'corn-based, extruded, chips|cones': 'Corn $2',

@@ -4,13 +4,15 @@ const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/ ?\((includes?|may |formerly)[^)]*\)/gi, ''],
   [/assorted brands including [^,]*,/i, ''],
   [/USDA Commodity( Food)?,?( Bakery,)?/, ''],
-  [/\b(broilers? or fryers|broiler|variety meats and by-products|all classes|imported),/gi, ''],
+  [/variety meats and by-products,?/, ''],
+  [/\b(broilers? or fryers|broiler|all classes|imported),/gi, ''],
   [/,? from whole( bird)?(?=,)/i, ''],
   [/^Cabbage, chinese \((.*?)\)/, 'Cabbage, $1'],
   [/, all \(gin, rum, vodka, whiskey\)/, ', all,'],
   [/\bWEND'YS/, "WENDY'S"],
   [/\bP REGO/, 'PREGO'],
   [/MARS SNACKFOOD US|M&M MARS/, 'MARS'],
+  [/THE COCA-COLA company/i, 'COCA-COLA'],
   [/Flavored with Meat/, 'Meat-Flavored'],
   [/boiled\. drained/, 'boiled, drained'],
   [/boiled, drained, or baked/, 'boiled or baked'],
@@ -23,7 +25,7 @@ const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\b(low|reduced)-(sodium|calorie|fat)\b/gi, '$1 $2'],
   [/(?<!-)\b(fat|sugar) free\b/gi, '$1-free'],
   [/\b(dry|oil) roasted\b/gi, '$1-roasted'],
-  [/\bready[- ]to ?[- ](serve|drink|eat|heat|feed)\b/gi, 'ready to $1'],
+  [/\bready ?[- ]to ?[- ](serve|drink|eat|heat|feed)\b/gi, 'ready to $1'],
 ];
 
 /** Matches a comma or semicolon that is outside parentheses. */

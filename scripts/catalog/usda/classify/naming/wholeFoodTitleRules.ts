@@ -67,7 +67,7 @@ export const WHOLE_FOOD_TITLE_RULES: Record<string, string> = {
   'balsam-pear, pods': 'Bitter melon',
   broadbeans: 'Fava beans',
   'broccoli, chinese': 'Chinese broccoli',
-  'broccoli|pumpkin|taro|wasabi, leaves|stalks|flowers|shoots|root': '$0 $1',
+  'broccoli|fireweed|pumpkin|taro|wasabi, leaves|stalks|flowers|shoots|root': '$0 $1',
   'cabbage, kimchi': 'Kimchi',
   'cabbage, pak-choi': 'Bok choy',
   'cabbage, pe-tsai': 'Napa cabbage',

@@ -14,7 +14,7 @@ export const INGREDIENT_RULES: readonly Condition[] = [
   },
   { name: 'condensed, instant', except: 'prepared, cooked' },
   {
-    name: 'isolate, unprepared, unbaked, not reconstituted, industrial, as purchased',
+    name: 'isolate, unprepared, unbaked, not reconstituted, industrial, as purchased, as packaged',
     except: 'industrial and retail',
   },
   { name: 'dough', except: 'baked' },
@@ -73,7 +73,7 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
     title: `duck liver, goose liver, lamb liver, pork liver, turkey liver, pate, skin,
       chicken back, turkey back, neck, jowl, salt pork, hocks`,
   },
-  { groups: BUTCHER_GROUPS, name: 'game meat', except: 'bison' },
+  { groups: BUTCHER_GROUPS, name: 'game meat', except: 'bison ground' },
   {
     groups: BUTCHER_GROUPS,
     name: `mechanically, carcass, wild, wagyu, stewing, capon, breakfast strips, dove, emu,
@@ -87,7 +87,8 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
   },
   {
     groups: [GROUP.seafood],
-    name: 'eel, bluefin, turbot, pompano, greenland, cod atlantic canned',
+    name: `eel, bluefin, bluefish, sablefish, turbot, pompano, greenland, mackerel king,
+      cod atlantic canned, crayfish, spiny lobster`,
   },
   {
     groups: [GROUP.baked],

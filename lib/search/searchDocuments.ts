@@ -1,4 +1,3 @@
-import { scoreDocuments, type DocumentScores, type SearchIndex } from './scoreDocuments';
 import {
   correctOneWord,
   correctUnknownWords,
@@ -6,6 +5,7 @@ import {
   removeDescriptors,
   type Correction,
 } from './corrections';
+import { scoreDocuments, type DocumentScores, type SearchIndex } from './scoreDocuments';
 import { splitWords } from './words';
 
 export interface DocumentSearchResult {

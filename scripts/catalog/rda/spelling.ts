@@ -1,3 +1,5 @@
+import { capitalizeFirst } from '../usda/classify/naming/letterCase';
+
 const PROPER_NAMES = [
   'Alaska',
   'Antarctic',
@@ -66,7 +68,7 @@ export function toSentenceCase(text: string): string {
   const recased = text
     .toLowerCase()
     .replace(PROPER_NAME_PATTERN, (name) => PROPER_NAME_BY_LOWER_CASE.get(name) ?? name);
-  return recased.charAt(0).toUpperCase() + recased.slice(1);
+  return capitalizeFirst(recased);
 }
 
 /** Corrected words are returned in lower case. */

@@ -1,12 +1,12 @@
 import { REFERENCE_AMOUNTS } from '../../referenceAmounts';
 import type { SourceFood } from '../../source';
 import { splitSegments } from '../segments';
-import { toSentenceCase } from '../spelling';
 import { FORM_RULES } from './formRules';
 import { getFinalPreparation, getPreparation } from './preparation';
 import { type Category, findRuleMatch, type FoodTraits, type RuleMatch } from './rule';
 import { FORTIFIED_WORDS, ORDINARY_SEGMENTS, SEASONED_WORDS } from './terms';
-import { getDefaultTitle, getSubtitle } from './titles';
+import { fillTitleTemplate, getDefaultTitle, getSubtitle } from './titles';
+import { getVariantKey } from './variantKeys';
 
 type Classification = Pick<
   SourceFood,
@@ -43,7 +43,6 @@ export function classifyFood(
     plainForm,
     segments.filter((segment) => !match?.terms.includes(segment))
   );
-  const sharedVariantKey = form.title === plainForm.title ? match?.variantKey : undefined;
   const hasAnyWord = (words: readonly string[]): boolean =>
     words.some((word) => koreanName.includes(word));
   const isSeasoned = form.addedSugarsRule === 'none' && hasAnyWord(SEASONED_WORDS);
@@ -55,9 +54,9 @@ export function classifyFood(
       : segments.slice(1).join(', '),
     group: form.group,
     family: form.family,
-    variantKey: sharedVariantKey ?? form.title.toLowerCase(),
+    variantKey: getVariantKey(form.title),
     serving: { label: null, grams: REFERENCE_AMOUNTS[form.kind] },
-    isEveryday: englishName !== null && isEverydayForm(category, match, segments),
+    isEveryday: englishName !== null && isEverydayForm(match, segments),
     isPlant: form.isPlant,
     isFortified: hasAnyWord(FORTIFIED_WORDS),
     addedSugarsRule: isSeasoned ? 'unknown' : form.addedSugarsRule,
@@ -72,22 +71,18 @@ function applyFormRules(plainForm: FoodForm, segments: readonly string[]): FoodF
       terms.some((term) => segments.includes(term)) ||
       preparations.some((preparation) => preparation === finalPreparation);
     if (isStated && kinds.includes(form.kind)) {
-      form = { ...form, ...traits, title: toSentenceCase(title.replace('*', form.title)) };
+      form = { ...form, ...traits, title: fillTitleTemplate(title, form.title) };
     }
   }
   return form;
 }
 
 /** An allow-list: any unlisted segment, such as a cultivar, grade or organ, excludes the food. */
-function isEverydayForm(
-  category: Category,
-  match: RuleMatch | undefined,
-  segments: readonly string[]
-): boolean {
+function isEverydayForm(match: RuleMatch | undefined, segments: readonly string[]): boolean {
   if (!match?.isEveryday) return false;
 
   const details = segments.slice(1).filter((segment) => !match.terms.includes(segment));
   const preparation = getFinalPreparation(details);
-  if (preparation && !category.everydayPreparations.includes(preparation)) return false;
+  if (preparation && !match.everydayPreparations.includes(preparation)) return false;
   return details.every((segment) => getPreparation(segment) || ORDINARY_SEGMENTS.includes(segment));
 }

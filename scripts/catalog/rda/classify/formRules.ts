@@ -89,6 +89,7 @@ export const FORM_RULES: readonly FormRule[] = [
   },
 
   { kinds: ['dryGrain'], preparations: ['cooked'], traits: { kind: 'cookedGrain' } },
+  { kinds: ['dryGrain'], terms: ['미음'], title: '* gruel', traits: { kind: 'cookedHotCereal' } },
   {
     kinds: ['dryGrain'],
     preparations: ['porridge'],
@@ -102,6 +103,7 @@ export const FORM_RULES: readonly FormRule[] = [
     traits: { family: 'Flour and bran', kind: 'flour' },
   },
   { kinds: ['dryPasta'], preparations: ['cooked'], traits: { kind: 'cookedPasta' } },
+  { kinds: ['dryBeans'], terms: ['볶은것'], traits: { kind: 'nuts' } }, // Roasted
   { kinds: ['dryBeans'], preparations: ['raw', 'cooked'], traits: { kind: 'cookedBeans' } },
   {
     kinds: ['nuts'],
@@ -156,7 +158,12 @@ export const FORM_RULES: readonly FormRule[] = [
     title: 'Dried *',
     traits: { kind: 'driedMeat' },
   },
-  { kinds: SEAFOOD, preparations: ['smoked', 'salted'], traits: { kind: 'smokedSeafood' } },
+  {
+    kinds: SEAFOOD,
+    terms: ['반건조', '조미반건조', '소금에 절여 반건조'], // Semi-dried
+    preparations: ['smoked', 'salted'],
+    traits: { kind: 'smokedSeafood' },
+  },
   {
     kinds: SEAFOOD,
     preparations: ['cooked', 'fried', 'canned'],
@@ -168,6 +175,11 @@ export const FORM_RULES: readonly FormRule[] = [
     preparations: ['dried', 'powder'],
     title: 'Dry *',
     traits: { kind: 'instantCoffeeOrTea' },
+  },
+  {
+    kinds: ['instantCoffeeOrTea', 'drinkPowder'],
+    preparations: ['cooked'],
+    traits: { kind: 'beverage' },
   },
   { kinds: ['soup'], preparations: ['powder'], title: '* mix', traits: { kind: 'drySoupMix' } },
   {

@@ -17,13 +17,14 @@ export interface FoodTraits {
 
 /**
  * English titles by name pattern. A pattern is the first segment of a Korean name, then any other
- * segments that the name must have: "호박, 쥬키니" matches "호박, 쥬키니, 생것".
+ * segments that the name must have: "호박, 쥬키니" matches "호박, 쥬키니, 생것". A term without
+ * parentheses also matches a segment that has them.
  */
 type TitlesByPattern = Readonly<Record<string, string>>;
 
 export interface FoodRule extends Partial<FoodTraits> {
-  /** Groups all of the rule's foods. By default each title is its own variant group. */
-  variantKey?: string;
+  /** Replaces the category's list. */
+  everydayPreparations?: readonly Preparation[];
   /** Foods that shops in English-speaking countries commonly sell. */
   everyday?: TitlesByPattern;
   others?: TitlesByPattern;
@@ -33,6 +34,7 @@ export interface FoodRule extends Partial<FoodTraits> {
 export interface Category {
   name: string;
   defaults: FoodTraits;
+  /** A food whose name states another preparation is not everyday. */
   everydayPreparations: readonly Preparation[];
   /** English names start with a species, which a subtitle keeps when a rule sets the title. */
   hasSpeciesNames?: boolean;
@@ -44,8 +46,8 @@ export interface RuleMatch {
   /** The pattern's segments. */
   terms: readonly string[];
   traits: Partial<FoodTraits>;
-  variantKey: string | undefined;
   isEveryday: boolean;
+  everydayPreparations: readonly Preparation[];
 }
 
 /** Returns the matching pattern that has the most terms; the first one wins a tie. */
@@ -53,14 +55,26 @@ export function findRuleMatch(
   category: Category,
   segments: readonly string[]
 ): RuleMatch | undefined {
-  const nameTerms = segments.map(removeParenthetical);
+  const nameTerms = [...segments.map(removeParenthetical), ...segments];
   const matches: RuleMatch[] = [];
 
-  for (const { everyday = {}, others = {}, variantKey, ...traits } of category.rules) {
+  for (const rule of category.rules) {
+    const {
+      everyday = {},
+      others,
+      everydayPreparations = category.everydayPreparations,
+      ...traits
+    } = rule;
     for (const [pattern, title] of Object.entries({ ...everyday, ...others })) {
       const terms = pattern.split(', ');
       if (terms[0] === nameTerms[0] && terms.every((term) => nameTerms.includes(term))) {
-        matches.push({ title, terms, traits, variantKey, isEveryday: pattern in everyday });
+        matches.push({
+          title,
+          terms,
+          traits,
+          isEveryday: pattern in everyday,
+          everydayPreparations,
+        });
       }
     }
   }

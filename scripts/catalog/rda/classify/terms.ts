@@ -17,6 +17,8 @@ export const ORDINARY_SEGMENTS: readonly string[] = [
   '씨 포함', // With seeds
   '고형물', // Drained solids
   '살코기', // Lean
+  '난백', // Egg white
+  '난황', // Egg yolk
   '유지', // In oil
   '소금첨가', // With salt
   '수입산', // Imported

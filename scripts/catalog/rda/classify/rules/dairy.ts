@@ -54,7 +54,7 @@ export const DAIRY: Category = {
       family: 'Cheese',
       kind: 'gratedCheese',
       addedSugarsRule: 'none',
-      everyday: { '치즈, 파르메산': 'Parmesan' },
+      everyday: { '치즈, 파르메산(파마산)': 'Parmesan' },
     },
     {
       family: 'Cheese',

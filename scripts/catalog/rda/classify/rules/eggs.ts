@@ -12,7 +12,7 @@ export const EGGS: Category = {
   everydayPreparations: ['raw', 'cooked'],
   rules: [
     {
-      everyday: { 달걀: 'Egg', '달걀, 수란': 'Egg', '달걀, 부침': 'Egg' },
+      everyday: { 달걀: 'Egg', '달걀, 수란': 'Egg', '달걀, 부침(달걀프라이)': 'Egg' },
       others: {
         거위알: 'Goose egg',
         기러기알: 'Wild goose egg',

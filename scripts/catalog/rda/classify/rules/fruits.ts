@@ -57,6 +57,13 @@ export const FRUITS: Category = {
         무화과: 'Figs',
         복숭아: 'Peaches',
         포도: 'Grapes',
+        구스베리: 'Gooseberries',
+        롱안: 'Longans',
+        블랙커런트: 'Black currants',
+        비파: 'Loquats',
+        엘더베리: 'Elderberries',
+        오디: 'Mulberries',
+        오렴자: 'Star fruit',
         버찌: 'Korean wild cherries',
       },
     },
@@ -77,7 +84,7 @@ export const FRUITS: Category = {
         '대추야자, 말린것': 'Dates',
         '살구, 말린것': 'Dried apricots',
         '무화과, 수입산, 말린것': 'Dried figs',
-        '자두, 대석, 말린것': 'Prunes',
+        '자두, 말린것': 'Prunes',
       },
       others: {
         '감, 감말랭이': 'Dried persimmons',
@@ -132,7 +139,7 @@ export const FRUITS: Category = {
       },
     },
     {
-      family: 'Juice',
+      family: 'Condiments and dips',
       kind: 'lemonJuice',
       others: {
         '라임 주스': 'Lime juice',

@@ -9,15 +9,16 @@ export const MEATS: Category = {
     isPlant: false,
     addedSugarsRule: 'none',
   },
-  everydayPreparations: ['raw', 'cooked'],
+  everydayPreparations: ['cooked'],
   rules: [
     {
-      variantKey: 'beef',
       everyday: {
         '소고기, 갈비': 'Beef ribs',
+        '소고기, 목심(목심살)': 'Beef chuck roll',
         '소고기, 목심': 'Beef chuck roll',
         '소고기, 사태': 'Beef shank',
         '소고기, 설도': 'Beef bottom round',
+        '소고기, 안심(안심살)': 'Beef tenderloin',
         '소고기, 안심': 'Beef tenderloin',
         '소고기, 등심': 'Beef loin',
         '소고기, 양지': 'Beef brisket',
@@ -28,7 +29,6 @@ export const MEATS: Category = {
       },
     },
     {
-      variantKey: 'pork',
       everyday: {
         '돼지고기, 갈비': 'Pork shoulder ribs',
         '돼지고기, 뒷다리': 'Pork leg',
@@ -42,7 +42,6 @@ export const MEATS: Category = {
       },
     },
     {
-      variantKey: 'lamb',
       everyday: {
         '어린양고기, 갈비': 'Lamb rib',
         '어린양고기, 다리': 'Lamb leg',
@@ -51,7 +50,6 @@ export const MEATS: Category = {
       },
     },
     {
-      variantKey: 'veal',
       everyday: {
         '송아지고기, 갈비': 'Veal rib',
         '송아지고기, 등심': 'Veal loin',
@@ -64,6 +62,8 @@ export const MEATS: Category = {
       everyday: {
         '닭고기, 가슴': 'Chicken breast',
         '닭고기, 날개': 'Chicken wing',
+        '닭고기, 다리(넓적다리)': 'Chicken thigh',
+        '닭고기, 다리(아랫다리)': 'Chicken drumstick',
         '닭고기, 다리': 'Chicken leg',
         닭고기: 'Chicken',
         오리고기: 'Duck',
@@ -81,11 +81,11 @@ export const MEATS: Category = {
       everyday: {
         '소 부산물, 간': 'Beef liver',
         '닭 부산물, 간': 'Chicken liver',
-        '돼지 부산물, 간': 'Pork liver',
         '송아지 부산물, 간': 'Veal liver',
-        '어린양 부산물, 간': 'Lamb liver',
       },
       others: {
+        '돼지 부산물, 간': 'Pork liver',
+        '어린양 부산물, 간': 'Lamb liver',
         '거위 부산물, 간': 'Goose liver',
         '소 부산물, 신장': 'Beef kidney',
         '소 부산물, 심장': 'Beef heart',
@@ -106,14 +106,14 @@ export const MEATS: Category = {
       family: 'Sausages and bacon',
       kind: 'rawBacon',
       addedSugarsRule: 'unknown',
-      everyday: { 베이컨: 'Bacon' },
+      others: { 베이컨: 'Bacon' },
     },
     {
       family: 'Sausages and bacon',
       kind: 'luncheonMeat',
       addedSugarsRule: 'unknown',
       everyday: {
-        '소시지, 위너': 'Vienna sausage',
+        '소시지, 위너(비엔나)소시지': 'Vienna sausage',
         '소시지, 이탈리안소시지': 'Italian sausage',
         '소시지, 프랑크푸르트소시지': 'Frankfurter',
       },

@@ -16,7 +16,8 @@ export const NUTS: Category = {
         '개암, 헤이즐넛': 'Hazelnuts',
         땅콩: 'Peanuts',
         '마카다미아, 조미': 'Macadamia nuts',
-        밤: 'Chestnuts',
+        '밤, 삶은것': 'Chestnuts',
+        '밤, 구운것': 'Chestnuts',
         브라질너트: 'Brazil nuts',
         삼씨: 'Hemp seeds',
         아마씨: 'Flaxseed',
@@ -32,6 +33,7 @@ export const NUTS: Category = {
         호두: 'Walnuts',
         호박씨: 'Pumpkin seeds',
       },
+      others: { 밤: 'Chestnuts', 도토리: 'Acorns', 연씨: 'Lotus seeds', 은행: 'Ginkgo nuts' },
     },
     { kind: 'nutFlour', everyday: { 코코넛: 'Coconut' } },
     {

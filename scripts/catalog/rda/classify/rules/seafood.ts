@@ -9,7 +9,7 @@ export const SEAFOOD: Category = {
     isPlant: false,
     addedSugarsRule: 'none',
   },
-  everydayPreparations: ['raw', 'frozen', 'cooked', 'canned', 'smoked'],
+  everydayPreparations: ['cooked', 'canned', 'smoked'],
   hasSpeciesNames: true,
   rules: [
     {
@@ -40,6 +40,7 @@ export const SEAFOOD: Category = {
         '대구, 은대구': 'Sablefish',
         멸치: 'Anchovies',
         넙치: 'Olive flounder',
+        송어: 'Masu salmon',
         복어: 'Pufferfish',
         볼락: 'Rockfish',
         상어: 'Shark',
@@ -68,7 +69,6 @@ export const SEAFOOD: Category = {
         '게, 대게': 'Crab',
         '게, 왕게': 'Crab',
         '새우, 흰다리새우': 'Shrimp',
-        오징어: 'Squid',
         '문어, 참문어': 'Octopus',
       },
       others: {
@@ -93,6 +93,7 @@ export const SEAFOOD: Category = {
         개불: 'Spoon worm',
         게: 'Crab',
         군소: 'Sea hare',
+        오징어: 'Squid',
         꼴뚜기: 'Squid',
         한치: 'Squid',
         '오징어, 갑오징어': 'Cuttlefish',
@@ -165,5 +166,12 @@ export const SEAFOOD: Category = {
       addedSugarsRule: 'unknown',
       others: { '다랑어, 가다랑어 육수, 농축': 'Tuna broth concentrate' },
     },
+    { family: 'Shellfish', kind: 'cookedSeafood', everyday: { '오징어, 구운것': 'Squid' } },
+    {
+      family: 'Shellfish',
+      kind: 'driedMeat',
+      others: { '오징어, 조미, 구운것': 'Dried squid', '새우, 껍질': 'Shrimp shells' },
+    },
+    { kind: 'driedMeat', others: { '상어, 지느러미': 'Shark fin' } },
   ],
 };

@@ -79,7 +79,12 @@ export const SEASONINGS: Category = {
       kind: 'majorCondiment',
       isPlant: true,
       everyday: { '간장, 양조': 'Soy sauce' },
-      others: { 간장: 'Soy sauce', '데리야끼 소스': 'Teriyaki sauce' },
+      others: {
+        간장: 'Soy sauce',
+        된장: 'Doenjang',
+        미소: 'Miso',
+        '데리야끼 소스': 'Teriyaki sauce',
+      },
     },
     {
       family: 'Soy and fish sauces',
@@ -94,8 +99,6 @@ export const SEASONINGS: Category = {
       others: {
         고추장: 'Gochujang',
         초고추장: 'Gochujang',
-        된장: 'Doenjang',
-        미소: 'Miso',
         쌈장: 'Ssamjang',
         청국장: 'Cheonggukjang',
         두반장: 'Chili bean paste',
@@ -118,7 +121,7 @@ export const SEASONINGS: Category = {
       },
     },
     {
-      family: 'Condiments and dips',
+      family: 'Soy and fish sauces',
       kind: 'minorCondiment',
       others: { '우스터 소스': 'Worcestershire sauce' },
     },

@@ -9,7 +9,7 @@ export const SEAWEEDS: Category = {
     isPlant: true,
     addedSugarsRule: 'none',
   },
-  everydayPreparations: ['raw', 'cooked'],
+  everydayPreparations: [],
   rules: [
     {
       others: { 김: 'Laver', 다시마: 'Kelp', 미역: 'Wakame', 톳: 'Hijiki', 곰피: 'Gompi seaweed' },

@@ -9,7 +9,7 @@ export const STARCHES: Category = {
     isPlant: true,
     addedSugarsRule: 'none',
   },
-  everydayPreparations: ['raw', 'cooked'],
+  everydayPreparations: ['cooked'],
   rules: [
     {
       everyday: {
@@ -24,7 +24,7 @@ export const STARCHES: Category = {
     {
       family: 'Root vegetables',
       kind: 'vegetable',
-      everyday: { 돼지감자: 'Jerusalem artichokes', 히카마: 'Jicama' },
+      everyday: { 돼지감자: 'Jerusalem artichokes', 히카마: 'Jicama', '히카마, 생것': 'Jicama' },
       others: { 곤약: 'Konjac' },
     },
     {
@@ -68,5 +68,6 @@ export const STARCHES: Category = {
       addedSugarsRule: 'unknown',
       others: { 칡즙: 'Arrowroot juice' },
     },
+    { kind: 'driedFruit', others: { '고구마, 말린것': 'Dried sweet potatoes' } },
   ],
 };

@@ -18,14 +18,13 @@ export const TEAS: Category = {
         홍차: 'Black tea',
         우롱차: 'Oolong tea',
         카모마일차: 'Chamomile tea',
-        '커피, 아메리카노': 'Coffee',
+        '커피, 아메리카노(2샷)': 'Coffee',
         '커피, 원두': 'Coffee',
       },
     },
     { kind: 'spirits', addedSugarsRule: 'none', others: { '커피, 에스프레소': 'Espresso' } },
     {
       others: {
-        '커피, 커피가루': 'Instant coffee',
         '홍차, 레몬': 'Lemon tea',
         '홍차, 복숭아': 'Peach tea',
         오미자차: 'Omija tea',
@@ -36,11 +35,7 @@ export const TEAS: Category = {
       isPlant: false,
       others: {
         '커피, 캔': 'Canned coffee',
-        '커피, 설탕, 크림': 'Coffee with creamer',
-        카페라테: 'Latte',
-        녹차라테: 'Green tea latte',
         '홍차, 밀크티': 'Milk tea',
-        '코코아, 밀크코코아, 물에 탄것': 'Hot cocoa',
       },
     },
     {
@@ -58,7 +53,20 @@ export const TEAS: Category = {
     {
       family: 'Jams and sweet spreads',
       kind: 'honeyOrJam',
-      others: { 생강청: 'Ginger tea preserve', 유자청: 'Yuzu tea preserve' },
+      others: { 사과차: 'Apple tea', 생강청: 'Ginger tea preserve', 유자청: 'Yuzu tea preserve' },
+    },
+    {
+      kind: 'instantCoffeeOrTea',
+      others: { '커피, 커피가루': 'Instant coffee' },
+    },
+    {
+      kind: 'drinkPowder',
+      isPlant: false,
+      others: {
+        '커피, 설탕, 크림': 'Coffee mix',
+        카페라테: 'Latte mix',
+        녹차라테: 'Green tea latte mix',
+      },
     },
   ],
 };

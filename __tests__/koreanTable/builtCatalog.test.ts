@@ -5,6 +5,7 @@ import { NUTRIENT_IDS } from '@/scripts/catalog/rda/columns';
 import { listWorkbookPaths } from '@/scripts/catalog/rda/workbook';
 
 import { queryCatalog } from '../servings/queryCatalog';
+import { describeKoreanTable } from '../support/builtCatalog';
 
 const DATA_DIRECTORY = process.env.FOOD_DATA_DIR || path.join(__dirname, '../../data');
 const WORKBOOK_PATHS = listWorkbookPaths(DATA_DIRECTORY);
@@ -57,12 +58,7 @@ it('maps 130 columns to distinct nutrient ids', () => {
   expect(new Set(Object.values(NUTRIENT_IDS)).size).toBe(130);
 });
 
-if (WORKBOOK_PATHS.length === 0) {
-  console.warn(`Skipping the Korean catalog tests: ${DATA_DIRECTORY} has no rda/*.xlsx`);
-}
-const describeWithWorkbook = WORKBOOK_PATHS.length > 0 ? describe : describe.skip;
-
-describeWithWorkbook('the built catalog (needs edition 10.3 of the RDA workbook)', () => {
+describeKoreanTable('edition 10.3 in the built catalog', () => {
   it('has 3,330 Korean foods, 2,978 of them with an English name', async () => {
     const rows = await queryCatalog(
       "SELECT count(*) AS foodCount, count(local_name) AS englishNameCount FROM food WHERE table_id = 'rda'"

@@ -1,11 +1,11 @@
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { rdaSource } from '@/scripts/catalog/rda/rdaSource';
 import type { SourceFood, SourceTable } from '@/scripts/catalog/source';
 
 import { type CellContent, type Sheets, writeWorkbook } from './writeWorkbook';
+import { createTemporaryDirectory } from '../catalogBuild/temporaryDirectory';
 
 /** A column's section, name and unit cells, then one cell for each food. */
 export type Column = CellContent[];
@@ -37,16 +37,12 @@ export function createNameSheet({
 export async function readWorkbooks(
   workbooks: Record<string, Sheets>
 ): Promise<SourceTable | null> {
-  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'pith-rda-'));
-  try {
-    mkdirSync(path.join(dataDirectory, 'rda'));
-    for (const [fileName, sheets] of Object.entries(workbooks)) {
-      writeWorkbook(path.join(dataDirectory, 'rda', fileName), sheets);
-    }
-    return await rdaSource.readTable(dataDirectory);
-  } finally {
-    rmSync(dataDirectory, { recursive: true });
+  const dataDirectory = createTemporaryDirectory();
+  mkdirSync(path.join(dataDirectory, 'rda'));
+  for (const [fileName, sheets] of Object.entries(workbooks)) {
+    writeWorkbook(path.join(dataDirectory, 'rda', fileName), sheets);
   }
+  return rdaSource.readTable(dataDirectory);
 }
 
 /** Reads the first food of a workbook that has `columns`. */

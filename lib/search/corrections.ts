@@ -24,11 +24,13 @@ const SPLIT_COST = 45;
 const MIN_SPLIT_PART_LENGTH = 3;
 const DESCRIPTOR_REMOVAL_COST = 85;
 
-/** Words that people add and a food table often leaves out, as in "baby spinach". */
-const DESCRIPTORS = new Set(
+/** Descriptors that a food table assumes, so that the few names that have them are misleading. */
+const IMPLIED_DESCRIPTORS = splitWords('fresh plain natural organic ripe regular');
+/** Words that people add and a food table often leaves out, as in "large egg". */
+const ALL_DESCRIPTORS = IMPLIED_DESCRIPTORS.concat(
   splitWords(`
-    fresh plain natural organic ripe regular whole wild homemade baby large medium small
-    red green yellow white black brown purple fillet fillets steak slice slices sliced chopped grated
+    whole wild homemade baby large medium small red green yellow white black brown purple
+    leaf leaves fillet fillets steak slice slices sliced chopped grated
   `)
 );
 
@@ -75,8 +77,9 @@ export function correctOneWord(dictionary: TermDictionary, words: readonly strin
 }
 
 /** Returns the query without its descriptors, if it has both descriptors and other words. */
-export function removeDescriptors(words: readonly string[]): Correction[] {
-  const remainingWords = words.filter((word) => !DESCRIPTORS.has(word));
+export function removeDescriptors(words: readonly string[], hasMatches: boolean): Correction[] {
+  const descriptors = hasMatches ? IMPLIED_DESCRIPTORS : ALL_DESCRIPTORS;
+  const remainingWords = words.filter((word) => !descriptors.includes(word));
   const isApplicable = remainingWords.length > 0 && remainingWords.length < words.length;
   return isApplicable ? [{ words: remainingWords, cost: DESCRIPTOR_REMOVAL_COST }] : [];
 }

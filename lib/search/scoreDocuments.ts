@@ -31,7 +31,8 @@ export function scoreDocuments(index: SearchIndex, words: readonly string[]): Do
 
   words.forEach((word, wordIndex) => {
     // The last word is always required: it may be the "a" of "vitamin a" or the start of "onion".
-    const isOptional = STOP_WORDS.has(word) && wordIndex < words.length - 1;
+    const isLastWord = wordIndex === words.length - 1;
+    const isOptional = STOP_WORDS.has(word) && !isLastWord;
     const costs = isOptional
       ? costsByOffset[wordIndex].slice()
       : new Float64Array(baseCosts.length).fill(Infinity);
@@ -40,20 +41,11 @@ export function scoreDocuments(index: SearchIndex, words: readonly string[]): Do
     const firstStart = Math.max(0, wordIndex + 1 - MAX_SEQUENCE_LENGTH);
     for (let start = firstStart; start <= wordIndex; start += 1) {
       if (minCostByOffset[start] === Infinity) continue;
-      const isSingleWord = start === wordIndex;
-      const isExactOnly = isSingleWord && isOptional;
-      const matches = isSingleWord
-        ? dictionary.matchWord(word)
-        : dictionary.matchSequence(words.slice(start, wordIndex + 1));
-      for (const match of matches) {
-        if (isExactOnly && match.cost !== MATCH_COSTS.exact) continue;
+      for (const match of findMatches(dictionary, words.slice(start, wordIndex + 1), isLastWord)) {
         const matchMinCost = applyMatch(match, costsByOffset[start], costs);
         if (matchMinCost === Infinity) continue;
         minCost = Math.min(minCost, matchMinCost);
-        matchedTerms.add(match.matchedText);
-        if (match.cost === MATCH_COSTS.exact) {
-          match.entry.targetWords?.forEach((targetWord) => matchedTerms.add(targetWord));
-        }
+        listHighlightTerms(match).forEach((term) => matchedTerms.add(term));
       }
     }
     costsByOffset.push(costs);
@@ -65,6 +57,29 @@ export function scoreDocuments(index: SearchIndex, words: readonly string[]): Do
     minCost: minCostByOffset[words.length],
     matchedTerms: Array.from(matchedTerms),
   };
+}
+
+/** `isQueryEnd` means that the last of `words` may be incomplete. */
+function findMatches(
+  dictionary: TermDictionary,
+  words: readonly string[],
+  isQueryEnd: boolean
+): TermMatch[] {
+  if (words.length > 1) {
+    return dictionary
+      .matchSequence(words)
+      .filter(({ cost }) => isQueryEnd || cost === MATCH_COSTS.exact);
+  }
+  const [word] = words;
+  return STOP_WORDS.has(word) && !isQueryEnd
+    ? dictionary.matchWholeWord(word)
+    : dictionary.matchWord(word);
+}
+
+/** An alias appears in no name, so the words that it stands for are highlighted. */
+function listHighlightTerms({ entry, cost, matchedText }: TermMatch): string[] {
+  const targetWords = cost === MATCH_COSTS.exact ? (entry.targetWords ?? []) : [];
+  return [matchedText, ...targetWords];
 }
 
 /** Lowers `outputCosts` for the documents of `match`, and returns the lowest cost among them. */

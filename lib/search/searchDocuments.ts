@@ -35,9 +35,10 @@ export function searchDocuments(
 ): DocumentSearchResult {
   const scores = scoreDocuments(index, words);
   const documentIndexes = sortByCost(scores.costs);
+  const hasMatches = documentIndexes.length > 0;
   const corrections = [
-    ...listRespellings(index, words, documentIndexes.length > 0),
-    ...removeDescriptors(words),
+    ...listRespellings(index, words, hasMatches),
+    ...removeDescriptors(words, hasMatches),
   ];
   const best = findBestCorrection(index, corrections, scores.minCost);
   if (best === null) {

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { countLetters, getPhraseTerm, listInflections } from './words';
+import { countLetters, decomposeSyllables, getPhraseTerm, listInflections } from './words';
 
 export interface TermEntry {
   /** A normalized word, or a phrase from `getPhraseTerm`. */
@@ -29,16 +29,19 @@ const MIN_SUFFIX_LENGTH = 4;
 
 /** Finds index terms by exact, prefix, substring and fuzzy match. */
 export class TermDictionary {
+  // The trees' keys are decomposed: a node searches its edges linearly, and hundreds of Hangul
+  // syllables can start a word.
   private readonly wordTree = new SearchableMap<TermEntry>();
   private readonly phraseTree = new SearchableMap<TermEntry>();
   private readonly wordEntries: TermEntry[] = [];
 
   addEntries(entries: readonly TermEntry[]): void {
     for (const entry of entries) {
-      if (entry.term.includes(' ')) {
-        this.phraseTree.set(entry.term, entry);
+      const key = decomposeSyllables(entry.term);
+      if (key.includes(' ')) {
+        this.phraseTree.set(key, entry);
       } else {
-        this.wordTree.set(entry.term, entry);
+        this.wordTree.set(key, entry);
         this.wordEntries.push(entry);
       }
     }
@@ -46,19 +49,23 @@ export class TermDictionary {
 
   /** Returns whether the singular or the plural of `word` is a term. */
   hasWord(word: string): boolean {
-    return findExactMatches(this.wordTree, listInflections(word)).length > 0;
+    return this.matchWholeWord(word).length > 0;
   }
 
   hasPrefix(prefix: string): boolean {
-    return !this.wordTree.atPrefix(prefix).values().next().done;
+    return !this.wordTree.atPrefix(decomposeSyllables(prefix)).values().next().done;
+  }
+
+  /** Returns the terms that are the singular or the plural of `word`. */
+  matchWholeWord(word: string): TermMatch[] {
+    return findExactMatches(this.wordTree, listInflections(word));
   }
 
   /** Returns the terms that contain `word`, or that end with its singular or plural. */
   matchWord(word: string): TermMatch[] {
-    const inflections = listInflections(word);
-    return findExactMatches(this.wordTree, inflections).concat(
+    return this.matchWholeWord(word).concat(
       findPrefixMatches(this.wordTree, word),
-      this.findSubstringMatches(word, inflections)
+      this.findSubstringMatches(word)
     );
   }
 
@@ -66,7 +73,7 @@ export class TermDictionary {
   matchSequence(words: readonly string[]): TermMatch[] {
     const joinedWord = words.join('');
     const phrase = getPhraseTerm(words);
-    return findExactMatches(this.wordTree, listInflections(joinedWord)).concat(
+    return this.matchWholeWord(joinedWord).concat(
       findPrefixMatches(this.wordTree, joinedWord),
       findExactMatches(this.phraseTree, [phrase]),
       findPrefixMatches(this.phraseTree, phrase)
@@ -75,13 +82,15 @@ export class TermDictionary {
 
   /** Returns the words within Levenshtein distance `maxDistance` of `word`. */
   findSimilarWords(word: string, maxDistance: number): { entry: TermEntry; distance: number }[] {
-    const matches = Array.from(this.wordTree.fuzzyGet(word, maxDistance).values());
+    const matches = Array.from(
+      this.wordTree.fuzzyGet(decomposeSyllables(word), maxDistance).values()
+    );
     return matches.map(([entry, distance]) => ({ entry, distance }));
   }
 
   /** A radix tree cannot match inside a term, so this scans the vocabulary. */
-  private findSubstringMatches(word: string, inflections: readonly string[]): TermMatch[] {
-    const suffixes = inflections.filter(
+  private findSubstringMatches(word: string): TermMatch[] {
+    const suffixes = listInflections(word).filter(
       (inflection) => countLetters(inflection) >= MIN_SUFFIX_LENGTH
     );
     const commonPrefix = suffixes.reduce(getCommonPrefix, word);
@@ -102,13 +111,13 @@ export class TermDictionary {
 
 function findExactMatches(tree: SearchableMap<TermEntry>, terms: readonly string[]): TermMatch[] {
   return terms.flatMap((term) => {
-    const entry = tree.get(term);
+    const entry = tree.get(decomposeSyllables(term));
     return entry ? [{ entry, cost: MATCH_COSTS.exact, matchedText: term }] : [];
   });
 }
 
 function findPrefixMatches(tree: SearchableMap<TermEntry>, prefix: string): TermMatch[] {
-  const entries = Array.from(tree.atPrefix(prefix).values());
+  const entries = Array.from(tree.atPrefix(decomposeSyllables(prefix)).values());
   return entries.map((entry) => createPartialMatch(entry, MATCH_COSTS.prefix, prefix));
 }
 

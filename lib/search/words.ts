@@ -1,6 +1,7 @@
 import { normalizeText } from './normalizeText';
 
 const MIN_INFLECTED_LENGTH = 4;
+const HANGUL_SYLLABLE = /[\uac00-\ud7a3]/;
 
 /** Suffix replacements that map a singular and its plural to one stem. The first match applies. */
 const STEM_RULES: readonly (readonly [RegExp, string])[] = [
@@ -15,9 +16,13 @@ export function splitWords(text: string): string[] {
   return normalizedText === '' ? [] : normalizedText.split(' ');
 }
 
-/** Returns the length of `word` in letters. One Hangul character holds two or three. */
+/** Returns `word` with one character for each letter. A Hangul syllable has two or three. */
+export function decomposeSyllables(word: string): string {
+  return HANGUL_SYLLABLE.test(word) ? word.normalize('NFD') : word;
+}
+
 export function countLetters(word: string): number {
-  return word.normalize('NFD').length;
+  return decomposeSyllables(word).length;
 }
 
 /** Returns the key that the singular and the plural of `word` share. It need not be a word. */

@@ -3,7 +3,6 @@ import { countLetters, getPhraseTerm, getStem, splitWords } from '@/lib/search/w
 import { BRITISH_AND_AUSTRALIAN_ALIASES } from './aliases/britishAndAustralian';
 import { EVERYDAY_ALIASES } from './aliases/everyday';
 import { INDIAN_ALIASES } from './aliases/indian';
-import { DEFAULT_VARIETIES } from './defaultVarieties';
 import { addName, sumGains, type FoodDocument } from './foodDocument';
 import type { NameSegment } from './parseName';
 
@@ -15,7 +14,6 @@ interface Alias {
 
 /** A food that has the query's own word wins a tie with one that has it as an alias. */
 const ALIAS_COST = 4;
-const DEFAULT_VARIETY_GAIN = 26;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 /** Returns the alias tables' rows, and the compounds that `names` spell both split and joined. */
@@ -37,19 +35,6 @@ export function addAliases(documents: readonly FoodDocument[], aliases: readonly
     for (const document of findDocuments(targetWords)) {
       addName(document, words, sumGains(document, targetWords) - ALIAS_COST);
     }
-  }
-}
-
-/** Raises the gain of a general word for the foods of its default varieties. */
-export function addDefaultVarieties(documents: readonly FoodDocument[]): void {
-  const findDocuments = createDocumentFinder(documents);
-  for (const [word, varieties] of Object.entries(DEFAULT_VARIETIES)) {
-    const matches = varieties.flatMap((variety) => findDocuments([word, ...splitWords(variety)]));
-    new Set(matches).forEach((document) => {
-      const gain = sumGains(document, [word]) + DEFAULT_VARIETY_GAIN;
-      addName(document, [word], gain);
-      document.gainsByStem.set(getStem(word), gain);
-    });
   }
 }
 

@@ -2,7 +2,8 @@ import { serializeIndex } from '@/lib/search/storedIndex';
 import { buildTermEntries } from '@/lib/search/termEntries';
 import { getStem, splitWords } from '@/lib/search/words';
 
-import { addAliases, addDefaultVarieties, listAliases, listTargetWords } from './applyAliases';
+import { addAliases, listAliases, listTargetWords } from './applyAliases';
+import { applyDefaultVarieties } from './applyDefaultVarieties';
 import { hasEnglishSourceName, listFoodCosts, type SearchableFood } from './foodCost';
 import { buildFoodDocument } from './foodDocument';
 import { parseName, type NameSegment } from './parseName';
@@ -16,7 +17,8 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): Map<string, 
   const names = foods.map((food) => parseName(food.name, food.category, ingredientStems));
   const documents = foods.map((food, index) => buildFoodDocument(food, names[index]));
   const aliases = listAliases(documents, names);
-  addDefaultVarieties(documents);
+  // Aliases inherit their targets' gains, so the default varieties come first.
+  documents.forEach((document, index) => applyDefaultVarieties(document, names[index]));
   addAliases(documents, aliases);
 
   const mentionCounts = countMentions(foods.filter((food) => food.isSurveyFood));

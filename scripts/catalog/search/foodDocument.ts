@@ -48,7 +48,7 @@ export function buildFoodDocument(
     const gain = segmentIndex === 0 ? subjectCost : ROLE_COSTS.qualifier;
     addOwnName(document, splitWords(segment), gain);
   });
-  splitWords(`${food.title} ${food.subtitle}`)
+  splitWords(`${food.name} ${food.title} ${food.subtitle}`)
     .filter((word) => !document.gainsByTerm.has(word))
     .forEach((word) => addOwnName(document, [word], 0));
   if (!food.isBranded) addTitlePhrase(document, splitWords(food.title));

@@ -104,7 +104,7 @@ function parseWords(text: string, kind: NameSegment['kind'], context: NameContex
   return splitWords(text).map((word) => {
     const stem = getStem(word);
     // In a subject, "with" joins the parts of a dish: "Chili with beans".
-    isIncidental ||= kind === 'qualifier' && CLAUSE_WORDS.has(stem);
+    isIncidental ||= word === 'made' || (kind === 'qualifier' && CLAUSE_WORDS.has(stem));
     isNegated ||= kind === 'qualifier' && NEGATION_WORDS.has(stem);
     isAlternative ||= word === 'or';
     const isNeutral = isNegated || isAlternative || neutralWords.includes(word);
@@ -122,7 +122,7 @@ function getWordRole(
   if (STOP_WORDS.has(stem) || CLAUSE_WORDS.has(stem) || NEUTRAL_WORDS.has(stem)) return 'neutral';
   if (kind === 'classHeading' || kind === 'varietyHeading') return kind;
   if (isSoldDried && DRIED_FOOD_WORDS.has(stem)) return 'implied';
-  if (kind === 'subject') return IMPLIED_WORDS.has(stem) ? 'implied' : 'subject';
+  if (kind === 'subject' && !isIncidental) return IMPLIED_WORDS.has(stem) ? 'implied' : 'subject';
   if (COOKING_WORDS.has(stem)) return 'cooking';
   if (ingredientStems.has(stem) && !DERIVATIVE_WORDS.has(stem)) return 'ingredient';
   if (isIncidental) return 'clause';

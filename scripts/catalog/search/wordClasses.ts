@@ -56,6 +56,7 @@ export const NEUTRAL_PHRASES = new RegExp(
     'regular and quick',
     'canned or bottled',
     'bone in',
+    'industrial and retail',
     'original and vanilla',
     'not specified',
   ].join('|')})\\b`,

@@ -25,11 +25,13 @@ const MIN_SPLIT_PART_LENGTH = 3;
 const DESCRIPTOR_REMOVAL_COST = 85;
 
 /** Descriptors that a food table assumes, so that the few names that have them are misleading. */
-const IMPLIED_DESCRIPTORS = splitWords('fresh plain natural organic ripe regular');
-/** Words that people add and a food table often leaves out, as in "large egg". */
+const IMPLIED_DESCRIPTORS = splitWords(
+  'fresh plain natural organic ripe regular large medium small'
+);
+/** Words that people add and a food table often leaves out, as in "tuna steak". */
 const ALL_DESCRIPTORS = IMPLIED_DESCRIPTORS.concat(
   splitWords(`
-    whole wild homemade baby large medium small red green yellow white black brown purple
+    whole wild homemade baby red green yellow white black brown purple
     leaf leaves fillet fillets steak slice slices sliced chopped grated
   `)
 );

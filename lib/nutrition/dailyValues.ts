@@ -51,3 +51,15 @@ export function getDailyValuePercent(nutrientId: string, amount: number): number
 export function formatDailyValuePercent(percent: number): string {
   return percent > 0 && percent < 1 ? '<1%' : `${formatInteger(Math.round(percent))}%`;
 }
+
+/** Typical daily intakes of two nutrients that have no Daily Value. They are never displayed. */
+const OTHER_DAILY_INTAKES = new Map([
+  ['energy', 2000],
+  ['sugars', 90],
+]);
+
+/** Puts amounts of different nutrients on one scale, to decide which difference matters most. */
+export function getDailyIntakePercent(nutrientId: string, amount: number): number | null {
+  const intake = OTHER_DAILY_INTAKES.get(nutrientId);
+  return intake === undefined ? getDailyValuePercent(nutrientId, amount) : (amount / intake) * 100;
+}

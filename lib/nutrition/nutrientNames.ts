@@ -4,6 +4,12 @@ export function findNutrient(nutrients: readonly Nutrient[], id: string): Nutrie
   return nutrients.find((nutrient) => nutrient.id === id);
 }
 
+export function getNutrient(nutrients: readonly Nutrient[], id: string): Nutrient {
+  const nutrient = findNutrient(nutrients, id);
+  if (!nutrient) throw new Error(`Nutrient id "${id}" is not in the catalog`);
+  return nutrient;
+}
+
 /** Falls back to the words of `id` for a nutrient that this catalog lacks. */
 export function getNutrientName(nutrients: readonly Nutrient[], id: string): string {
   return findNutrient(nutrients, id)?.name ?? capitalizeText(id.replace(/-/g, ' '));

@@ -1,3 +1,4 @@
+import { getBarExtent } from '@/lib/nutrition/barExtent';
 import { describeServing } from '@/lib/nutrition/basis';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
@@ -12,9 +13,7 @@ import { html, type Markup } from './markup';
 const MAX_ROW_COUNT = 25;
 
 function renderBar(fraction: number, isDiverging: boolean): Markup {
-  const widthPercent = Math.abs(fraction) * (isDiverging ? 50 : 100);
-  const zeroPercent = isDiverging ? 50 : 0;
-  const startPercent = fraction < 0 ? zeroPercent - widthPercent : zeroPercent;
+  const { startPercent, widthPercent } = getBarExtent(fraction, isDiverging);
   const style = `margin-left: ${startPercent.toFixed(1)}%; width: ${widthPercent.toFixed(1)}%`;
   return html`<div class="track">
     <div class="bar ${fraction < 0 && 'negative'}" style="${style}"></div>

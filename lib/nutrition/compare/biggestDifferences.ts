@@ -1,5 +1,5 @@
 import { convertToBasis } from '../basis';
-import { getDailyValuePercent } from '../dailyValues';
+import { getDailyIntakePercent } from '../dailyValues';
 import { getAmount } from '../food';
 import { uncapitalizeName } from '../nutrientNames';
 import { getOtherSlot, SLOTS, type Slot } from './compareView';
@@ -7,8 +7,6 @@ import type { Comparison, ComparisonRow } from './comparison';
 import { describeIncrease, isSignificant } from './difference';
 
 const MAX_NUTRIENTS_PER_FOOD = 3;
-/** The energy intake on which Daily Values are based. */
-const REFERENCE_ENERGY_KCAL = 2000;
 /** A gap below this percentage of a day's intake is negligible, however large the ratio. */
 const MIN_DAILY_GAP_PERCENT = 1;
 
@@ -25,9 +23,7 @@ function getDailyPercent(comparison: Comparison, nutrientId: string, slot: Slot)
   if (amountPer100g === null) return null;
   // With the unit 'g', the dry basis gives the amount per 100 g of dry matter in its own unit.
   const amount = convertToBasis(amountPer100g, 'g', food, comparison.basis);
-  return nutrientId === 'energy'
-    ? (amount / REFERENCE_ENERGY_KCAL) * 100
-    : getDailyValuePercent(nutrientId, amount);
+  return getDailyIntakePercent(nutrientId, amount);
 }
 
 /** Weights the relative difference by the gap in daily intake. Returns 0 for a negligible one. */

@@ -2,12 +2,8 @@ import { getAmount, type FoodProfile } from '../food';
 import { sumValues } from '../numbers';
 
 export const MACRO_IDS = ['protein', 'carbohydrate', 'fat'] as const;
-export type MacroId = (typeof MACRO_IDS)[number];
 
-/** Grams per 100 g. Null is not measured. */
-export type Macros = Record<MacroId, number | null>;
-
-export type ComponentId = MacroId | 'water' | 'other';
+export type ComponentId = (typeof MACRO_IDS)[number] | 'water' | 'other';
 
 export const COMPONENT_LABELS: Record<ComponentId, string> = {
   water: 'Water',

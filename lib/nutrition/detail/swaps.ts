@@ -1,6 +1,6 @@
 import { readValue, type ColumnSource } from '../column';
 import { computeDifferencePercent, isSignificant } from '../compare/difference';
-import { getDailyValuePercent } from '../dailyValues';
+import { getDailyIntakePercent } from '../dailyValues';
 import type { Food } from '../food';
 import type { Nutrient } from '../nutrient';
 
@@ -69,7 +69,7 @@ function compareMonitoredNutrients(
       unmeasuredNutrients.push(nutrient);
       continue;
     }
-    const risePercent = getDailyValuePercent(nutrient.id, toAmount - fromAmount);
+    const risePercent = getDailyIntakePercent(nutrient.id, toAmount - fromAmount);
     if (risePercent !== null && risePercent > largestRisePercent) {
       largestRisePercent = risePercent;
       largestRise = { nutrient, fromAmount, toAmount };

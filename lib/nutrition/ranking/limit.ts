@@ -1,9 +1,10 @@
 import { describeBasisOfUnit, type Basis } from '../basis';
-import { isAtLeast, SOURCE_DIGITS } from '../numbers';
+import { formatInteger, formatPlainNumber, isAtLeast, SOURCE_DIGITS } from '../numbers';
 import type { Nutrient } from '../nutrient';
-import { findNutrient, getNutrientName } from '../nutrientNames';
+import { getNutrient } from '../nutrientNames';
+import { parseAmount, type ParsedAmount } from '../parseAmount';
 import { createQuantity, formatQuantity } from '../quantity';
-import type { EnergyUnit } from '../units';
+import { convertEnergy, type EnergyUnit } from '../units';
 
 export const LIMIT_BOUNDS = ['min', 'max'] as const;
 export type LimitBound = (typeof LIMIT_BOUNDS)[number];
@@ -23,7 +24,7 @@ export function meetsLimit(value: number, { bound, amount }: Limit): boolean {
   return bound === 'min' ? isAtLeast(value, amount) : isAtLeast(amount, value);
 }
 
-export function getLimitKey({ nutrientId, bound, basis }: Limit): string {
+function getLimitKey({ nutrientId, bound, basis }: Limit): string {
   return `${nutrientId}:${bound}:${basis}`;
 }
 
@@ -37,8 +38,7 @@ export function describeLimit(
   nutrients: readonly Nutrient[],
   energyUnit: EnergyUnit
 ): string {
-  const nutrient = findNutrient(nutrients, limit.nutrientId);
-  if (!nutrient) return `${getNutrientName(nutrients, limit.nutrientId)} limit (unavailable)`;
+  const nutrient = getNutrient(nutrients, limit.nutrientId);
   const quantity = createQuantity(limit.amount, nutrient, limit.basis, energyUnit);
   return [
     nutrient.name,
@@ -46,4 +46,23 @@ export function describeLimit(
     formatQuantity({ ...quantity, significantDigits: SOURCE_DIGITS }),
     describeBasisOfUnit(limit.basis, quantity.unit, energyUnit),
   ].join(' ');
+}
+
+/** The factor from a stored amount to `displayUnit`. Only energy has a second unit. */
+function getDisplayFactor(displayUnit: string): number {
+  return displayUnit === 'kJ' ? convertEnergy(1, 'kJ') : 1;
+}
+
+export function formatLimitAmount(amount: number, displayUnit: string): string {
+  return formatPlainNumber(amount * getDisplayFactor(displayUnit), SOURCE_DIGITS);
+}
+
+/** Parses an amount typed in `displayUnit` into a limit's `amount`. */
+export function parseLimitAmount(text: string, displayUnit: string): ParsedAmount {
+  const parsed = parseAmount(text, displayUnit);
+  if (parsed.error !== undefined) return parsed;
+  if (parsed.value > MAX_LIMIT_AMOUNT) {
+    return { error: `An amount is at most ${formatInteger(MAX_LIMIT_AMOUNT)}.` };
+  }
+  return { value: parsed.value / getDisplayFactor(displayUnit) };
 }

@@ -1,7 +1,7 @@
 import type { Basis } from '../basis';
 import type { ColumnSource } from '../column';
 import type { FoodGroup } from '../food';
-import { findNutrient } from '../nutrientNames';
+import { getNutrient } from '../nutrientNames';
 import type { EnergyUnit } from '../units';
 import { loadFormulaMetric } from './formulaMetric';
 import type { MetricEvaluator } from './metric';
@@ -45,8 +45,7 @@ export async function rankByNutrient(
   groups: readonly FoodGroup[],
   options = DEFAULT_OPTIONS
 ): Promise<Ranking> {
-  const nutrient = findNutrient(source.nutrients(), nutrientId);
-  if (!nutrient) throw new Error(`nutrientId "${nutrientId}" is not in the catalog`);
+  const nutrient = getNutrient(source.nutrients(), nutrientId);
   const pendingEvaluator = loadNutrientMetric(source, nutrient, basis, options.energyUnit);
   return rankByMetric(source, pendingEvaluator, { ...options, groups });
 }

@@ -1,12 +1,12 @@
 import { describeBasis, describeBasisOfUnit, type Basis } from '../basis';
 import type { Nutrient } from '../nutrient';
-import { findNutrient } from '../nutrientNames';
+import { findNutrient, getNutrient } from '../nutrientNames';
 import type { Formula } from '../scores/formula';
 import { findFormula } from '../scores/presets';
 import type { PublishedScore } from '../scores/publishedScore';
 import { findPublishedScore } from '../scores/publishedScores';
 import type { EnergyUnit } from '../units';
-import type { RankingTarget } from './rankingView';
+import { DEFAULT_VIEW, type RankingTarget } from './rankingView';
 
 /** A ranking's target, resolved to its definition. */
 export type RankingSubject =
@@ -14,7 +14,7 @@ export type RankingSubject =
   | ({ kind: 'score' } & PublishedScore)
   | ({ kind: 'formula' } & Formula);
 
-export function findSubject(
+function findSubject(
   { kind, id }: RankingTarget,
   nutrients: readonly Nutrient[],
   userFormulas: readonly Formula[]
@@ -33,6 +33,16 @@ export function findSubject(
       return formula && { kind, ...formula };
     }
   }
+}
+
+/** A target that no longer exists, such as a deleted formula, gives the default nutrient. */
+export function getSubject(
+  target: RankingTarget,
+  nutrients: readonly Nutrient[],
+  userFormulas: readonly Formula[]
+): RankingSubject {
+  const subject = findSubject(target, nutrients, userFormulas);
+  return subject ?? { kind: 'nutrient', ...getNutrient(nutrients, DEFAULT_VIEW.target.id) };
 }
 
 /** Describes the basis in effect: a published score ignores the selected one. */

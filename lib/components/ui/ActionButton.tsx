@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { getTint, type Tone } from '@/lib/theme/themes';
+import { DENSE_PADDING, radius, spacing } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const TEXT_TONES = {
+  main: 'onAccent',
+  outlined: 'strong',
+  danger: 'bad',
+} satisfies Record<string, Tone>;
+
+export interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  emphasis?: keyof typeof TEXT_TONES;
+  icon?: IconName;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function ActionButton({ emphasis = 'main', icon, ...props }: ActionButtonProps): ReactNode {
+  const styles = useStyles();
+  const tone = TEXT_TONES[emphasis];
+  return (
+    <Touchable style={[styles.button, emphasis !== 'main' && styles[emphasis]]} {...props}>
+      {emphasis === 'main' && <GradientFill borderRadius={radius.control} />}
+      {icon && <Icon name={icon} tone={tone} />}
+      <AppText variant="name" tone={tone} style={styles.text}>
+        {props.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: DENSE_PADDING,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+  outlined: { borderWidth: 1, borderColor: theme.outline },
+  danger: { backgroundColor: getTint(theme.text.bad) },
+  text: { flexShrink: 1, textAlign: 'center' },
+}));

@@ -1,0 +1,69 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
+
+import { radius } from '@/lib/theme/tokens';
+
+import { getKeyProps } from './getKeyProps';
+import { playHaptic } from './playHaptic';
+import { Touchable } from './Touchable';
+
+const LONG_PRESS_MS = 450;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Names the long press in a screen reader's list of actions. */
+  longPressLabel: string;
+  /** The keyboard's equivalent of the long press. */
+  shortcutKey: string;
+  onLongPress: () => void;
+  testID: string;
+  children: ReactNode;
+}
+
+/** Returns one gesture for the component's lifetime, so that a recycled row does not reattach it. */
+function useLongPressGesture(onActivate: () => void): LongPressGesture {
+  const [gesture] = useState(() => Gesture.LongPress().minDuration(LONG_PRESS_MS).runOnJS(true));
+  useLayoutEffect(() => {
+    gesture.onStart(onActivate);
+  });
+  return gesture;
+}
+
+export function LongPressTouchable({
+  onPress,
+  longPressLabel,
+  shortcutKey,
+  onLongPress,
+  ...touchableProps
+}: Props): ReactNode {
+  // A browser also reports a press when a long press ends.
+  const isPressConsumed = useRef(false);
+  const gesture = useLongPressGesture(() => {
+    isPressConsumed.current = true;
+    playHaptic('longPress');
+    onLongPress();
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Touchable
+        onPressIn={() => {
+          isPressConsumed.current = false;
+        }}
+        onPress={() => {
+          if (!isPressConsumed.current) onPress();
+          isPressConsumed.current = false;
+        }}
+        accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
+        onAccessibilityAction={onLongPress}
+        style={styles.target}
+        {...getKeyProps(shortcutKey, onLongPress)}
+        {...touchableProps}
+      />
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ target: { borderRadius: radius.card } });

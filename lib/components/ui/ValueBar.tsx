@@ -1,0 +1,79 @@
+import { memo, useId, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { getBarExtent } from '@/lib/nutrition/barExtent';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { gradients, type Gradient } from '@/lib/theme/themes';
+import { BAR_HEIGHT } from '@/lib/theme/tokens';
+
+import { useTransitionMs } from './useTransitionMs';
+
+const GradientRect = memo(function GradientRect({ gradient }: { gradient: Gradient }): ReactNode {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height={BAR_HEIGHT}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+          <Stop offset="0" stopColor={gradient[0]} />
+          <Stop offset="1" stopColor={gradient[1]} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height={BAR_HEIGHT} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+});
+
+interface Props {
+  /** From 0 to 1, or from −1 to 1 if the bar diverges. */
+  fraction: number;
+  /** Runs both ways from a mark at the centre. */
+  isDiverging?: boolean;
+  /** Draws a reference mark at this fraction of the track. */
+  markFraction?: number;
+  gradient?: Gradient;
+}
+
+export function ValueBar({
+  fraction,
+  isDiverging = false,
+  markFraction = isDiverging ? 0.5 : undefined,
+  gradient = gradients.primary,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const transitionDuration = useTransitionMs();
+  const { startPercent, widthPercent } = getBarExtent(fraction, isDiverging);
+  return (
+    <View aria-hidden style={styles.track}>
+      <Animated.View
+        testID="bar-fill"
+        style={[
+          styles.fill,
+          {
+            left: `${startPercent}%`,
+            width: `${widthPercent}%`,
+            transitionProperty: ['left', 'width'],
+            transitionDuration,
+          },
+        ]}
+      >
+        <GradientRect gradient={fraction < 0 ? gradients.negative : gradient} />
+      </Animated.View>
+      {markFraction !== undefined && (
+        <View style={[styles.mark, { left: `${markFraction * 100}%` }]} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  track: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, backgroundColor: theme.raised },
+  fill: {
+    position: 'absolute',
+    height: BAR_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: BAR_HEIGHT / 2,
+  },
+  mark: { position: 'absolute', top: -2, bottom: -2, width: 1, backgroundColor: theme.text.muted },
+}));

@@ -1,0 +1,5 @@
+import { startStaticServer } from './startStaticServer';
+
+void startStaticServer('dist', Number(process.env.PORT ?? 4173)).then(({ url }) =>
+  console.log(`Serving dist/ at ${url}`)
+);

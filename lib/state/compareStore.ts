@@ -40,7 +40,7 @@ export function applyCompareParams(params: LinkParams): void {
   updateCompareView(parseView(params));
 }
 
-export function setSlotFood(slot: Slot, foodId: string | null): void {
+export function setSlotFood(slot: Slot, foodId: string): void {
   updateCompareView({ foodIds: { ...useCompareStore.getState().foodIds, [slot]: foodId } });
 }
 

@@ -17,12 +17,12 @@ import { commitChanges, createTimestamp, saveSetting, useUserDataStore } from '.
 export const useRankingStore = create<{ view: RankingView }>(() => ({ view: DEFAULT_VIEW }));
 
 export function getViewContext(): ViewContext {
-  const { nutrients, tables, categories } = selectCatalog(useServicesStore.getState());
+  const { nutrients, tables, tableNamesByCategory } = selectCatalog(useServicesStore.getState());
   const data = useUserDataStore.getState();
   return {
     nutrientIds: nutrients.map((nutrient) => nutrient.id),
     tableIds: tables.map((table) => table.id),
-    categories,
+    categories: [...tableNamesByCategory.keys()],
     formulaIds: data.formulas.map((formula) => formula.id),
     defaultBasis: getSetting(data, 'defaultBasis'),
   };

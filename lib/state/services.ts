@@ -20,8 +20,8 @@ export interface Catalog {
   repository: FoodRepository;
   nutrients: readonly Nutrient[];
   tables: readonly TableDetails[];
-  /** The sources' own categories, sorted. */
-  categories: readonly string[];
+  /** The sources' own categories, each with the short names of the tables that use it. */
+  tableNamesByCategory: ReadonlyMap<string, readonly string[]>;
   findFood(foodId: string): Food | undefined;
   /** Returns the food's source badge, or null if the catalog has only one table. */
   getSourceLabel(food: Food): string | null;
@@ -34,6 +34,23 @@ interface ServicesState {
 
 export const useServicesStore = create<ServicesState>(() => ({ catalog: null, user: null }));
 
+function mapCategoriesToTables(
+  foods: readonly Food[],
+  tables: readonly TableDetails[]
+): Map<string, string[]> {
+  const tableNamesByCategory = new Map<string, string[]>();
+  for (const { id, shortName } of tables) {
+    const categories = foods.filter((food) => food.tableId === id).map((food) => food.category);
+    for (const category of [...new Set(categories)].sort()) {
+      tableNamesByCategory.set(category, [
+        ...(tableNamesByCategory.get(category) ?? []),
+        shortName,
+      ]);
+    }
+  }
+  return tableNamesByCategory;
+}
+
 export function createCatalog(repository: FoodRepository): Catalog {
   const foods = repository.listFoods();
   const { tables } = repository.getDetails();
@@ -42,7 +59,7 @@ export function createCatalog(repository: FoodRepository): Catalog {
     repository,
     nutrients: repository.nutrients(),
     tables,
-    categories: [...new Set(foods.map((food) => food.category))].sort(),
+    tableNamesByCategory: mapCategoriesToTables(foods, tables),
     findFood(foodId) {
       foodsById ??= new Map(foods.map((food) => [food.id, food]));
       return foodsById.get(foodId);

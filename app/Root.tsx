@@ -1,0 +1,46 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useStartup } from '@/hooks/useStartup';
+import { ICON_FONT_ASSETS } from '@/lib/components/ui/Icon';
+import { RecoveryBoundary } from '@/lib/components/ui/RecoveryBoundary';
+import { usePreferencesStore } from '@/lib/state/preferencesStore';
+import type { ServiceProviders } from '@/lib/state/services';
+import { ThemeProvider } from '@/lib/theme/ThemeProvider';
+import { FONT_ASSETS } from '@/lib/theme/typography';
+
+import { StartupGate } from './startup/StartupGate';
+import { ToastHost } from './ToastHost';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root({ providers }: { providers: ServiceProviders }): ReactNode {
+  useStartup(providers);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const arePreferencesLoaded = usePreferencesStore((state) => state.isLoaded);
+  const themeChoice = usePreferencesStore((state) => state.themeChoice);
+  const systemScheme = useColorScheme();
+  const canRender = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (canRender) SplashScreen.hide();
+  }, [canRender]);
+
+  if (!canRender) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider isDark={(themeChoice === 'system' ? systemScheme : themeChoice) !== 'light'}>
+          <RecoveryBoundary>
+            <StartupGate />
+          </RecoveryBoundary>
+          <ToastHost />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import { useFormulaForm } from '@/hooks/useFormulaForm';
+import { useFormulaPreview } from '@/hooks/useFormulaPreview';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { TopFive } from '@/lib/components/formulas/TopFive';
+import { ActionButton } from '@/lib/components/ui/ActionButton';
+import { ButtonRow } from '@/lib/components/ui/ButtonRow';
+import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
+import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { FooterBar } from '@/lib/components/ui/FooterBar';
+import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
+import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
+import { TextField } from '@/lib/components/ui/TextField';
+import { TitleBar } from '@/lib/components/ui/TitleBar';
+import { useLayout } from '@/lib/theme/useLayout';
+import type { UserFormula } from '@/lib/user/userData';
+
+import { SavedFormulaActions } from './SavedFormulaActions';
+import { TermsField } from './TermsField';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+/** On a shorter window, measured in unscaled text, the preview scrolls with the form. */
+const PINNED_PREVIEW_MIN_HEIGHT = 720;
+
+interface Props {
+  id: string;
+  saved: UserFormula | undefined;
+}
+
+export function FormulaEditor({ id, saved }: Props): ReactNode {
+  const { goBack, openRanking } = useAppNavigation();
+  const { height, fontScale } = useLayout();
+  const { name, terms, isDirty, saveError, submitForm } = useFormulaForm(id, saved);
+  const leaveRequest = useLeaveGuard(isDirty);
+  const preview = <TopFive {...useFormulaPreview(terms.field.value)} />;
+  const isPreviewPinned = height / fontScale >= PINNED_PREVIEW_MIN_HEIGHT;
+  const isSaved = saved !== undefined && !isDirty;
+  const { ref: nameInputRef, value: nameText, onChange: changeName } = name.field;
+
+  return (
+    <ScreenFrame hasBottomInset>
+      <TitleBar title={saved ? 'Edit formula' : 'New formula'} onBack={goBack} />
+      <ScrollColumn>
+        <TextField
+          ref={nameInputRef}
+          label="Name"
+          placeholder="High protein, low salt"
+          value={nameText}
+          error={name.fieldState.error?.message}
+          onChangeText={changeName}
+        />
+        <TermsField
+          terms={terms.field.value}
+          error={terms.fieldState.error?.message}
+          onChange={terms.field.onChange}
+        />
+        {!isPreviewPinned && preview}
+        {saved && <SavedFormulaActions formula={saved} hasUnsavedChanges={isDirty} />}
+      </ScrollColumn>
+      <FooterBar>
+        {isPreviewPinned && preview}
+        <ErrorText message={saveError} />
+        <ButtonRow>
+          <ActionButton
+            emphasis={isSaved ? 'outlined' : 'main'}
+            label={isSaved ? 'Saved' : 'Save'}
+            disabled={isSaved}
+            onPress={submitForm}
+          />
+          <ActionButton
+            emphasis={isSaved ? 'main' : 'outlined'}
+            label="Apply to Rankings"
+            disabled={!isSaved}
+            onPress={() => openRanking({ target: { kind: 'formula', id } })}
+          />
+        </ButtonRow>
+      </FooterBar>
+      {leaveRequest && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="This formula has changes that are not saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          {...leaveRequest}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

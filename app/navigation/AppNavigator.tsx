@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
+
+import { createNavigationTheme } from '@/lib/theme/createNavigationTheme';
+import { useTheme } from '@/lib/theme/themeContext';
+
+import { linking } from './linking';
+import { NotFoundScreen } from './NotFoundScreen';
+import type { StackParamList } from './routes';
+import { renderScreenBoundary } from './ScreenBoundary';
+import { TabNavigator } from './TabNavigator';
+import { FoodScreen } from '../food/FoodScreen';
+import { FormulaScreen } from '../formulas/FormulaScreen';
+
+// The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
+enableScreens();
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function AppNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Pith` }}
+    >
+      <Stack.Navigator
+        screenLayout={renderScreenBoundary}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Food" component={FoodScreen} />
+        <Stack.Screen name="Formula" component={FormulaScreen} />
+        <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

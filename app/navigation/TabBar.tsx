@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/lib/components/ui/AppText';
+import { Icon } from '@/lib/components/ui/Icon';
+import { playHaptic } from '@/lib/components/ui/playHaptic';
+import { Touchable } from '@/lib/components/ui/Touchable';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { CONTENT_WIDTH, radius } from '@/lib/theme/tokens';
+
+import type { TabName } from './routes';
+
+const TAB_ICONS = {
+  Rankings: 'podium',
+  Compare: 'git-compare',
+  Formulas: 'flask',
+  Search: 'search',
+  Settings: 'settings',
+} as const satisfies Record<TabName, string>;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const tabs = state.routes.map((route, index) => {
+    const isSelected = index === state.index;
+    const icon = TAB_ICONS[route.name as TabName];
+    const tone = isSelected ? 'accent' : 'muted';
+
+    function selectTab(): void {
+      playHaptic('step');
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (!isSelected) navigation.navigate(route.name, route.params);
+    }
+
+    return (
+      <Touchable
+        key={route.key}
+        role="tab"
+        label={route.name}
+        aria-selected={isSelected}
+        onPress={selectTab}
+        style={styles.tab}
+      >
+        {isSelected && <View style={styles.indicator} />}
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
+        <AppText variant="tiny" tone={tone}>
+          {route.name}
+        </AppText>
+      </Touchable>
+    );
+  });
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  bar: { borderTopWidth: 1, borderTopColor: theme.hairline, backgroundColor: theme.field },
+  tabs: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 58, alignItems: 'center', gap: 2 },
+  indicator: {
+    position: 'absolute',
+    top: -1,
+    width: 28,
+    height: 3,
+    borderRadius: radius.pill,
+    backgroundColor: theme.accentFill,
+  },
+}));

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import type { TabParamList } from './routes';
+import { renderScreenBoundary } from './ScreenBoundary';
+import { TabBar } from './TabBar';
+import { CompareScreen } from '../compare/CompareScreen';
+import { FormulasScreen } from '../formulas/FormulasScreen';
+import { RankingsScreen } from '../rankings/RankingsScreen';
+import { SearchScreen } from '../search/SearchScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={renderScreenBoundary}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Rankings" component={RankingsScreen} />
+      <Tab.Screen name="Compare" component={CompareScreen} />
+      <Tab.Screen name="Formulas" component={FormulasScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

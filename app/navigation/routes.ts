@@ -1,0 +1,16 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { LinkParams } from '@/lib/nutrition/linkParams';
+
+export type TabName = 'Rankings' | 'Compare' | 'Formulas' | 'Search' | 'Settings';
+export type TabParamList = Record<TabName, LinkParams | undefined>;
+
+/** The `formulaId` that opens an empty editor. */
+export const NEW_FORMULA_ID = 'new';
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+  Food: { foodId: string; grams?: string; measure?: string };
+  Formula: { formulaId: string };
+  NotFound: undefined;
+};

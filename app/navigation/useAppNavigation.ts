@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
+import { updateCompareView } from '@/lib/state/compareStore';
+import { updateRankingView } from '@/lib/state/rankingStore';
+
+import type { StackParamList, TabName } from './routes';
+
+interface AppNavigation {
+  goBack: () => void;
+  openTab: (name: TabName) => void;
+  openFood: (foodId: string) => void;
+  openFormula: (formulaId: string) => void;
+  /** Shows Rankings, highest first, with `changes` applied to its current view. */
+  openRanking: (changes: Partial<RankingView>) => void;
+  openComparison: (foodAId: string, foodBId: string) => void;
+}
+
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
+  return useMemo(() => {
+    const openTab = (screen: TabName): void =>
+      navigation.navigate('Tabs', { screen }, { pop: true });
+    return {
+      goBack: () => navigation.goBack(),
+      openTab,
+      openFood: (foodId) => navigation.navigate('Food', { foodId }),
+      openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
+      openRanking: (changes) => {
+        updateRankingView({ order: 'desc', ...changes });
+        openTab('Rankings');
+      },
+      openComparison: (foodAId, foodBId) => {
+        updateCompareView({ foodIds: { A: foodAId, B: foodBId } });
+        openTab('Compare');
+      },
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,71 @@
+import { useCallback, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { View } from 'react-native';
+
+import { useCatalog } from '@/hooks/useCatalog';
+import { usePersonalFoods } from '@/hooks/usePersonalFoods';
+import { useSearchResults } from '@/hooks/useSearchResults';
+import { GroupChips } from '@/lib/components/shared/GroupChips';
+import { TableChips } from '@/lib/components/shared/TableChips';
+import { ChipRow } from '@/lib/components/ui/ChipRow';
+import { SearchField } from '@/lib/components/ui/SearchField';
+import type { SearchCriteria } from '@/lib/search/searchCriteria';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+
+import { FoodList } from './FoodList';
+
+interface Props {
+  criteria: SearchCriteria;
+  onChange: Dispatch<SetStateAction<SearchCriteria>>;
+  onSelect: (foodId: string) => void;
+  title?: ReactNode;
+  autoFocus?: boolean;
+  disabledFoodId?: string | null;
+}
+
+/** The search field, filters and results that Search and the food picker share. */
+export function FoodFinder({
+  criteria,
+  onChange,
+  title,
+  autoFocus,
+  ...listProps
+}: Props): ReactNode {
+  const { tables } = useCatalog();
+  const results = useSearchResults(criteria);
+  const personalItems = usePersonalFoods(criteria);
+  const changeCriteria = useCallback(
+    (changes: Partial<SearchCriteria>) => onChange((current) => ({ ...current, ...changes })),
+    [onChange]
+  );
+
+  return (
+    <>
+      <View style={[layoutStyles.column, layoutStyles.tightStack]}>
+        {title}
+        <SearchField
+          label="Search foods"
+          placeholder="Spinach, chicken breast…"
+          testID="search-input"
+          autoFocus={autoFocus}
+          value={criteria.query}
+          onChangeText={(query) => changeCriteria({ query })}
+        />
+        <ChipRow>
+          {tables.length > 1 && (
+            <TableChips tables={tables} tableIds={criteria.tableIds} onChange={changeCriteria} />
+          )}
+          <GroupChips groups={criteria.groups} onChange={changeCriteria} />
+        </ChipRow>
+      </View>
+      {results && (
+        <FoodList
+          results={results}
+          personalItems={personalItems}
+          isFiltered={criteria.groups.length + criteria.tableIds.length > 0}
+          onChange={changeCriteria}
+          {...listProps}
+        />
+      )}
+    </>
+  );
+}

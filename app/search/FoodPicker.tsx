@@ -1,0 +1,36 @@
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { BottomSheet } from '@/lib/components/ui/BottomSheet';
+import { EMPTY_CRITERIA } from '@/lib/search/searchCriteria';
+
+import { FoodFinder } from './FoodFinder';
+
+interface Props {
+  title: string;
+  /** The food on the other side of the comparison. */
+  disabledFoodId: string | null;
+  onSelect: (foodId: string) => void;
+  onClose: () => void;
+}
+
+export function FoodPicker({ title, disabledFoodId, onSelect, onClose }: Props): ReactNode {
+  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const selectFood = useCallback(
+    (foodId: string) => {
+      onClose();
+      onSelect(foodId);
+    },
+    [onClose, onSelect]
+  );
+  return (
+    <BottomSheet title={title} hasOwnList onClose={onClose}>
+      <FoodFinder
+        autoFocus
+        criteria={criteria}
+        disabledFoodId={disabledFoodId}
+        onChange={setCriteria}
+        onSelect={selectFood}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { StatusScreen } from '@/lib/components/ui/StatusScreen';
+import { LoadingScreen } from '@/lib/components/welcome/LoadingScreen';
+import { Welcome } from '@/lib/components/welcome/Welcome';
+import { acceptDisclaimer, usePreferencesStore } from '@/lib/state/preferencesStore';
+import { useStartupStore } from '@/lib/state/startupStore';
+
+import { STARTUP_MESSAGES } from './startupMessages';
+import { AppNavigator } from '../navigation/AppNavigator';
+
+/** Shows the app once the disclaimer is accepted and the services are open. */
+export function StartupGate(): ReactNode {
+  const status = useStartupStore((state) => state.status);
+  const isAccepted = usePreferencesStore((state) => state.disclaimerAcceptedAt !== null);
+
+  if (!isAccepted && status !== 'blocked-by-other-tab')
+    return <Welcome onAccept={acceptDisclaimer} />;
+  if (status === 'opening') return <LoadingScreen />;
+  if (status === 'ready') return <AppNavigator />;
+  return <StatusScreen {...STARTUP_MESSAGES[status]} />;
+}

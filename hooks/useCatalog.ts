@@ -1,0 +1,5 @@
+import { selectCatalog, useServicesStore, type Catalog } from '@/lib/state/services';
+
+export function useCatalog(): Catalog {
+  return useServicesStore(selectCatalog);
+}

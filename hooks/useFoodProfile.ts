@@ -1,0 +1,17 @@
+import { useCallback, useEffect } from 'react';
+
+import type { FoodProfile } from '@/lib/nutrition/food';
+import { recordFoodView } from '@/lib/state/userDataStore';
+
+import { useCatalog } from './useCatalog';
+import { useCatalogQuery } from './useCatalogQuery';
+
+/** Loads a food and records the view. Gives undefined while loading, and null for an unknown id. */
+export function useFoodProfile(foodId: string): FoodProfile | null | undefined {
+  const { repository } = useCatalog();
+  const food = useCatalogQuery(useCallback(() => repository.get(foodId), [repository, foodId]));
+  useEffect(() => {
+    if (food) recordFoodView(food.id);
+  }, [food]);
+  return food;
+}

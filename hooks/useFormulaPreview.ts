@@ -1,0 +1,40 @@
+import { useCallback, useDeferredValue } from 'react';
+
+import { describeBasis } from '@/lib/nutrition/basis';
+import { formatCount } from '@/lib/nutrition/numbers';
+import { listActiveFilters } from '@/lib/nutrition/ranking/activeFilters';
+import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { rankByFormula } from '@/lib/nutrition/ranking/rankFoods';
+import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
+import { useRankingStore } from '@/lib/state/rankingStore';
+
+import { useCatalog } from './useCatalog';
+import { useCatalogQuery } from './useCatalogQuery';
+import { useRankingOptions } from './useRankingOptions';
+
+const PREVIEW_ROW_COUNT = 5;
+
+/** Ranks by `terms` with the basis and filters of Rankings, so that it predicts that screen. */
+export function useFormulaPreview(terms: readonly FormulaTerm[]): {
+  rows: RankedRow[];
+  caption: string;
+} {
+  const { repository, nutrients, tables } = useCatalog();
+  const view = useRankingStore((state) => state.view);
+  const options = useRankingOptions(view);
+  const deferredTerms = useDeferredValue(terms);
+
+  const runQuery = useCallback(async () => {
+    if (deferredTerms.length === 0) return [];
+    const topOptions = { ...options, order: 'desc', skipLeadingTie: false } as const;
+    const ranking = await rankByFormula(repository, deferredTerms, view.basis, topOptions);
+    return listTopRows(ranking, PREVIEW_ROW_COUNT);
+  }, [repository, deferredTerms, view.basis, options]);
+  const rows = useCatalogQuery(runQuery) ?? [];
+
+  if (terms.length === 0) return { rows, caption: 'Add a nutrient to see it' };
+  const { energyUnit } = options;
+  const filterCount = listActiveFilters(view, { nutrients, tables, energyUnit }).length;
+  const scope = filterCount === 0 ? 'All foods' : formatCount(filterCount, 'Rankings filter');
+  return { rows, caption: `${scope}, ${describeBasis(view.basis, energyUnit)}` };
+}

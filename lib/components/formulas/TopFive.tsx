@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatQuantity } from '@/lib/nutrition/quantity';
+import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { joinDetails } from '../shared/describeFood';
+import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
+import { Panel } from '../ui/Panel';
+
+interface Props {
+  rows: readonly RankedRow[];
+  /** The basis and filters in effect, or why there are no rows. */
+  caption: string;
+}
+
+export function TopFive({ rows, caption }: Props): ReactNode {
+  const { isSingleColumn } = useLayout();
+  return (
+    <Panel testID="top-five" style={styles.card}>
+      <View style={layoutStyles.spread}>
+        <AppText variant="label" tone="accent" headingLevel={2}>
+          Top five
+        </AppText>
+        <Caption style={layoutStyles.shrink}>{caption}</Caption>
+      </View>
+      {rows.map(({ rank, food, quantity, isPartial }) => (
+        <View key={food.id} accessible style={layoutStyles.row}>
+          <AppText variant="cellStrong" tone="muted">
+            {rank}
+          </AppText>
+          <AppText
+            variant="bodyStrong"
+            tone="strong"
+            numberOfLines={isSingleColumn ? undefined : 1}
+            style={layoutStyles.fill}
+          >
+            {food.title}{' '}
+            <Caption>{joinDetails([isPartial && 'Partial data', food.subtitle])}</Caption>
+          </AppText>
+          <AppText variant="cellStrong" tone="strong">
+            {formatQuantity(quantity)}
+          </AppText>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.xs, padding: DENSE_PADDING } });

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { getBasisLabel, isBasisAllowed, type Basis } from '@/lib/nutrition/basis';
+import type { EnergyUnit } from '@/lib/nutrition/units';
+
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+interface Props<T extends Basis> {
+  bases: readonly T[];
+  value: T;
+  onChange: (basis: T) => void;
+  energyUnit: EnergyUnit;
+  /** Disables the bases that this nutrient does not have. */
+  nutrientId?: string;
+  label?: string;
+  testIdPrefix?: string;
+}
+
+export function BasisToggle<T extends Basis>({
+  bases,
+  energyUnit,
+  nutrientId,
+  label = 'Basis',
+  testIdPrefix = 'basis',
+  ...controlProps
+}: Props<T>): ReactNode {
+  const segments = bases.map((basis) => ({
+    value: basis,
+    text: getBasisLabel(basis, energyUnit),
+    disabled: nutrientId !== undefined && !isBasisAllowed(nutrientId, basis),
+    testID: `${testIdPrefix}-${basis}`,
+  }));
+  return <SegmentedControl label={label} segments={segments} {...controlProps} />;
+}

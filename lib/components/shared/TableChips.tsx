@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import type { TableDetails } from '@/lib/nutrition/table';
+
+import { ToggleChip } from '../ui/ToggleChip';
+import { toggleItem } from '../ui/toggleItem';
+
+interface Props {
+  tables: readonly TableDetails[];
+  tableIds: readonly string[];
+  onChange: (changes: { tableIds: string[] }) => void;
+}
+
+export function TableChips({ tables, tableIds, onChange }: Props): ReactNode {
+  return tables.map(({ id, shortName }) => (
+    <ToggleChip
+      key={id}
+      text={shortName}
+      icon={tableIds.includes(id) ? 'checkmark' : 'library-outline'}
+      isSelected={tableIds.includes(id)}
+      onPress={() => onChange({ tableIds: toggleItem(tableIds, id) })}
+    />
+  ));
+}

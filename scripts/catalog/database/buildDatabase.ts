@@ -13,9 +13,8 @@ import {
 } from './createRows';
 import { mergeFoods } from './mergeFoods';
 import { computeSha256 } from '../computeSha256';
-import { BASE_NUTRIENTS, UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
-import { DERIVED_NUTRIENT_DEFINITIONS } from '../nutrients/derivedNutrientDefinitions';
-import { orderNutrients } from '../nutrients/orderNutrients';
+import { UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
+import { listNutrients } from '../nutrients/listNutrients';
 import { buildSearchIndex } from '../search/buildSearchIndex';
 import type { SourceTable } from '../source';
 
@@ -51,15 +50,10 @@ export async function buildDatabase(tables: readonly SourceTable[]): Promise<Bui
 
 function insertContent(database: Database, tables: readonly SourceTable[]): void {
   const foods = mergeFoods(tables);
-  // Tables may share a definition object.
-  const extraNutrients = new Set(tables.flatMap((table) => table.extraNutrients));
-  const nutrients = orderNutrients(BASE_NUTRIENTS, [
-    ...DERIVED_NUTRIENT_DEFINITIONS,
-    ...extraNutrients,
-  ]);
+  const nutrients = listNutrients(tables, foods);
 
   insertRows(database, 'food', createFoodRows(foods));
-  insertRows(database, 'nutrient', createNutrientRows(nutrients, foods));
+  insertRows(database, 'nutrient', createNutrientRows(nutrients));
   for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {
     insertRows(database, 'value_block', createValueBlockRows(nutrientId, foods));
   }

@@ -1,10 +1,9 @@
 import type { SqlValue } from 'sql.js';
 
 import { BLOCK_SIZE, NO_VALUE_ORIGIN } from '@/lib/catalog/schema';
-import { VALUE_ORIGINS } from '@/lib/nutrition/nutrient';
+import { VALUE_ORIGINS, type Nutrient } from '@/lib/nutrition/nutrient';
 
 import type { CatalogFood } from './mergeFoods';
-import type { NutrientDefinition } from '../source';
 
 /** Values by column name. */
 export type Row = Record<string, SqlValue>;
@@ -36,25 +35,19 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
   }));
 }
 
-/** Omits a nutrient for which no food has a value. */
-export function createNutrientRows(
-  nutrients: readonly NutrientDefinition[],
-  foods: readonly CatalogFood[]
-): Row[] {
-  return nutrients
-    .map((nutrient) => ({
-      id: nutrient.id,
-      name: nutrient.name,
-      category: nutrient.category,
-      unit: nutrient.unit,
-      synonyms: JSON.stringify(nutrient.synonyms ?? []),
-      is_radar_axis: Number(nutrient.isRadarAxis ?? false),
-      is_compare_core: Number(nutrient.isCompareCore ?? false),
-      derivation: nutrient.derivation ?? null,
-      food_count: foods.filter((food) => food.values.has(nutrient.id)).length,
-    }))
-    .filter((row) => row.food_count > 0)
-    .map((row, index) => ({ ...row, display_order: index }));
+export function createNutrientRows(nutrients: readonly Nutrient[]): Row[] {
+  return nutrients.map((nutrient, index) => ({
+    display_order: index,
+    id: nutrient.id,
+    name: nutrient.name,
+    category: nutrient.category,
+    unit: nutrient.unit,
+    synonyms: JSON.stringify(nutrient.synonyms),
+    is_radar_axis: Number(nutrient.isRadarAxis),
+    is_compare_core: Number(nutrient.isCompareCore),
+    derivation: nutrient.derivation,
+    food_count: nutrient.foodCount,
+  }));
 }
 
 /** Omits a block in which no food has a value. */

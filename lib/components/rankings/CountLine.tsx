@@ -49,21 +49,20 @@ export const CountLine = memo(function CountLine({
   return (
     <View testID="ranked-count" style={styles.container}>
       <View style={[layoutStyles.spread, styles.line]}>
-        <AppText variant="small" tone="muted" aria-live="polite" style={layoutStyles.shrink}>
+        <AppText variant="caption" tone="muted" aria-live="polite" style={layoutStyles.shrink}>
           {countText}
         </AppText>
         {unmeasuredCount > 0 && (
           <TextButton
             variant="captionStrong"
             text={`${formatInteger(unmeasuredCount)} not measured`}
-            icon="chevron-forward"
             onPress={() => onOpenSheet('unmeasured')}
           />
         )}
         {ranking.partialCount > 0 && ranking.partialCount < ranking.foodIndexes.length && (
           <SwitchRow
-            isInline
-            label="Merge partial"
+            inlineText="Merge"
+            label="Merge partial-data foods into one order"
             value={view.mergePartial}
             onChange={(mergePartial) => onChange({ mergePartial })}
           />
@@ -71,7 +70,7 @@ export const CountLine = memo(function CountLine({
       </View>
       {(isTieSkipped || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT) && (
         <View style={[layoutStyles.spread, styles.line, styles.tieLine]}>
-          <AppText variant="small" tone="muted" style={layoutStyles.shrink}>
+          <AppText variant="caption" tone="muted" style={layoutStyles.shrink}>
             {describeTie(ranking)}
           </AppText>
           {ranking.leadingTieCount < ranking.foodIndexes.length && (

@@ -68,6 +68,8 @@ export function RankingList({
           sourceLabel={getSourceLabel(row.food)}
           isPerServing={result.isPerServing}
           isDiverging={canBeNegative(result.subject)}
+          // A range of dry-matter percentages can be too long to share a line with the bar.
+          hasShortFormsText={result.view.groupVariants && row.quantity.unit !== '%'}
           isExpanded={expandedGroups.includes(row.food.variantGroup)}
           onOpen={onOpen}
           onAddToCompare={onAddToCompare}

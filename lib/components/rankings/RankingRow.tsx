@@ -18,6 +18,8 @@ import { Tag } from '../ui/Tag';
 import { TextButton } from '../ui/TextButton';
 import { ValueBar } from '../ui/ValueBar';
 
+const FORMS_BUTTON_WIDTH = 172;
+
 export interface RankingRowActions {
   onOpen: (food: Food) => void;
   onAddToCompare: (food: Food) => void;
@@ -28,6 +30,7 @@ interface Props extends RankingRowActions {
   sourceLabel: string | null;
   isPerServing: boolean;
   isDiverging: boolean;
+  hasShortFormsText: boolean;
   isExpanded: boolean;
   onToggleForms: (food: Food) => void;
 }
@@ -52,7 +55,8 @@ export function RankingRow(props: Props): ReactNode {
   const { row, sourceLabel, isPerServing, isDiverging, isExpanded } = props;
   const { food, rank, formsSummary, isPartial, warnings } = row;
   const styles = useStyles();
-  const { isSingleColumn } = useLayout();
+  const { isSingleColumn, isCompact } = useLayout();
+  const hasInlineForms = props.hasShortFormsText && !isCompact;
   return (
     <Panel isFlush style={[styles.card, rank === null && styles.formCard]}>
       <LongPressTouchable
@@ -64,12 +68,18 @@ export function RankingRow(props: Props): ReactNode {
         onLongPress={() => props.onAddToCompare(food)}
       >
         <View style={[styles.content, isSingleColumn ? styles.stacked : styles.inline]}>
-          <RankBadge rank={rank} medal={row.medal} />
+          <View style={styles.rank}>
+            <RankBadge rank={rank} medal={row.medal} />
+            {sourceLabel !== null && (
+              <AppText variant="tiny" tone="muted" style={styles.source}>
+                {sourceLabel}
+              </AppText>
+            )}
+          </View>
           <View style={[styles.body, !isSingleColumn && layoutStyles.fill]}>
             <FoodLine
               food={food}
               quantity={row.quantity}
-              badge={sourceLabel}
               note={isPerServing ? describeServing(food.serving) : null}
             />
             {(isPartial || warnings.length > 0) && (
@@ -80,12 +90,14 @@ export function RankingRow(props: Props): ReactNode {
                 ))}
               </View>
             )}
-            <ValueBar fraction={row.barFraction} isDiverging={isDiverging} />
+            <View style={hasInlineForms && styles.barBesideForms}>
+              <ValueBar fraction={row.barFraction} isDiverging={isDiverging} />
+            </View>
           </View>
         </View>
       </LongPressTouchable>
       {formsSummary !== null && (
-        <View style={[styles.forms, !isSingleColumn && styles.indentedForms]}>
+        <View style={hasInlineForms ? styles.inlineForms : styles.forms}>
           <TextButton
             variant="captionStrong"
             text={formsSummary}
@@ -102,11 +114,20 @@ export function RankingRow(props: Props): ReactNode {
 
 const useStyles = createThemedStyles((theme) => ({
   card: { marginBottom: 6 },
-  formCard: { marginLeft: 42, backgroundColor: theme.field },
-  content: { padding: DENSE_PADDING, paddingTop: 10 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: DENSE_PADDING },
-  stacked: { alignItems: 'flex-start', gap: spacing.xs },
-  body: { alignSelf: 'stretch', gap: 6 },
-  forms: { marginTop: -DENSE_PADDING, marginBottom: -6, paddingHorizontal: DENSE_PADDING },
-  indentedForms: { marginLeft: 42 },
+  formCard: { marginLeft: spacing.lg, backgroundColor: theme.field },
+  content: { padding: spacing.sm, paddingRight: DENSE_PADDING },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { alignItems: 'flex-start', gap: spacing.xs, paddingLeft: DENSE_PADDING },
+  rank: { minWidth: 42, alignItems: 'center', gap: 3 },
+  source: { paddingHorizontal: spacing.xs, borderRadius: 6, backgroundColor: theme.raised },
+  body: { alignSelf: 'stretch', gap: 6, paddingBottom: spacing.xs },
+  barBesideForms: { marginRight: FORMS_BUTTON_WIDTH, marginVertical: 2 },
+  forms: { paddingHorizontal: DENSE_PADDING },
+  inlineForms: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: -5,
+    width: FORMS_BUTTON_WIDTH,
+    alignItems: 'flex-end',
+  },
 }));

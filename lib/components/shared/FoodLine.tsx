@@ -8,7 +8,6 @@ import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { describeFood, joinDetails } from './describeFood';
-import { Caption } from '../ui/Caption';
 import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
@@ -20,8 +19,8 @@ function createPlainSegments(text: string): TextSegment[] {
 interface Props {
   food: Food;
   quantity: Quantity | null;
-  badge: string | null;
-  /** A third line, such as the serving. */
+  badge?: string | null;
+  /** Precedes the details, such as the serving. */
   note?: string | null;
   /** Splits a name for highlighting. */
   splitText?: (text: string) => TextSegment[];
@@ -36,23 +35,33 @@ export function FoodLine({
   splitText = createPlainSegments,
 }: Props): ReactNode {
   const { isSingleColumn } = useLayout();
-  const details = joinDetails([describeFood(food), FOOD_GROUP_LABELS[food.group]]);
+  const textStyle = !isSingleColumn && layoutStyles.fill;
+  const details = joinDetails([note ?? null, describeFood(food), FOOD_GROUP_LABELS[food.group]]);
   return (
-    <View style={!isSingleColumn && styles.line}>
-      <View style={!isSingleColumn && layoutStyles.fill}>
-        <HighlightedText variant="name" tone="strong" segments={splitText(food.title)} />
-        <HighlightedText variant="caption" tone="muted" segments={splitText(details)} />
-        <Caption tone="body">{note}</Caption>
-      </View>
-      <View style={isSingleColumn ? layoutStyles.spread : styles.value}>
+    <View>
+      <View style={!isSingleColumn && styles.line}>
+        <HighlightedText
+          variant="name"
+          tone="strong"
+          segments={splitText(food.title)}
+          style={textStyle}
+        />
         {quantity && <QuantityText quantity={quantity} />}
-        {badge !== null && <Tag text={badge} tone="muted" />}
+      </View>
+      <View style={isSingleColumn ? styles.stacked : styles.line}>
+        <HighlightedText
+          variant="caption"
+          tone="muted"
+          segments={splitText(details)}
+          style={textStyle}
+        />
+        {badge ? <Tag text={badge} tone="muted" /> : null}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  value: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { alignItems: 'flex-start' },
 });

@@ -5,7 +5,7 @@ import { Switch } from 'react-native-paper';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 
-import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { ListRow } from './ListRow';
 
 interface Props {
@@ -13,11 +13,12 @@ interface Props {
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  /** Takes only the width of its label, for use within a line of text. */
-  isInline?: boolean;
+  /** A short text shown in place of `label`, for a switch within a line of text. */
+  inlineText?: string;
 }
 
-export function SwitchRow({ label, detail, value, onChange, isInline }: Props): ReactNode {
+export function SwitchRow({ label, detail, value, onChange, inlineText }: Props): ReactNode {
+  const isInline = inlineText !== undefined;
   return (
     <View style={isInline ? layoutStyles.row : styles.row}>
       {/* The label widens the touch target; the switch alone is the focus stop. */}
@@ -27,11 +28,7 @@ export function SwitchRow({ label, detail, value, onChange, isInline }: Props): 
         onPress={() => onChange(!value)}
         style={isInline ? styles.inlineLabel : layoutStyles.fill}
       >
-        {isInline ? (
-          <AppText tone="muted">{label}</AppText>
-        ) : (
-          <ListRow title={label} detail={detail} />
-        )}
+        {isInline ? <Caption>{inlineText}</Caption> : <ListRow title={label} detail={detail} />}
       </Pressable>
       <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </View>

@@ -12,6 +12,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import { RankBadge } from './RankBadge';
 import { FoodLine } from '../shared/FoodLine';
+import { AppText } from '../ui/AppText';
 import { LongPressTouchable } from '../ui/LongPressTouchable';
 import { Panel } from '../ui/Panel';
 import { Tag } from '../ui/Tag';

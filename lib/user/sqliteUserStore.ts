@@ -7,25 +7,26 @@ import type { UserChange, UserStore } from './userStore';
 
 type Statement = [sql: string, ...params: string[]];
 
+// Without json(), some SQLite versions embed a subquery's result as a string.
 const LOAD_QUERY = `
   SELECT json_object(
-    'formulas', (
+    'formulas', json((
       SELECT json_group_array(json_object('id', id, 'name', name, 'terms', json(terms),
         'createdAt', created_at, 'updatedAt', updated_at))
-      FROM (SELECT * FROM formula ORDER BY created_at DESC, id DESC)),
-    'savedRankings', (
+      FROM (SELECT * FROM formula ORDER BY created_at DESC, id DESC))),
+    'savedRankings', json((
       SELECT json_group_array(json_object('id', id, 'name', name, 'params', json(params),
         'createdAt', created_at))
-      FROM (SELECT * FROM saved_ranking ORDER BY created_at DESC, id DESC)),
-    'favourites', (
+      FROM (SELECT * FROM saved_ranking ORDER BY created_at DESC, id DESC))),
+    'favourites', json((
       SELECT json_group_array(json_object('foodId', food_id, 'addedAt', added_at))
-      FROM (SELECT * FROM favourite ORDER BY added_at DESC, food_id DESC)),
-    'recentViews', (
+      FROM (SELECT * FROM favourite ORDER BY added_at DESC, food_id DESC))),
+    'recentViews', json((
       SELECT json_group_array(json_object('foodId', food_id, 'viewedAt', viewed_at))
-      FROM (SELECT * FROM recent_view ORDER BY viewed_at DESC, food_id DESC)),
-    'settings', (
+      FROM (SELECT * FROM recent_view ORDER BY viewed_at DESC, food_id DESC))),
+    'settings', json((
       SELECT json_group_array(json_object('key', key, 'value', json(value), 'updatedAt', updated_at))
-      FROM (SELECT * FROM setting ORDER BY key DESC))
+      FROM (SELECT * FROM setting ORDER BY key DESC)))
   ) AS json`;
 
 const TRIM_RECENT_VIEWS = `

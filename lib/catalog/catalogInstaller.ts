@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { copyCatalogAsset } from './copyCatalogAsset';
 import type { FoodRepository } from './foodRepository';
+import { getCatalogDirectory } from './getCatalogDirectory';
 import { readDetails } from './metadataQueries';
 import { createSqliteFoodRepository } from './sqliteFoodRepository';
 
@@ -32,7 +33,8 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
 
   async function getConnection(): Promise<SQLiteDatabase> {
     if (!connection) {
-      connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+      const options = { useNewConnection: true };
+      connection = await openDatabaseAsync(DATABASE_NAME, options, getCatalogDirectory());
       await connection.execAsync('PRAGMA query_only = ON');
     }
     return connection;

@@ -5,6 +5,9 @@ const createPhoneProject = (platform, directories) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: directories.map((name) => `<rootDir>/__tests__/${name}/**/*.test.ts?(x)`),
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/native/setUpLibraryMocks.ts'],
   moduleNameMapper,
   modulePathIgnorePatterns,
 });

@@ -1,0 +1,23 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// FlashList 2.0.2's own jestSetup replaces the list with an export that the package lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewportLayout = { x: 0, y: 0, width: 400, height: 900 };
+  // At this row height the viewport holds every sample food.
+  const rowLayout = { x: 0, y: 0, width: 400, height: 30 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewportLayout,
+    measureFirstChildLayout: () => viewportLayout,
+    measureItemLayout: () => rowLayout,
+  };
+});

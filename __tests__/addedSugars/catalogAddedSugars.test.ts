@@ -1,4 +1,4 @@
-import { queryCatalog } from '../servings/queryCatalog';
+import { queryCatalog } from '../support/queryCatalog';
 
 async function getAmount(foodId: string, nutrientId: string): Promise<number | null> {
   const rows = await queryCatalog<{ amount: number }>(

@@ -1,16 +1,16 @@
 import { unzipSync } from 'fflate';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { NUTRIENT_CATEGORIES } from '@/lib/nutrition/nutrient';
 import { NUTRIENT_IDS } from '@/scripts/catalog/usda/nutrientIds';
 
-import { queryDatabase } from './queryDatabase';
+import { describeFullEdition } from '../support/builtCatalog';
+import { queryCatalog } from '../support/queryCatalog';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..', '..');
 const DATA_DIRECTORY = process.env.FOOD_DATA_DIR || path.join(PROJECT_DIRECTORY, 'data');
 const ARCHIVE_PATH = path.join(DATA_DIRECTORY, 'sr28asc.zip');
-const DATABASE_PATH = path.join(PROJECT_DIRECTORY, 'assets', 'catalog', 'catalog.db');
 const ERRATA_KEYS = ['16056 manganese', '17267 tryptophan', '17268 tryptophan', '17269 tryptophan'];
 
 /** ABBREV.txt's value columns, by id so that they also check the build's nutrient numbers. */
@@ -21,7 +21,7 @@ const ABBREVIATED_IDS = `water energy protein fat ash carbohydrate fiber sugars 
   lutein-zeaxanthin vitamin-e vitamin-d vitamin-d-iu vitamin-k saturated-fat monounsaturated-fat
   polyunsaturated-fat cholesterol`.split(/\s+/);
 
-const queryCatalog = (sql: string) => queryDatabase(readFileSync(DATABASE_PATH), sql);
+const queryValues = async (sql: string) => (await queryCatalog<object>(sql)).map(Object.values);
 
 /** Parses an SR28 text file without the build's parser. */
 function splitRows(bytes: Uint8Array): string[][] {
@@ -43,7 +43,7 @@ async function expectCatalogAmounts(nutrientIds: string[], sourceAmounts: Map<st
   const expectedAmounts = new Map(sourceAmounts);
   for (const key of ERRATA_KEYS) expectedAmounts.delete(key);
 
-  const rows = await queryCatalog(`
+  const rows = await queryValues(`
     SELECT substr(food_id, 6) || ' ' || nutrient_id, amount_per_100g FROM food_nutrient
     WHERE food_id LIKE 'usda-%' AND nutrient_id IN ('${nutrientIds.join("', '")}')`);
   const mismatch = rows.find(([key, amount]) => expectedAmounts.get(key as string) !== amount);
@@ -64,26 +64,24 @@ test('every cell of ABBREV.txt reads back, blanks as not measured, errata aside'
 });
 
 test('has the six radar axes', async () => {
-  const rows = await queryCatalog('SELECT id FROM nutrient WHERE is_radar_axis ORDER BY id');
+  const rows = await queryValues('SELECT id FROM nutrient WHERE is_radar_axis ORDER BY id');
   expect(rows.flat()).toEqual(['calcium', 'fiber', 'iron', 'potassium', 'protein', 'vitamin-c']);
 });
 
 test('compares at least 30 vitamins and minerals', async () => {
-  const rows = await queryCatalog(
+  const rows = await queryValues(
     "SELECT id FROM nutrient WHERE is_compare_core AND category IN ('vitamin', 'mineral')"
   );
   expect(rows.length).toBeGreaterThanOrEqual(30);
 });
 
 test('keeps the nutrients of a category adjacent', async () => {
-  const rows = await queryCatalog('SELECT category FROM nutrient ORDER BY display_order');
+  const rows = await queryValues('SELECT category FROM nutrient ORDER BY display_order');
   const categories = rows.flat().filter((category, index, all) => category !== all[index - 1]);
   expect(categories).toEqual(NUTRIENT_CATEGORIES);
 });
 
-const describeFullEdition = existsSync(ARCHIVE_PATH) ? describe : describe.skip;
-
-describeFullEdition('full edition (skipped unless the data directory has sr28asc.zip)', () => {
+describeFullEdition('the catalog built from sr28asc.zip', () => {
   test('every value reads back, absent ones as not measured, errata aside', async () => {
     const sourceAmounts = new Map<string, number>();
     for (const [foodNumber, nutrientNumber, amount] of readArchiveRows('NUT_DATA.txt')) {
@@ -99,7 +97,7 @@ describeFullEdition('full edition (skipped unless the data directory has sr28asc
       .filter(([, unit]) => unit !== 'kJ' && unit !== 'IU')
       .map(([nutrientNumber, unit]) => [NUTRIENT_IDS[nutrientNumber], unit.replace('µ', 'mc')]);
     expect(expectedRows).toHaveLength(147);
-    expect(await queryCatalog('SELECT id, unit FROM nutrient')).toEqual(
+    expect(await queryValues('SELECT id, unit FROM nutrient')).toEqual(
       expect.arrayContaining(expectedRows)
     );
   });
@@ -108,7 +106,7 @@ describeFullEdition('full edition (skipped unless the data directory has sr28asc
     ['flaxseed', 'usda-12220', 22.813],
     ['walnuts', 'usda-12155', 9.08],
   ])('estimates ALA for %s', async (_, foodId, expectedAmount) => {
-    const rows = await queryCatalog(
+    const rows = await queryValues(
       `SELECT amount_per_100g FROM food_nutrient WHERE nutrient_id = 'ala' AND food_id = '${foodId}'`
     );
     expect(rows).toEqual([[expectedAmount]]);

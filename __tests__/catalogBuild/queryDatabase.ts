@@ -1,12 +1,11 @@
-import initSqlJs, { type SqlValue } from 'sql.js';
+import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 
-/** Runs `sql` on the SQLite file content `bytes` and returns the result rows. */
-export async function queryDatabase(bytes: Uint8Array, sql: string): Promise<SqlValue[][]> {
-  const sqlJs = await initSqlJs();
-  const database = new sqlJs.Database(bytes);
+/** Runs `sql` on the SQLite file content `bytes` and returns each row as an array of values. */
+export async function queryDatabase(bytes: Uint8Array, sql: string): Promise<unknown[][]> {
+  const database = await openSqlJsDatabase(bytes);
   try {
-    return database.exec(sql)[0]?.values ?? [];
+    return (await database.getAllAsync(sql)).map(Object.values);
   } finally {
-    database.close();
+    await database.closeAsync();
   }
 }

@@ -1,6 +1,6 @@
 import { FAMILIES } from '@/scripts/catalog/usda/classify/families';
 
-import { queryCatalog } from '../servings/queryCatalog';
+import { queryCatalog } from '../support/queryCatalog';
 
 interface FoodRow {
   name: string;

@@ -4,8 +4,8 @@ import readXlsxFile from 'read-excel-file/node';
 import { NUTRIENT_IDS } from '@/scripts/catalog/rda/columns';
 import { listWorkbookPaths } from '@/scripts/catalog/rda/workbook';
 
-import { queryCatalog } from '../servings/queryCatalog';
 import { describeKoreanTable } from '../support/builtCatalog';
+import { queryCatalog } from '../support/queryCatalog';
 
 const DATA_DIRECTORY = process.env.FOOD_DATA_DIR || path.join(__dirname, '../../data');
 const WORKBOOK_PATHS = listWorkbookPaths(DATA_DIRECTORY);

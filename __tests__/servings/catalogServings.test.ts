@@ -1,4 +1,4 @@
-import { queryCatalog } from './queryCatalog';
+import { queryCatalog } from '../support/queryCatalog';
 
 const findUsdaFoods = (condition: string) =>
   queryCatalog(

@@ -1,0 +1,78 @@
+import type { FoodRepository } from '@/lib/catalog/foodRepository';
+import { rankBySubject } from '@/lib/catalog/rankBySubject';
+import type { CompareBasis } from '@/lib/nutrition/compare/compareView';
+import { loadComparison } from '@/lib/nutrition/compare/comparison';
+import { listTopRows } from '@/lib/nutrition/ranking/rankedRow';
+import { DEFAULT_OPTIONS, type RankingOptions } from '@/lib/nutrition/ranking/rankFoods';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { describeSubjectBasis, getSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import { DEFAULT_VIEW, type RankingView } from '@/lib/nutrition/ranking/rankingView';
+import type { Formula } from '@/lib/nutrition/scores/formula';
+import type { EnergyUnit } from '@/lib/nutrition/units';
+
+import { createTestCatalog, type TestAmounts } from './testCatalog';
+
+export type ViewChanges = Partial<RankingView & RankingOptions>;
+
+/** Ranks the default view with `changes` applied. */
+export async function loadRanking(
+  catalog: FoodRepository,
+  changes: ViewChanges = {},
+  formulas: Formula[] = []
+): Promise<RankingResult> {
+  const view = { ...DEFAULT_OPTIONS, ...DEFAULT_VIEW, ...changes };
+  const subject = getSubject(view.target, catalog.nutrients(), formulas);
+  return {
+    ranking: await rankBySubject(catalog, subject, view.basis, view),
+    view,
+    subject,
+    basisText: describeSubjectBasis(subject, view.basis, view.energyUnit),
+    isPerServing: view.basis === 'serving' && subject.kind !== 'score',
+  };
+}
+
+export function loadNutrientRanking(catalog: FoodRepository, id: string, changes?: ViewChanges) {
+  return loadRanking(catalog, { ...changes, target: { kind: 'nutrient', id } });
+}
+
+export function loadFormulaRanking(
+  catalog: FoodRepository,
+  weights: Record<string, number>,
+  changes?: ViewChanges,
+  name = 'Test'
+) {
+  const terms = Object.entries(weights).map(([nutrientId, weight]) => ({ nutrientId, weight }));
+  const formula = { id: 'test-formula', name, terms };
+  return loadRanking(catalog, { ...changes, target: { kind: 'formula', id: formula.id } }, [
+    formula,
+  ]);
+}
+
+export function listRows({ ranking }: Pick<RankingResult, 'ranking'>) {
+  return listTopRows(ranking, Infinity);
+}
+
+export function listNames(result: Pick<RankingResult, 'ranking'>): string[] {
+  return listRows(result).map((row) => row.food.name);
+}
+
+export async function compareFoods(
+  catalog: FoodRepository,
+  [foodAId, foodBId]: [string, string],
+  basis: CompareBasis = 'eaten',
+  energyUnit: EnergyUnit = 'kcal'
+) {
+  const foods = { A: (await catalog.get(foodAId))!, B: (await catalog.get(foodBId))! };
+  return loadComparison(catalog, foods, basis, energyUnit);
+}
+
+/** Compares "Kale" in slot A with "Chard" in slot B. */
+export function compareAmounts(
+  amountsA: TestAmounts,
+  amountsB: TestAmounts,
+  basis?: CompareBasis,
+  energyUnit?: EnergyUnit
+) {
+  const catalog = createTestCatalog(['Kale', amountsA], ['Chard', amountsB]);
+  return compareFoods(catalog, ['test-kale', 'test-chard'], basis, energyUnit);
+}

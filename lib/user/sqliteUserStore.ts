@@ -1,8 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
+import { applyChanges } from './applyChanges';
 import { migrateDatabase } from './migrations';
-import { MAX_RECENT_VIEW_COUNT, userDataSchema, type UserData } from './userData';
+import { EMPTY_USER_DATA, MAX_RECENT_VIEW_COUNT, userDataSchema, type UserData } from './userData';
 import type { UserChange, UserStore } from './userStore';
 
 type Statement = [sql: string, ...params: string[]];
@@ -72,8 +73,17 @@ async function readUserData(database: SQLiteDatabase): Promise<UserData> {
   return userDataSchema.parse(JSON.parse(json));
 }
 
-function writeChanges(database: SQLiteDatabase, changes: readonly UserChange[]): Promise<void> {
-  return database.withTransactionAsync(async () => {
+/** One invalid row would make `readUserData` reject the whole database at the next launch. */
+function assertValidRecords(changes: readonly UserChange[]): void {
+  userDataSchema.parse(applyChanges(EMPTY_USER_DATA, changes));
+}
+
+async function writeChanges(
+  database: SQLiteDatabase,
+  changes: readonly UserChange[]
+): Promise<void> {
+  assertValidRecords(changes);
+  await database.withTransactionAsync(async () => {
     for (const change of changes) await database.runAsync(...createStatement(change));
     if (changes.some((change) => change.type === 'putRecentView')) {
       await database.runAsync(TRIM_RECENT_VIEWS);

@@ -9,7 +9,9 @@ export const MAX_RECENT_VIEW_COUNT = 20;
 /** Normalised to UTC with milliseconds, so that timestamps compare correctly as strings. */
 const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  // An offset can move the year outside 0000 to 9999.
+  .pipe(z.iso.datetime());
 
 const foodIdSchema = z.string().regex(/^[a-z0-9]+-[\w-]+$/, 'Not a food id.');
 const linkParamsSchema = z.record(z.string(), z.string());

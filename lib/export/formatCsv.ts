@@ -5,9 +5,8 @@ import { MISSING_VALUE_TEXT, type Quantity } from '@/lib/nutrition/quantity';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-const NUMBER_PATTERN = /^-?\d+([.,]\d+)?$/;
-/** Text that a spreadsheet would evaluate. A negative number is not such text. */
-const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
+/** Text that a spreadsheet would evaluate. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 const CSV_FORMATS = {
   comma: { delimiter: ',', decimalMark: '.' },
@@ -22,23 +21,25 @@ export function getQuantityCell(quantity: Quantity | null): CsvCell {
   return quantity.isTrace ? 'Trace' : quantity.value;
 }
 
+/** Returns a number as an object, so that the `quotes` option can distinguish it from text. */
+function formatCell(cell: CsvCell, decimalMark: string): string | { toString(): string } {
+  // Papa Parse's `escapeFormulae` option would also escape negative numbers.
+  if (typeof cell === 'string') return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+  return { toString: () => formatPlainNumber(cell, SOURCE_DIGITS).replace('.', decimalMark) };
+}
+
 export function formatCsv(
   header: readonly string[],
   rows: readonly CsvCell[][],
   format: CsvFormat
 ): string {
   const { delimiter, decimalMark } = CSV_FORMATS[format];
-  const formatCell = (cell: CsvCell): string =>
-    typeof cell === 'string'
-      ? cell
-      : formatPlainNumber(cell, SOURCE_DIGITS).replace('.', decimalMark);
   const body = Papa.unparse(
-    rows.map((row) => row.map(formatCell)),
+    rows.map((row) => row.map((cell) => formatCell(cell, decimalMark))),
     {
       delimiter,
       newline: LINE_END,
-      quotes: (cell: string) => !NUMBER_PATTERN.test(cell),
-      escapeFormulae: FORMULA_PATTERN,
+      quotes: (cell: unknown) => typeof cell === 'string',
     }
   );
   return BYTE_ORDER_MARK + header.join(delimiter) + LINE_END + (body && body + LINE_END);

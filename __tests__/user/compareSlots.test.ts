@@ -3,6 +3,8 @@ import { addToComparison, useCompareStore } from '@/lib/state/compareStore';
 import { useServicesStore } from '@/lib/state/services';
 import { startServices } from '@/lib/state/startupStore';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 beforeEach(async () => {
   useServicesStore.setState(useServicesStore.getInitialState());
   await startServices(createStandInProviders());

@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* Recycled list cells take focus in their listed order. */
+      :has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
       :focus-visible {
         outline: 2px solid #8b5cf6;
         outline-offset: -2px;

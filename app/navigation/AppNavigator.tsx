@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 
@@ -16,7 +17,7 @@ import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -36,7 +37,12 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Food" component={FoodScreen} />
-        <Stack.Screen name="Formula" component={FormulaScreen} />
+        {/* A back swipe from anywhere would compete with the sliders. */}
+        <Stack.Screen
+          name="Formula"
+          component={FormulaScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/lib/components/ui/AppText';
 import { Icon } from '@/lib/components/ui/Icon';
@@ -19,7 +20,11 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const satisfies Record<TabName, string>;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -35,7 +40,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        // VoiceOver has no tab role.
+        role={Platform.OS === 'ios' ? 'button' : 'tab'}
         label={route.name}
         aria-selected={isSelected}
         onPress={selectTab}

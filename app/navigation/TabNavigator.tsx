@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
@@ -15,7 +16,14 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      // The bar precedes the screens in focus order, so that a long list does not bury it.
+      layout={({ state, navigation, children }) => (
+        <View style={styles.reversedColumn}>
+          <TabBar state={state} navigation={navigation} />
+          {children}
+        </View>
+      )}
+      tabBar={() => null}
       screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false }}
     >
@@ -27,3 +35,5 @@ export function TabNavigator(): ReactNode {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ reversedColumn: { flex: 1, flexDirection: 'column-reverse' } });

@@ -23,8 +23,6 @@ const LABEL_WIDTH = 76;
 const LABEL_GAP = 28;
 /** Labels are wider than high, so those at the sides move further out. */
 const SIDE_LABEL_SHIFT = 22;
-/** Above this font scale, the labels do not fit around the chart and are listed below it. */
-const MAX_RADIAL_FONT_SCALE = 1.15;
 
 function describeValue({ foods, basis }: Comparison, axis: RadarAxis, slot: Slot): string {
   const value = axis.values[slot];
@@ -39,7 +37,6 @@ export function RadarPanel({ comparison }: { comparison: Comparison }): ReactNod
   const { radarAxes: axes, labels } = comparison;
   const selectedAxis = axes[selectedIndex];
   const chartRadius = isCompact ? 72 : 96;
-  const hasRadialLabels = fontScale <= MAX_RADIAL_FONT_SCALE;
 
   const axisButtons = axes.map((axis, index) => {
     const { x, y } = getAxisPoint(index, axes.length, chartRadius + LABEL_GAP);
@@ -49,14 +46,14 @@ export function RadarPanel({ comparison }: { comparison: Comparison }): ReactNod
     const missingSlots = SLOTS.filter((slot) => axis.values[slot] === null);
     const isSelected = index === selectedIndex;
     return (
-      <View key={axis.nutrient.id} style={hasRadialLabels && [styles.radialLabel, position]}>
+      <View key={axis.nutrient.id} style={[styles.radialLabel, position]}>
         <Touchable
           label={`${axis.nutrient.name} axis: ${values.join('; ')}`}
           onPress={() => setSelectedIndex(index)}
           style={styles.axisButton}
         >
           <AppText
-            variant="captionStrong"
+            variant={fontScale > 1 ? 'tiny' : 'captionStrong'}
             tone={isSelected ? 'strong' : 'muted'}
             style={isSelected && styles.selectedLabel}
           >
@@ -74,11 +71,11 @@ export function RadarPanel({ comparison }: { comparison: Comparison }): ReactNod
 
   return (
     <Panel testID="radar">
-      <View style={[styles.chart, hasRadialLabels && styles.radialChart]}>
+      <View style={styles.chart}>
         <View aria-hidden>
           <RadarChart axes={axes} radius={chartRadius} selectedIndex={selectedIndex} />
         </View>
-        {hasRadialLabels ? axisButtons : <View style={layoutStyles.wrap}>{axisButtons}</View>}
+        {axisButtons}
       </View>
       <View testID="radar-values" style={styles.values}>
         <AppText variant="bodyStrong" tone="strong">
@@ -99,8 +96,7 @@ export function RadarPanel({ comparison }: { comparison: Comparison }): ReactNod
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  chart: { alignItems: 'center' },
-  radialChart: { paddingVertical: 20 },
+  chart: { alignItems: 'center', paddingVertical: 20 },
   radialLabel: {
     position: 'absolute',
     top: '50%',

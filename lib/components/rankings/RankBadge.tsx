@@ -6,6 +6,7 @@ import { formatInteger } from '@/lib/nutrition/numbers';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { medalColors } from '@/lib/theme/themes';
 import { radius } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from '../ui/AppText';
 import { useTransitionMs } from '../ui/useTransitionMs';
@@ -15,6 +16,7 @@ const ZOOM_IN = { from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ sca
 
 export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
   const animationDuration = useTransitionMs();
+  const minWidth = MEDAL_SIZE * Math.max(1, useLayout().fontScale * 0.7);
   if (rank === null) return null;
   if (medal === null) {
     return (
@@ -31,7 +33,12 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
       style={[
         styles.badge,
         styles.medal,
-        { backgroundColor: medalColors[medal], animationName: ZOOM_IN, animationDuration },
+        {
+          minWidth,
+          backgroundColor: medalColors[medal],
+          animationName: ZOOM_IN,
+          animationDuration,
+        },
       ]}
     >
       <AppText variant="cellStrong" style={styles.medalText}>

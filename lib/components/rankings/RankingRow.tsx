@@ -20,6 +20,7 @@ import { TextButton } from '../ui/TextButton';
 import { ValueBar } from '../ui/ValueBar';
 
 const FORMS_BUTTON_WIDTH = 172;
+const INLINE_FORMS_MIN_WIDTH = 360;
 
 export interface RankingRowActions {
   onOpen: (food: Food) => void;
@@ -56,8 +57,9 @@ export function RankingRow(props: Props): ReactNode {
   const { row, sourceLabel, isPerServing, isDiverging, isExpanded } = props;
   const { food, rank, formsSummary, isPartial, warnings } = row;
   const styles = useStyles();
-  const { isSingleColumn, isCompact } = useLayout();
-  const hasInlineForms = props.hasShortFormsText && !isCompact;
+  const { isSingleColumn, width, fontScale } = useLayout();
+  const hasInlineForms =
+    props.hasShortFormsText && width >= INLINE_FORMS_MIN_WIDTH && fontScale <= 1;
   return (
     <Panel isFlush style={[styles.card, rank === null && styles.formCard]}>
       <LongPressTouchable
@@ -123,7 +125,7 @@ const useStyles = createThemedStyles((theme) => ({
   source: { paddingHorizontal: spacing.xs, borderRadius: 6, backgroundColor: theme.raised },
   body: { alignSelf: 'stretch', gap: 6, paddingBottom: spacing.xs },
   barBesideForms: { marginRight: FORMS_BUTTON_WIDTH, marginVertical: 2 },
-  forms: { paddingHorizontal: DENSE_PADDING },
+  forms: { marginTop: -DENSE_PADDING, alignItems: 'flex-end', paddingHorizontal: DENSE_PADDING },
   inlineForms: {
     position: 'absolute',
     right: spacing.sm,

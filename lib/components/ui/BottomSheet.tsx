@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { AppText } from './AppText';
 import { FooterBar } from './FooterBar';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { useTransitionMs } from './useTransitionMs';
 
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
@@ -38,13 +39,7 @@ export function BottomSheet({ title, onClose, hasOwnList, footer, children }: Pr
     animationTimingFunction: 'ease-out',
   } as const;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onRequestClose={onClose}>
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}
@@ -88,7 +83,7 @@ export function BottomSheet({ title, onClose, hasOwnList, footer, children }: Pr
           {footer && <FooterBar>{footer}</FooterBar>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -8,6 +8,7 @@ import { radius, spacing } from '@/lib/theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { ModalLayer } from './ModalLayer';
 
 interface Props {
   title: string;
@@ -18,7 +19,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. The modal traps focus and handles Escape and Android's back. */
+/** Asks before a destructive action. */
 export function ConfirmDialog({
   title,
   message,
@@ -28,27 +29,29 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactNode {
   const styles = useStyles();
+  // iOS hangs if a modal and its parent modal close together, so there the dialog closes first.
+  const [isDismissing, setIsDismissing] = useState(false);
+  const confirmAction = Platform.OS === 'ios' ? () => setIsDismissing(true) : onConfirm;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
+    <ModalLayer
+      label={title}
+      visible={!isDismissing}
+      onDismiss={isDismissing ? onConfirm : undefined}
       onRequestClose={onCancel}
     >
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText variant="heading" tone="strong" headingLevel={1}>
             {title}
           </AppText>
           <AppText>{message}</AppText>
           <ButtonRow>
             <ActionButton emphasis="outlined" label={cancelLabel} onPress={onCancel} />
-            <ActionButton emphasis="danger" label={confirmLabel} onPress={onConfirm} />
+            <ActionButton emphasis="danger" label={confirmLabel} onPress={confirmAction} />
           </ButtonRow>
         </ScrollView>
       </Dialog>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -55,7 +55,9 @@ export function TableRow({ columns, name, cells }: Props): ReactNode {
       {isNote ? (
         <Caption>{cells}</Caption>
       ) : (
-        <View style={!isSingleColumn && styles.line}>{cells.map(renderCell)}</View>
+        <View style={!isSingleColumn && [styles.line, isStacked && styles.topAligned]}>
+          {cells.map(renderCell)}
+        </View>
       )}
     </View>
   );
@@ -64,5 +66,6 @@ export function TableRow({ columns, name, cells }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: DENSE_PADDING, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  topAligned: { alignItems: 'flex-start' },
   listCell: { minWidth: '50%', marginLeft: 'auto' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { CONTENT_WIDTH, radius } from '@/lib/theme/tokens';
@@ -17,7 +17,8 @@ interface Props {
 }
 
 export function ToastBar({ message, action, onDismiss }: Props): ReactNode {
-  useAnnouncement(message);
+  // Paper's live region covers Android.
+  useAnnouncement(Platform.OS === 'ios' ? message : null);
   return (
     <Snackbar
       visible

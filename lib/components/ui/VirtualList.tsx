@@ -1,8 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
+
+import { RecyclingList } from './RecyclingList';
 
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -39,7 +41,7 @@ export function VirtualList<T>({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       data={items}
       renderItem={renderColumnItem}

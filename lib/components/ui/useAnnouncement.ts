@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver speak `message` when it changes. Android and browsers use `aria-live` instead. */
+/** Has a phone's screen reader speak `message` when it changes. Browsers use `aria-live`. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);

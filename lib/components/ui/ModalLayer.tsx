@@ -1,0 +1,35 @@
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, type ModalProps } from 'react-native';
+
+/** Tells the enclosing layer whether another one covers it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
+
+interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** A transparent modal that traps focus, and closes on Escape and Android's back. */
+export function ModalLayer({ label, children, ...modalProps }: Props): ReactNode {
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(CoverContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.OS === 'web' && isCovered}
+      {...modalProps}
+    >
+      <CoverContext value={setIsCovered}>{children}</CoverContext>
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Activity, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+
+/** Recycled cells are out of order in the DOM. This, with a rule in index.html, restores the focus order. */
+function OrderedCell({ index, style, ...viewProps }: ViewProps & { index: number }): ReactNode {
+  const orderProps = {
+    dataSet: { listCell: '' },
+    style: [style, { readingOrder: String(index) } as ViewStyle],
+  };
+  return <View {...viewProps} {...orderProps} />;
+}
+
+export function RecyclingList<T>(
+  props: FlashListProps<T> & { ref: Ref<FlashListRef<T>> }
+): ReactNode {
+  // A browser measures a hidden screen's rows as 0 high, so an active list would mount all of them.
+  return (
+    <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>
+      <FlashList CellRendererComponent={OrderedCell} {...props} />
+    </Activity>
+  );
+}

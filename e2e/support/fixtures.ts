@@ -43,6 +43,16 @@ export const test = base.extend<Fixtures>({
     server.close();
   },
 
+  // Each test gets a temporary profile on disk. Playwright's default context is incognito, where
+  // Chromium emulates the file system, several times more slowly, and installs no app.
+  context: async ({ playwright }, provide) => {
+    const context = await playwright.chromium.launchPersistentContext('');
+    await provide(context);
+    await context.close();
+  },
+
+  page: ({ context }, provide) => provide(context.pages()[0]),
+
   disclaimerSetup: [
     async ({ context, isDisclaimerAccepted }, provide) => {
       if (isDisclaimerAccepted) {

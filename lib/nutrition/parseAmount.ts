@@ -15,7 +15,11 @@ function removeThousandsSeparators(text: string): string {
 
 /** Parses a typed non-negative number with either decimal mark, optionally followed by `unit`. */
 export function parseAmount(input: string, unit: string): ParsedAmount {
-  const compact = input.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+  const compact = input
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s+(?=\d{3}|\D)/g, '')
+    .toLowerCase();
   const text = compact.endsWith(unit.toLowerCase()) ? compact.slice(0, -unit.length) : compact;
 
   if (AMBIGUOUS_COMMA.test(text) || AMBIGUOUS_POINT.test(text)) {

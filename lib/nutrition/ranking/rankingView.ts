@@ -1,6 +1,6 @@
 import { getAllowedBasis, type Basis } from '../basis';
 import type { FoodGroup } from '../food';
-import { addLimit, type Limit } from './limit';
+import { addLimit, meetsLimit, type Limit } from './limit';
 import type { Preset } from '../scores/presets';
 
 export type SortOrder = 'desc' | 'asc';
@@ -77,11 +77,22 @@ function includesLimit(limits: readonly Limit[], limit: Limit): boolean {
   );
 }
 
+/** Tests whether `limits` has `limit` or a stricter form of it. */
+function impliesLimit(limits: readonly Limit[], limit: Limit): boolean {
+  return limits.some(
+    (other) =>
+      other.nutrientId === limit.nutrientId &&
+      other.bound === limit.bound &&
+      other.basis === limit.basis &&
+      meetsLimit(other.amount, limit)
+  );
+}
+
 export function hasBestPicks(filters: RankingFilters, preset: Preset): boolean {
   return (
     filters.everydayOnly &&
     filters.groupVariants &&
-    preset.bestPickLimits.every((limit) => includesLimit(filters.limits, limit))
+    preset.bestPickLimits.every((limit) => impliesLimit(filters.limits, limit))
   );
 }
 
@@ -92,7 +103,9 @@ export function getBestPickChanges(
   isEnabled: boolean
 ): Partial<RankingFilters> {
   const limits = isEnabled
-    ? preset.bestPickLimits.reduce(addLimit, filters.limits)
+    ? preset.bestPickLimits
+        .filter((limit) => !impliesLimit(filters.limits, limit))
+        .reduce(addLimit, filters.limits)
     : filters.limits.filter((limit) => !includesLimit(preset.bestPickLimits, limit));
   return { everydayOnly: isEnabled, groupVariants: isEnabled, limits };
 }

@@ -27,7 +27,7 @@ function filterByAttributes(
   if (tableIds.length > 0) foods = foods.filter((food) => tableIds.includes(food.tableId));
   if (categories.length > 0) foods = foods.filter((food) => categories.includes(food.category));
   for (const hasWord of createWordMatchers(filters.requiredWords)) foods = foods.filter(hasWord);
-  for (const hasWord of createWordMatchers(filters.excludedWords)) {
+  for (const hasWord of createWordMatchers(filters.excludedWords, 'whole-word')) {
     foods = foods.filter((food) => !hasWord(food));
   }
   return foods;

@@ -12,7 +12,10 @@ export const nameSchema = z
     (name) => [...name].length <= MAX_NAME_LENGTH,
     `Use ${MAX_NAME_LENGTH} characters or fewer.`
   )
-  .refine((name) => !name.includes('\0'), 'Remove the invisible character from the name.');
+  .refine(
+    (name) => !/[\0\uD800-\uDFFF]/u.test(name),
+    'Remove the invisible character from the name.'
+  );
 
 const termSchema = z.object({
   nutrientId: z.string().min(1),

@@ -28,6 +28,10 @@ describe('differences', () => {
     }
   );
 
+  test('a difference just under 10% is not displayed as 10%', () => {
+    expect(formatDifference(9.996)).toBe('9.99%');
+  });
+
   test('the 10% filter hides small differences and missing values', async () => {
     const comparison = await compareAmounts(
       { calcium: 100, iron: 2, zinc: 1 },

@@ -39,7 +39,7 @@ export function createHandout(
   });
   const credits = tables
     .filter((table) => foods.some((food) => food.tableId === table.id))
-    .map((table) => html`<p>Data: ${table.credit}</p>`);
+    .map((table) => html`<p>Data: ${table.shortName} ${table.edition}. ${table.credit}</p>`);
 
   // A browser proposes the <title> as the PDF's file name.
   const page = html`<!doctype html>

@@ -13,7 +13,7 @@ export const HANDOUT_STYLES = html`<style>
     margin: 0;
     color: #0f1419;
     font:
-      9.5pt/1.35 Inter,
+      9pt/1.35 Inter,
       -apple-system,
       Roboto,
       'Segoe UI',
@@ -50,7 +50,7 @@ export const HANDOUT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 2.5pt 4pt;
+    padding: 1.5pt 4pt;
     border-bottom: 0.5pt solid #e5e7eb;
     text-align: left;
   }

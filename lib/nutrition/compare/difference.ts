@@ -13,7 +13,10 @@ export function isSignificant(differencePercent: number | null): boolean {
 }
 
 export function formatDifference(differencePercent: number | null): string {
-  return differencePercent === null ? MISSING_VALUE_TEXT : `${formatNumber(differencePercent)}%`;
+  if (differencePercent === null) return MISSING_VALUE_TEXT;
+  // A difference that the 10% filter hides must not be rounded up to 10%.
+  const maxPercent = isSignificant(differencePercent) ? 100 : SIGNIFICANT_PERCENT - 0.01;
+  return `${formatNumber(Math.min(differencePercent, maxPercent))}%`;
 }
 
 /** Returns "40% more iron" or "3.2× the iron", for `larger > smaller`. */

@@ -24,13 +24,18 @@ export function meetsLimit(value: number, { bound, amount }: Limit): boolean {
   return bound === 'min' ? isAtLeast(value, amount) : isAtLeast(amount, value);
 }
 
-function getLimitKey({ nutrientId, bound, basis }: Limit): string {
-  return `${nutrientId}:${bound}:${basis}`;
+/** Tests whether two limits differ at most in their amounts. */
+export function isSameCondition(first: Limit, second: Limit): boolean {
+  return (
+    first.nutrientId === second.nutrientId &&
+    first.bound === second.bound &&
+    first.basis === second.basis
+  );
 }
 
 /** Appends `limit`, replacing one that differs only in its amount. */
 export function addLimit(limits: readonly Limit[], limit: Limit): Limit[] {
-  return [...limits.filter((other) => getLimitKey(other) !== getLimitKey(limit)), limit];
+  return [...limits.filter((other) => !isSameCondition(other, limit)), limit];
 }
 
 export function describeLimit(

@@ -1,6 +1,6 @@
 import { getAllowedBasis, type Basis } from '../basis';
 import type { FoodGroup } from '../food';
-import { addLimit, meetsLimit, type Limit } from './limit';
+import { addLimit, isSameCondition, meetsLimit, type Limit } from './limit';
 import type { Preset } from '../scores/presets';
 
 export type SortOrder = 'desc' | 'asc';
@@ -68,24 +68,12 @@ export function changeView(view: RankingView, changes: Partial<RankingView>): Ra
 }
 
 function includesLimit(limits: readonly Limit[], limit: Limit): boolean {
-  return limits.some(
-    (other) =>
-      other.nutrientId === limit.nutrientId &&
-      other.bound === limit.bound &&
-      other.basis === limit.basis &&
-      other.amount === limit.amount
-  );
+  return limits.some((other) => isSameCondition(other, limit) && other.amount === limit.amount);
 }
 
 /** Tests whether `limits` has `limit` or a stricter form of it. */
 function impliesLimit(limits: readonly Limit[], limit: Limit): boolean {
-  return limits.some(
-    (other) =>
-      other.nutrientId === limit.nutrientId &&
-      other.bound === limit.bound &&
-      other.basis === limit.basis &&
-      meetsLimit(other.amount, limit)
-  );
+  return limits.some((other) => isSameCondition(other, limit) && meetsLimit(other.amount, limit));
 }
 
 export function hasBestPicks(filters: RankingFilters, preset: Preset): boolean {

@@ -12,6 +12,8 @@ function createTerms(weights: Record<string, number>): FormulaTerm[] {
 }
 
 const LOW_SODIUM: Limit = { nutrientId: 'sodium', bound: 'max', amount: 140, basis: 'eaten' };
+const MODERATE_SODIUM: Limit = { ...LOW_SODIUM, amount: 600 };
+const PROTEIN_SOURCE: Limit = { nutrientId: 'protein', bound: 'min', amount: 5, basis: 'serving' };
 const FIBER_DENSE: Limit = { nutrientId: 'fiber', bound: 'min', amount: 1.4, basis: 'kcal' };
 
 export const PRESETS: readonly Preset[] = [
@@ -27,7 +29,7 @@ export const PRESETS: readonly Preset[] = [
     name: 'Lean Diet',
     summary: 'Rewards protein. Penalises fat and energy.',
     terms: createTerms({ protein: 1, fat: -0.8, energy: -0.6 }),
-    bestPickLimits: [{ nutrientId: 'protein', bound: 'min', amount: 5, basis: 'serving' }],
+    bestPickLimits: [PROTEIN_SOURCE, MODERATE_SODIUM],
   },
   {
     id: 'blood-sugar-care',
@@ -41,7 +43,7 @@ export const PRESETS: readonly Preset[] = [
     name: 'Muscle Bulking',
     summary: 'Rewards protein, leucine and energy. Penalises nothing.',
     terms: createTerms({ protein: 1, leucine: 0.6, energy: 0.4 }),
-    bestPickLimits: [{ nutrientId: 'protein', bound: 'min', amount: 5, basis: 'serving' }],
+    bestPickLimits: [PROTEIN_SOURCE, MODERATE_SODIUM],
   },
   {
     id: 'heart-health',

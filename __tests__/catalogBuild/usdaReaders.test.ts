@@ -14,11 +14,18 @@ import { createTemporaryDirectory } from './temporaryDirectory';
 const DESCRIPTION_ROW = '~00001~^~0100~^~Crème, 1" cube~^~CREME~^^~~^~Y~^^0^\r\n';
 
 function createArchive(amount: string) {
-  return zipSync({
-    'FOOD_DES.txt': strToU8(DESCRIPTION_ROW, true),
-    'NUT_DATA.txt': strToU8(`~00001~^~203~^${amount}^3^^~1~\r\n`, true),
-    'WEIGHT.txt': strToU8('~00001~^1^.5^~cup~^100\r\n', true),
-  });
+  return zipSync(
+    {
+      'FOOD_DES.txt': strToU8(DESCRIPTION_ROW, true),
+      'NUT_DATA.txt': strToU8(`~00001~^~203~^${amount}^3^^~1~\r\n`, true),
+      'WEIGHT.txt': strToU8('~00001~^1^.5^~cup~^100\r\n', true),
+    },
+    { level: 0 }
+  );
+}
+
+function changeDigit(archive: Uint8Array) {
+  return Buffer.from(Buffer.from(archive).toString('latin1').replace('12.5', '92.5'), 'latin1');
 }
 
 test('parses Windows-1252 text, quotation marks and bare empty fields', () => {
@@ -32,9 +39,10 @@ test('lists common and scientific names as aliases, without trade codes', () => 
 });
 
 test.each([
-  ['is empty', new Uint8Array(), 'invalid zip data'],
-  ['is truncated', createArchive('1').slice(0, 100), 'invalid zip data'],
-  ['lacks an entry', zipSync({}), 'NUT_DATA.txt'],
+  ['is empty', new Uint8Array(), 'zip format'],
+  ['is truncated', createArchive('1').slice(0, 100), 'zip format'],
+  ['lacks an entry', zipSync({}), 'FOOD_DES.txt'],
+  ['has one changed digit', changeDigit(createArchive('12.5')), 'CRC'],
   ['has a non-numeric amount', createArchive('x'), 'expected number'],
   ['has too few foods', createArchive('1'), 'Expected 8789 foods, found 1'],
 ])('names the file and the cause when the archive %s', (_, bytes, expectedCause) => {

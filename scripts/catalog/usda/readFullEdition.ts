@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import AdmZip from 'adm-zip';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
@@ -27,12 +27,6 @@ const ORIGINS: Readonly<Record<string, ValueOrigin>> = {
   13: 'analysed',
 };
 
-const entrySchema = z.custom<Uint8Array>(ArrayBuffer.isView, 'Missing archive entry');
-const archiveSchema = z.object({
-  'FOOD_DES.txt': entrySchema,
-  'NUT_DATA.txt': entrySchema,
-  'WEIGHT.txt': entrySchema,
-});
 const numberSchema = z.string().min(1).transform(Number).pipe(z.number().nonnegative());
 const originCodeSchema = z.enum(Object.keys(ORIGINS));
 
@@ -40,7 +34,7 @@ const originCodeSchema = z.enum(Object.keys(ORIGINS));
 export function readFullEdition(archivePath: string): UsdaFood[] {
   const bytes = readFileSync(archivePath);
   try {
-    const foods = parseArchive(bytes);
+    const foods = parseArchive(new AdmZip(bytes));
     assertCounts(foods);
     return foods;
   } catch (cause) {
@@ -49,11 +43,17 @@ export function readFullEdition(archivePath: string): UsdaFood[] {
   }
 }
 
-function parseArchive(bytes: Uint8Array): UsdaFood[] {
-  const entries = archiveSchema.parse(unzipSync(bytes));
-  const foods = parseFoodDescriptions(entries['FOOD_DES.txt']);
+/** The library verifies the entry's CRC. */
+function readEntry(archive: AdmZip, entryName: string): Uint8Array {
+  const content = archive.readFile(entryName);
+  if (!content) throw new Error(`Missing archive entry ${entryName}`);
+  return content;
+}
 
-  parseRows(entries['NUT_DATA.txt'], (fields) => {
+function parseArchive(archive: AdmZip): UsdaFood[] {
+  const foods = parseFoodDescriptions(readEntry(archive, 'FOOD_DES.txt'));
+
+  parseRows(readEntry(archive, 'NUT_DATA.txt'), (fields) => {
     const [foodNumber, nutrientNumber, amount, dataPointCount, , originCode] = fields;
     if (!(nutrientNumber in NUTRIENT_IDS)) return;
     foods.get(foodNumber)?.values.set(NUTRIENT_IDS[nutrientNumber], {
@@ -63,7 +63,7 @@ function parseArchive(bytes: Uint8Array): UsdaFood[] {
     });
   });
 
-  parseRows(entries['WEIGHT.txt'], ([foodNumber, , quantity, description, grams]) => {
+  parseRows(readEntry(archive, 'WEIGHT.txt'), ([foodNumber, , quantity, description, grams]) => {
     foods.get(foodNumber)?.measures.push({
       label: formatMeasureLabel(numberSchema.parse(quantity), description),
       grams: numberSchema.parse(grams),

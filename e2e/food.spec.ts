@@ -1,0 +1,89 @@
+import { CHEDDAR, EGG, SPINACH } from './support/catalog';
+import { getButton, getDialog, getHeading, getTextbox } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { getRankingRow, parseDisplayedNumber } from './support/rankings';
+
+const CHEDDAR_SODIUM_MG = 653;
+
+test('shows a tiny dry-matter value without an exponent', async ({ page }) => {
+  await page.goto(`/food/${EGG.id}`);
+
+  await expect(page.getByTestId('nutrient-row-vitamin-b12')).toContainText('0.00000373%');
+});
+
+test('a household measure sets the portion', async ({ page }) => {
+  await page.goto(`/food/${EGG.id}`);
+
+  await page.getByRole('radio', { name: '1 jumbo (63 g)' }).click();
+
+  await expect(getTextbox(page, 'Portion in grams')).toHaveValue('63');
+  await expect(page.getByTestId('nutrient-row-protein')).toHaveAccessibleName(
+    /12\.56 g per 100 g, .*7\.91 g in the portion, 16% of the Daily Value/
+  );
+});
+
+test('typed grams set the portion', async ({ page }) => {
+  await page.goto('/food/usda-11821');
+  const gramsField = getTextbox(page, 'Portion in grams');
+
+  await gramsField.clear();
+  await gramsField.pressSequentially('74,5');
+
+  // The NIH fact sheet gives 95 mg for 74.5 g of raw red pepper.
+  await expect(page.getByTestId('nutrient-row-vitamin-c')).toHaveAccessibleName(
+    /95\.1 mg in the portion/
+  );
+  await expect(page).toHaveURL(/grams=74\.5$/);
+});
+
+test('a value leads to the ranking by its nutrient', async ({ page }) => {
+  await page.goto(`/food/${SPINACH.id}`);
+
+  await page.getByTestId('nutrient-row-iron').click();
+  await getButton(page, 'Rank by this nutrient').click();
+
+  await expect(getButton(page, 'Rank by Iron')).toBeVisible();
+  await expect(getButton(page, /^Rank 1, .* mg,/)).toBeInViewport();
+});
+
+test('three taps from Rankings compare a cheese with a lower-sodium swap', async ({ page }) => {
+  await page.goto('/rankings?groups=dairy&with=cheddar');
+
+  await getRankingRow(page, CHEDDAR.id).tap();
+  await getButton(page, 'Less sodium').tap();
+  await getButton(getDialog(page, 'Better swaps'), /^Compare with Cheese/)
+    .first()
+    .tap();
+
+  await expect(getButton(page, `Food A: ${CHEDDAR.name}`)).toBeVisible();
+  const sodiumCells = page.getByRole('group', { name: /^Sodium:/ }).getByText(/ mg$/);
+  await expect(sodiumCells.first()).toHaveText(`${CHEDDAR_SODIUM_MG} mg`);
+  expect(parseDisplayedNumber(await sodiumCells.last().innerText())).toBeLessThan(
+    CHEDDAR_SODIUM_MG
+  );
+});
+
+test.describe('a favourite', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto(`/food/${SPINACH.id}`);
+    await page.getByTestId('favourite').click();
+    await expect(getButton(page, 'Remove from favourites')).toBeVisible();
+  });
+
+  test('is listed under the recent foods in Search after a restart', async ({ page }) => {
+    await page.goto('/search');
+
+    await expect(getHeading(page, 'Recently viewed')).toBeVisible();
+    await expect(getHeading(page, 'Favourites')).toBeVisible();
+    await expect(page.getByTestId(`search-row-${SPINACH.id}`)).toHaveCount(2);
+  });
+
+  test('filters a ranking', async ({ page }) => {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Filters').click();
+    await page.getByRole('switch', { name: 'Favourites' }).click();
+    await getButton(page, 'Show 1 food').click();
+
+    await expect(getButton(page, /^Rank \d/)).toHaveAccessibleName(/^Rank 1, Spinach, raw/);
+  });
+});

@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getHeading, getTextbox } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { createFormula, draftFormula, setWeight } from './support/formulas';
+
+const BACK_ACTIONS: Record<string, (page: Page) => Promise<void>> = {
+  "the app's Back": (page) => getButton(page, 'Back').click(),
+  "the browser's Back": (page) => page.evaluate(() => history.back()),
+};
+
+test('a name with quotes, emoji, Hangul and a leading = comes back unchanged', async ({ page }) => {
+  const name = `="Kim's" 김치 🥬`;
+  await createFormula(page, name);
+  await expect(page).not.toHaveURL('/formulas/new');
+
+  await page.reload();
+
+  await expect(getTextbox(page, 'Name')).toHaveValue(name);
+});
+
+test.describe('with an unsaved formula', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/formulas');
+    await draftFormula(page, 'Draft');
+  });
+
+  test('a double tap on Save makes one formula', async ({ page }) => {
+    await getButton(page, 'Save').dblclick();
+    await expect(getButton(page, 'Saved')).toBeVisible();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Open Draft')).toHaveCount(1);
+  });
+
+  test('Save is refused once the last term is removed', async ({ page }) => {
+    await getButton(page, 'Remove Protein').click();
+
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByRole('alert')).toContainText('Add at least one nutrient.');
+    await expect(getButton(page, 'Apply to Rankings')).toBeDisabled();
+  });
+
+  test('the top five follows the weights', async ({ page }) => {
+    await expect(page.getByTestId('top-five')).toContainText('Soy protein isolate');
+
+    await setWeight(page, 'Protein', -0.1);
+
+    await expect(page.getByTestId('top-five')).not.toContainText('Soy protein isolate');
+  });
+
+  for (const [actionName, goBack] of Object.entries(BACK_ACTIONS)) {
+    test(`${actionName} asks before discarding it`, async ({ page }) => {
+      await goBack(page);
+      await getButton(page, 'Keep editing').click();
+      await expect(getTextbox(page, 'Name')).toHaveValue('Draft');
+      await expect(page).toHaveURL('/formulas/new');
+
+      await goBack(page);
+      await getButton(page, 'Discard').click();
+
+      await expect(getHeading(page, 'Formulas')).toBeVisible();
+      await expect(page).toHaveURL('/formulas');
+      await expect(getButton(page, 'Open Draft')).toBeHidden();
+    });
+  }
+});

@@ -1,0 +1,34 @@
+import { CATALOG_TABLES, CATALOG_VERSION, EGG } from './support/catalog';
+import { openTab } from './support/controls';
+import { exportCsv } from './support/downloads';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(({ page }) => page.goto('/settings'));
+
+test('names the edition and credit of each table, and the database version', async ({ page }) => {
+  for (const table of CATALOG_TABLES) {
+    await expect(page.getByText(table.credit)).toContainText(table.edition);
+  }
+  await expect(page.getByText(CATALOG_VERSION)).toBeVisible();
+});
+
+test('the energy unit applies after a restart', async ({ page }) => {
+  const kilojouleOption = page.getByRole('radio', { name: 'kJ', exact: true });
+  await kilojouleOption.click();
+  await expect(kilojouleOption).toBeChecked();
+
+  await page.goto(`/food/${EGG.id}`);
+
+  await expect(page.getByTestId('nutrient-row-energy')).toContainText('598 kJ');
+});
+
+test('the European CSV format has semicolons and decimal commas', async ({ page }) => {
+  const semicolonOption = page.getByRole('radio', { name: 'Semicolons' });
+  await semicolonOption.click();
+  await expect(semicolonOption).toBeChecked();
+
+  await openTab(page, 'Rankings');
+  const { records } = await exportCsv(page, ';');
+
+  expect(records[0]).toMatchObject({ food: 'Soy protein isolate', value: '88,32' });
+});

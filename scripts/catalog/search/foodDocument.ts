@@ -20,7 +20,7 @@ const NEUTRAL_MATCH_COST = 8;
 const NEGATED_MATCH_COST = 50;
 /** Lets "fish" rank "Fish, cod" above "Fish oil", although it leaves the subject unmatched. */
 const CLASS_HEADING_GAIN = 36;
-const TITLE_ORDER_GAIN = 10;
+const TITLE_ORDER_GAIN = 20;
 /** The fraction of a word's gain that a synonym in parentheses has. */
 const SYNONYM_GAIN_RATIO = 0.8;
 /** A source's aliases also name related foods, such as "lasagna" for dry pasta. */
@@ -89,7 +89,17 @@ function buildNameDocument(segments: readonly NameSegment[]): FoodDocument {
       }
     }
   }
+  document.nameCost -= getRepeatedCookingCost(segments);
   return document;
+}
+
+/** "Cooked, boiled" is one preparation. Counted twice, it would cost more than another variety. */
+function getRepeatedCookingCost(segments: readonly NameSegment[]): number {
+  const cookingWords = segments
+    .flatMap((segment) => segment.words)
+    .filter(({ role }) => role === 'cooking')
+    .map(({ word }) => word);
+  return Math.max(0, new Set(cookingWords).size - 1) * ROLE_COSTS.cooking;
 }
 
 /** Adds a name that comes from the food's source, so that aliases can refer to its words. */

@@ -24,7 +24,7 @@ export const ROLE_COSTS = {
   varietyHeading: 24,
   processing: 20,
   ingredient: 14,
-  qualifier: 7,
+  qualifier: 9,
   cooking: 5,
   classHeading: 4,
   implied: 4,

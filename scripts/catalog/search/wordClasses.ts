@@ -82,7 +82,7 @@ export const PROCESSING_WORDS = createStemSet(`
 export const DERIVATIVE_WORDS = createStemSet(`
   juice nectar oil flour meal bran butter paste puree sauce soup salad sandwich spread dressing
   mix dough drink beverage bar sticks nuggets patty loaf roll cake pie
-  imitation substitute meatless industrial leaves leafy tips flowers shoots peel skin bone
+  imitation substitute meatless industrial leaves leafy tips flowers shoots stalks peel skin bone
   liver heart kidney brain tongue lungs spleen pancreas thymus tripe giblets gizzard feet ears tail
   neck back stomach chitterlings jowl suet testes sweetbread backfat yolk human
 `);

@@ -81,6 +81,8 @@ describe('corrections', () => {
     ['a misspelled alias', 'aubergene', 'aubergine', 'Eggplant, raw'],
     ['joined words', 'peanutbutter', 'peanut butter', 'Peanut butter'],
     ['a descriptor that no name has', 'organic spinach', 'spinach', 'Spinach, raw'],
+    ['a leading quantity', '100g spinach', 'spinach', 'Spinach, raw'],
+    ['an unknown word with no respelling', 'heirloom spinach', 'spinach', 'Spinach, raw'],
   ])('corrects %s', async (_, query, expectedQuery, expectedName) => {
     const { foods, correctedQuery } = await createSearchFixture(FOODS).searchAll(query);
 

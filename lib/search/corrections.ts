@@ -32,9 +32,12 @@ const IMPLIED_DESCRIPTORS = splitWords(
 const ALL_DESCRIPTORS = IMPLIED_DESCRIPTORS.concat(
   splitWords(`
     whole wild homemade baby red green yellow white black brown purple
-    leaf leaves fillet fillets steak slice slices sliced chopped grated
+    leaf leaves fillet fillets steak slice slices sliced chopped grated diced shredded
+    florets stalk stalks clove cloves piece pieces cup cups glass bowl tbsp tsp of
   `)
 );
+/** An amount at the start of a query, as in "2 eggs" or "100g rice". */
+const QUANTITY = /^\d{1,3}(g|ml|oz)?$/;
 
 /** Returns the words that start no term, alone or in sequence with their neighbours. */
 export function findUnknownWords(dictionary: TermDictionary, words: readonly string[]): string[] {
@@ -81,9 +84,21 @@ export function correctOneWord(dictionary: TermDictionary, words: readonly strin
 /** Returns the query without its descriptors, if it has both descriptors and other words. */
 export function removeDescriptors(words: readonly string[], hasMatches: boolean): Correction[] {
   const descriptors = hasMatches ? IMPLIED_DESCRIPTORS : ALL_DESCRIPTORS;
-  const remainingWords = words.filter((word) => !descriptors.includes(word));
+  const remainingWords = words.filter(
+    (word, wordIndex) => !descriptors.includes(word) && !(wordIndex === 0 && QUANTITY.test(word))
+  );
   const isApplicable = remainingWords.length > 0 && remainingWords.length < words.length;
   return isApplicable ? [{ words: remainingWords, cost: DESCRIPTOR_REMOVAL_COST }] : [];
+}
+
+/** Returns the query without its one word that is not a term, as in "heirloom tomatoes". */
+export function removeUnknownWord(
+  dictionary: TermDictionary,
+  words: readonly string[]
+): Correction[] {
+  const knownWords = words.filter((word) => dictionary.hasWord(word));
+  const isApplicable = knownWords.length > 0 && knownWords.length === words.length - 1;
+  return isApplicable ? [{ words: knownWords, cost: DESCRIPTOR_REMOVAL_COST }] : [];
 }
 
 function isInMatchedSequence(

@@ -3,6 +3,7 @@ import {
   correctUnknownWords,
   findUnknownWords,
   removeDescriptors,
+  removeUnknownWord,
   type Correction,
 } from './corrections';
 import { scoreDocuments, type DocumentScores, type SearchIndex } from './scoreDocuments';
@@ -40,7 +41,11 @@ export function searchDocuments(
     ...listRespellings(index, words, hasMatches),
     ...removeDescriptors(words, hasMatches),
   ];
-  const best = findBestCorrection(index, corrections, scores.minCost);
+  const best =
+    findBestCorrection(index, corrections, scores.minCost) ??
+    (hasMatches
+      ? null
+      : findBestCorrection(index, removeUnknownWord(index.dictionary, words), Infinity));
   if (best === null) {
     return { documentIndexes, correctedQuery: null, matchedTerms: scores.matchedTerms };
   }

@@ -1,6 +1,7 @@
 import type { UsdaFood } from './usdaFood';
+import { containsAny, normalizeText, startsWithAny } from './wordList';
 
-/** Comma-separated lower-case phrases. Each matches whole words, with an optional plural "s". */
+/** Comma-separated lower-case phrases. Each matches whole words, singular or plural. */
 type PhraseList = string;
 
 /** A food satisfies a condition if it satisfies every field that is present. */
@@ -19,37 +20,12 @@ export interface FoodCondition {
   above?: Readonly<Record<string, number>>;
 }
 
-const phraseCache = new Map<PhraseList, string[]>();
-
-/** Returns the words of `text` in lower case, separated by single spaces. */
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[^a-z0-9%]+/g, ' ')
-    .trim();
-}
-
-/** Returns each phrase and its plural, padded with spaces so that only whole words match. */
-function getPhrases(phraseList: PhraseList): string[] {
-  let phrases = phraseCache.get(phraseList);
-  if (!phrases) {
-    phrases = phraseList
-      .split(',')
-      .map(normalizeText)
-      .flatMap((phrase) => [` ${phrase} `, ` ${phrase}s `]);
-    phraseCache.set(phraseList, phrases);
-  }
-  return phrases;
-}
-
 function matchesName(name: string, { starts, has, alsoHas, lacks }: FoodCondition): boolean {
-  const containsAny = (phraseList: PhraseList): boolean =>
-    getPhrases(phraseList).some((phrase) => name.includes(phrase));
   return (
-    (!starts || getPhrases(starts).some((phrase) => name.startsWith(phrase))) &&
-    (!has || containsAny(has)) &&
-    (!alsoHas || containsAny(alsoHas)) &&
-    (!lacks || !containsAny(lacks))
+    (!starts || startsWithAny(name, starts)) &&
+    (!has || containsAny(name, has)) &&
+    (!alsoHas || containsAny(name, alsoHas)) &&
+    (!lacks || !containsAny(name, lacks))
   );
 }
 
@@ -68,6 +44,6 @@ export function findRule<Rule extends FoodCondition>(
   rules: readonly Rule[]
 ): Rule | undefined {
   // A remark such as "(includes sourdough)" names other foods, so it must not match.
-  const name = ` ${normalizeText(food.name.replace(/\(includes? [^)]*\)/gi, ''))} `;
+  const name = normalizeText(food.name.replace(/\(includes? [^)]*\)/gi, ''));
   return rules.find((rule) => matchesName(name, rule) && matchesValues(food, rule));
 }

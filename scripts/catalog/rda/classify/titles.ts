@@ -1,4 +1,4 @@
-import { compileWords } from '../../usda/classify/wordList';
+import { compileWords } from '../../usda/wordList';
 import { getParenthetical, removeParenthetical, splitSegments } from '../segments';
 import { correctSpelling, toSentenceCase } from '../spelling';
 

@@ -1,4 +1,4 @@
-import { normalizeText, splitList } from '../../usda/classify/wordList';
+import { normalizeText, splitList } from '../../usda/wordList';
 
 /** Titles by the variant key that USDA's table uses for the same food. Model-labelled. */
 const TITLES_BY_KEY: Readonly<Record<string, string>> = {

@@ -12,7 +12,7 @@ import { isFortified } from './isFortified';
 import { isPlant } from './isPlant';
 import { buildDisplayName, type DisplayName } from './naming/buildDisplayName';
 import { disambiguateNames } from './naming/disambiguateNames';
-import { normalizeText } from './wordList';
+import { normalizeText } from '../wordList';
 
 export interface FoodClassification {
   title: string;

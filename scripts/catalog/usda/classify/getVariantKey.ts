@@ -1,6 +1,6 @@
 import { BUTCHER_GROUPS, GROUP } from './groupCodes';
 import { compileRules, type Condition, type RuleSubject } from './rule';
-import { splitList } from './wordList';
+import { splitList } from '../wordList';
 
 interface VariantRule extends Condition {
   key: string;

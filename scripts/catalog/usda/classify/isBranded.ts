@@ -1,6 +1,6 @@
 import type { UsdaFood } from '../usdaFood';
 import { GROUP } from './groupCodes';
-import { compileWords, normalizeText } from './wordList';
+import { compileWords, normalizeText } from '../wordList';
 
 /** USDA writes brands in capitals. These words in capitals are not brands. */
 export const ACRONYMS = 'USDA, BBQ, DHA, ARA, NFS, NFSMI, VPP, NLEA, RTD, RTF, RTE, BLT';

@@ -1,7 +1,7 @@
 import type { UsdaFood } from '../usdaFood';
 import { BUTCHER_GROUPS, GROUP } from './groupCodes';
 import { compileRules, type Condition, type RuleSubject } from './rule';
-import { compileWords } from './wordList';
+import { compileWords } from '../wordList';
 
 const ANIMAL_GROUPS: readonly string[] = [
   ...BUTCHER_GROUPS,

@@ -1,5 +1,5 @@
 import type { Family } from './families';
-import { compileWords } from './wordList';
+import { containsAny } from '../wordList';
 
 /** What rules know about a food. `name` and `title` are results of `normalizeText`. */
 export interface RuleSubject {
@@ -22,28 +22,22 @@ export interface Condition {
   except?: string;
 }
 
-function compileCondition(condition: Condition): (subject: RuleSubject) => boolean {
-  const { groups, families } = condition;
-  const [titlePattern, namePattern, exceptPattern] = [
-    condition.title,
-    condition.name,
-    condition.except,
-  ].map((list) => (list === undefined ? null : compileWords(list)));
-
-  return (subject) =>
+function matchesCondition(subject: RuleSubject, condition: Condition): boolean {
+  const { groups, families, title, name, except } = condition;
+  return (
     (!groups || groups.includes(subject.groupCode)) &&
     (!families || families.some((family) => family === subject.family)) &&
-    (!titlePattern || titlePattern.test(subject.title)) &&
-    (!namePattern || namePattern.test(subject.name)) &&
-    !exceptPattern?.test(subject.name);
+    (!title || containsAny(subject.title, title)) &&
+    (!name || containsAny(subject.name, name)) &&
+    (!except || !containsAny(subject.name, except))
+  );
 }
 
 /** Compiles a rule table to a function that returns the first rule that matches a food. */
 export function compileRules<Rule extends Condition>(
   rules: readonly Rule[]
 ): (subject: RuleSubject) => Rule | undefined {
-  const compiledRules = rules.map((rule) => ({ rule, isMatch: compileCondition(rule) }));
-  return (subject) => compiledRules.find(({ isMatch }) => isMatch(subject))?.rule;
+  return (subject) => rules.find((rule) => matchesCondition(subject, rule));
 }
 
 /** The ordered family rules of some food groups. A rule without a condition is the default. */

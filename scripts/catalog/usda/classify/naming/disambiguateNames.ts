@@ -1,4 +1,4 @@
-import { normalizeText } from '../wordList';
+import { normalizeText } from '../../wordList';
 import type { DisplayName } from './buildDisplayName';
 import { capitalizeFirst, formatBrandedText } from './letterCase';
 

@@ -1,4 +1,4 @@
-import { buildAlternation } from '../wordList';
+import { buildAlternation } from '../../wordList';
 
 /** Makers and venues that open a segment, or that precede the product's own name in capitals. */
 const MAKERS = `ABBOTT NUTRITION, ABBOTT, ARCHWAY Home Style Cookies, ARIZONA, BARBARA'S, BEAR NAKED,

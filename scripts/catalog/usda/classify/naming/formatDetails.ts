@@ -1,4 +1,4 @@
-import { compileWords, normalizeText, splitList } from '../wordList';
+import { compileWords, normalizeText, splitList } from '../../wordList';
 
 /** Segments that tell a shopper nothing. One returns if two foods would otherwise look the same. */
 const NOISE_SEGMENTS = new Set(

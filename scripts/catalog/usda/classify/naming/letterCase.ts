@@ -1,5 +1,5 @@
 import { ACRONYMS } from '../isBranded';
-import { buildAlternation, splitList } from '../wordList';
+import { buildAlternation, splitList } from '../../wordList';
 
 const PROPER_NOUNS = `${ACRONYMS}, Alaska, Alaska Native, American, Anjou, Apache, Asian, Atlantic,
   Australian, Bartlett, Bosc, Boston, Brazil, Brussels, Caesar, California, Canada, Canadian,

@@ -1,4 +1,4 @@
-import { compileWords, normalizeText, splitList } from '../wordList';
+import { compileWords, normalizeText, splitList } from '../../wordList';
 import { removeParentheses, type TitleMatch } from './splitName';
 
 const ANIMAL_PATTERN =

@@ -1,7 +1,7 @@
 import { PANTRY_TITLE_RULES } from './pantryTitleRules';
 import { removeParentheses, type TitleMatch } from './splitName';
 import { WHOLE_FOOD_TITLE_RULES } from './wholeFoodTitleRules';
-import { compileWords, splitList } from '../wordList';
+import { compileWords, splitList } from '../../wordList';
 
 /** A first segment that names a shelf, not a food. It is dropped. */
 const SHELF_WORDS = new Set(

@@ -26,3 +26,24 @@ export function normalizeText(text: string): string {
     .replace(/[\s,;()/-]+/g, ' ')
     .trim();
 }
+
+const patternsByList = new Map<string, RegExp>();
+
+function getPattern(list: string): RegExp {
+  let pattern = patternsByList.get(list);
+  if (!pattern) {
+    pattern = compileWords(list);
+    patternsByList.set(list, pattern);
+  }
+  return pattern;
+}
+
+/** Tests whether `text`, a result of `normalizeText`, contains an entry of `list`. */
+export function containsAny(text: string, list: string): boolean {
+  return getPattern(list).test(text);
+}
+
+/** Tests whether `text`, a result of `normalizeText`, starts with an entry of `list`. */
+export function startsWithAny(text: string, list: string): boolean {
+  return text.search(getPattern(list)) === 0;
+}

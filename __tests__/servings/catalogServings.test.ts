@@ -13,6 +13,9 @@ test.each([
   ['roasted chicken breast', 'usda-05064', 75, 95],
   ['dried thyme', 'usda-02042', 0.1, 3],
   ['table salt', 'usda-02047', 1.5, 1.5],
+  ['honey', 'usda-19296', 21, 21],
+  ['ketchup', 'usda-11935', 15, 17],
+  ['grilled sirloin filet', 'usda-23258', 75, 95],
   ['whole milk', 'usda-01077', 244, 244],
 ])('a serving of %s (%s) weighs %d to %d g', async (_name, foodId, minGrams, maxGrams) => {
   const [{ grams }] = await queryCatalog<{ grams: number }>(

@@ -53,3 +53,11 @@ test('fitServing keeps a reference volume for a food of low density', () => {
   });
   expect(serving).toEqual({ label: '1 cup', grams: 120 });
 });
+
+test('fitServing rejects a piece above maxRatio', () => {
+  const serving = fitServing([{ label: '1 fillet', grams: 120 }], 85, {
+    unitName: 'oz',
+    maxRatio: 1.2,
+  });
+  expect(serving).toEqual({ label: null, grams: 85 });
+});

@@ -39,7 +39,8 @@ function getCost(
   const tolerance = isReferenceVolume ? REFERENCE_VOLUME_TOLERANCE : TOLERANCES[candidate.type];
 
   const ratio = candidate.grams / referenceGrams;
-  if (ratio < tolerance.minRatio || ratio > tolerance.maxRatio) return Infinity;
+  const maxRatio = Math.min(tolerance.maxRatio, preferred?.maxRatio ?? Infinity);
+  if (ratio < tolerance.minRatio || ratio > maxRatio) return Infinity;
   return (
     Math.abs(Math.log(ratio)) +
     tolerance.penalty +

@@ -4,7 +4,12 @@ export interface PreferredMeasure {
   unitName: string;
   /** Present where the reference amount is defined as this volume, not as a weight. */
   quantityText?: string;
+  /** Upper bound on a serving's weight divided by the reference amount, for every measure. */
+  maxRatio?: number;
 }
+
+/** Cuts are so alike that a larger piece would lead a per-serving ranking by its weight alone. */
+const COOKED_CUT_MEASURE: PreferredMeasure = { unitName: 'oz', maxRatio: 1.2 };
 
 /** The unit in which people usually state a serving of each kind of food. */
 export const PREFERRED_MEASURES: Readonly<Partial<Record<FoodKind, PreferredMeasure>>> = {
@@ -21,9 +26,9 @@ export const PREFERRED_MEASURES: Readonly<Partial<Record<FoodKind, PreferredMeas
   cheese: { unitName: 'oz' },
   nuts: { unitName: 'oz' },
   tofu: { unitName: 'oz' },
-  cookedMeat: { unitName: 'oz' },
+  cookedMeat: COOKED_CUT_MEASURE,
   rawMeat: { unitName: 'oz' },
-  cookedSeafood: { unitName: 'oz' },
+  cookedSeafood: COOKED_CUT_MEASURE,
   rawSeafood: { unitName: 'oz' },
 
   beverage: { unitName: 'fl oz', quantityText: '12' },
@@ -34,5 +39,9 @@ export const PREFERRED_MEASURES: Readonly<Partial<Record<FoodKind, PreferredMeas
   pudding: { unitName: 'cup', quantityText: '1/2' },
   syrup: { unitName: 'tbsp', quantityText: '2' },
   fatOrOil: { unitName: 'tbsp', quantityText: '1' },
+  cream: { unitName: 'tbsp', quantityText: '1' },
+  mayonnaise: { unitName: 'tbsp', quantityText: '1' },
+  majorCondiment: { unitName: 'tbsp', quantityText: '1' },
+  honeyOrJam: { unitName: 'tbsp', quantityText: '1' },
   spice: { unitName: 'tsp', quantityText: '1/4' },
 };

@@ -12,6 +12,12 @@ test.each([
   ['2100', "McDONALD'S, Hamburger", false],
   ['1100', 'Waxgourd, (chinese preserving melon), raw', false],
   ['1400', 'Beverages, Energy Drink, sugar free', false],
+  ['1900', 'Sugars, granulated', false],
+  ['1100', 'Turnip greens, raw', false],
+  ['1100', 'Potatoes, microwaved, cooked, in skin, skin with salt', false],
+  ['0600', 'Soup, oyster stew, canned, prepared with equal volume milk', false],
+  ['1400', 'Lemonade, frozen concentrate, white', false],
+  ['1400', 'Lemonade, frozen concentrate, white, prepared with water', true],
   ['1600', 'Tofu, raw, firm, prepared with calcium sulfate', true],
   ['1200', 'Seeds, pumpkin and squash seed kernels, dried', true],
   ['0900', 'Orange juice, chilled, includes from concentrate', true],
@@ -24,6 +30,8 @@ test.each([
   ['1100', 'Spinach souffle', false],
   ['2000', 'Noodles, egg, cooked, enriched', false],
   ['1900', 'Honey', false],
+  ['1100', 'Cabbage, kimchi', false],
+  ['1600', 'Peanut butter with omega-3, creamy', false],
   ['0400', 'Fish oil, salmon', false],
   ['1400', 'Beverages, almond milk, unsweetened, shelf stable', true],
   ['0400', 'Oil, olive, salad or cooking', true],
@@ -38,6 +46,7 @@ test.each([
   ['2000', 'Wheat flour, white, all-purpose, unenriched', false],
   ['0100', 'Milk, whole, 3.25% milkfat, with added vitamin D', true],
   ['0100', 'Milk, whole, 3.25% milkfat, without added vitamin A and vitamin D', false],
+  ['1400', 'Beverages, Fruit flavored drink, not fortified with vitamin C', false],
   ['0800', 'Cereals, oats, regular and quick, not fortified, dry', false],
   ['1600', 'Tofu, raw, firm, prepared with calcium sulfate', false],
 ])('%s "%s" has isFortified %s', (groupCode, name, expected) => {
@@ -47,6 +56,7 @@ test.each([
 test.each([
   ['0100', 'Yogurt, Greek, nonfat, vanilla, CHOBANI', true],
   ['2000', 'Rice, white, steamed, Chinese restaurant', true],
+  ['1400', 'Beverages, coffee, brewed, espresso, restaurant-prepared', false],
   ['0500', 'Chicken, broiler, rotisserie, BBQ, breast meat only', false],
   ['0700', 'Turkey sausage, cooked (include BUTTERBALL breakfast links)', false],
 ])('%s "%s" has isBranded %s', (groupCode, name, expected) => {
@@ -75,4 +85,14 @@ test.each([
   [{ iron: 4, water: 3 }, false],
 ])('a cereal with %j has isFortified %s', (amounts, expected) => {
   expect(classifyName('0800', 'Cereals, wheat', amounts).isFortified).toBe(expected);
+});
+
+test.each([
+  ['0400', 'Margarine, regular, 80% fat', { 'vitamin-a': 819 }, true],
+  ['0100', 'Butter, salted', { 'vitamin-a': 684 }, false],
+  ['1400', 'Beverages, Orange juice drink', { niacin: 5 }, true],
+  ['0900', 'Peaches, frozen, sliced, sweetened', { 'vitamin-c': 94 }, true],
+  ['0900', 'Orange juice, raw', { 'vitamin-c': 50 }, false],
+])('%s "%s" with %j has isFortified %s', (groupCode, name, amounts, expected) => {
+  expect(classifyName(groupCode, name, amounts).isFortified).toBe(expected);
 });

@@ -30,6 +30,12 @@ test.each([
   ['0100', 'Cheese, parmesan, low sodium', 'parmesan'],
   ['1300', 'Beef, New Zealand, imported, variety meats and by-products, liver, raw', 'beef liver'],
   ['1300', 'Beef, flank, steak, separable lean only, trimmed to 0" fat, choice, raw', 'beef steak'],
+  ['1400', 'Beverages, carbonated, tonic water', 'tonic water'],
+  ['1400', 'Beverages, tea, green, brewed, regular', 'green tea'],
+  ['1400', 'Beverages, tea, hibiscus, brewed', 'herbal tea'],
+  ['1600', 'Tofu yogurt', 'soy yogurt'],
+  ['1100', 'Corn, yellow, whole kernel, frozen, microwaved', 'sweet corn'],
+  ['2000', 'Spaghetti, spinach, cooked', 'pasta'],
   ['1700', 'Lamb, ground, raw', 'lamb'],
   ['1600', 'MORI-NU, Tofu, silken, soft', 'tofu'],
 ])('%s "%s" has variantKey %s', (groupCode, name, expected) => {

@@ -7,6 +7,8 @@ const VEGETABLES = '채소류';
 const FRUITS = '과일류';
 const MEATS = '육류 및 그 제품';
 const SEAFOOD = '어패류 및 그 제품';
+const EGGS = '난류';
+const MUSHROOMS = '버섯류';
 const DAIRY = '우유 및 그 제품';
 
 function classifyName(
@@ -21,6 +23,7 @@ describe('everyday foods', () => {
   it.each([
     ['kimchi', VEGETABLES, '김치, 배추 김치'],
     ['tofu', PULSES, '두부'],
+    ['boiled egg white', EGGS, '달걀, 난백, 삶은것'],
     ['cooked rice', GRAINS, '멥쌀, 백미, 밥'],
     ['grilled mackerel', SEAFOOD, '고등어, 구운것'],
     ['dried and then boiled beans', PULSES, '녹두, 말린것, 삶은것'],
@@ -34,6 +37,9 @@ describe('everyday foods', () => {
     ['dry beans', PULSES, '녹두, 말린것'],
     ['a cultivar', GRAINS, '멥쌀, 백미, 삼광, 밥'],
     ['salted fish viscera', SEAFOOD, '명태, 내장, 양념젓갈(창난젓)'],
+    ['raw egg yolk', EGGS, '달걀, 난황, 생것'],
+    ['raw shiitake', MUSHROOMS, '표고버섯, 생것'],
+    ['bluefin tuna', SEAFOOD, '다랑어, 참다랑어, 구운것'],
     ['raw meat', MEATS, '닭고기, 가슴, 생것'],
   ])('excludes %s', (_, category, name) => {
     expect(classifyName(category, name).isEveryday).toBe(false);
@@ -99,4 +105,8 @@ it.each(['소고기, 한우(1등급), 등심, 생것', '소고기, 수입산, �
 
 it("separates a plant's leaves from the plant", () => {
   expect(classifyName(VEGETABLES, '브로콜리, 잎, 생것').variantKey).toBe('broccoli leaves');
+});
+
+it('does not mark kimchi as a plant food', () => {
+  expect(classifyName(VEGETABLES, '김치, 배추 김치').isPlant).toBe(false);
 });

@@ -58,7 +58,7 @@ const TITLES_BY_KEY: Readonly<Record<string, string>> = {
   // Drinks and seasonings
   coffee: 'espresso, instant coffee',
   soda: 'cola, ginger ale, lemon lime soda, soft drink',
-  tea: 'black tea, chamomile tea, green tea, oolong tea',
+  'herbal tea': 'chamomile tea',
   wine: 'red wine, white wine',
   'granulated sugar': 'sugar',
   'table salt': 'salt',

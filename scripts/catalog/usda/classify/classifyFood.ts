@@ -10,9 +10,9 @@ import { isBranded } from './isBranded';
 import { isEveryday } from './isEveryday';
 import { isFortified } from './isFortified';
 import { isPlant } from './isPlant';
+import { normalizeText } from '../wordList';
 import { buildDisplayName, type DisplayName } from './naming/buildDisplayName';
 import { disambiguateNames } from './naming/disambiguateNames';
-import { normalizeText } from '../wordList';
 
 export interface FoodClassification {
   title: string;

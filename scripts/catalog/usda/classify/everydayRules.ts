@@ -1,6 +1,12 @@
 import { BUTCHER_GROUPS, GROUP } from './groupCodes';
 import type { Condition } from './rule';
 
+/** Common foods whose only generic entry would match one of the exclusion rules. */
+export const STAPLE_RULES: readonly Condition[] = [
+  { title: 'veggie burgers, garlic bread' },
+  { title: 'lemonade, limeade', name: 'prepared with water', except: 'powder' },
+];
+
 /** Spices, leavening, powders, concentrates, dry mixes and other things not eaten as they are. */
 export const INGREDIENT_RULES: readonly Condition[] = [
   { groups: [GROUP.spices], except: 'mustard prepared, capers, horseradish' },
@@ -9,7 +15,7 @@ export const INGREDIENT_RULES: readonly Condition[] = [
   // A powder or mix is left out even when made up, because its row would still name the powder.
   {
     name: `powder, powdered, mix, concentrate, dehydrated, granules, cubes, dry prepared,
-      cubed prepared`,
+      cubed prepared, prepared from item`,
     except: 'from concentrate, trail mix, oriental mix',
   },
   { name: 'condensed, instant', except: 'prepared, cooked' },
@@ -27,6 +33,7 @@ export const INGREDIENT_RULES: readonly Condition[] = [
   { families: ['Eggs'], name: 'frozen, yolk' },
   { groups: [GROUP.vegetables], name: 'dried', except: 'packed in oil' },
   { groups: [GROUP.fats], title: 'shortening, lard, tallow, fat, grease, drippings, lecithin' },
+  { families: ['Sugars and syrups'], title: 'sugar, molasses' },
   {
     title: `tomato paste, almond paste, sesame butter, bean liquid, meat extender, okara,
       confectioner's coating, fondant, sweetener, corn syrup, malt syrup, grenadine,
@@ -34,14 +41,14 @@ export const INGREDIENT_RULES: readonly Condition[] = [
       cheese topping, cooking wine, puff shell`,
   },
   {
-    name: 'canned liquid, desiccated creamed, grape leaves raw, coconut milk frozen, coconut milk raw',
+    name: 'canned liquid, desiccated creamed, grape leaves, coconut milk frozen, coconut milk raw',
   },
 ];
 
 /** Products that nobody takes as a source of nutrients, or that are supplements in a bottle. */
 export const NON_FOOD_RULES: readonly Condition[] = [
   { title: 'chewing gum, energy drink, acai berry drink, aloe vera, chocolate drink' },
-  { groups: [GROUP.beverages], title: 'water, tea', name: 'vitamin, anti oxidants' },
+  { groups: [GROUP.beverages], title: 'water, tea', name: 'vitamin, anti oxidants, corn syrup' },
   { families: ['Alcoholic drinks'], name: 'distilled, liqueur, proof' },
 ];
 
@@ -51,8 +58,15 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
   { name: 'usda commodity', except: 'includes usda commodity, include usda commodity' },
   {
     name: `ultraviolet, special dietary, dietetic, olestra, protein fortified,
-      vitamin and mineral fortified`,
+      vitamin and mineral fortified, distilled water, chocolate flavored soda`,
   },
+  { groups: [GROUP.sweets], name: 'saccharin, sorbitol' },
+  { groups: [GROUP.sweets], title: 'cane syrup, table syrup, divinity' },
+  { groups: [GROUP.soups], title: 'oyster stew, fish broth' },
+  { groups: [GROUP.legumes], title: 'vegetarian fillets, meatless sandwich spread' },
+  { groups: [GROUP.fats], name: 'imitation, corn peanut and olive' },
+  { title: 'safflower oil', name: 'linoleic' },
+  { title: 'margarine', name: 'liquid' },
   {
     groups: [GROUP.dairy],
     name: `human, filled, producer, indian buffalo, sheep, imitation, cheese substitute,
@@ -88,7 +102,8 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
   {
     groups: [GROUP.seafood],
     name: `eel, bluefin, bluefish, sablefish, turbot, pompano, greenland, mackerel king,
-      cod atlantic canned, crayfish, spiny lobster`,
+      mackerel spanish, herring pacific, skipjack fresh, cod atlantic canned, crayfish,
+      spiny lobster`,
   },
   {
     groups: [GROUP.baked],
@@ -107,14 +122,15 @@ export const RARE_FOOD_RULES: readonly Condition[] = [
       loquat, mammy apple, mangosteen, nance, naranjilla, oheloberries, pitanga, prickly pear,
       rambutan, rose apple, roselle, rowal, sapodilla, sapote, soursop, sugar apple, muscadine,
       mulberries, persimmons native, persimmons japanese dried, guavas strawberry, guava sauce,
-      litchis dried, european black, oranges raw with peel`,
+      litchis dried, european black, oranges raw with peel, papaya canned, passion fruit juice,
+      lemon juice frozen, blueberries wild canned`,
   },
   {
     groups: [GROUP.vegetables],
     title: `leaves, flower, taro shoots, cowpea pods, kidney bean sprouts, navy bean sprouts,
       pinto bean sprouts, pea sprouts, lentil sprouts, potato skins`,
-    except: 'grape leaves',
   },
+  { title: 'potatoes', name: 'in skin skin' },
   {
     groups: [GROUP.vegetables],
     name: `arrowhead, arrowroot, borage, burdock, butterbur, cardoon, celtuce, chanterelle,
@@ -174,7 +190,8 @@ export const UNCOOKED_RULES: readonly Condition[] = [
   {
     title: `acorn squash, butternut squash, hubbard squash, spaghetti squash, winter squash,
       pumpkin, bamboo shoots, lotus root, eggplant, artichoke, chestnut, rhubarb,
-      soybean sprouts`,
+      soybean sprouts, bitter melon, nopales, beet greens, turnip greens, broccoli raab,
+      chinese broccoli, shiitake, succotash`,
     name: 'raw, uncooked, dried',
     except: 'seed kernels, jerusalem, waterchestnuts',
   },

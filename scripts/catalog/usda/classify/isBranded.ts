@@ -11,9 +11,12 @@ const ACRONYM_PATTERN = compileWords(ACRONYMS, 'g');
 const EXAMPLES_PATTERN = /\(includes? [^)]*\)|assorted brands including [^,]*/gi;
 
 const MIXED_CASE_BRANDS = compileWords(`campbell's, vitasoy, reddi wip, muscle milk, creamsicle,
-  lean pockets, propel, powerade, natreon, clif, m&m's, nasoya, popsicle, fudgesicle`);
+  lean pockets, propel, powerade, natreon, clif, m&m's, nasoya, popsicle, fudgesicle, cornnuts`);
 
 const VENUES = compileWords('fast food, restaurant, school lunch, pizza chain');
+
+/** USDA's only espresso is "restaurant-prepared", although it is no restaurant's own recipe. */
+const GENERIC_VENUE_FOODS = compileWords('brewed espresso');
 
 /** Tests for a brand's product, or a dish from a fast-food outlet, restaurant or canteen. */
 export function isBranded({ name, manufacturer, groupCode }: UsdaFood): boolean {
@@ -23,5 +26,6 @@ export function isBranded({ name, manufacturer, groupCode }: UsdaFood): boolean 
 
   const ownName = name.replace(EXAMPLES_PATTERN, '').replace(ACRONYM_PATTERN, '');
   const text = normalizeText(ownName);
-  return /[A-Z]{3,}/.test(ownName) || MIXED_CASE_BRANDS.test(text) || VENUES.test(text);
+  const isVenueDish = VENUES.test(text) && !GENERIC_VENUE_FOODS.test(text);
+  return /[A-Z]{3,}/.test(ownName) || MIXED_CASE_BRANDS.test(text) || isVenueDish;
 }

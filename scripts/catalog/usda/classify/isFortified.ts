@@ -1,10 +1,10 @@
 import type { UsdaFood } from '../usdaFood';
-import type { Family } from './families';
 import { BUTCHER_GROUPS, GROUP } from './groupCodes';
 import { compileRules, type Condition, type RuleSubject } from './rule';
 
 /** Matches a denial and the nutrient that it names, such as "without added vitamin A". */
-const DENIAL_PATTERN = /\b(without|not|non|no) (added \w+|fortified|enriched|vitamin|calcium)/g;
+const DENIAL_PATTERN =
+  /\b(without|not|non|no) (added \w+|fortified( with vitamin)?|enriched|vitamin|calcium)/g;
 
 /** These calcium salts are a preservative and a coagulant. */
 const ADDITIVE_PATTERN = /calcium (propionate|sulfate)/g;
@@ -24,15 +24,33 @@ const ADDED_NUTRIENT_IDS = ['added-vitamin-e', 'added-vitamin-b12', 'folic-acid'
 /** The folic acid in these groups is a trace from breading, so values do not decide. */
 const MEAT_AND_FISH_GROUPS: readonly string[] = [...BUTCHER_GROUPS, GROUP.sausages, GROUP.seafood];
 
-interface NaturalLimit {
-  families: readonly Family[];
+interface NaturalLimit extends Condition {
   /** Per 100 g, in each nutrient's unit. These foods exceed an amount only if it was added. */
   maximums: Record<string, number>;
   /** The amounts are per 100 g of dry matter, so that they also hold for cooked cereals. */
   isDryMatter?: boolean;
 }
 
-const NATURAL_LIMITS: readonly NaturalLimit[] = [
+/** The first match applies. */
+const findNaturalLimit = compileRules<NaturalLimit>([
+  { groups: [GROUP.fats], title: 'margarine, spread', maximums: { 'vitamin-a': 400 } },
+  {
+    groups: [GROUP.fruit],
+    title: 'peaches, applesauce',
+    except: 'dried, dehydrated',
+    maximums: { 'vitamin-c': 15 },
+  },
+  {
+    groups: [GROUP.vegetables],
+    title: 'tomato juice, vegetable juice',
+    maximums: { 'vitamin-c': 35 },
+  },
+  {
+    families: ['Juice'],
+    title: 'drink, punch, cocktail',
+    except: 'concentrate',
+    maximums: { niacin: 1, 'vitamin-c': 25, 'vitamin-d': 0.6 },
+  },
   {
     families: ['Breakfast cereals', 'Snack bars', 'Pancakes and waffles', 'Cookies'],
     isDryMatter: true,
@@ -55,7 +73,7 @@ const NATURAL_LIMITS: readonly NaturalLimit[] = [
   },
   { families: ['Tofu and meat alternatives'], maximums: { 'vitamin-b12': 0.5, thiamin: 1 } },
   { families: ['Milk and milk alternatives', 'Yogurt', 'Juice'], maximums: { 'vitamin-d': 0.6 } },
-];
+]);
 
 /** Tests whether vitamins or minerals were added to a food or to its flour. */
 export function isFortified(subject: RuleSubject, values: UsdaFood['values']): boolean {
@@ -68,9 +86,7 @@ export function isFortified(subject: RuleSubject, values: UsdaFood['values']): b
     const value = values.get(nutrientId);
     return value !== undefined && value.amount > maximum;
   };
-  const limit = NATURAL_LIMITS.find(({ families }) =>
-    families.some((family) => family === subject.family)
-  );
+  const limit = findNaturalLimit(subject);
   const water = values.get('water');
   const limitScale = limit?.isDryMatter && water ? 1 - water.amount / 100 : 1;
   return (

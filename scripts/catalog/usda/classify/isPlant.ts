@@ -32,7 +32,7 @@ const ANIMAL_WORDS =
   pudding, au gratin, scalloped, potato salad, potato pancakes, o'brien, potatoes mashed,
   chili with beans, cooked candied, latte, mocha, cappuccino, cafe, whitener, pina colada,
   horchata, naan, paratha, biscuit, cornbread, bread banana, irish soda, garlic bread,
-  chocolate coated, chocolate chip, leaves in oil`);
+  chocolate coated, chocolate chip, leaves in oil, confectioner's coating, kimchi, with omega 3`);
 
 /** Foods that are of plants unless their name or their cholesterol says otherwise. */
 const findPlantRule = compileRules<Condition>([

@@ -20,5 +20,7 @@ export const EGGS: Category = {
         오리알: 'Duck egg',
       },
     },
+    { kind: 'eggWhite', everydayPreparations: ['cooked'], everyday: { '달걀, 난백': 'Egg white' } },
+    { kind: 'eggYolk', everydayPreparations: ['cooked'], everyday: { '달걀, 난황': 'Egg yolk' } },
   ],
 };

@@ -16,6 +16,11 @@ export const MUSHROOMS: Category = {
         양송이버섯: 'White mushrooms',
         '양송이버섯, 갈색양송이': 'Brown mushrooms',
         포타벨라: 'Portabella mushrooms',
+      },
+    },
+    {
+      everydayPreparations: ['cooked', 'canned'],
+      everyday: {
         표고버섯: 'Shiitake mushrooms',
         느타리버섯: 'Oyster mushrooms',
         큰느타리버섯: 'King oyster mushrooms',

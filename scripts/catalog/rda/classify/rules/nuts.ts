@@ -39,7 +39,7 @@ export const NUTS: Category = {
     {
       family: 'Cream and creamers',
       kind: 'coconutMilk',
-      everyday: { '코코넛, 코코넛밀크': 'Coconut milk' },
+      others: { '코코넛, 코코넛밀크': 'Coconut milk' },
     },
     { family: 'Juice', kind: 'juice', everyday: { 코코넛수: 'Coconut water' } },
     {

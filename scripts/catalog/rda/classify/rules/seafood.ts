@@ -15,12 +15,10 @@ export const SEAFOOD: Category = {
     {
       everyday: {
         고등어: 'Mackerel',
-        삼치: 'Spanish mackerel',
         연어: 'Salmon',
         '연어, 은연어': 'Salmon',
         '연어, 홍연어': 'Salmon',
         '다랑어, 가다랑어': 'Tuna',
-        '다랑어, 참다랑어': 'Tuna',
         '다랑어, 황다랑어': 'Tuna',
         대구: 'Cod',
         명태: 'Pollock',
@@ -37,6 +35,8 @@ export const SEAFOOD: Category = {
         장문볼락: 'Ocean perch',
       },
       others: {
+        삼치: 'Spanish mackerel',
+        '다랑어, 참다랑어': 'Tuna',
         '대구, 은대구': 'Sablefish',
         멸치: 'Anchovies',
         넙치: 'Olive flounder',

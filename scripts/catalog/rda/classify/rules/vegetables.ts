@@ -12,6 +12,10 @@ export const VEGETABLES: Category = {
   everydayPreparations: ['raw', 'frozen', 'cooked', 'canned'],
   rules: [
     {
+      everydayPreparations: ['cooked'],
+      everyday: { '비트, 잎': 'Beet greens', '순무, 잎': 'Turnip greens' },
+    },
+    {
       everyday: {
         시금치: 'Spinach',
         케일: 'Kale',
@@ -20,8 +24,6 @@ export const VEGETABLES: Category = {
         루꼴라: 'Arugula',
         물냉이: 'Watercress',
         청경채: 'Bok choy',
-        '비트, 잎': 'Beet greens',
-        '순무, 잎': 'Turnip greens',
         '치커리, 치콘': 'Belgian endive',
         '상추, 반결구, 로메인': 'Romaine lettuce',
         '상추, 잎상추, 치마상추': 'Leaf lettuce',
@@ -188,13 +190,20 @@ export const VEGETABLES: Category = {
       family: 'Pickles and olives',
       kind: 'pickle',
       addedSugarsRule: 'unknown',
+      // Kimchi is usually seasoned with fish sauce or salted shrimp.
+      isPlant: false,
+      everyday: { '김치, 배추 김치': 'Kimchi' },
+      others: { 김치: 'Kimchi' },
+    },
+    {
+      family: 'Pickles and olives',
+      kind: 'pickle',
+      addedSugarsRule: 'unknown',
       everyday: {
-        '김치, 배추 김치': 'Kimchi',
         '오이 피클': 'Pickles',
         '비트 피클': 'Pickled beets',
       },
       others: {
-        김치: 'Kimchi',
         오이지: 'Salted cucumber',
         고추장아찌: 'Pickled hot peppers',
         들깻잎장아찌: 'Pickled perilla leaves',

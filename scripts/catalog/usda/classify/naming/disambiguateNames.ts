@@ -1,6 +1,6 @@
-import { normalizeText } from '../../wordList';
 import type { DisplayName } from './buildDisplayName';
 import { capitalizeFirst, formatBrandedText } from './letterCase';
+import { normalizeText } from '../../wordList';
 
 export interface NamedFood extends DisplayName {
   foodNumber: string;

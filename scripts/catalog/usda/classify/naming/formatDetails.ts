@@ -60,14 +60,17 @@ const LEADING_DETAILS = [
 /** These only look like states, or matter least, so they come last. */
 const TRAILING_DETAILS =
   compileWords(`made from, made with, principal use, principal uses, includes,
-  vitamin, choice, select, prime, australian, new zealand, ready to eat`);
+  vitamin, choice, select, prime, australian, new zealand, ready to eat, calcium sulfate, nigari`);
+
+/** The later segments of a list such as "vitamins A, B12, D2". */
+const VITAMIN_SYMBOL_PATTERN = /^[a-ek]\d*$/;
 
 const LAST_RANK = LEADING_DETAILS.length + 1;
 const INGREDIENT_LIST_PATTERN = /^made (with|from) .*(flour|starch|coconut|peanut butter)$/;
 
 function getDetailRank(detail: string): number {
   const text = normalizeText(detail);
-  if (TRAILING_DETAILS.test(text)) return LAST_RANK;
+  if (TRAILING_DETAILS.test(text) || VITAMIN_SYMBOL_PATTERN.test(text)) return LAST_RANK;
   const index = LEADING_DETAILS.findIndex((pattern) => pattern.test(text));
   return index < 0 ? LEADING_DETAILS.length : index;
 }

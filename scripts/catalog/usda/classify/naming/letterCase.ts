@@ -1,5 +1,5 @@
-import { ACRONYMS } from '../isBranded';
 import { buildAlternation, splitList } from '../../wordList';
+import { ACRONYMS } from '../isBranded';
 
 const PROPER_NOUNS = `${ACRONYMS}, Alaska, Alaska Native, American, Anjou, Apache, Asian, Atlantic,
   Australian, Bartlett, Bosc, Boston, Brazil, Brussels, Caesar, California, Canada, Canadian,

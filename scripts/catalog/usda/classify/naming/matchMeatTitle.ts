@@ -1,5 +1,5 @@
-import { compileWords, normalizeText, splitList } from '../../wordList';
 import { removeParentheses, type TitleMatch } from './splitName';
+import { compileWords, normalizeText, splitList } from '../../wordList';
 
 const ANIMAL_PATTERN =
   /^(?:ground )?(beef|pork|lamb|veal|chicken|turkey|duck|goose|bison|deer|elk|emu|ostrich)(?: loin| composite| breast| thigh)?$/i;

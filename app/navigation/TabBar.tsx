@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabNavigationEventMap } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, TabNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { Touchable } from '@/lib/components/ui/Touchable';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH, radius } from '@/lib/theme/tokens';
 
-import type { TabName } from './routes';
+import type { TabName, TabParamList } from './routes';
 
 const TAB_ICONS = {
   Rankings: 'podium',
@@ -20,15 +21,17 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const satisfies Record<TabName, string>;
 
-export function TabBar({
-  state,
-  navigation,
-}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+interface Props {
+  state: TabNavigationState<TabParamList>;
+  navigation: NavigationHelpers<TabParamList, BottomTabNavigationEventMap>;
+}
+
+export function TabBar({ state, navigation }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index;
-    const icon = TAB_ICONS[route.name as TabName];
+    const icon = TAB_ICONS[route.name];
     const tone = isSelected ? 'accent' : 'muted';
 
     function selectTab(): void {

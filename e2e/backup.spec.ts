@@ -8,7 +8,7 @@ import {
   pickBackup,
 } from './support/backups';
 import { SPINACH } from './support/catalog';
-import { getButton, getHeading, getTextbox, openTab } from './support/controls';
+import { getButton, getHeading, openTab, selectFood } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createFormula } from './support/formulas';
 import { clearStorage } from './support/storage';
@@ -34,8 +34,7 @@ async function createUserData(page: Page): Promise<void> {
   await getButton(page, 'Save ranking').click();
 
   await openTab(page, 'Search');
-  await getTextbox(page, 'Search foods').fill(SPINACH.name);
-  await page.getByTestId(`search-row-${SPINACH.id}`).click();
+  await selectFood(page, SPINACH);
   await getButton(page, 'Add to favourites').click();
   await expect(getButton(page, 'Remove from favourites')).toBeVisible();
   await getButton(page, 'Back').click();

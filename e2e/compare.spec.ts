@@ -1,18 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { waitForStoredSetting } from './support/backups';
 import { KALE, SPINACH } from './support/catalog';
-import { getButton, getHeading, getTextbox, openTab } from './support/controls';
+import { getButton, getHeading, getTextbox, openTab, selectFood } from './support/controls';
 import { exportCsv } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, openRanking } from './support/rankings';
 
 const COMPARISON_LINK = `/compare?a=${SPINACH.id}&b=${KALE.id}`;
-
-async function selectFood(page: Page, food: { id: string; name: string }): Promise<void> {
-  await getTextbox(page, 'Search foods').fill(food.name);
-  await page.getByTestId(`search-row-${food.id}`).click();
-}
 
 /** Holds a touch on `target` until a toast shows `expectedText`. */
 async function holdTouch(target: Locator, expectedText: string): Promise<void> {

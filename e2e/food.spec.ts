@@ -14,11 +14,11 @@ test('shows a tiny dry-matter value without an exponent', async ({ page }) => {
 test('a household measure sets the portion', async ({ page }) => {
   await page.goto(`/food/${EGG.id}`);
 
-  await page.getByRole('radio', { name: '1 jumbo (63 g)' }).click();
+  await page.getByRole('radio', { name: '1 extra large (56 g)' }).click();
 
-  await expect(getTextbox(page, 'Portion in grams')).toHaveValue('63');
+  await expect(getTextbox(page, 'Portion in grams')).toHaveValue('56');
   await expect(page.getByTestId('nutrient-row-protein')).toHaveAccessibleName(
-    /12\.56 g per 100 g, .*7\.91 g in the portion, 16% of the Daily Value/
+    /12\.56 g per 100 g, .*7\.03 g in the portion, 14% of the Daily Value/
   );
 });
 

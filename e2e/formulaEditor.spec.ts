@@ -42,6 +42,14 @@ test.describe('with an unsaved formula', () => {
     await expect(getButton(page, 'Apply to Rankings')).toBeDisabled();
   });
 
+  test('dragging the slider to its left end sets the weight to −1.0', async ({ page }) => {
+    const slider = page.getByTestId('weight-slider');
+
+    await slider.dragTo(slider, { targetPosition: { x: 1, y: 20 }, steps: 5 });
+
+    await expect(getButton(page, 'Increase Protein weight, now −1.0')).toBeVisible();
+  });
+
   test('the top five follows the weights', async ({ page }) => {
     await expect(page.getByTestId('top-five')).toContainText('Soy protein isolate');
 

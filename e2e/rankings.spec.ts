@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { getButton, getHeading, getLinkParams } from './support/controls';
+import { getButton, getLinkParams } from './support/controls';
 import { exportCsv } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import {
@@ -9,15 +7,9 @@ import {
   openRanking,
   readRankedCount,
   readVisibleRows,
-  waitForRows,
 } from './support/rankings';
 
 const FOOD_WITHOUT_MOISTURE_ID = 'usda-08370';
-
-async function scrollRanking(page: Page, distance: number): Promise<void> {
-  await page.getByTestId('ranking-list').hover();
-  await page.mouse.wheel(0, distance);
-}
 
 test('the Seafood chip leaves only seafood and updates the count', async ({ page }) => {
   await openRanking(page, 'tables=usda');
@@ -55,33 +47,6 @@ test('exports a header and the first 100 rows as shown', async ({ page }) => {
   expect(records.slice(0, rows.length)).toMatchObject(
     rows.map(({ rank, name, value }) => ({ rank: `${rank}`, food: name, value: `${value}` }))
   );
-});
-
-test('scrolls to the last food of the whole ranking', async ({ page }) => {
-  await openRanking(page, 'tables=usda');
-
-  // Foods that tie are listed by name, and this is the last name without protein.
-  const lastRow = getButton(page, /^Rank \d+, Water, with corn syrup/);
-  await expect(async () => {
-    await scrollRanking(page, 10_000_000);
-    await expect(lastRow).toBeInViewport({ ratio: 1, timeout: 1000 });
-  }).toPass();
-});
-
-test('keeps the scroll position after opening a food and going back', async ({ page }) => {
-  await openRanking(page);
-  await scrollRanking(page, 5000);
-  await expect.poll(async () => (await readVisibleRows(page))[0]?.rank ?? 0).toBeGreaterThan(30);
-  const row = getRankingRow(page, (await waitForRows(page))[3].foodId);
-  await row.hover();
-  const expectedBox = await row.boundingBox();
-
-  await row.click();
-  await expect(getHeading(page, 'Food detail')).toBeVisible();
-  await getButton(page, 'Back').click();
-
-  await expect(row).toBeInViewport();
-  await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 });
 
 test('lowest first names the tie at zero and skips past it', async ({ page }) => {

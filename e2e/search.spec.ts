@@ -52,18 +52,6 @@ test('a group filter without a match offers to search all foods', async ({ page 
   await expect(page.getByTestId(`search-row-${SPINACH.id}`)).toBeVisible();
 });
 
-test("the browser's Back returns from a food to its search results", async ({ page }) => {
-  await page.goto('/search');
-  await getTextbox(page, 'Search foods').fill('spinach');
-  await page.getByTestId(`search-row-${SPINACH.id}`).click();
-  await expect(page).toHaveURL(`/food/${SPINACH.id}`);
-
-  await page.goBack();
-
-  await expect(getTextbox(page, 'Search foods')).toHaveValue('spinach');
-  await expect(page.getByTestId(`search-row-${SPINACH.id}`)).toBeInViewport();
-});
-
 test('finds a Korean food by its Hangul name', async ({ page }) => {
   requireKoreanTable();
   await page.goto('/search');

@@ -32,3 +32,9 @@ export async function selectNutrient(page: Page, name: string): Promise<void> {
   await getTextbox(page, 'Search nutrients').fill(name);
   await getButton(page, new RegExp(`^${name}, [\\d,]+ foods$`)).click();
 }
+
+/** Searches the open food list for `food` and selects it. */
+export async function selectFood(page: Page, food: { id: string; name: string }): Promise<void> {
+  await getTextbox(page, 'Search foods').fill(food.name);
+  await page.getByTestId(`search-row-${food.id}`).click();
+}

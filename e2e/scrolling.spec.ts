@@ -1,0 +1,80 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getButton, getHeading, openTab } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { getRankingRow, openRanking, readVisibleRows, waitForRows } from './support/rankings';
+
+async function scrollRanking(page: Page, distance: number): Promise<void> {
+  await page.getByTestId('ranking-list').hover();
+  await page.mouse.wheel(0, distance);
+}
+
+async function readFirstVisibleRank(page: Page): Promise<number> {
+  return (await readVisibleRows(page))[0]?.rank ?? 0;
+}
+
+test('scrolls to the last food of the whole ranking', async ({ page }) => {
+  await openRanking(page, 'tables=usda');
+
+  // Foods that tie are listed by name, and this is the last name without protein.
+  await expect(async () => {
+    await scrollRanking(page, 10_000_000);
+    expect((await readVisibleRows(page)).at(-1)?.name).toMatch(/^Water, with corn syrup/);
+  }).toPass();
+});
+
+test('a swipe that starts on a row scrolls the ranking', async ({ page, context }) => {
+  await openRanking(page);
+  const session = await context.newCDPSession(page);
+
+  for (const [index, y] of [600, 560, 480, 400, 320].entries()) {
+    const type = index === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 200, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(getHeading(page, 'Rankings')).not.toBeInViewport();
+  await expect(page).toHaveURL(/\/rankings/);
+});
+
+test.describe('a scrolled ranking', () => {
+  let visibleRow: Locator;
+
+  test.beforeEach(async ({ page }) => {
+    await openRanking(page);
+    await scrollRanking(page, 5000);
+    await expect.poll(() => readFirstVisibleRank(page)).toBeGreaterThan(30);
+    visibleRow = getRankingRow(page, (await waitForRows(page))[3].foodId);
+    // A hover waits until the row has stopped moving.
+    await visibleRow.hover();
+  });
+
+  test('keeps its position after opening a food and going back', async ({ page }) => {
+    const expectedBox = await visibleRow.boundingBox();
+
+    await visibleRow.click();
+    await expect(getHeading(page, 'Food detail')).toBeVisible();
+    await getButton(page, 'Back').click();
+
+    await expect(visibleRow).toBeInViewport();
+    await expect.poll(() => visibleRow.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('scrolls further after a visit to another tab', async ({ page }) => {
+    await openTab(page, 'Settings');
+    await openTab(page, 'Rankings');
+
+    await scrollRanking(page, 50_000);
+
+    await expect.poll(() => readFirstVisibleRank(page)).toBeGreaterThan(300);
+  });
+
+  test('returns to the top when another screen changes what is ranked', async ({ page }) => {
+    await openTab(page, 'Formulas');
+
+    await getButton(page, 'Apply Lean Diet').click();
+
+    await expect(getButton(page, 'Rank by Lean Diet')).toBeInViewport();
+    await expect.poll(() => readFirstVisibleRank(page)).toBe(1);
+  });
+});

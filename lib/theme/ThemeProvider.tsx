@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeContext } from './themeContext';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 import { fontFamilies } from './typography';
+import { LayoutContext, useWindowLayout } from './useLayout';
 
 function createPaperTheme(theme: Theme, isMotionReduced: boolean): MD3Theme {
   const base = theme.isDark ? MD3DarkTheme : MD3LightTheme;
@@ -44,6 +45,7 @@ interface Props {
 
 export function ThemeProvider({ isDark, children }: Props): ReactNode {
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
+  const layout = useWindowLayout();
   const isMotionReduced = useReducedMotion();
   const paperTheme = useMemo(
     () => createPaperTheme(theme, isMotionReduced),
@@ -57,7 +59,9 @@ export function ThemeProvider({ isDark, children }: Props): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+      <PaperThemeProvider theme={paperTheme}>
+        <LayoutContext value={layout}>{children}</LayoutContext>
+      </PaperThemeProvider>
     </ThemeContext>
   );
 }

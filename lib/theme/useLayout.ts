@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { Dimensions, useWindowDimensions, type ScaledSize } from 'react-native';
 
 import { MANUAL_FONT_SCALE } from './platformText';
 import { CONTENT_WIDTH } from './tokens';
@@ -20,8 +21,7 @@ export interface Layout {
   isWide: boolean;
 }
 
-export function useLayout(): Layout {
-  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+function createLayout({ width, height, fontScale: systemFontScale }: ScaledSize): Layout {
   const fontScale = systemFontScale * MANUAL_FONT_SCALE;
   const textWidth = Math.min(width, CONTENT_WIDTH) / fontScale;
   return {
@@ -32,4 +32,16 @@ export function useLayout(): Layout {
     isSingleColumn: textWidth < SIDE_BY_SIDE_MIN_WIDTH,
     isWide: width >= WIDE_MIN_WIDTH,
   };
+}
+
+export const LayoutContext = createContext(createLayout(Dimensions.get('window')));
+
+/** For the provider. Hundreds of rows read the layout, and they share this one subscription. */
+export function useWindowLayout(): Layout {
+  const dimensions = useWindowDimensions();
+  return useMemo(() => createLayout(dimensions), [dimensions]);
+}
+
+export function useLayout(): Layout {
+  return useContext(LayoutContext);
 }

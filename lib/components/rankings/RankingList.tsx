@@ -19,6 +19,8 @@ import { Section } from '../ui/Section';
 import { toggleItem } from '../ui/toggleItem';
 import { VirtualList } from '../ui/VirtualList';
 
+/** A new ranking starts at the top. Lower bars would only animate when scrolling recycles them. */
+const ANIMATED_ROW_COUNT = 8;
 const NO_GROUPS: readonly number[] = [];
 const PARTIAL_NOTE =
   'These foods lack a value that the formula needs. It counts as halfway, so their scores are less sure.';
@@ -70,6 +72,7 @@ export function RankingList({
           isDiverging={canBeNegative(result.subject)}
           // A range of dry-matter percentages can be too long to share a line with the bar.
           hasShortFormsText={result.view.groupVariants && row.quantity.unit !== '%'}
+          isAnimated={typeof item === 'number' && item < ANIMATED_ROW_COUNT}
           isExpanded={expandedGroups.includes(row.food.variantGroup)}
           onOpen={onOpen}
           onAddToCompare={onAddToCompare}

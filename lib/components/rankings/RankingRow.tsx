@@ -32,6 +32,7 @@ interface Props extends RankingRowActions {
   sourceLabel: string | null;
   isPerServing: boolean;
   isDiverging: boolean;
+  isAnimated: boolean;
   hasShortFormsText: boolean;
   isExpanded: boolean;
   onToggleForms: (food: Food) => void;
@@ -94,7 +95,11 @@ export function RankingRow(props: Props): ReactNode {
               </View>
             )}
             <View style={hasInlineForms && styles.barBesideForms}>
-              <ValueBar fraction={row.barFraction} isDiverging={isDiverging} />
+              <ValueBar
+                fraction={row.barFraction}
+                isDiverging={isDiverging}
+                isAnimated={props.isAnimated}
+              />
             </View>
           </View>
         </View>

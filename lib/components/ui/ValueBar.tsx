@@ -33,6 +33,8 @@ interface Props {
   /** Draws a reference mark at this fraction of the track. */
   markFraction?: number;
   gradient?: Gradient;
+  /** Moves smoothly to a new `fraction`. */
+  isAnimated?: boolean;
 }
 
 export function ValueBar({
@@ -40,26 +42,31 @@ export function ValueBar({
   isDiverging = false,
   markFraction = isDiverging ? 0.5 : undefined,
   gradient = gradients.primary,
+  isAnimated = false,
 }: Props): ReactNode {
   const styles = useStyles();
   const transitionDuration = useTransitionMs();
   const { startPercent, widthPercent } = getBarExtent(fraction, isDiverging);
+  const extent = { left: `${startPercent}%`, width: `${widthPercent}%` } as const;
+  const gradientRect = <GradientRect gradient={fraction < 0 ? gradients.negative : gradient} />;
   return (
     <View aria-hidden style={styles.track}>
-      <Animated.View
-        testID="bar-fill"
-        style={[
-          styles.fill,
-          {
-            left: `${startPercent}%`,
-            width: `${widthPercent}%`,
-            transitionProperty: ['left', 'width'],
-            transitionDuration,
-          },
-        ]}
-      >
-        <GradientRect gradient={fraction < 0 ? gradients.negative : gradient} />
-      </Animated.View>
+      {isAnimated ? (
+        <Animated.View
+          testID="bar-fill"
+          style={[
+            styles.fill,
+            extent,
+            { transitionProperty: ['left', 'width'], transitionDuration },
+          ]}
+        >
+          {gradientRect}
+        </Animated.View>
+      ) : (
+        <View testID="bar-fill" style={[styles.fill, extent]}>
+          {gradientRect}
+        </View>
+      )}
       {markFraction !== undefined && (
         <View style={[styles.mark, { left: `${markFraction * 100}%` }]} />
       )}

@@ -1,11 +1,24 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { RecyclingList } from './RecyclingList';
 
+/**
+ * FlashList assumes rows 200 high until it has measured some, and a jump into a list laid out that
+ * way lands on blank space. So it gets this many rows first, and the rest once it has drawn them.
+ */
+const INITIAL_ITEM_COUNT = 30;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface Props<T> {
@@ -29,6 +42,11 @@ export function VirtualList<T>({
   listRef,
   ...listProps
 }: Props<T>): ReactNode {
+  const [isMeasured, setIsMeasured] = useState(false);
+  const data = useMemo(
+    () => (isMeasured ? items : items.slice(0, INITIAL_ITEM_COUNT)),
+    [isMeasured, items]
+  );
   const ownRef = useRef<FlashListRef<T>>(null);
   const ref = listRef ?? ownRef;
   useLayoutEffect(() => {
@@ -43,7 +61,8 @@ export function VirtualList<T>({
   return (
     <RecyclingList
       ref={ref}
-      data={items}
+      data={data}
+      onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
       renderItem={renderColumnItem}
       ListHeaderComponent={<View style={layoutStyles.column}>{header}</View>}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { updateCompareView } from '@/lib/state/compareStore';
@@ -34,7 +35,10 @@ export function useAppNavigation(): AppNavigation {
       },
       openComparison: (foodAId, foodBId) => {
         updateCompareView({ foodIds: { A: foodAId, B: foodBId } });
-        openTab('Compare');
+        if (Platform.OS !== 'web') return openTab('Compare');
+        // In one step, Compare would replace the browser's history entry for the previous tab.
+        navigation.goBack();
+        setTimeout(() => openTab('Compare'));
       },
     };
   }, [navigation]);

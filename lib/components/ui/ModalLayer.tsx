@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 
@@ -11,13 +12,17 @@ interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
 }
 
 /** A transparent modal that traps focus, and closes on Escape and Android's back. */
-export function ModalLayer({ label, children, ...modalProps }: Props): ReactNode {
+export function ModalLayer({ label, onRequestClose, children, ...modalProps }: Props): ReactNode {
   const [isCovered, setIsCovered] = useState(false);
   const setIsParentCovered = useContext(CoverContext);
   useEffect(() => {
     setIsParentCovered?.(true);
     return () => setIsParentCovered?.(false);
   }, [setIsParentCovered]);
+
+  // A browser's Back can leave the screen while its modal is open.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onRequestClose), [navigation, onRequestClose]);
 
   return (
     <Modal
@@ -27,6 +32,7 @@ export function ModalLayer({ label, children, ...modalProps }: Props): ReactNode
       aria-label={label}
       // A phone hides a covered modal from screen readers by itself.
       aria-hidden={Platform.OS === 'web' && isCovered}
+      onRequestClose={onRequestClose}
       {...modalProps}
     >
       <CoverContext value={setIsCovered}>{children}</CoverContext>

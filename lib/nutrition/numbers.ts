@@ -36,7 +36,8 @@ export function formatCount(count: number, noun: string): string {
 export function isTie(first: number, second: number): boolean {
   if (first === second) return true;
   // toPrecision is slow, and values this far apart cannot round to the same digits.
-  if (Math.abs(first - second) > Math.abs(first) * 1e-7) return false;
+  const ratio = first / second;
+  if (ratio < 1 - 1e-7 || ratio > 1 + 1e-7) return false;
   return first.toPrecision(TIE_DIGITS) === second.toPrecision(TIE_DIGITS);
 }
 

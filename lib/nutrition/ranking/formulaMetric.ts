@@ -36,14 +36,17 @@ export async function loadFormulaMetric(
   }
 
   return (selectedIndexes) => {
-    const foodIndexes = selectedIndexes.filter((index) => hasBasis(foods[index], basis));
+    const foodIndexes =
+      basis === 'eaten'
+        ? selectedIndexes
+        : selectedIndexes.filter((index) => hasBasis(foods[index], basis));
     const termColumns = terms.map((term, index) => ({ ...term, values: columns[index].values }));
     const result = computeCompositeScores(termColumns, foodIndexes, foods.length);
     return {
       values: result.scores,
       foodIndexes,
       unmeasuredIndexes: [],
-      isPartial: (index) => result.partialFlags[index] === 1,
+      partialFlags: result.partialFlags,
       getQuantity: (index) => createScoreQuantity(result.scores[index]),
       getScoreParts: (index) =>
         result

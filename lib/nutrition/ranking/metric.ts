@@ -18,7 +18,8 @@ export interface Metric {
   foodIndexes: readonly number[];
   /** The foods that have no value because an input is not measured. */
   unmeasuredIndexes: readonly number[];
-  isPartial(foodIndex: number): boolean;
+  /** For a formula, 1 at the index of each food that lacks a value for some term. */
+  partialFlags: Uint8Array | null;
   getQuantity(foodIndex: number): Quantity;
   /** Empty for a nutrient. */
   getScoreParts(foodIndex: number): ScorePart[];

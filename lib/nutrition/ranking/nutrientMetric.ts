@@ -17,7 +17,7 @@ export async function loadNutrientMetric(
     values,
     foodIndexes: foodIndexes.filter((index) => !Number.isNaN(values[index])),
     unmeasuredIndexes: foodIndexes.filter((index) => Number.isNaN(amounts[index])),
-    isPartial: () => false,
+    partialFlags: null,
     getQuantity: (index) =>
       createQuantity(values[index], nutrient, basis, energyUnit, traceIndexes.has(index)),
     getScoreParts: () => [],

@@ -50,7 +50,7 @@ export async function loadPublishedScoreMetric(
       values,
       foodIndexes,
       unmeasuredIndexes,
-      isPartial: () => false,
+      partialFlags: null,
       getQuantity: (index) => createScoreQuantity(values[index]),
       getScoreParts,
       getWarnings,

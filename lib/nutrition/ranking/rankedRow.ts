@@ -29,7 +29,7 @@ export function getFormRow({ foods, metric, maxMagnitude }: Ranking, foodIndex: 
     medal: null,
     quantity: metric.getQuantity(foodIndex),
     barFraction: Math.max(-1, Math.min(1, fraction)),
-    isPartial: metric.isPartial(foodIndex),
+    isPartial: metric.partialFlags?.[foodIndex] === 1,
     warnings: metric.getWarnings(foodIndex),
     formsSummary: null,
   };

@@ -32,6 +32,23 @@ export interface Ranking {
   unmeasuredIndexes: readonly number[];
 }
 
+function movePartialLast(foodIndexes: readonly number[], partialFlags: Uint8Array): number[] {
+  const completeIndexes = foodIndexes.filter((index) => partialFlags[index] === 0);
+  return completeIndexes.concat(foodIndexes.filter((index) => partialFlags[index] === 1));
+}
+
+/** Each of the one or two lists is sorted, so its extreme values are at its ends. */
+function getMaxMagnitude(
+  foodIndexes: readonly number[],
+  values: Float64Array,
+  partialPosition: number | null
+): number {
+  if (foodIndexes.length === 0) return 0;
+  const endPositions = [0, foodIndexes.length - 1];
+  if (partialPosition !== null) endPositions.push(partialPosition - 1, partialPosition);
+  return Math.max(...endPositions.map((position) => Math.abs(values[foodIndexes[position]])));
+}
+
 function groupForms(foods: readonly Food[], foodIndexes: readonly number[]): Map<number, number[]> {
   const formsByGroup = new Map<number, number[]>();
   for (const foodIndex of foodIndexes) {
@@ -65,20 +82,21 @@ export function createRanking(
   options: OrderOptions,
   unmeasuredIndexes: readonly number[]
 ): Ranking {
-  const { values, isPartial } = metric;
+  const { values, partialFlags } = metric;
   const sortedIndexes = sortByValue(metric.foodIndexes, values, options.order);
-  const partialIndexes = options.mergePartial ? [] : sortedIndexes.filter(isPartial);
   const orderedIndexes =
-    partialIndexes.length === 0
-      ? sortedIndexes
-      : sortedIndexes.filter((index) => !isPartial(index)).concat(partialIndexes);
+    partialFlags && !options.mergePartial
+      ? movePartialLast(sortedIndexes, partialFlags)
+      : sortedIndexes;
 
   const formsByGroup = groupForms(foods, options.groupVariants ? orderedIndexes : []);
   const foodIndexes = options.groupVariants
     ? Array.from(formsByGroup.values(), (forms) => forms[0])
     : orderedIndexes;
 
-  const partialCount = foodIndexes.filter(isPartial).length;
+  const partialCount = partialFlags
+    ? foodIndexes.filter((index) => partialFlags[index] === 1).length
+    : 0;
   const completeCount = foodIndexes.length - partialCount;
   const hasTwoLists = !options.mergePartial && partialCount > 0 && completeCount > 0;
   const partialPosition = hasTwoLists ? completeCount : null;
@@ -95,7 +113,7 @@ export function createRanking(
     partialPosition,
     partialCount,
     leadingTieCount,
-    maxMagnitude: foodIndexes.reduce((max, index) => Math.max(max, Math.abs(values[index])), 0),
+    maxMagnitude: getMaxMagnitude(foodIndexes, values, partialPosition),
     formsByGroup,
     unmeasuredIndexes,
   };

@@ -39,12 +39,16 @@ export async function selectFoods(
   favouriteIds: ReadonlySet<string>
 ): Promise<FoodSelection> {
   const { limits } = filters;
+  const foods = filterByAttributes(source.listFoods(), filters, favouriteIds);
+  const foodIndexes = foods.map((food) => food.index);
+  if (limits.length === 0) return { foodIndexes, unmeasuredIndexes: [] };
+
   const columns = await Promise.all(
     limits.map((limit) => loadBasisColumn(source, limit.nutrientId, limit.basis))
   );
   const selection: FoodSelection = { foodIndexes: [], unmeasuredIndexes: [] };
 
-  for (const { index } of filterByAttributes(source.listFoods(), filters, favouriteIds)) {
+  for (const index of foodIndexes) {
     let isUnmeasured = false;
     let isWithinLimits = true;
     for (let limitIndex = 0; limitIndex < limits.length && isWithinLimits; limitIndex++) {

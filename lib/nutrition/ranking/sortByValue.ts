@@ -19,19 +19,23 @@ export function sortByValue(
   sortedValues.sort();
   if (order === 'desc') sortedValues.reverse();
 
-  const tieByValue = new Map<number, { nextPosition: number }>();
-  let tie = { nextPosition: 0 };
-  for (let position = 0; position < count; position++) {
+  const tieStartByValue = new Map<number, number>();
+  let tieStart = 0;
+  for (let position = 1; position < count; position++) {
     const value = sortedValues[position];
-    if (position > 0 && value === sortedValues[position - 1]) continue;
-    if (position > 0 && !isTie(value, sortedValues[position - 1])) tie = { nextPosition: position };
-    tieByValue.set(value, tie);
+    const previousValue = sortedValues[position - 1];
+    if (value === previousValue) continue;
+    if (!isTie(value, previousValue)) tieStart = position;
+    tieStartByValue.set(value, tieStart);
   }
 
-  const sortedIndexes = [...foodIndexes];
-  for (const foodIndex of foodIndexes) {
-    const foodTie = tieByValue.get(values[foodIndex]);
-    if (foodTie) sortedIndexes[foodTie.nextPosition++] = foodIndex;
+  const sortedIndexes = foodIndexes.slice();
+  const filledCounts = new Uint32Array(count);
+  for (let position = 0; position < count; position++) {
+    const foodIndex = foodIndexes[position];
+    // The first value has no entry: its tie starts at 0.
+    const start = tieStartByValue.get(values[foodIndex]) ?? 0;
+    sortedIndexes[start + filledCounts[start]++] = foodIndex;
   }
   return sortedIndexes;
 }

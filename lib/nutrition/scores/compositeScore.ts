@@ -73,7 +73,9 @@ export function computeCompositeScores(
   }
   for (const foodIndex of foodIndexes) {
     const score = scores[foodIndex];
-    scores[foodIndex] = Math.abs(score) < ZERO_TOLERANCE ? 0 : Math.max(-100, Math.min(100, score));
+    if (score > 100) scores[foodIndex] = 100;
+    else if (score < -100) scores[foodIndex] = -100;
+    else if (score > -ZERO_TOLERANCE && score < ZERO_TOLERANCE) scores[foodIndex] = 0;
   }
 
   return {

@@ -7,8 +7,13 @@ import { BLOCK_SIZE } from './schema';
 
 const TRACE_ORIGIN = String(VALUE_ORIGINS.indexOf('trace'));
 
+/** `origins` is empty for a block without a trace value. */
+type ColumnBlock = [blockIndex: number, amountsJson: string, origins: string];
+
 const COLUMN_QUERY = `
-  SELECT block_index, amounts, iif(instr(origins, '${TRACE_ORIGIN}'), origins, '') AS trace_origins
+  SELECT json_group_array(json_array(
+    block_index, amounts, iif(instr(origins, '${TRACE_ORIGIN}'), origins, '')
+  )) AS json
   FROM value_block WHERE nutrient_id = ?`;
 
 const FOOD_VALUES_QUERY = `
@@ -24,22 +29,18 @@ export async function readColumn(
   nutrientId: string,
   foodCount: number
 ): Promise<NutrientColumn> {
-  const blocks = await database.getAllAsync<{
-    block_index: number;
-    amounts: string;
-    trace_origins: string;
-  }>(COLUMN_QUERY, nutrientId);
+  const [{ json }] = await database.getAllAsync<{ json: string }>(COLUMN_QUERY, nutrientId);
 
   const amounts = new Float64Array(foodCount).fill(NaN);
   const traceIndexes = new Set<number>();
-  for (const block of blocks) {
-    const startIndex = block.block_index * BLOCK_SIZE;
-    const blockAmounts = JSON.parse(block.amounts) as (number | null)[];
+  for (const [blockIndex, amountsJson, origins] of JSON.parse(json) as ColumnBlock[]) {
+    const startIndex = blockIndex * BLOCK_SIZE;
+    const blockAmounts = JSON.parse(amountsJson) as (number | null)[];
     for (let offset = 0; offset < blockAmounts.length; offset++) {
       amounts[startIndex + offset] = blockAmounts[offset] ?? NaN;
     }
-    for (let offset = 0; offset < block.trace_origins.length; offset++) {
-      if (block.trace_origins[offset] === TRACE_ORIGIN) traceIndexes.add(startIndex + offset);
+    for (let offset = 0; offset < origins.length; offset++) {
+      if (origins[offset] === TRACE_ORIGIN) traceIndexes.add(startIndex + offset);
     }
   }
   return { amounts, traceIndexes };

@@ -1,4 +1,12 @@
-import { Fragment, memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import {
   exceedsDryMatter,
@@ -6,7 +14,7 @@ import {
   type NutrientTableRow,
 } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile } from '@/lib/nutrition/food';
-import { groupByCategory } from '@/lib/nutrition/groupByCategory';
+import { groupByCategory, type CategorySection } from '@/lib/nutrition/groupByCategory';
 import { formatNumber, SOURCE_DIGITS } from '@/lib/nutrition/numbers';
 
 import { AminoAcidChart } from './AminoAcidChart';
@@ -21,28 +29,47 @@ interface Props {
   onSelect: (row: NutrientTableRow) => void;
 }
 
-const Sections = memo(function Sections({ food, rows, portionGrams, onSelect }: Props): ReactNode {
+const CategoryTable = memo(function CategoryTable({
+  title,
+  items,
+  food,
+  portionGrams,
+  onSelect,
+}: Omit<Props, 'rows'> & CategorySection<NutrientTableRow>): ReactNode {
   const columns = [
     { title: 'Per 100 g', width: 72 },
     { title: 'Dry matter', width: 88 },
     { title: `In ${formatNumber(portionGrams, SOURCE_DIGITS)} g`, width: 70 },
   ];
-  return groupByCategory(rows, (row) => row.nutrient).map(({ title, items }) => (
-    <Fragment key={title}>
+  return (
+    <>
       {items[0].nutrient.category === 'amino-acid' && <AminoAcidChart food={food} />}
       <TableSection title={title} columns={columns}>
         {items.map((row) => (
           <NutrientLine key={row.nutrient.id} row={row} columns={columns} onSelect={onSelect} />
         ))}
       </TableSection>
-    </Fragment>
-  ));
+    </>
+  );
 });
 
+/** Renders in the background, one category at a time, so that it delays no paint, scroll or key. */
 export function NutrientTable({ food, rows, portionGrams, onSelect }: Props): ReactNode {
-  // The long table renders in the background, so that it delays neither the first paint nor typing.
-  const content = useMemo(() => ({ food, rows, portionGrams }), [food, rows, portionGrams]);
-  const deferredContent = useDeferredValue(content, { ...content, rows: [] });
+  const sections = useDeferredValue(
+    useMemo(
+      () =>
+        groupByCategory(rows, (row) => row.nutrient).map((section) => ({
+          ...section,
+          portionGrams,
+        })),
+      [rows, portionGrams]
+    )
+  );
+  const [mountedCount, setMountedCount] = useState(0);
+  useEffect(() => {
+    if (mountedCount < sections.length) startTransition(() => setMountedCount(mountedCount + 1));
+  }, [mountedCount, sections.length]);
+
   return (
     <>
       <Caption>
@@ -50,7 +77,9 @@ export function NutrientTable({ food, rows, portionGrams, onSelect }: Props): Re
         Daily Value in the portion.
       </Caption>
       {rows.some(exceedsDryMatter) && <Caption tone="caution">{OVER_100_PERCENT_NOTE}</Caption>}
-      <Sections {...deferredContent} onSelect={onSelect} />
+      {sections.slice(0, mountedCount).map((section) => (
+        <CategoryTable key={section.title} food={food} onSelect={onSelect} {...section} />
+      ))}
     </>
   );
 }

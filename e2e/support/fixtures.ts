@@ -9,8 +9,6 @@ interface Fixtures {
   isDisclaimerAccepted: boolean;
   /** The production build that is served at `baseURL`. */
   buildDirectory: string;
-  /** Matches the console errors that a test causes on purpose. */
-  expectedErrorPattern: RegExp | null;
   browserErrorCheck: void;
   disclaimerSetup: void;
 }
@@ -31,7 +29,6 @@ function collectBrowserErrors(context: BrowserContext, origin: string | undefine
 
 export const test = base.extend<Fixtures>({
   isDisclaimerAccepted: [true, { option: true }],
-  expectedErrorPattern: [null, { option: true }],
   buildDirectory: path.resolve(__dirname, '../../dist'),
 
   baseURL: async ({ buildDirectory }, provide) => {
@@ -68,10 +65,10 @@ export const test = base.extend<Fixtures>({
   ],
 
   browserErrorCheck: [
-    async ({ context, baseURL, expectedErrorPattern }, provide) => {
+    async ({ context, baseURL }, provide) => {
       const errors = collectBrowserErrors(context, baseURL);
       await provide();
-      expect(errors.filter((error) => !expectedErrorPattern?.test(error))).toEqual([]);
+      expect(errors).toEqual([]);
     },
     { auto: true },
   ],

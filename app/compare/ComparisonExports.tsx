@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 
 import { useSetting } from '@/hooks/useSetting';
 import { useShareFile } from '@/hooks/useShareFile';
-import { ExportButtons } from '@/lib/components/shared/ExportButtons';
+import { ExportButtons } from '@/lib/components/common/ExportButtons';
 import { createComparisonCsv } from '@/lib/export/createComparisonCsv';
 import { createComparisonHandoutContent } from '@/lib/export/handouts/comparisonHandout';
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
 
-import { HandoutSheet } from '../shared/HandoutSheet';
+import { HandoutSheet } from '../sheets/HandoutSheet';
 
 interface Props {
   comparison: Comparison | null;

@@ -22,7 +22,7 @@ import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FoodPicker } from '../search/FoodPicker';
-import { HandoutSheet } from '../shared/HandoutSheet';
+import { HandoutSheet } from '../sheets/HandoutSheet';
 
 interface Props {
   food: FoodProfile;

@@ -18,7 +18,7 @@ import { formatQuantity, getFoodQuantity } from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { NutrientSelect } from '../shared/NutrientSelect';
+import { NutrientSelect } from '../sheets/NutrientSelect';
 
 const DIRECTION_SEGMENTS = [
   { value: 'less', text: 'Less' },

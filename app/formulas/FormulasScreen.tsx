@@ -17,7 +17,7 @@ import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { NEW_FORMULA_ID } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { RestoreSheet } from '../shared/RestoreSheet';
+import { RestoreSheet } from '../sheets/RestoreSheet';
 
 export function FormulasScreen(): ReactNode {
   const { nutrients } = useCatalog();

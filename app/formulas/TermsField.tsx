@@ -8,7 +8,7 @@ import { Section } from '@/lib/components/ui/Section';
 import { findNutrient, getNutrientName } from '@/lib/nutrition/nutrientNames';
 import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 
-import { NutrientPicker } from '../shared/NutrientPicker';
+import { NutrientPicker } from '../sheets/NutrientPicker';
 
 const INITIAL_WEIGHT = 0.5;
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import type { RankingState } from '@/hooks/useRanking';
+import { GroupChips } from '@/lib/components/common/GroupChips';
+import { TableChips } from '@/lib/components/common/TableChips';
 import { CategoryFilter } from '@/lib/components/rankings/CategoryFilter';
 import { FilterSwitches } from '@/lib/components/rankings/FilterSwitches';
-import { GroupChips } from '@/lib/components/shared/GroupChips';
-import { TableChips } from '@/lib/components/shared/TableChips';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';

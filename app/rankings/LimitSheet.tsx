@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useSetting } from '@/hooks/useSetting';
-import { BasisToggle } from '@/lib/components/shared/BasisToggle';
+import { BasisToggle } from '@/lib/components/common/BasisToggle';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { SegmentedControl } from '@/lib/components/ui/SegmentedControl';
@@ -12,7 +12,7 @@ import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import { getDisplayUnit } from '@/lib/nutrition/quantity';
 import { formatLimitAmount, parseLimitAmount, type Limit } from '@/lib/nutrition/ranking/limit';
 
-import { NutrientSelect } from '../shared/NutrientSelect';
+import { NutrientSelect } from '../sheets/NutrientSelect';
 
 const BOUND_SEGMENTS = [
   { value: 'max', text: 'At most' },

@@ -11,7 +11,7 @@ import { FiltersSheet } from './FiltersSheet';
 import { SavedRankingsSheet } from './SavedRankingsSheet';
 import { TargetPicker } from './TargetPicker';
 import { UnmeasuredSheet } from './UnmeasuredSheet';
-import { HandoutSheet } from '../shared/HandoutSheet';
+import { HandoutSheet } from '../sheets/HandoutSheet';
 
 export type RankingsSheetName =
   | 'target'

@@ -6,8 +6,8 @@ import { PUBLISHED_SCORES } from '@/lib/nutrition/scores/publishedScores';
 import { updateRankingView } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
-import { listNutrientSections } from '../shared/NutrientPicker';
-import { OptionPicker, type TargetOption } from '../shared/OptionPicker';
+import { listNutrientSections } from '../sheets/NutrientPicker';
+import { OptionPicker, type TargetOption } from '../sheets/OptionPicker';
 
 interface ScoreDefinition {
   id: string;

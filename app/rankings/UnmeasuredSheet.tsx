@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { describeFood, joinDetails } from '@/lib/components/shared/describeFood';
-import { PickerRow } from '@/lib/components/shared/PickerRow';
+import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
+import { PickerRow } from '@/lib/components/common/PickerRow';
 import { AppText } from '@/lib/components/ui/AppText';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { SearchField } from '@/lib/components/ui/SearchField';

@@ -8,7 +8,7 @@ import { Section } from '@/lib/components/ui/Section';
 import { CAN_SAVE_TO_DIRECTORY } from '@/lib/export/saveToDirectory';
 import { selectUser, useServicesStore } from '@/lib/state/services';
 
-import { RestoreSheet } from '../shared/RestoreSheet';
+import { RestoreSheet } from '../sheets/RestoreSheet';
 
 const FALLBACK_NOTE =
   'Your earlier data cannot be opened and is kept untouched. New work is saved beside it, and joins it once it opens again.';

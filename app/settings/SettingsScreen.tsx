@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { DisclaimerPanel } from '@/lib/components/common/DisclaimerPanel';
 import { DataSources } from '@/lib/components/settings/DataSources';
-import { DisclaimerPanel } from '@/lib/components/shared/DisclaimerPanel';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { Section } from '@/lib/components/ui/Section';

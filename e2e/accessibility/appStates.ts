@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp) {
+function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 

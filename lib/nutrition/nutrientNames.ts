@@ -15,7 +15,7 @@ export function getNutrientName(nutrients: readonly Nutrient[], id: string): str
   return findNutrient(nutrients, id)?.name ?? capitalizeText(id.replace(/-/g, ' '));
 }
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

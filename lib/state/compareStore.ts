@@ -20,7 +20,7 @@ function parseView(params: LinkParams): CompareView {
 
 export const useCompareStore = create<CompareView>(() => parseView({}));
 
-export function getCompareParams(): Record<string, string> {
+function getCompareParams(): Record<string, string> {
   return formatCompareParams(useCompareStore.getState());
 }
 

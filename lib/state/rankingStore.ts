@@ -28,7 +28,7 @@ export function getViewContext(): ViewContext {
   };
 }
 
-export function getRankingParams(): Record<string, string> {
+function getRankingParams(): Record<string, string> {
   return formatViewParams(useRankingStore.getState().view);
 }
 

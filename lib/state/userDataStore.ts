@@ -22,7 +22,7 @@ export async function commitChanges(changes: readonly UserChange[]): Promise<voi
 }
 
 /** Commits one change without waiting. A failure shows a toast. */
-export function submitChange(change: UserChange): void {
+function submitChange(change: UserChange): void {
   commitChanges([change]).catch(showWriteFailure);
 }
 

@@ -4,8 +4,8 @@ import { CONTENT_WIDTH, spacing } from './tokens';
 
 /** Arrangements that many components share. */
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

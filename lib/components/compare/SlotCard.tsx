@@ -10,7 +10,7 @@ import { DENSE_PADDING, radius } from '@/lib/theme/tokens';
 
 import { SlotBadge } from './SlotBadge';
 import { SLOT_COLORS } from './slotColors';
-import { describeFood } from '../shared/describeFood';
+import { describeFood } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';

@@ -9,7 +9,7 @@ import { createEnergyQuantity, type Quantity } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 import { spacing } from '@/lib/theme/tokens';
 
-import { CompositionBar } from '../shared/CompositionBar';
+import { CompositionBar } from '../common/CompositionBar';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';

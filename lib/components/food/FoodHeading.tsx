@@ -5,7 +5,7 @@ import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 import type { TableDetails } from '@/lib/nutrition/table';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
-import { joinDetails } from '../shared/describeFood';
+import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Tag } from '../ui/Tag';

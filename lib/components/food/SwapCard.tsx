@@ -8,8 +8,8 @@ import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { createQuantity, formatQuantity, formatQuantityValue } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
-import { FoodCard } from '../shared/FoodCard';
-import { FoodLine } from '../shared/FoodLine';
+import { FoodCard } from '../common/FoodCard';
+import { FoodLine } from '../common/FoodLine';
 import { Caption } from '../ui/Caption';
 
 function describeRise({ nutrient, fromAmount, toAmount }: NutrientRise): string {

@@ -7,7 +7,7 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { joinDetails } from '../shared/describeFood';
+import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';

@@ -8,7 +8,7 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
-import { joinDetails } from '../shared/describeFood';
+import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { QuantityText } from '../ui/QuantityText';

@@ -8,7 +8,7 @@ import {
 } from '@/lib/nutrition/ranking/rankingView';
 import { findPreset } from '@/lib/nutrition/scores/presets';
 
-import { GroupChips } from '../shared/GroupChips';
+import { GroupChips } from '../common/GroupChips';
 import { ChipRow } from '../ui/ChipRow';
 import { ToggleChip } from '../ui/ToggleChip';
 

@@ -10,7 +10,7 @@ import { gradients } from '@/lib/theme/themes';
 import { radius, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { BasisToggle } from '../shared/BasisToggle';
+import { BasisToggle } from '../common/BasisToggle';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { SelectButton } from '../ui/SelectButton';

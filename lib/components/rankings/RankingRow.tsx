@@ -11,7 +11,7 @@ import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { RankBadge } from './RankBadge';
-import { FoodLine } from '../shared/FoodLine';
+import { FoodLine } from '../common/FoodLine';
 import { AppText } from '../ui/AppText';
 import { LongPressTouchable } from '../ui/LongPressTouchable';
 import { Panel } from '../ui/Panel';

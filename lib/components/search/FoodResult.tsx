@@ -6,9 +6,9 @@ import { sumValues } from '@/lib/nutrition/numbers';
 import { createEnergyQuantity, formatQuantity } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
-import { CompositionBar } from '../shared/CompositionBar';
-import { FoodCard } from '../shared/FoodCard';
-import { FoodLine } from '../shared/FoodLine';
+import { CompositionBar } from '../common/CompositionBar';
+import { FoodCard } from '../common/FoodCard';
+import { FoodLine } from '../common/FoodLine';
 import type { TextSegment } from '../ui/HighlightedText';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatCount } from '@/lib/nutrition/numbers';
 import type { CatalogDetails, TableDetails } from '@/lib/nutrition/table';
 
-import { joinDetails } from '../shared/describeFood';
+import { joinDetails } from '../common/describeFood';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';

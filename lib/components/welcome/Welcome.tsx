@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
 
-import { DisclaimerPanel } from '../shared/DisclaimerPanel';
+import { DisclaimerPanel } from '../common/DisclaimerPanel';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { BrandMark } from '../ui/BrandMark';

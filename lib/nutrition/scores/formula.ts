@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 export const WEIGHT_STEP = 0.1;
 
 /** The name of a formula or a saved ranking. Its length is counted in code points. */

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { parseAbbreviatedTable } from './parseAbbreviatedTable';
+import { parseCoreValues } from './parseCoreValues';
 import { parseFoodDescriptions } from './parseFoodDescriptions';
 import { parseLegacyValues } from './parseLegacyValues';
 import type { UsdaFood } from './usdaFood';
@@ -14,7 +14,7 @@ export const CORE_EDITION_FILES = [DESCRIPTIONS_PATH, ABBREVIATED_TABLE_PATH, LE
 /** Reads the core edition from the data files of two npm packages. None of their code runs. */
 export function readCoreEdition(): UsdaFood[] {
   const foods = parseFoodDescriptions(readFileSync(DESCRIPTIONS_PATH));
-  const rows = parseAbbreviatedTable(readFileSync(ABBREVIATED_TABLE_PATH));
+  const rows = parseCoreValues(readFileSync(ABBREVIATED_TABLE_PATH));
   const legacyValues = parseLegacyValues(readFileSync(LEGACY_INDEX_PATH, 'utf8'));
 
   return [...foods.values()].map((food) => {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePickerItems, type PickerItem, type PickerOption } from '@/hooks/usePickerItems';
-import { PickerRow } from '@/lib/components/shared/PickerRow';
+import { PickerRow } from '@/lib/components/common/PickerRow';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { SearchField } from '@/lib/components/ui/SearchField';

@@ -13,7 +13,7 @@ const NUTRIENT_NUMBERS = [
 type AbbreviatedRow = Pick<UsdaFood, 'values' | 'measures'>;
 
 /** Parses ABBREV.txt into values and measures by food number. */
-export function parseAbbreviatedTable(bytes: Uint8Array): Map<string, AbbreviatedRow> {
+export function parseCoreValues(bytes: Uint8Array): Map<string, AbbreviatedRow> {
   const rows = new Map<string, AbbreviatedRow>();
   parseRows(bytes, ([foodNumber, , ...fields]) => {
     const [firstGrams, firstText, secondGrams, secondText] = fields.slice(NUTRIENT_NUMBERS.length);

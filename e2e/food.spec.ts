@@ -50,7 +50,7 @@ test('three taps from Rankings compare a cheese with a lower-sodium swap', async
   await page.goto('/rankings?groups=dairy&with=cheddar');
 
   await getRankingRow(page, CHEDDAR.id).tap();
-  await getButton(page, 'Less sodium').tap();
+  await getButton(page, 'Better swaps').tap();
   await getButton(getDialog(page, 'Better swaps'), /^Compare with Cheese/)
     .first()
     .tap();

@@ -17,6 +17,7 @@
       }
       body {
         overflow: hidden;
+        word-break: keep-all;
         background: #0f1419;
       }
       #root {
@@ -26,7 +27,7 @@
       :has(> [data-list-cell]) {
         reading-flow: source-order;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #8b5cf6;
         outline-offset: -2px;
       }

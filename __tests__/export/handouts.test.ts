@@ -101,7 +101,7 @@ test('a ranking handout lists the top 25 foods', async () => {
 });
 
 test.each([
-  ['the biggest differences', 'Kale has 4× the protein.'],
+  ['the biggest differences', 'Kale: 4× the protein.'],
   ['a label for a missing radar value', 'A: no data'],
 ])('a comparison handout has %s', async (_description, expectedText) => {
   expect(renderHandout(await loadComparisonContent()).content).toContain(expectedText);

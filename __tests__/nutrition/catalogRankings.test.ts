@@ -1,7 +1,6 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { Ranking } from '@/lib/nutrition/ranking/ranking';
-import { listUnmeasuredFoods } from '@/lib/nutrition/ranking/unmeasuredFoods';
 
 import {
   ALL_BASES,
@@ -99,7 +98,7 @@ test('vitamin B12 in raw egg reads 0.00000373% of dry matter', async () => {
 
 test('whey protein powder is listed as not measured for leucine', async () => {
   const { ranking } = await loadNutrientRanking(catalog, 'leucine');
-  const names = listUnmeasuredFoods(ranking, 'whey powder').map((food) => food.name);
+  const names = ranking.unmeasuredIndexes.map((index) => ranking.foods[index].name);
   expect(names).toContain('Beverages, Whey protein powder isolate');
 });
 

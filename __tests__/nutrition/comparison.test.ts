@@ -58,8 +58,8 @@ describe('differences', () => {
       { 'vitamin-c': 30, iron: 3, zinc: 0.001 }
     );
     expect(listBiggestDifferences(comparison).map(({ text }) => text)).toEqual([
-      'Kale has 4× the vitamin C.',
-      'Chard has 50% more iron.',
+      'Kale: 4× the vitamin C.',
+      'Chard: 1.5× the iron.',
     ]);
   });
 });

@@ -1,7 +1,6 @@
 import { listActiveFilters } from '@/lib/nutrition/ranking/activeFilters';
 import { addLimit, describeLimit, type Limit } from '@/lib/nutrition/ranking/limit';
 import { NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
-import { listUnmeasuredFoods } from '@/lib/nutrition/ranking/unmeasuredFoods';
 
 import { listNames, loadRanking, type ViewChanges } from '../support/loadViews';
 import { createTestCatalog } from '../support/testCatalog';
@@ -26,6 +25,8 @@ test.each<[ViewChanges, string[]]>([
   [{ favouritesOnly: true, favouriteIds: new Set(['test-thyme', 'rda-2410']) }, ['Thyme']],
   [{ categories: ['Herbs'] }, ['Thyme']],
   [{ requiredWords: ' RAW  tuna ' }, ['Tuna, raw']],
+  [{ requiredWords: 'thyme, raw tuna,' }, ['Tuna, raw', 'Thyme']],
+  [{ requiredWords: 'tun' }, []],
   [{ requiredWords: 'cherry' }, ['Cherries, raw']],
   [{ requiredWords: '버찌' }, ['Cherries, raw']],
   [{ requiredWords: '(tuna* [' }, ['Tuna, raw']],
@@ -68,7 +69,9 @@ describe('limits', () => {
   test('report a food without the value as not measured', async () => {
     const limits = [createSodiumLimit('max', 140, 'eaten')];
     const { ranking } = await loadRanking(catalog, { limits });
-    expect(listUnmeasuredFoods(ranking, '').map((food) => food.name)).toEqual(['Cherries, raw']);
+    expect(ranking.unmeasuredIndexes.map((index) => ranking.foods[index].name)).toEqual([
+      'Cherries, raw',
+    ]);
   });
 
   test('replace a limit that differs only in its amount', () => {

@@ -1,5 +1,11 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { getBestPickChanges, hasBestPicks, NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
+import {
+  changeView,
+  DEFAULT_VIEW,
+  getBestPickChanges,
+  hasBestPicks,
+  NO_FILTERS,
+} from '@/lib/nutrition/ranking/rankingView';
 import { findPreset } from '@/lib/nutrition/scores/presets';
 
 import {
@@ -131,6 +137,21 @@ describe('Best picks', () => {
     const enabled = { ...original, ...getBestPickChanges(original, heartHealth, true) };
     expect(enabled.limits).toEqual([strictLimit]);
     expect(hasBestPicks(enabled, heartHealth)).toBe(true);
+  });
+
+  const bestPicksView = changeView(DEFAULT_VIEW, {
+    target: { kind: 'formula', id: heartHealth.id },
+    ...getBestPickChanges(NO_FILTERS, heartHealth, true),
+  });
+
+  test('drops its limits when a nutrient is ranked next', () => {
+    const view = changeView(bestPicksView, { target: { kind: 'nutrient', id: 'sodium' } });
+    expect(view.limits).toEqual([]);
+  });
+
+  test("takes the next preset's limits in place of its own", () => {
+    const view = changeView(bestPicksView, { target: { kind: 'formula', id: 'blood-sugar-care' } });
+    expect(view.limits.map((limit) => limit.nutrientId)).toEqual(['fiber']);
   });
 
   test('keeps an unrelated limit when it is turned on and off', () => {

@@ -16,12 +16,14 @@ import { setSlotFood, swapSlots, updateCompareView } from '@/lib/state/compareSt
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { ComparisonExports } from './ComparisonExports';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FoodPicker } from '../search/FoodPicker';
 
 const SIDE_BY_SIDE_WIDTH = 1000;
 
 export function CompareScreen(): ReactNode {
   const { findFood, getSourceLabel } = useCatalog();
+  const { openFood } = useAppNavigation();
   const { view, comparison } = useComparison();
   const energyUnit = useSetting('energyUnit');
   const { width, fontScale } = useLayout();
@@ -71,6 +73,7 @@ export function CompareScreen(): ReactNode {
             comparison={comparison}
             significantOnly={view.significantOnly}
             isSideBySide={isSideBySide}
+            onOpenFood={openFood}
             onChangeSignificantOnly={(significantOnly) => updateCompareView({ significantOnly })}
           />
         )}

@@ -8,15 +8,16 @@ import { FoodHeading } from '@/lib/components/food/FoodHeading';
 import { NutrientTable } from '@/lib/components/food/NutrientTable';
 import { PortionPicker } from '@/lib/components/food/PortionPicker';
 import { StandoutList } from '@/lib/components/food/StandoutList';
-import { SwapShortcuts } from '@/lib/components/food/SwapShortcuts';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
+import { IconButton } from '@/lib/components/ui/IconButton';
 import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { createFoodHandoutContent } from '@/lib/export/handouts/foodHandout';
 import type { NutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
-import type { SwapGoal } from '@/lib/nutrition/detail/swaps';
 import type { FoodProfile, Serving } from '@/lib/nutrition/food';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
+import { updateRankingView, useRankingStore } from '@/lib/state/rankingStore';
+import { showToast } from '@/lib/state/toastStore';
 
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
@@ -34,12 +35,16 @@ export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
   const { openRanking, openComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
   const { portion, rows, standouts } = useFoodDetail(food);
-  const [sheet, setSheet] = useState<'compare' | 'handout' | null>(null);
-  const [swapGoal, setSwapGoal] = useState<SwapGoal | null>(null);
+  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'handout' | null>(null);
   const [selectedRow, setSelectedRow] = useState<NutrientTableRow | null>(null);
 
   function openEverydayRanking(id: string): void {
+    const previousView = useRankingStore.getState().view;
     openRanking({ ...DEFAULT_VIEW, target: { kind: 'nutrient', id }, everydayOnly: true });
+    showToast('Showing all everyday foods.', {
+      label: 'Previous ranking',
+      onPress: () => updateRankingView(previousView),
+    });
   }
 
   return (
@@ -51,11 +56,17 @@ export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
           <ActionButton label="Compare with…" onPress={() => setSheet('compare')} />
           <ActionButton
             emphasis="outlined"
+            label="Better swaps"
+            onPress={() => setSheet('swaps')}
+          />
+          <IconButton
+            isOutlined
+            icon="document-text-outline"
+            caption="PDF"
             label="Share as PDF"
             onPress={() => setSheet('handout')}
           />
         </ButtonRow>
-        <SwapShortcuts onSelect={setSwapGoal} />
         {/* What follows waits for the standouts, whose height would otherwise shift it. */}
         {standouts && (
           <>
@@ -88,14 +99,7 @@ export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
           onClose={() => setSheet(null)}
         />
       )}
-      {swapGoal && (
-        <SwapsSheet
-          food={food}
-          goal={swapGoal}
-          onChangeGoal={setSwapGoal}
-          onClose={() => setSwapGoal(null)}
-        />
-      )}
+      {sheet === 'swaps' && <SwapsSheet food={food} onClose={() => setSheet(null)} />}
       {selectedRow && (
         <ValueSheet food={food} row={selectedRow} onClose={() => setSelectedRow(null)} />
       )}

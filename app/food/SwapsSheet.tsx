@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useSetting } from '@/hooks/useSetting';
 import { useSwaps } from '@/hooks/useSwaps';
 import { SwapCard } from '@/lib/components/food/SwapCard';
+import { SwapShortcuts } from '@/lib/components/food/SwapShortcuts';
 import { AppText } from '@/lib/components/ui/AppText';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { Section } from '@/lib/components/ui/Section';
@@ -30,15 +31,14 @@ const LIST_NOTE =
 
 interface Props {
   food: FoodProfile;
-  goal: SwapGoal;
-  onChangeGoal: (goal: SwapGoal) => void;
   onClose: () => void;
 }
 
-export function SwapsSheet({ food, goal, onChangeGoal, onClose }: Props): ReactNode {
+export function SwapsSheet({ food, onClose }: Props): ReactNode {
   const { nutrients, getSourceLabel } = useCatalog();
   const { openComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
+  const [goal, setGoal] = useState<SwapGoal>({ nutrientId: 'sodium', direction: 'less' });
   const swaps = useSwaps(food, goal);
   const nutrient = getNutrient(nutrients, goal.nutrientId);
   const quantity = getFoodQuantity(food, nutrient, 'eaten', energyUnit);
@@ -58,15 +58,16 @@ export function SwapsSheet({ food, goal, onChangeGoal, onClose }: Props): ReactN
 
   const header = (
     <View style={layoutStyles.tightStack}>
+      <SwapShortcuts goal={goal} onSelect={setGoal} />
       <SegmentedControl
         label="Direction"
         segments={DIRECTION_SEGMENTS}
         value={goal.direction}
-        onChange={(direction) => onChangeGoal({ ...goal, direction })}
+        onChange={(direction) => setGoal({ ...goal, direction })}
       />
       <NutrientSelect
         nutrient={nutrient}
-        onChange={(nutrientId) => onChangeGoal({ ...goal, nutrientId })}
+        onChange={(nutrientId) => setGoal({ ...goal, nutrientId })}
       />
       {quantity && <AppText>{`${food.title} has ${formatQuantity(quantity)} per 100 g.`}</AppText>}
       {swaps?.length === 0 ? (

@@ -9,9 +9,9 @@ import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { Section } from '@/lib/components/ui/Section';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
-import { DEFAULT_VIEW, getBestPickChanges } from '@/lib/nutrition/ranking/rankingView';
+import { changeView, getBestPickChanges } from '@/lib/nutrition/ranking/rankingView';
 import type { Formula } from '@/lib/nutrition/scores/formula';
-import { findPreset, PRESETS } from '@/lib/nutrition/scores/presets';
+import { findPreset, PRESETS, type Preset } from '@/lib/nutrition/scores/presets';
 import { useRankingStore } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
@@ -24,25 +24,25 @@ export function FormulasScreen(): ReactNode {
   const { openFormula, openRanking } = useAppNavigation();
   const { pickBackup, pickedBackup, clearPickedBackup } = useBackup();
   const formulas = useUserDataStore((data) => data.formulas);
-  const appliedId = useRankingStore((state) => state.view.target.id);
+  const view = useRankingStore((state) => state.view);
+
+  function showBestPicks(preset: Preset): void {
+    const target = { kind: 'formula', id: preset.id } as const;
+    openRanking({ target, ...getBestPickChanges(changeView(view, { target }), preset, true) });
+  }
 
   function renderCard(formula: Formula): ReactNode {
     const target = { kind: 'formula', id: formula.id } as const;
     const preset = findPreset(formula.id);
-    const bestPicksView = preset && {
-      ...DEFAULT_VIEW,
-      ...getBestPickChanges(DEFAULT_VIEW, preset, true),
-      target,
-    };
     return (
       <FormulaCard
         key={formula.id}
         formula={formula}
         nutrients={nutrients}
-        isApplied={formula.id === appliedId}
+        isApplied={formula.id === view.target.id}
         onOpen={() => openFormula(formula.id)}
         onApply={() => openRanking({ target })}
-        onShowBestPicks={bestPicksView && (() => openRanking(bestPicksView))}
+        onShowBestPicks={preset && (() => showBestPicks(preset))}
       />
     );
   }

@@ -8,8 +8,9 @@ import { NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
 import { updateRankingView } from '@/lib/state/rankingStore';
 
 function describeCause({ subject, ranking }: RankingResult): string {
+  if (subject.kind === 'score') return 'No foods that this score covers pass these filters.';
   if (ranking.metric.unmeasuredIndexes.length === 0) return 'No foods pass these filters.';
-  return `No foods have data for this ${subject.kind} in the chosen groups.`;
+  return 'No foods have data for this nutrient in the chosen groups.';
 }
 
 export function EmptyRanking({ result }: { result: RankingResult }): ReactNode {

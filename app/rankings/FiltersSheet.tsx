@@ -21,7 +21,7 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { LimitsSection } from './LimitsSection';
 
 const WORD_FIELDS = [
-  { field: 'requiredWords', label: 'With these words', placeholder: 'cooked' },
+  { field: 'requiredWords', label: 'With these words', placeholder: 'lentils, black beans' },
   { field: 'excludedWords', label: 'Without these words', placeholder: 'canned, dried' },
 ] as const;
 

@@ -11,7 +11,7 @@ import { ListRow } from '@/lib/components/ui/ListRow';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { TextField } from '@/lib/components/ui/TextField';
-import { nameSchema, truncateName } from '@/lib/nutrition/scores/formula';
+import { createCopyName, nameSchema, truncateName } from '@/lib/nutrition/scores/formula';
 import { applyRankingParams, saveCurrentRanking } from '@/lib/state/rankingStore';
 import { showToast, WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
 import { commitChanges } from '@/lib/state/userDataStore';
@@ -26,7 +26,13 @@ export function SavedRankingsSheet({ defaultName, onClose }: Props): ReactNode {
   const { runAction, error } = useFormAction(WRITE_FAILURE_MESSAGE);
   const [nameText, setNameText] = useState('');
   const [rankingToDelete, setRankingToDelete] = useState<DescribedRanking | null>(null);
-  const name = nameSchema.safeParse(nameText.trim() || truncateName(defaultName));
+  const usedNames = savedRankings.map((saved) => saved.name);
+  const unusedName = usedNames.includes(defaultName)
+    ? createCopyName(defaultName, usedNames)
+    : truncateName(defaultName);
+  const name = nameSchema
+    .refine((text) => !usedNames.includes(text), 'Another saved ranking has this name.')
+    .safeParse(nameText.trim() || unusedName);
 
   async function saveRanking(): Promise<void> {
     if (!name.success) return;
@@ -70,7 +76,7 @@ export function SavedRankingsSheet({ defaultName, onClose }: Props): ReactNode {
       <Section title="Save this ranking" footnote="Its basis, order and filters are saved with it.">
         <TextField
           label="Name"
-          placeholder={defaultName}
+          placeholder={unusedName}
           value={nameText}
           error={name.error?.issues[0].message}
           onChangeText={setNameText}

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { useUnmeasuredFoods } from '@/hooks/useUnmeasuredFoods';
 import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { AppText } from '@/lib/components/ui/AppText';
@@ -11,11 +12,8 @@ import { Section } from '@/lib/components/ui/Section';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import type { Food } from '@/lib/nutrition/food';
 import { formatCount } from '@/lib/nutrition/numbers';
+import { describeMissingInputs } from '@/lib/nutrition/ranking/describeMissingInputs';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import {
-  describeMissingInputs,
-  listUnmeasuredFoods,
-} from '@/lib/nutrition/ranking/unmeasuredFoods';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -29,11 +27,7 @@ export function UnmeasuredSheet({ result, onClose }: Props): ReactNode {
   const { nutrients, getSourceLabel } = useCatalog();
   const { openFood } = useAppNavigation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const foods = useMemo(
-    () => listUnmeasuredFoods(result.ranking, deferredQuery),
-    [result, deferredQuery]
-  );
+  const foods = useUnmeasuredFoods(result.ranking, query) ?? [];
 
   const renderFood = (food: Food): ReactNode => (
     <PickerRow

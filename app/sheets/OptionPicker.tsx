@@ -67,7 +67,7 @@ export function OptionPicker({
       <View style={[layoutStyles.column, layoutStyles.tightStack]}>
         <SearchField
           label="Search nutrients"
-          placeholder="Iron, B12, omega-3…"
+          placeholder="Iron, B12, leucine…"
           value={query}
           onChangeText={(text) => {
             setQuery(text);
@@ -98,7 +98,7 @@ export function OptionPicker({
             <StatusMessage
               icon="search-outline"
               title="No nutrients found"
-              message="Try another name or fewer letters."
+              message="Try another name. The installed food data may not have this one."
             />
           )
         }

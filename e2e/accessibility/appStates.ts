@@ -81,7 +81,7 @@ export const STATE_VISITORS: Record<string, (page: Page, checkState: CheckState)
       await page.getByTestId('nutrient-row-protein').click();
       await checkState('Rank by this nutrient');
       await pressButton(page, 'Close');
-      await pressButton(page, 'Less sodium');
+      await pressButton(page, 'Better swaps');
       await checkState('Low sodium');
       await page.goto('/food/usda-0');
       await checkState('Food not found');

@@ -53,7 +53,7 @@ export function parseBackup(text: string): UserData {
     );
   }
 
-  const data = userDataSchema.safeParse(content);
+  const data = userDataSchema.safeParse(content, { error: () => 'It is missing or not valid.' });
   if (data.success) return data.data;
   const [{ path, message }] = data.error.issues;
   const location = path.map((key) => (typeof key === 'number' ? key + 1 : String(key))).join(' › ');

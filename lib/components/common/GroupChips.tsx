@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { FOOD_GROUP_LABELS, FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
 
@@ -11,7 +11,9 @@ interface Props {
 }
 
 export const GroupChips = memo(function GroupChips({ groups, onChange }: Props): ReactNode {
-  return FOOD_GROUPS.map((group) => (
+  // Groups that are on at the start come first, where they are visible. A tap moves no chip.
+  const [orderedGroups] = useState(() => [...new Set([...groups, ...FOOD_GROUPS])]);
+  return orderedGroups.map((group) => (
     <ToggleChip
       key={group}
       text={FOOD_GROUP_LABELS[group]}

@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SLOTS } from '@/lib/nutrition/compare/compareView';
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
@@ -8,13 +9,16 @@ import { spacing } from '@/lib/theme/tokens';
 import { ComparisonTable } from './ComparisonTable';
 import { DifferenceSummary } from './DifferenceSummary';
 import { RadarPanel } from './RadarPanel';
+import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
 interface Props {
   comparison: Comparison;
   significantOnly: boolean;
   isSideBySide: boolean;
+  onOpenFood: (foodId: string) => void;
   onChangeSignificantOnly: (significantOnly: boolean) => void;
 }
 
@@ -22,6 +26,7 @@ export function ComparisonBody({
   comparison,
   significantOnly,
   isSideBySide,
+  onOpenFood,
   onChangeSignificantOnly,
 }: Props): ReactNode {
   // The long table renders after the radar has been painted.
@@ -31,6 +36,17 @@ export function ComparisonBody({
       <View style={[layoutStyles.stack, isSideBySide && styles.summaryColumn]}>
         <RadarPanel comparison={comparison} />
         <DifferenceSummary comparison={comparison} />
+        <RowGroup>
+          {SLOTS.map((slot) => (
+            <ListRow
+              key={slot}
+              title={comparison.labels[slot]}
+              value="Detail"
+              endIcon="chevron-forward"
+              onPress={() => onOpenFood(comparison.foods[slot].id)}
+            />
+          ))}
+        </RowGroup>
       </View>
       <View style={[layoutStyles.stack, isSideBySide && layoutStyles.fill]}>
         <Panel isFlush>

@@ -54,6 +54,11 @@ function describeRow({ labels }: Comparison, row: ComparisonRow): string {
   return `${row.nutrient.name}: ${parts.join('; ')}`;
 }
 
+function getColumnTitle({ foods }: Comparison, slot: Slot): string {
+  const { title, subtitle } = foods[slot];
+  return foods.A.title === foods.B.title && subtitle !== '' ? subtitle : title;
+}
+
 interface Props {
   comparison: Comparison;
   significantOnly: boolean;
@@ -66,7 +71,7 @@ export const ComparisonTable = memo(function ComparisonTable({
   const rows = listVisibleRows(comparison, significantOnly);
   const width = comparison.basis === 'dry' ? 92 : 80;
   const columns = [
-    ...SLOTS.map((slot) => ({ title: `${slot} · ${comparison.foods[slot].title}`, width })),
+    ...SLOTS.map((slot) => ({ title: `${slot} · ${getColumnTitle(comparison, slot)}`, width })),
     { title: 'Diff.', width: 46 },
   ];
 

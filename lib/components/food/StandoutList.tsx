@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { Standout } from '@/lib/nutrition/detail/standouts';
 import { formatInteger } from '@/lib/nutrition/numbers';
 
-import { ListRow } from '../ui/ListRow';
-import { RowGroup } from '../ui/RowGroup';
+import { ChipRow } from '../ui/ChipRow';
 import { Section } from '../ui/Section';
+import { ToggleChip } from '../ui/ToggleChip';
 
 interface Props {
   standouts: readonly Standout[];
@@ -15,22 +15,22 @@ interface Props {
 
 export function StandoutList({ standouts, isEveryday, onOpenRanking }: Props): ReactNode {
   if (standouts.length === 0) return null;
-  const footnote = isEveryday
-    ? 'Its rank per 100 g among everyday foods.'
-    : 'Where it would rank per 100 g among everyday foods. It is not one of them.';
+  const footnote = `${isEveryday ? 'Its rank' : 'Where it would rank'} per 100 g among everyday foods.`;
   return (
     <Section title="Stands out for" footnote={footnote}>
-      <RowGroup>
+      <ChipRow>
         {standouts.map(({ nutrient, rank, rankedCount }) => (
-          <ListRow
+          <ToggleChip
             key={nutrient.id}
-            title={nutrient.name}
-            value={`No. ${formatInteger(rank)} of ${formatInteger(rankedCount)}`}
-            endIcon="chevron-forward"
+            role="button"
+            icon="ribbon-outline"
+            text={`${nutrient.name} · No. ${formatInteger(rank)}`}
+            label={`${nutrient.name}, No. ${formatInteger(rank)} of ${formatInteger(rankedCount)}`}
+            isSelected={false}
             onPress={() => onOpenRanking(nutrient.id)}
           />
         ))}
-      </RowGroup>
+      </ChipRow>
     </Section>
   );
 }

@@ -12,11 +12,14 @@ import { FoodCard } from '../common/FoodCard';
 import { FoodLine } from '../common/FoodLine';
 import { Caption } from '../ui/Caption';
 
-function describeRise({ nutrient, fromAmount, toAmount }: NutrientRise): string {
-  const increase = describeIncrease(toAmount, fromAmount, uncapitalizeName(nutrient.name));
+function describeRise({ nutrient, fromAmount, toAmount, isSlight }: NutrientRise): string {
+  const name = uncapitalizeName(nutrient.name);
+  const increase = isSlight
+    ? `Slightly more ${name}`
+    : `But ${describeIncrease(toAmount, fromAmount, name)}`;
   const from = formatQuantityValue(createQuantity(fromAmount, nutrient, 'eaten', 'kcal'));
   const to = formatQuantity(createQuantity(toAmount, nutrient, 'eaten', 'kcal'));
-  return `But ${increase} (${from} → ${to}).`;
+  return `${increase} (${from} → ${to}).`;
 }
 
 function describeTradeOff({ largestRise, unmeasuredNutrients }: Swap): string {
@@ -43,7 +46,9 @@ export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: P
       onPress={onPress}
     >
       <FoodLine food={swap.food} quantity={quantity} badge={sourceLabel} />
-      <Caption tone={swap.largestRise ? 'caution' : 'muted'}>{tradeOff}</Caption>
+      <Caption tone={swap.largestRise?.isSlight === false ? 'caution' : 'muted'}>
+        {tradeOff}
+      </Caption>
     </FoodCard>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { SwapGoal } from '@/lib/nutrition/detail/swaps';
 
 import { ChipRow } from '../ui/ChipRow';
-import { Section } from '../ui/Section';
 import { ToggleChip } from '../ui/ToggleChip';
 
 const SHORTCUTS: readonly (SwapGoal & { text: string })[] = [
@@ -15,21 +14,23 @@ const SHORTCUTS: readonly (SwapGoal & { text: string })[] = [
   { text: 'Less energy', nutrientId: 'energy', direction: 'less' },
 ];
 
-export function SwapShortcuts({ onSelect }: { onSelect: (goal: SwapGoal) => void }): ReactNode {
+interface Props {
+  goal: SwapGoal;
+  onSelect: (goal: SwapGoal) => void;
+}
+
+export function SwapShortcuts({ goal, onSelect }: Props): ReactNode {
   return (
-    <Section title="Better swaps">
-      <ChipRow>
-        {SHORTCUTS.map(({ text, ...goal }) => (
-          <ToggleChip
-            key={text}
-            role="button"
-            text={text}
-            icon={goal.direction === 'more' ? 'arrow-up' : 'arrow-down'}
-            isSelected={false}
-            onPress={() => onSelect(goal)}
-          />
-        ))}
-      </ChipRow>
-    </Section>
+    <ChipRow>
+      {SHORTCUTS.map(({ text, nutrientId, direction }) => (
+        <ToggleChip
+          key={text}
+          role="radio"
+          text={text}
+          isSelected={nutrientId === goal.nutrientId && direction === goal.direction}
+          onPress={() => onSelect({ nutrientId, direction })}
+        />
+      ))}
+    </ChipRow>
   );
 }

@@ -40,7 +40,7 @@ export function ActionButton({ emphasis = 'main', icon, ...props }: ActionButton
 
 const useStyles = createThemedStyles((theme) => ({
   button: {
-    minHeight: 48,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,9 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 
-/** Tells the enclosing layer whether another one covers it. */
-const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
+import { ModalHost, ModalHostContext } from './ModalHost';
 
 interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   label: string;
@@ -14,7 +13,7 @@ interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
 /** A transparent modal that traps focus, and closes on Escape and Android's back. */
 export function ModalLayer({ label, onRequestClose, children, ...modalProps }: Props): ReactNode {
   const [isCovered, setIsCovered] = useState(false);
-  const setIsParentCovered = useContext(CoverContext);
+  const setIsParentCovered = useContext(ModalHostContext);
   useEffect(() => {
     setIsParentCovered?.(true);
     return () => setIsParentCovered?.(false);
@@ -35,7 +34,9 @@ export function ModalLayer({ label, onRequestClose, children, ...modalProps }: P
       onRequestClose={onRequestClose}
       {...modalProps}
     >
-      <CoverContext value={setIsCovered}>{children}</CoverContext>
+      <ModalHost isInitiallyBlocking onCoverChange={setIsCovered}>
+        {children}
+      </ModalHost>
     </Modal>
   );
 }

@@ -46,6 +46,12 @@ function renderSection({ title, items }: CategorySection<NutrientTableRow>): Mar
     }`;
 }
 
+/** Leaves out single sugars, amino acids, fatty acids and rare vitamin forms. */
+function isMainNutrient({ nutrient, dailyValuePercent }: NutrientTableRow): boolean {
+  const { id, isCompareCore, derivation } = nutrient;
+  return isCompareCore || derivation !== null || dailyValuePercent !== null || id === 'water';
+}
+
 export function createFoodHandoutContent(
   food: Food,
   portion: Serving,
@@ -55,12 +61,13 @@ export function createFoodHandoutContent(
     food.localName,
     FOOD_GROUP_LABELS[food.group],
     `Portion: ${describePortion(portion)}`,
+    'Main nutrients',
     !hasBasis(food, 'dry') && 'DMB unavailable',
   ].filter(Boolean);
   const body = html`
     <p class="strong">${facts.join(' · ')}</p>
     ${rows.some(exceedsDryMatter) && html`<p class="muted small">${OVER_100_PERCENT_NOTE}</p>`}
-    ${groupByCategory(rows, (row) => row.nutrient).map(renderSection)}
+    ${groupByCategory(rows.filter(isMainNutrient), (row) => row.nutrient).map(renderSection)}
   `;
   return {
     defaultTitle: food.name,

@@ -65,6 +65,7 @@ export const HANDOUT_STYLES = html`<style>
     break-inside: avoid;
   }
   footer {
+    break-before: avoid;
     margin-top: 10pt;
     color: #5b6472;
     font-size: 7.5pt;
@@ -79,6 +80,10 @@ export const HANDOUT_STYLES = html`<style>
   }
   .small {
     font-size: 8pt;
+  }
+  .warning {
+    color: #b91c1c;
+    font-weight: 700;
   }
   .strong {
     font-weight: 700;

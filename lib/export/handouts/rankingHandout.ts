@@ -24,13 +24,14 @@ function renderRow(row: RankedRow, { isPerServing, subject }: RankingResult): Ma
   const notes = [
     row.food.localName,
     isPerServing && describeServing(row.food.serving),
-    row.formsSummary,
     row.isPartial && 'Partial data',
-    ...row.warnings,
   ].filter(Boolean);
   return html`<tr>
     <td class="number">${row.rank}</td>
-    <td>${row.food.name} <span class="muted small">${notes.join(' · ')}</span></td>
+    <td>
+      ${row.food.name} <span class="muted small">${notes.join(' · ')}</span>
+      <span class="warning small">${row.warnings.join(' · ')}</span>
+    </td>
     <td class="number strong">${formatQuantity(row.quantity)}</td>
     <td>${renderBar(row.barFraction, canBeNegative(subject))}</td>
   </tr>`;

@@ -12,7 +12,7 @@ const MIN_DAILY_GAP_PERCENT = 1;
 
 export interface DifferenceStatement {
   slot: Slot;
-  /** A sentence such as "Kale has 4.3× the vitamin C and 52% more calcium." */
+  /** Such as "Kale: 4.3× the vitamin C and 1.5× the calcium." */
   text: string;
 }
 
@@ -57,6 +57,6 @@ export function listBiggestDifferences(comparison: Comparison): DifferenceStatem
       .slice(0, MAX_NUTRIENTS_PER_FOOD)
       .flatMap(({ row }) => describeRow(row, slot));
     if (phrases.length === 0) return [];
-    return [{ slot, text: `${comparison.labels[slot]} has ${joinWithAnd(phrases)}.` }];
+    return [{ slot, text: `${comparison.labels[slot]}: ${joinWithAnd(phrases)}.` }];
   });
 }

@@ -19,11 +19,9 @@ export function formatDifference(differencePercent: number | null): string {
   return `${formatNumber(Math.min(differencePercent, maxPercent))}%`;
 }
 
-/** Returns "40% more iron" or "3.2× the iron", for `larger > smaller`. */
+/** Returns text such as "3.2× the iron". A percentage would be confused with the difference. */
 export function describeIncrease(larger: number, smaller: number, nutrientName: string): string {
   if (smaller === 0) return `more ${nutrientName}`;
   const ratio = larger / smaller;
-  return ratio < 1.995
-    ? `${formatNumber((ratio - 1) * 100, 2)}% more ${nutrientName}`
-    : `${formatNumber(ratio, 2)}× the ${nutrientName}`;
+  return `${formatNumber(ratio, ratio < 1.1 ? 3 : 2)}× the ${nutrientName}`;
 }

@@ -8,6 +8,7 @@ const MAX_SWAP_COUNT = 12;
 const MAX_OWN_FORM_COUNT = 4;
 /** Keeps dry foods from being offered for wet ones, which are not eaten in the same amounts. */
 const MAX_MOISTURE_GAP_G = 25;
+const SLIGHT_RISE_PERCENT = 2;
 const MONITORED_IDS = ['sodium', 'potassium', 'phosphorus', 'saturated-fat', 'sugars'];
 
 export interface SwapGoal {
@@ -20,6 +21,8 @@ export interface NutrientRise {
   nutrient: Nutrient;
   fromAmount: number;
   toAmount: number;
+  /** Too small a share of a day's intake to matter. */
+  isSlight: boolean;
 }
 
 export interface Swap {
@@ -27,7 +30,7 @@ export interface Swap {
   /** The goal nutrient per 100 g. */
   amount: number;
   isTrace: boolean;
-  /** The monitored nutrient that rises by the largest share of its Daily Value. */
+  /** The monitored nutrient that rises by the largest share of a day's intake. */
   largestRise: NutrientRise | null;
   /** Monitored nutrients that cannot be compared, because either food lacks a value. */
   unmeasuredNutrients: Nutrient[];
@@ -72,7 +75,7 @@ function compareMonitoredNutrients(
     const risePercent = getDailyIntakePercent(nutrient.id, toAmount - fromAmount);
     if (risePercent !== null && risePercent > largestRisePercent) {
       largestRisePercent = risePercent;
-      largestRise = { nutrient, fromAmount, toAmount };
+      largestRise = { nutrient, fromAmount, toAmount, isSlight: risePercent < SLIGHT_RISE_PERCENT };
     }
   }
   return { largestRise, unmeasuredNutrients };

@@ -3,31 +3,45 @@ import { normalizeText } from '@/lib/search/normalizeText';
 import type { Food } from '../food';
 
 export const MAX_WORDS_LENGTH = 100;
+/** A shorter word must match whole, so that "pea" does not find peaches. */
+const MIN_PREFIX_LENGTH = 4;
 
-type MatchMode = 'prefix' | 'whole-word';
+type FoodPredicate = (food: Food) => boolean;
 
-/** Matches a Latin word by `mode` or as its singular or plural, other scripts anywhere. */
-function createWordPattern(word: string, mode: MatchMode): RegExp {
+/** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
+function createWordPattern(word: string, canBePrefix: boolean): RegExp {
   if (!/^[a-z0-9]+$/.test(word)) return new RegExp(word.replace(/[^\p{L}\p{N}]/gu, '\\$&'), 'i');
-  const stem = word.length > 3 ? word.replace(/(ies|es|s|y)$/, '') : word;
-  const ending = mode === 'whole-word' ? '(e?s|ed)?\\b' : '';
+  const isLong = word.length >= MIN_PREFIX_LENGTH;
+  const stem = isLong ? word.replace(/(ies|es|s|y)$/, '') : word;
+  const ending = canBePrefix && isLong ? '' : '(e?s|ed)?\\b';
   return new RegExp(`\\b(${word}${ending}|${stem}(e|y|ies)?\\b)`, 'i');
 }
 
-/** Returns one predicate for each word of `text`. */
-export function createWordMatchers(
-  text: string,
-  mode: MatchMode = 'prefix'
-): ((food: Food) => boolean)[] {
-  return normalizeText(text)
-    .split(' ')
-    .filter((word) => word !== '')
-    .map((word) => createWordPattern(word, mode))
-    .map(
-      (pattern) =>
-        ({ name, title, localName }) =>
-          pattern.test(name) ||
-          pattern.test(title) ||
-          (localName !== null && pattern.test(localName))
-    );
+function createWordPatterns(text: string, canBePrefix: boolean): RegExp[] {
+  const words = normalizeText(text).split(' ');
+  return words.filter((word) => word !== '').map((word) => createWordPattern(word, canBePrefix));
+}
+
+function hasWord({ name, title, localName }: Food, pattern: RegExp): boolean {
+  return (
+    pattern.test(name) || pattern.test(title) || (localName !== null && pattern.test(localName))
+  );
+}
+
+/** Matches a food that has all the words of any comma-separated part. Null if `text` has no word. */
+export function createRequiredWordsFilter(text: string): FoodPredicate | null {
+  const alternatives = text
+    .split(',')
+    .map((part) => createWordPatterns(part, true))
+    .filter((patterns) => patterns.length > 0);
+  if (alternatives.length === 0) return null;
+  return (food) =>
+    alternatives.some((patterns) => patterns.every((pattern) => hasWord(food, pattern)));
+}
+
+/** Matches a food that has none of the words. Null if `text` has no word. */
+export function createExcludedWordsFilter(text: string): FoodPredicate | null {
+  const patterns = createWordPatterns(text, false);
+  if (patterns.length === 0) return null;
+  return (food) => !patterns.some((pattern) => hasWord(food, pattern));
 }

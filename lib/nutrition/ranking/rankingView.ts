@@ -60,9 +60,19 @@ export const DEFAULT_VIEW: RankingView = {
   skipLeadingTie: false,
 };
 
+/** A preset's "Best picks" limits leave with it. If another preset follows, its own replace them. */
+function getLimitsForTarget(view: RankingView, target: RankingTarget): readonly Limit[] {
+  const preset = findPreset(view.target.id);
+  if (!preset || target.id === preset.id || !hasBestPicks(view, preset)) return view.limits;
+  const ownLimits = removeBestPickLimits(view.limits, preset);
+  const nextPreset = findPreset(target.id);
+  return nextPreset ? addBestPickLimits(ownLimits, nextPreset) : ownLimits;
+}
+
 /** Applies `changes`, keeps the basis valid, and stops skipping a tie that belonged to the old list. */
 export function changeView(view: RankingView, changes: Partial<RankingView>): RankingView {
-  const next = { ...view, skipLeadingTie: false, ...changes };
+  const limits = getLimitsForTarget(view, changes.target ?? view.target);
+  const next = { ...view, limits, skipLeadingTie: false, ...changes };
   if (next.target.kind !== 'nutrient') return next;
   return { ...next, basis: getAllowedBasis(next.target.id, next.basis) };
 }
@@ -74,6 +84,16 @@ function includesLimit(limits: readonly Limit[], limit: Limit): boolean {
 /** Tests whether `limits` has `limit` or a stricter form of it. */
 function impliesLimit(limits: readonly Limit[], limit: Limit): boolean {
   return limits.some((other) => isSameCondition(other, limit) && meetsLimit(other.amount, limit));
+}
+
+function addBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {
+  return preset.bestPickLimits
+    .filter((limit) => !impliesLimit(limits, limit))
+    .reduce(addLimit, limits);
+}
+
+function removeBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {
+  return limits.filter((limit) => !includesLimit(preset.bestPickLimits, limit));
 }
 
 export function hasBestPicks(filters: RankingFilters, preset: Preset): boolean {
@@ -91,9 +111,7 @@ export function getBestPickChanges(
   isEnabled: boolean
 ): Partial<RankingFilters> {
   const limits = isEnabled
-    ? preset.bestPickLimits
-        .filter((limit) => !impliesLimit(filters.limits, limit))
-        .reduce(addLimit, filters.limits)
-    : filters.limits.filter((limit) => !includesLimit(preset.bestPickLimits, limit));
+    ? addBestPickLimits(filters.limits, preset)
+    : removeBestPickLimits(filters.limits, preset);
   return { everydayOnly: isEnabled, groupVariants: isEnabled, limits };
 }

@@ -2,7 +2,7 @@ import { loadBasisColumn } from '../basisColumn';
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
 import { meetsLimit } from './limit';
-import { createWordMatchers } from './nameFilter';
+import { createExcludedWordsFilter, createRequiredWordsFilter } from './nameFilter';
 import type { RankingFilters } from './rankingView';
 
 export interface FoodSelection {
@@ -26,10 +26,10 @@ function filterByAttributes(
   if (groups.length > 0) foods = foods.filter((food) => groups.includes(food.group));
   if (tableIds.length > 0) foods = foods.filter((food) => tableIds.includes(food.tableId));
   if (categories.length > 0) foods = foods.filter((food) => categories.includes(food.category));
-  for (const hasWord of createWordMatchers(filters.requiredWords)) foods = foods.filter(hasWord);
-  for (const hasWord of createWordMatchers(filters.excludedWords, 'whole-word')) {
-    foods = foods.filter((food) => !hasWord(food));
-  }
+  const hasRequiredWords = createRequiredWordsFilter(filters.requiredWords);
+  if (hasRequiredWords) foods = foods.filter(hasRequiredWords);
+  const lacksExcludedWords = createExcludedWordsFilter(filters.excludedWords);
+  if (lacksExcludedWords) foods = foods.filter(lacksExcludedWords);
   return foods;
 }
 

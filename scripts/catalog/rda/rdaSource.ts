@@ -11,9 +11,13 @@ import { listWorkbookPaths, readWorkbook } from './workbook';
 
 function createFood(row: FoodRow, officialNames: OfficialNames | undefined): SourceFood {
   const names = getFoodNames(row.koreanName, officialNames);
+  const traits = classifyFood(row.category, row.koreanName, officialNames ? names.name : null);
+  const folicAcid = row.values.get('folic-acid');
   return {
     ...names,
-    ...classifyFood(row.category, row.koreanName, officialNames ? names.name : null),
+    ...traits,
+    // Folic acid does not occur naturally.
+    isFortified: traits.isFortified || (folicAcid !== undefined && folicAcid.amount > 0),
     sourceCode: row.sourceCode,
     category: row.category.name,
     values: row.values,

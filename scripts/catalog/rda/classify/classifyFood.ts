@@ -4,7 +4,7 @@ import { splitSegments } from '../segments';
 import { FORM_RULES } from './formRules';
 import { getFinalPreparation, getPreparation } from './preparation';
 import { type Category, findRuleMatch, type FoodTraits, type RuleMatch } from './rule';
-import { FORTIFIED_WORDS, ORDINARY_SEGMENTS, SEASONED_WORDS } from './terms';
+import { DOUBTFUL_NAMES, FORTIFIED_WORDS, ORDINARY_SEGMENTS, SEASONED_WORDS } from './terms';
 import { fillTitleTemplate, getDefaultTitle, getSubtitle } from './titles';
 import { getVariantKey } from './variantKeys';
 
@@ -56,7 +56,10 @@ export function classifyFood(
     family: form.family,
     variantKey: getVariantKey(form.title),
     serving: { label: null, grams: REFERENCE_AMOUNTS[form.kind] },
-    isEveryday: englishName !== null && isEverydayForm(match, segments),
+    isEveryday:
+      englishName !== null &&
+      !DOUBTFUL_NAMES.includes(koreanName) &&
+      isEverydayForm(match, segments),
     isPlant: form.isPlant,
     isFortified: hasAnyWord(FORTIFIED_WORDS),
     addedSugarsRule: isSeasoned ? 'unknown' : form.addedSugarsRule,

@@ -57,3 +57,10 @@ export const FORTIFIED_WORDS: readonly string[] = [
   '단계', // Infant formula stage
   '단백질 보충제', // Protein supplement
 ];
+
+/** Entries with a value many times that of the same food elsewhere, which would lead a ranking. */
+export const DOUBTFUL_NAMES: readonly string[] = [
+  '아스파라거스, 통조림', // Canned asparagus: iron
+  '물냉이, 생것', // Raw watercress: iron
+  '콜라비, 생것', // Raw kohlrabi: thiamin
+];

@@ -54,6 +54,7 @@ export const NON_FOOD_RULES: readonly Condition[] = [
 
 /** Foods that general supermarkets in the United States rarely sell. */
 export const RARE_FOOD_RULES: readonly Condition[] = [
+  { title: 'potato chips', name: 'without salt, unsalted' },
   { groups: [GROUP.indigenous] },
   { name: 'usda commodity', except: 'includes usda commodity, include usda commodity' },
   {

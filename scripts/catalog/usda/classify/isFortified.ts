@@ -72,6 +72,8 @@ const findNaturalLimit = compileRules<NaturalLimit>([
     maximums: { iron: 10, 'vitamin-d': 1 },
   },
   { families: ['Tofu and meat alternatives'], maximums: { 'vitamin-b12': 0.5, thiamin: 1 } },
+  { families: ['Crackers'], except: 'cheese', maximums: { 'vitamin-b12': 1 } },
+  { title: 'soymilk, juice smoothie', maximums: { 'vitamin-b12': 0.2, 'vitamin-d': 0.6 } },
   { families: ['Milk and milk alternatives', 'Yogurt', 'Juice'], maximums: { 'vitamin-d': 0.6 } },
 ]);
 

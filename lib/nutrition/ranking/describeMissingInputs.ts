@@ -1,18 +1,6 @@
-import type { Food } from '../food';
 import type { Nutrient } from '../nutrient';
 import { getNutrientName, uncapitalizeName } from '../nutrientNames';
-import { createWordMatchers } from './nameFilter';
-import type { Ranking } from './ranking';
 import type { RankingResult } from './rankingResult';
-
-/** Lists the foods left out as not measured whose names have all of `words`, in name order. */
-export function listUnmeasuredFoods({ foods, unmeasuredIndexes }: Ranking, words: string): Food[] {
-  const indexes = new Set(unmeasuredIndexes);
-  const matchers = createWordMatchers(words);
-  return foods.filter(
-    (food) => indexes.has(food.index) && matchers.every((hasWord) => hasWord(food))
-  );
-}
 
 /** Returns text such as "leucine or sodium". */
 export function describeMissingInputs(

@@ -1,0 +1,15 @@
+import { getButton, getDialog } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+test('a double tap that closes a sheet opens nothing under it', async ({ page }) => {
+  await page.goto('/rankings');
+  await getButton(page, 'Rank by Protein').click();
+  await getButton(page, /^Fiber,/).dblclick({ delay: 30 });
+  await expect(getButton(page, 'Rank by Fiber')).toBeVisible();
+});
+
+test('a double tap that opens a sheet leaves it open', async ({ page }) => {
+  await page.goto('/rankings');
+  await getButton(page, 'Saved rankings').dblclick({ delay: 30 });
+  await expect(getDialog(page, 'Saved rankings')).toBeVisible();
+});

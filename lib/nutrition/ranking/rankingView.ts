@@ -1,7 +1,7 @@
 import { getAllowedBasis, type Basis } from '../basis';
 import type { FoodGroup } from '../food';
 import { addLimit, isSameCondition, meetsLimit, type Limit } from './limit';
-import type { Preset } from '../scores/presets';
+import { findPreset, type Preset } from '../scores/presets';
 
 export type SortOrder = 'desc' | 'asc';
 

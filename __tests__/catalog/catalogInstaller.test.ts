@@ -7,6 +7,7 @@ import { closeAllConnections, databaseFiles } from '../support/fakeExpoSqlite';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 import { createTestTable } from '../support/testCatalog';
 
+jest.mock('@/lib/catalog/getCatalogDirectory', () => ({ getCatalogDirectory: () => '.' }));
 jest.mock('expo-sqlite', () => jest.requireActual('../support/fakeExpoSqlite'));
 jest.mock('@/lib/catalog/copyCatalogAsset', () => ({ copyCatalogAsset: jest.fn() }));
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
+  Dimensions,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -25,7 +26,6 @@ import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { ThemeProvider } from '@/lib/theme/ThemeProvider';
 
 jest.mock('@/lib/components/ui/playHaptic');
-jest.mock('@/lib/theme/useLayout', () => ({ useLayout: () => ({ isWide: false, fontScale: 1 }) }));
 
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -54,6 +54,7 @@ async function showKeyboard(): Promise<void> {
   await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
 }
 
+beforeAll(() => Dimensions.set({ window: { ...FRAME, scale: 3, fontScale: 1 } }));
 beforeEach(() => jest.clearAllMocks());
 
 describe('safe areas', () => {
@@ -144,14 +145,12 @@ describe('the weight slider', () => {
   });
 });
 
-if (Platform.OS === 'ios') {
-  describe('VoiceOver', () => {
-    it('announces an error when it appears', async () => {
-      await renderOnPhone(<ErrorText message="Enter a name." />);
-      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-        'Enter a name.',
-        { queue: true }
-      );
-    });
+describe('the screen reader', () => {
+  it('announces an error when it appears', async () => {
+    await renderOnPhone(<ErrorText message="Enter a name." />);
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Enter a name.',
+      { queue: true }
+    );
   });
-}
+});

@@ -30,22 +30,18 @@ async function measureAccuracy(fileName: string, resultCount: number): Promise<n
   return hitCount / rows.length;
 }
 
-describe.each([
-  ['reference.tsv', 98],
-  ['tuning.tsv', 98],
-  ['everyday.tsv', 98],
-  // The measured value (195 of 200), below the 98% goal.
-  // Tuning on this set would invalidate it as a measurement.
-  ['heldOut.tsv', 97.5],
-])('the query set %s', (fileName, minTopFivePercent) => {
-  it('has a right food first for 90% of queries', async () => {
-    expect(await measureAccuracy(fileName, 1)).toBeGreaterThanOrEqual(0.9);
-  });
+describe.each(['reference.tsv', 'tuning.tsv', 'everyday.tsv', 'heldOut.tsv'])(
+  'the query set %s',
+  (fileName) => {
+    it('has a right food first for 90% of queries', async () => {
+      expect(await measureAccuracy(fileName, 1)).toBeGreaterThanOrEqual(0.9);
+    });
 
-  it(`has a right food in the first five for ${minTopFivePercent}% of queries`, async () => {
-    expect(await measureAccuracy(fileName, 5)).toBeGreaterThanOrEqual(minTopFivePercent / 100);
-  });
-});
+    it('has a right food in the first five for 98% of queries', async () => {
+      expect(await measureAccuracy(fileName, 5)).toBeGreaterThanOrEqual(0.98);
+    });
+  }
+);
 
 it('finds a food by any substring of its name or of an alias', async () => {
   const foods = catalog.listFoods();

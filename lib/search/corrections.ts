@@ -145,7 +145,10 @@ function correctWord(dictionary: TermDictionary, word: string): Correction[] {
       words: [entry.term],
       cost: cost - Math.log2(entry.documentIndexes.length),
     }));
-  return [...respellings, ...splitJoinedWord(dictionary, word)];
+  const corrections = [...respellings, ...splitJoinedWord(dictionary, word)];
+  // A plural's "s" would count as one more edit from a name in the singular.
+  const isUncorrectedPlural = corrections.length === 0 && word.length > 6 && /[^s]s$/.test(word);
+  return isUncorrectedPlural ? correctWord(dictionary, word.slice(0, -1)) : corrections;
 }
 
 /** A short word is near many unrelated words, so it is allowed fewer edits. */

@@ -156,4 +156,11 @@ export const EVERYDAY_ALIASES: Record<string, readonly string[]> = {
   'wine table white': ['champagne', 'prosecco'],
   'melons honeydew': ['honey melon'],
   peanuts: ['monkey nuts'],
+  'orange juice': ['oj'],
+  'cranberries dried': ['craisins'],
+  'egg whole fried': ['sunny side up', 'over easy'],
+  'submarine sandwich': ['hoagie', 'sub sandwich'],
+  'cookies chocolate sandwich creme': ['oreos'],
+  'cookies fig bars': ['fig newtons', 'fig rolls'],
+  'tortilla chips nacho': ['doritos'],
 };

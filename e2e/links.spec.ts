@@ -78,3 +78,8 @@ test('Back from a linked food leads to Rankings', async ({ page }) => {
 
   await expect(getButton(page, /^Rank 3,/)).toBeInViewport();
 });
+
+test("a link's food group shows at the start of the chips", async ({ page }) => {
+  await page.goto('/rankings?groups=grain');
+  await expect(page.getByRole('checkbox', { name: 'Grains', checked: true })).toBeInViewport();
+});

@@ -11,14 +11,23 @@ interface Props {
 }
 
 export const GroupChips = memo(function GroupChips({ groups, onChange }: Props): ReactNode {
-  // Groups that are on at the start come first, where they are visible. A tap moves no chip.
-  const [orderedGroups] = useState(() => [...new Set([...groups, ...FOOD_GROUPS])]);
-  return orderedGroups.map((group) => (
+  // Groups selected elsewhere, as by a link, come first so that they show. A tap moves no chip.
+  const [lastTap, setLastTap] = useState<{ groups: FoodGroup[]; order: FoodGroup[] }>();
+  const order =
+    lastTap?.groups === groups ? lastTap.order : [...new Set([...groups, ...FOOD_GROUPS])];
+
+  function toggleGroup(group: FoodGroup): void {
+    const nextGroups = toggleItem(groups, group);
+    setLastTap({ groups: nextGroups, order });
+    onChange({ groups: nextGroups });
+  }
+
+  return order.map((group) => (
     <ToggleChip
       key={group}
       text={FOOD_GROUP_LABELS[group]}
       isSelected={groups.includes(group)}
-      onPress={() => onChange({ groups: toggleItem(groups, group) })}
+      onPress={() => toggleGroup(group)}
     />
   ));
 });

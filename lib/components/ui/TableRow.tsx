@@ -8,6 +8,8 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
 
+const WIDE_COLUMN_SCALE = 1.5;
+
 export interface TableColumn {
   title: string;
   width: number;
@@ -22,7 +24,8 @@ interface Props {
 
 /** A name and its cells on one line; on two for small phones; as a labelled list for large text. */
 export function TableRow({ columns, name, cells }: Props): ReactNode {
-  const { isCompact, isSingleColumn, fontScale } = useLayout();
+  const { isCompact, isSingleColumn, isWide, fontScale } = useLayout();
+  const columnScale = Math.max(fontScale, isWide ? WIDE_COLUMN_SCALE : 1);
   const isNote = typeof cells === 'string';
   const isStacked = isSingleColumn || (isCompact && !isNote);
 
@@ -37,7 +40,7 @@ export function TableRow({ columns, name, cells }: Props): ReactNode {
       );
     }
     return (
-      <View key={index} style={isCompact ? { flex: width } : { width: width * fontScale }}>
+      <View key={index} style={isCompact ? { flex: width } : { width: width * columnScale }}>
         {cell}
       </View>
     );

@@ -13,7 +13,7 @@ import { useScreenAction } from './useAsyncAction';
 import { EXPORT_FAILURE_MESSAGE, useShareFile } from './useShareFile';
 
 /** A picked file's content, or why it is refused. */
-export type PickedBackup = { data: UserData } | { refusal: string };
+export type PickedBackup = { data: UserData } | { errorMessage: string };
 
 interface BackupActions {
   shareBackup: () => void;
@@ -46,7 +46,7 @@ async function readPickedBackup(): Promise<PickedBackup | null> {
     return { data: parseBackup(await file.text()) };
   } catch (error) {
     const isInvalid = error instanceof InvalidBackupError;
-    return { refusal: isInvalid ? error.message : 'This file could not be read.' };
+    return { errorMessage: isInvalid ? error.message : 'This file could not be read.' };
   }
 }
 

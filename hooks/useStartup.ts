@@ -7,7 +7,7 @@ import { startServices, useStartupStore, verifyCatalog } from '@/lib/state/start
 /** The integrity check occupies the database connection, so it waits for the first screens. */
 const INTEGRITY_CHECK_DELAY_MS = 4000;
 
-/** Opens the services, and checks the catalog's integrity once the app is idle. */
+/** Opens the services, and checks the catalog's integrity a few seconds after launch. */
 export function useStartup(providers: ServiceProviders): void {
   const isReady = useStartupStore((state) => state.status === 'ready');
 

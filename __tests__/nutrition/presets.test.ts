@@ -1,4 +1,5 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
+import { rankByFormula } from '@/lib/nutrition/ranking/rankFoods';
 import {
   changeView,
   DEFAULT_VIEW,
@@ -154,10 +155,18 @@ describe('Best picks', () => {
     expect(view.limits.map((limit) => limit.nutrientId)).toEqual(['fiber']);
   });
 
-  test('keeps an unrelated limit when it is turned on and off', () => {
-    const ironLimit = { nutrientId: 'iron', bound: 'min', amount: 1, basis: 'eaten' } as const;
-    const original = { ...NO_FILTERS, limits: [ironLimit] };
+  test.each([
+    ['an unrelated', { nutrientId: 'iron', bound: 'min', amount: 1, basis: 'eaten' }],
+    ['a looser', { nutrientId: 'sodium', bound: 'max', amount: 300, basis: 'eaten' }],
+  ])('keeps %s limit when it is turned on and off', (_, limit) => {
+    const original = { ...NO_FILTERS, limits: [limit] };
     const enabled = { ...original, ...getBestPickChanges(original, heartHealth, true) };
     expect({ ...enabled, ...getBestPickChanges(enabled, heartHealth, false) }).toEqual(original);
   });
+});
+
+test('a water term uses the amount as eaten on the dry basis', async () => {
+  const { metric } = await rankByFormula(catalog, [{ nutrientId: 'water', weight: 1 }], 'dry');
+  const spinach = await catalog.get('usda-11457');
+  expect(metric.getScoreParts(spinach.index)[0].amount).toMatchObject({ value: 91.4, unit: 'g' });
 });

@@ -79,7 +79,7 @@ test('the summary counts and names only what will change', () => {
     favourites: [{ foodId: 'usda-01123', addedAt: createTimestamp(0) }],
   });
   expect(summarizeRestore(current, planRestore(current, incoming), () => 'Egg')).toEqual([
-    { title: '1 updated formula', detail: 'Formula 2' },
+    { title: '1 updated formula', detail: 'Formula 2 replaces your older “Formula 2”' },
     { title: '2 new formulas', detail: 'Formula 3 · Formula 4' },
     { title: '1 favourite', detail: 'Egg' },
   ]);

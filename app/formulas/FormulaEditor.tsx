@@ -45,6 +45,7 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
         <TextField
           ref={nameInputRef}
           label="Name"
+          enterKeyHint="done"
           placeholder="High protein, low salt"
           value={nameText}
           error={name.fieldState.error?.message}

@@ -40,6 +40,8 @@ export function AppNavigator(): ReactNode {
         {/* A back swipe from anywhere would compete with the sliders. */}
         <Stack.Screen
           name="Formula"
+          // Another formula opens above the editor, so that it cannot discard unsaved changes.
+          getId={({ params }) => params.formulaId}
           component={FormulaScreen}
           options={{ fullScreenGestureEnabled: false }}
         />

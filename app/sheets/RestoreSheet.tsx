@@ -34,8 +34,8 @@ export function RestoreSheet({ backup, onClose }: Props): ReactNode {
     </BottomSheet>
   );
 
-  if ('refusal' in backup) {
-    const message = `${backup.refusal} Your data has not changed.`;
+  if ('errorMessage' in backup) {
+    const message = `${backup.errorMessage} Your data has not changed.`;
     return renderMessage({
       icon: 'alert-circle-outline',
       title: 'This file cannot be restored',
@@ -70,7 +70,7 @@ export function RestoreSheet({ backup, onClose }: Props): ReactNode {
         </>
       }
     >
-      <Section title="This will add" footnote="Nothing is deleted, and newer work is kept.">
+      <Section title="This will add" footnote="Everything else stays, and so does your newer work.">
         <RowGroup>
           {lines.map((line) => (
             <ListRow key={line.title} {...line} />

@@ -1,3 +1,4 @@
+import { capitalizeFirst } from './capitalizeFirst';
 import type { Nutrient } from './nutrient';
 
 export function findNutrient(nutrients: readonly Nutrient[], id: string): Nutrient | undefined {
@@ -12,11 +13,7 @@ export function getNutrient(nutrients: readonly Nutrient[], id: string): Nutrien
 
 /** Falls back to the words of `id` for a nutrient that this catalog lacks. */
 export function getNutrientName(nutrients: readonly Nutrient[], id: string): string {
-  return findNutrient(nutrients, id)?.name ?? capitalizeText(id.replace(/-/g, ' '));
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return findNutrient(nutrients, id)?.name ?? capitalizeFirst(id.replace(/-/g, ' '));
 }
 
 /** Returns a nutrient's name for use inside a sentence: "vitamin C", but "DHA (omega-3)". */

@@ -69,7 +69,7 @@ export function correctUnknownWords(
 /** Returns the likeliest queries in which one known word is respelled, as in "wheat flower". */
 export function correctOneWord(dictionary: TermDictionary, words: readonly string[]): Correction[] {
   if (words.length > MAX_REAL_WORD_QUERY_LENGTH) return [];
-  return selectLikeliest(
+  return selectLowestCostCorrections(
     words.flatMap((word, wordIndex) =>
       correctWord(dictionary, word)
         .filter((correction) => correction.cost <= EDIT_COST)
@@ -116,14 +116,14 @@ function isInMatchedSequence(
 }
 
 function combineCorrections(heads: Correction[], tails: Correction[]): Correction[] {
-  return selectLikeliest(
+  return selectLowestCostCorrections(
     heads.flatMap((head) =>
       tails.map((tail) => ({ words: [...head.words, ...tail.words], cost: head.cost + tail.cost }))
     )
   );
 }
 
-function selectLikeliest(corrections: Correction[]): Correction[] {
+function selectLowestCostCorrections(corrections: Correction[]): Correction[] {
   const sorted = [...corrections].sort((first, second) => first.cost - second.cost);
   return sorted
     .slice(0, MAX_CORRECTION_COUNT)

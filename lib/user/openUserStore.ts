@@ -56,7 +56,7 @@ export async function openUserStore(canCreateFallback: boolean): Promise<OpenedU
     if (!canCreateFallback && !(await hasFallback())) throw error;
     return { store: await openReadableStore(FALLBACK_NAME), isFallback: true };
   }
-  // A failed merge changes neither database, and the next launch repeats it.
+  // A failed merge keeps the fallback database, and the next launch repeats it.
   await mergeFallbackInto(store).catch(() => undefined);
   return { store, isFallback: false };
 }

@@ -3,7 +3,7 @@ import type { UserData } from './userData';
 import type { UserChange } from './userStore';
 
 /** Returns the newest `incoming` record for each key that `current` lacks or holds older. */
-function selectNewer<T>(
+function selectNewerRecords<T>(
   current: readonly T[],
   incoming: readonly T[],
   getKey: (record: T) => string,
@@ -20,17 +20,17 @@ function selectNewer<T>(
   return [...newestByKey.values()].filter((record) => !currentRecords.has(record));
 }
 
-function selectMissing<T>(
+function selectMissingRecords<T>(
   current: readonly T[],
   incoming: readonly T[],
   getKey: (record: T) => string
 ): T[] {
-  return selectNewer(current, incoming, getKey, () => '');
+  return selectNewerRecords(current, incoming, getKey, () => '');
 }
 
 /** Omits views that are too old to stay in the list, so that a second restore plans nothing. */
 function planRecentViews(current: UserData, incoming: UserData): UserChange[] {
-  const changes = selectNewer(
+  const changes = selectNewerRecords(
     current.recentViews,
     incoming.recentViews,
     (view) => view.foodId,
@@ -42,24 +42,28 @@ function planRecentViews(current: UserData, incoming: UserData): UserChange[] {
 
 /** Returns the changes that merge `incoming` into `current`. None deletes or replaces newer data. */
 export function planRestore(current: UserData, incoming: UserData): UserChange[] {
-  const formulas = selectNewer(
+  const formulas = selectNewerRecords(
     current.formulas,
     incoming.formulas,
     (formula) => formula.id,
     (formula) => formula.updatedAt
   );
-  const settings = selectNewer(
+  const settings = selectNewerRecords(
     current.settings,
     incoming.settings,
     (setting) => setting.key,
     (setting) => setting.updatedAt
   );
-  const savedRankings = selectMissing(
+  const savedRankings = selectMissingRecords(
     current.savedRankings,
     incoming.savedRankings,
     ({ id }) => id
   );
-  const favourites = selectMissing(current.favourites, incoming.favourites, ({ foodId }) => foodId);
+  const favourites = selectMissingRecords(
+    current.favourites,
+    incoming.favourites,
+    ({ foodId }) => foodId
+  );
   return [
     ...formulas.map((formula) => ({ type: 'putFormula' as const, formula })),
     ...savedRankings.map((savedRanking) => ({ type: 'putSavedRanking' as const, savedRanking })),

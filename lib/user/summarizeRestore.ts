@@ -31,7 +31,7 @@ export function summarizeRestore(
   changes: readonly UserChange[],
   getFoodName: (foodId: string) => string
 ): RestoreSummaryLine[] {
-  const formulaIds = new Set(current.formulas.map((formula) => formula.id));
+  const formulaNames = new Map(current.formulas.map(({ id, name }) => [id, name]));
   const namesByNoun = new Map<string, string[]>();
 
   function addName(noun: string, name: string): void {
@@ -43,7 +43,9 @@ export function summarizeRestore(
   for (const change of changes) {
     if (change.type === 'putFormula') {
       const { id, name } = change.formula;
-      addName(formulaIds.has(id) ? 'updated formula' : 'new formula', name);
+      const currentName = formulaNames.get(id);
+      if (currentName === undefined) addName('new formula', name);
+      else addName('updated formula', `${name} replaces your older “${currentName}”`);
     } else if (change.type === 'putSavedRanking') {
       addName('saved ranking', change.savedRanking.name);
     } else if (change.type === 'putFavourite') {

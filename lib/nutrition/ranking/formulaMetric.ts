@@ -1,4 +1,4 @@
-import { hasBasis, type Basis } from '../basis';
+import { getAllowedBasis, hasBasis, type Basis } from '../basis';
 import { loadBasisColumn } from '../basisColumn';
 import { readValue, type ColumnSource } from '../column';
 import { findNutrient, getNutrientName } from '../nutrientNames';
@@ -8,6 +8,11 @@ import type { FormulaTerm } from '../scores/formula';
 import type { EnergyUnit } from '../units';
 import { loadHighNutrientWarnings } from './highNutrientWarnings';
 import type { MetricEvaluator, ScorePart } from './metric';
+
+/** Water has no dry-matter basis, so there its term uses the amount as eaten. */
+function getTermBasis(nutrientId: string, basis: Basis): Basis {
+  return basis === 'dry' ? getAllowedBasis(nutrientId, basis) : basis;
+}
 
 export async function loadFormulaMetric(
   source: ColumnSource,
@@ -19,7 +24,11 @@ export async function loadFormulaMetric(
   const nutrients = source.nutrients();
   const penalisedIds = terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
   const [columns, getWarnings] = await Promise.all([
-    Promise.all(terms.map((term) => loadBasisColumn(source, term.nutrientId, basis))),
+    Promise.all(
+      terms.map((term) =>
+        loadBasisColumn(source, term.nutrientId, getTermBasis(term.nutrientId, basis))
+      )
+    ),
     loadHighNutrientWarnings(source, penalisedIds),
   ]);
 
@@ -30,7 +39,13 @@ export async function loadFormulaMetric(
     const value = readValue(values, foodIndex);
     const amount =
       nutrient && value !== null
-        ? createQuantity(value, nutrient, basis, energyUnit, traceIndexes.has(foodIndex))
+        ? createQuantity(
+            value,
+            nutrient,
+            getTermBasis(nutrientId, basis),
+            energyUnit,
+            traceIndexes.has(foodIndex)
+          )
         : null;
     return { label: getNutrientName(nutrients, nutrientId), amount, weight, points };
   }

@@ -1,4 +1,5 @@
 import { normalizeText } from '@/lib/search/normalizeText';
+import { listInflections } from '@/lib/search/words';
 
 import type { Food } from '../food';
 
@@ -11,10 +12,9 @@ type FoodPredicate = (food: Food) => boolean;
 /** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
 function createWordPattern(word: string, canBePrefix: boolean): RegExp {
   if (!/^[a-z0-9]+$/.test(word)) return new RegExp(word.replace(/[^\p{L}\p{N}]/gu, '\\$&'), 'i');
-  const isLong = word.length >= MIN_PREFIX_LENGTH;
-  const stem = isLong ? word.replace(/(ies|es|s|y)$/, '') : word;
-  const ending = canBePrefix && isLong ? '' : '(e?s|ed)?\\b';
-  return new RegExp(`\\b(${word}${ending}|${stem}(e|y|ies)?\\b)`, 'i');
+  const alternatives = listInflections(word).map((inflection) => `${inflection}\\b`);
+  if (canBePrefix && word.length >= MIN_PREFIX_LENGTH) alternatives.push(word);
+  return new RegExp(`\\b(${alternatives.join('|')})`, 'i');
 }
 
 function createWordPatterns(text: string, canBePrefix: boolean): RegExp[] {

@@ -1,6 +1,6 @@
 import { getAllowedBasis, type Basis } from '../basis';
 import type { FoodGroup } from '../food';
-import { addLimit, isSameCondition, meetsLimit, type Limit } from './limit';
+import { isSameCondition, meetsLimit, type Limit } from './limit';
 import { findPreset, type Preset } from '../scores/presets';
 
 export type SortOrder = 'desc' | 'asc';
@@ -87,9 +87,7 @@ function impliesLimit(limits: readonly Limit[], limit: Limit): boolean {
 }
 
 function addBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {
-  return preset.bestPickLimits
-    .filter((limit) => !impliesLimit(limits, limit))
-    .reduce(addLimit, limits);
+  return [...limits, ...preset.bestPickLimits.filter((limit) => !impliesLimit(limits, limit))];
 }
 
 function removeBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {

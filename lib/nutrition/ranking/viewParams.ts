@@ -9,7 +9,7 @@ import {
   parseOptionList,
   type LinkParams,
 } from '../linkParams';
-import { addLimit, LIMIT_BOUNDS, MAX_LIMIT_AMOUNT, type Limit } from './limit';
+import { LIMIT_BOUNDS, MAX_LIMIT_AMOUNT, type Limit } from './limit';
 import { MAX_WORDS_LENGTH } from './nameFilter';
 import { changeView, DEFAULT_VIEW, type RankingTarget, type RankingView } from './rankingView';
 import { findPreset } from '../scores/presets';
@@ -92,10 +92,7 @@ export function parseViewParams(params: LinkParams, context: ViewContext): Ranki
     categories: parseOptionList(params.categories, context.categories, CATEGORY_SEPARATOR),
     requiredWords: params.with?.slice(0, MAX_WORDS_LENGTH) ?? '',
     excludedWords: params.without?.slice(0, MAX_WORDS_LENGTH) ?? '',
-    limits: (params.limits ?? '')
-      .split(',')
-      .flatMap((text) => parseLimit(text, context))
-      .reduce<Limit[]>(addLimit, []),
+    limits: [...new Set(params.limits?.split(','))].flatMap((text) => parseLimit(text, context)),
     mergePartial: parseId(params.partial) === 'merged',
     skipLeadingTie: parseId(params.tie) === 'skipped',
   });

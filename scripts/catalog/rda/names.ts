@@ -11,7 +11,7 @@ export function getFoodNames(
 ): FoodNames {
   if (!officialNames) return { name: koreanName, localName: null, aliasList: [] };
 
-  const name = tidyEnglishName(officialNames.englishName);
+  const name = normalizeEnglishName(officialNames.englishName);
   const aliasList = [getRomanisedName(name), officialNames.scientificName].filter(
     (alias) => alias !== null
   );
@@ -19,7 +19,7 @@ export function getFoodNames(
 }
 
 /** "Oat(Gwiri),Polished, Raw" gives "Oat (gwiri), polished, raw". */
-function tidyEnglishName(englishName: string): string {
+function normalizeEnglishName(englishName: string): string {
   return toSentenceCase(englishName.replace(/ ?, ?/g, ', ').replace(/ ?\(/g, ' ('));
 }
 

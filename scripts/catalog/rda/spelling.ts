@@ -1,4 +1,4 @@
-import { capitalizeFirst } from '../usda/classify/naming/letterCase';
+import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
 
 const PROPER_NAMES = [
   'Alaska',

@@ -1,3 +1,4 @@
+import { sumValues } from '@/lib/nutrition/numbers';
 import { MAX_SEQUENCE_LENGTH } from '@/lib/search/scoreDocuments';
 import { getPhraseTerm, getStem, splitWords } from '@/lib/search/words';
 
@@ -40,7 +41,9 @@ export function buildFoodDocument(
     const gain = Math.min(getSegmentCost(segment), ROLE_COSTS.subject) * SYNONYM_GAIN_RATIO;
     segment.synonyms.forEach((synonym) => addOwnName(document, splitWords(synonym), gain));
   }
-  const subjectCost = sum(segments.filter(({ kind }) => kind !== 'qualifier').map(getSegmentCost));
+  const subjectCost = sumValues(
+    segments.filter(({ kind }) => kind !== 'qualifier').map(getSegmentCost)
+  );
   for (const alias of food.aliasList) {
     addOwnName(document, splitWords(alias), subjectCost * SOURCE_ALIAS_GAIN_RATIO);
   }
@@ -71,7 +74,7 @@ export function addName(document: FoodDocument, words: readonly string[], gain: 
 /** Returns the total gain of those of `words` that are the food's own. */
 export function sumGains(document: FoodDocument, words: readonly string[]): number {
   const stems = Array.from(new Set(words.map(getStem)));
-  return sum(stems.map((stem) => document.gainsByStem.get(stem) ?? 0));
+  return sumValues(stems.map((stem) => document.gainsByStem.get(stem) ?? 0));
 }
 
 function buildNameDocument(segments: readonly NameSegment[]): FoodDocument {
@@ -132,9 +135,5 @@ function getWordGain({ role, isIncidental, isNegated }: NameWord, segment: NameS
 }
 
 function getSegmentCost(segment: NameSegment): number {
-  return sum(segment.words.map(({ role }) => ROLE_COSTS[role]));
-}
-
-function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
+  return sumValues(segment.words.map(({ role }) => ROLE_COSTS[role]));
 }

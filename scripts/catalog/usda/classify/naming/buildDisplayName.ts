@@ -1,7 +1,9 @@
+import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
+
 import { BUTCHER_GROUPS, GROUP } from '../groupCodes';
 import { extractBrand } from './extractBrand';
 import { formatDetails } from './formatDetails';
-import { capitalizeFirst, formatBrandedText, formatGenericText } from './letterCase';
+import { formatBrandedText, formatGenericText } from './letterCase';
 import { matchMeatTitle } from './matchMeatTitle';
 import { matchTitle } from './matchTitle';
 import { splitName, type TitleMatch } from './splitName';
@@ -26,7 +28,7 @@ function shortenTitle({ title, details }: TitleMatch): TitleMatch {
 }
 
 /** Shelves whose products are named by flavor alone, and the noun that completes such a title. */
-const SHELF_NOUNS: readonly { shelf: RegExp; noun: string; completeTitle: RegExp }[] = [
+const CATEGORY_NOUNS: readonly { shelf: RegExp; noun: string; completeTitle: RegExp }[] = [
   {
     shelf: /^Cereals\b/,
     noun: 'cereal',
@@ -36,8 +38,8 @@ const SHELF_NOUNS: readonly { shelf: RegExp; noun: string; completeTitle: RegExp
   { shelf: /^ARCHWAY/, noun: 'Cookies', completeTitle: /cookie|macaroon|snaps/i },
 ];
 
-function appendShelfNoun(title: string, name: string): string {
-  const rule = SHELF_NOUNS.find(
+function appendCategoryNoun(title: string, name: string): string {
+  const rule = CATEGORY_NOUNS.find(
     ({ shelf, completeTitle }) => shelf.test(name) && !completeTitle.test(title)
   );
   return rule && title.length + rule.noun.length < TITLE_LENGTH_TARGET
@@ -62,7 +64,7 @@ export function buildDisplayName(name: string, groupCode: string, isBranded: boo
 
   const formatText = isBranded ? formatBrandedText : formatGenericText;
   return {
-    title: capitalizeFirst(formatText(appendShelfNoun(title, name))),
+    title: capitalizeFirst(formatText(appendCategoryNoun(title, name))),
     subtitle: capitalizeFirst(
       [...brands, ...formatDetails(details), ...programs].map(formatText).join(', ')
     ),

@@ -1,5 +1,7 @@
+import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
+
 import type { DisplayName } from './buildDisplayName';
-import { capitalizeFirst, formatBrandedText } from './letterCase';
+import { formatBrandedText } from './letterCase';
 import { normalizeText } from '../../wordList';
 
 export interface NamedFood extends DisplayName {

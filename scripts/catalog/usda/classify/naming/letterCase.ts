@@ -1,3 +1,5 @@
+import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
+
 import { buildAlternation, splitList } from '../../wordList';
 import { ACRONYMS } from '../isBranded';
 
@@ -22,10 +24,6 @@ function restoreProperNouns(text: string): string {
     PROPER_NOUN_PATTERN,
     (noun) => SPELLING_BY_LOWER_CASE.get(noun.toLowerCase()) ?? noun
   );
-}
-
-export function capitalizeFirst(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Lowers the case of everything but proper nouns and vitamin letters. */

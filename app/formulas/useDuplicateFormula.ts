@@ -7,7 +7,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Returns a function that saves a copy of a formula and opens it in the editor. */
 export function useDuplicateFormula(): (formula: FormulaDraft) => void {
-  const { openFormula } = useAppNavigation();
+  const { replaceFormula } = useAppNavigation();
   const runAction = useScreenAction(WRITE_FAILURE_MESSAGE);
-  return (formula) => runAction(async () => openFormula(await duplicateFormula(formula)));
+  return (formula) => runAction(async () => replaceFormula(await duplicateFormula(formula)));
 }

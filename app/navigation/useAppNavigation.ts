@@ -14,6 +14,7 @@ interface AppNavigation {
   openTab: (name: TabName) => void;
   openFood: (foodId: string) => void;
   openFormula: (formulaId: string) => void;
+  replaceFormula: (formulaId: string) => void;
   /** Shows Rankings, highest first, with `changes` applied to its current view. */
   openRanking: (changes: Partial<RankingView>) => void;
   openComparison: (foodAId: string, foodBId: string) => void;
@@ -29,6 +30,7 @@ export function useAppNavigation(): AppNavigation {
       openTab,
       openFood: (foodId) => navigation.navigate('Food', { foodId }),
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
+      replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),
       openRanking: (changes) => {
         updateRankingView({ order: 'desc', ...changes });
         openTab('Rankings');

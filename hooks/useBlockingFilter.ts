@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 
 import { rankBySubject } from '@/lib/catalog/rankBySubject';
-import { listActiveFilters, type ActiveFilter } from '@/lib/nutrition/ranking/activeFilters';
+import type { ActiveFilter } from '@/lib/nutrition/ranking/activeFilters';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
+import { useActiveFilters } from './useActiveFilters';
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useRankingOptions } from './useRankingOptions';
@@ -21,16 +22,13 @@ export function useBlockingFilter({
   view,
   subject,
 }: RankingResult): BlockingFilter | null | undefined {
-  const { repository, nutrients, tables } = useCatalog();
+  const { repository } = useCatalog();
+  const activeFilters = useActiveFilters(view);
   const options = useRankingOptions(view);
 
   const runQuery = useCallback(async () => {
     let best: BlockingFilter | null = null;
-    for (const filter of listActiveFilters(view, {
-      nutrients,
-      tables,
-      energyUnit: options.energyUnit,
-    })) {
+    for (const filter of activeFilters) {
       const ranking = await rankBySubject(repository, subject, view.basis, {
         ...options,
         ...filter.removal,
@@ -39,7 +37,7 @@ export function useBlockingFilter({
       if (foodCount > (best?.foodCount ?? 0)) best = { ...filter, foodCount };
     }
     return best;
-  }, [repository, nutrients, tables, view, subject, options]);
+  }, [repository, activeFilters, view.basis, subject, options]);
 
   return useCatalogQuery(runQuery);
 }

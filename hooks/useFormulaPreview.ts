@@ -2,12 +2,12 @@ import { useCallback, useDeferredValue } from 'react';
 
 import { describeBasis } from '@/lib/nutrition/basis';
 import { formatCount } from '@/lib/nutrition/numbers';
-import { listActiveFilters } from '@/lib/nutrition/ranking/activeFilters';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { rankByFormula } from '@/lib/nutrition/ranking/rankFoods';
 import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 import { useRankingStore } from '@/lib/state/rankingStore';
 
+import { useActiveFilters } from './useActiveFilters';
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useRankingOptions } from './useRankingOptions';
@@ -19,9 +19,10 @@ export function useFormulaPreview(terms: readonly FormulaTerm[]): {
   rows: RankedRow[];
   caption: string;
 } {
-  const { repository, nutrients, tables } = useCatalog();
+  const { repository } = useCatalog();
   const view = useRankingStore((state) => state.view);
   const options = useRankingOptions(view);
+  const filterCount = useActiveFilters(view).length;
   const deferredTerms = useDeferredValue(terms);
 
   const runQuery = useCallback(async () => {
@@ -34,7 +35,6 @@ export function useFormulaPreview(terms: readonly FormulaTerm[]): {
 
   if (terms.length === 0) return { rows, caption: 'Add a nutrient to see it' };
   const { energyUnit } = options;
-  const filterCount = listActiveFilters(view, { nutrients, tables, energyUnit }).length;
   const scope = filterCount === 0 ? 'All foods' : formatCount(filterCount, 'Rankings filter');
   return { rows, caption: `${scope}, ${describeBasis(view.basis, energyUnit)}` };
 }

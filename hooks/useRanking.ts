@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { rankBySubject } from '@/lib/catalog/rankBySubject';
-import { listActiveFilters, type ActiveFilter } from '@/lib/nutrition/ranking/activeFilters';
+import type { ActiveFilter } from '@/lib/nutrition/ranking/activeFilters';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import {
   describeSubjectBasis,
@@ -13,6 +13,7 @@ import { formatViewParams } from '@/lib/nutrition/ranking/viewParams';
 import { applyRankingParams, useRankingStore } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
+import { useActiveFilters } from './useActiveFilters';
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useMirroredParams } from './useLinkParams';
@@ -27,11 +28,11 @@ export interface RankingState {
 }
 
 export function useRanking(): RankingState {
-  const { repository, nutrients, tables } = useCatalog();
+  const { repository, nutrients } = useCatalog();
   const view = useRankingStore((state) => state.view);
   const formulas = useUserDataStore((data) => data.formulas);
   const options = useRankingOptions(view);
-  const { energyUnit } = options;
+  const activeFilters = useActiveFilters(view);
 
   const params = useMemo(() => formatViewParams(view), [view]);
   useMirroredParams(params, applyRankingParams);
@@ -39,10 +40,6 @@ export function useRanking(): RankingState {
   const subject = useMemo(
     () => getSubject(view.target, nutrients, formulas),
     [view.target, nutrients, formulas]
-  );
-  const activeFilters = useMemo(
-    () => listActiveFilters(view, { nutrients, tables, energyUnit }),
-    [view, nutrients, tables, energyUnit]
   );
   const loadResult = useCallback(
     async (): Promise<RankingResult> => ({

@@ -37,7 +37,11 @@ export function createStandInProviders({
     },
     async openUserStore(canCreateFallback) {
       if (userStoreError && !canCreateFallback) throw userStoreError;
-      return { store: userStore, isFallback: userStoreError !== undefined };
+      return {
+        store: userStore,
+        initialData: await userStore.load(),
+        isFallback: userStoreError !== undefined,
+      };
     },
   };
 }

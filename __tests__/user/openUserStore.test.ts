@@ -74,6 +74,12 @@ describe('once the user database is readable again', () => {
     expect(formulas.map(({ name }) => name)).toEqual([`=Kim's "미역" 🌊`, FORMULA.name]);
   });
 
+  test('the initial data includes the merge', async () => {
+    const { store, initialData } = await openUserStore(false);
+    expect(initialData.formulas).toContainEqual(FORMULA);
+    expect(initialData).toEqual(await store.load());
+  });
+
   test('a merged formula that the user deletes stays deleted', async () => {
     await (await openUserStore(false)).store.apply([{ type: 'deleteFormula', id: FORMULA.id }]);
     await closeAllConnections();

@@ -38,7 +38,7 @@ async function openUserData(
   canCreateFallback: boolean
 ): Promise<void> {
   const user = await providers.openUserStore(canCreateFallback);
-  useUserDataStore.setState(await user.store.load());
+  useUserDataStore.setState(user.initialData);
   useServicesStore.setState({ user });
   if (user.isFallback) showToast('Your earlier data cannot be opened. It is kept untouched.');
 }

@@ -1,21 +1,22 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { applyChanges } from './applyChanges';
 import { readSchemaVersion } from './migrations';
 import { planRestore } from './planRestore';
 import { createSqliteUserStore } from './sqliteUserStore';
-import type { OpenedUserStore, UserStore } from './userStore';
+import type { UserData } from './userData';
+import type { OpenedUserStore } from './userStore';
 
 const PRIMARY_NAME = 'user.db';
 /** Used while the primary database cannot be opened, so that the primary is never written to. */
 const FALLBACK_NAME = 'user-fallback.db';
 
 /** Rejects, with the database closed, unless all its data can be read. */
-async function openReadableStore(databaseName: string): Promise<UserStore> {
+async function openReadableStore(databaseName: string): Promise<OpenedUserStore> {
   const database = await openDatabaseAsync(databaseName);
   try {
     const store = await createSqliteUserStore(database);
-    await store.load();
-    return store;
+    return { store, initialData: await store.load(), isFallback: databaseName === FALLBACK_NAME };
   } catch (error) {
     await database.closeAsync();
     throw error;
@@ -35,13 +36,22 @@ async function hasFallback(): Promise<boolean> {
   return (await queryFallback(readSchemaVersion)) > 0;
 }
 
-async function mergeFallbackInto(primaryStore: UserStore): Promise<void> {
-  if (!(await hasFallback())) return;
-  const fallbackData = await queryFallback(async (database) =>
-    (await createSqliteUserStore(database)).load()
-  );
-  await primaryStore.apply(planRestore(await primaryStore.load(), fallbackData));
-  await deleteDatabaseAsync(FALLBACK_NAME);
+/** Resolves to the primary's data after the merge. The next launch repeats a step that fails. */
+async function mergeFallbackInto({ store, initialData }: OpenedUserStore): Promise<UserData> {
+  let data = initialData;
+  try {
+    if (!(await hasFallback())) return data;
+    const fallbackData = await queryFallback(async (database) =>
+      (await createSqliteUserStore(database)).load()
+    );
+    const changes = planRestore(data, fallbackData);
+    await store.apply(changes);
+    data = applyChanges(data, changes);
+    await deleteDatabaseAsync(FALLBACK_NAME);
+  } catch {
+    // The fallback database is kept, and the primary is usable without it.
+  }
+  return data;
 }
 
 /**
@@ -49,14 +59,12 @@ async function mergeFallbackInto(primaryStore: UserStore): Promise<void> {
  * `canCreateFallback` is true, and otherwise rejects.
  */
 export async function openUserStore(canCreateFallback: boolean): Promise<OpenedUserStore> {
-  let store: UserStore;
+  let primary: OpenedUserStore;
   try {
-    store = await openReadableStore(PRIMARY_NAME);
+    primary = await openReadableStore(PRIMARY_NAME);
   } catch (error) {
     if (!canCreateFallback && !(await hasFallback())) throw error;
-    return { store: await openReadableStore(FALLBACK_NAME), isFallback: true };
+    return openReadableStore(FALLBACK_NAME);
   }
-  // A failed merge keeps the fallback database, and the next launch repeats it.
-  await mergeFallbackInto(store).catch(() => undefined);
-  return { store, isFallback: false };
+  return { ...primary, initialData: await mergeFallbackInto(primary) };
 }

@@ -26,6 +26,8 @@ export interface UserStore {
 
 export interface OpenedUserStore {
   store: UserStore;
+  /** The store's content when it was opened. */
+  initialData: UserData;
   /** True if the user's database cannot be opened and `store` is a separate one. */
   isFallback: boolean;
 }

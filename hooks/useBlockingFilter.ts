@@ -39,5 +39,5 @@ export function useBlockingFilter({
     return best;
   }, [repository, activeFilters, view.basis, subject, options]);
 
-  return useCatalogQuery(runQuery);
+  return useCatalogQuery(runQuery).data;
 }

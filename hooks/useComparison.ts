@@ -25,5 +25,5 @@ export function useComparison(): { view: CompareView; comparison: Comparison | n
     return A && B && loadComparison(repository, { A, B }, basis, energyUnit);
   }, [repository, foodIds.A, foodIds.B, basis, energyUnit]);
 
-  return { view, comparison: useCatalogQuery(runQuery) ?? null };
+  return { view, comparison: useCatalogQuery(runQuery).data ?? null };
 }

@@ -32,5 +32,5 @@ export function useFoodDetail(food: FoodProfile): FoodDetail {
     [nutrients, food, grams, energyUnit]
   );
   const runQuery = useCallback(() => loadStandouts(repository, food), [repository, food]);
-  return { portion, rows, standouts: useCatalogQuery(runQuery) };
+  return { portion, rows, standouts: useCatalogQuery(runQuery).data };
 }

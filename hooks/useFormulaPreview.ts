@@ -31,7 +31,7 @@ export function useFormulaPreview(terms: readonly FormulaTerm[]): {
     const ranking = await rankByFormula(repository, deferredTerms, view.basis, topOptions);
     return listTopRows(ranking, PREVIEW_ROW_COUNT);
   }, [repository, deferredTerms, view.basis, options]);
-  const rows = useCatalogQuery(runQuery) ?? [];
+  const rows = useCatalogQuery(runQuery).data ?? [];
 
   if (terms.length === 0) return { rows, caption: 'Add a nutrient to see it' };
   const { energyUnit } = options;

@@ -52,5 +52,5 @@ export function useRanking(): RankingState {
     [repository, subject, view, options]
   );
 
-  return { view, subject, activeFilters, result: useCatalogQuery(loadResult) };
+  return { view, subject, activeFilters, result: useCatalogQuery(loadResult).data };
 }

@@ -39,5 +39,5 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults | unde
     return { matches, getMacros };
   }, [repository, query, groups, tableIds]);
 
-  return useCatalogQuery(runQuery);
+  return useCatalogQuery(runQuery).data;
 }

@@ -13,6 +13,6 @@ export function useSwaps(food: Food, goal: SwapGoal): Swap[] | undefined {
     async () => ({ goal, swaps: await loadSwaps(repository, food, goal) }),
     [repository, food, goal]
   );
-  const result = useCatalogQuery(runQuery);
+  const result = useCatalogQuery(runQuery).data;
   return result?.goal === goal ? result.swaps : undefined;
 }

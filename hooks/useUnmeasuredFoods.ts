@@ -14,5 +14,5 @@ export function useUnmeasuredFoods(ranking: Ranking, query: string): Food[] | un
     const indexes = new Set(ranking.unmeasuredIndexes);
     return foods.filter((food) => indexes.has(food.index));
   }, [repository, ranking, query]);
-  return useCatalogQuery(runQuery);
+  return useCatalogQuery(runQuery).data;
 }

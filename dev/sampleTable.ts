@@ -70,6 +70,7 @@ function createSampleFood([name, group, ...amounts]: SampleRow, index: number): 
 export const SAMPLE_TABLE: SourceTable = {
   details: {
     id: 'sample',
+    country: 'US',
     shortName: 'Sample',
     name: 'Sample foods',
     edition: 'Stand-in',

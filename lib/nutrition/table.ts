@@ -1,7 +1,14 @@
+export const COUNTRIES = ['US', 'KR'] as const;
+
+/** An ISO 3166 code. */
+export type Country = (typeof COUNTRIES)[number];
+
 /** One national food composition table in the catalog. */
 export interface TableDetails {
   /** The prefix of its food ids, and its value in a link's `tables` parameter. */
   id: string;
+  /** The country whose foods the table describes. */
+  country: Country;
   /** Badge text. */
   shortName: string;
   name: string;

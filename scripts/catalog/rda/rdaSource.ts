@@ -43,6 +43,7 @@ async function readTable(dataDirectory: string): Promise<SourceTable | null> {
   return {
     details: {
       id: 'rda',
+      country: 'KR',
       shortName: 'Korea',
       name: 'Korean National Standard Food Composition Database',
       edition: `DB ${edition}`,

@@ -33,6 +33,7 @@ async function readTable(dataDirectory: string): Promise<SourceTable> {
   return {
     details: {
       id: 'usda',
+      country: 'US',
       shortName: 'USDA',
       name: 'USDA National Nutrient Database for Standard Reference',
       edition: isFullEdition ? 'SR28, full edition' : 'SR28, core edition',

@@ -1,10 +1,10 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
 
-const createPhoneProject = (platform, directories) => ({
+const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: directories.map((name) => `<rootDir>/__tests__/${name}/**/*.test.ts?(x)`),
+  testMatch: ['<rootDir>/__tests__/{native,screens}/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/native/setUpLibraryMocks.ts'],
@@ -24,7 +24,7 @@ module.exports = {
       moduleNameMapper,
       modulePathIgnorePatterns,
     },
-    createPhoneProject('ios', ['native', 'screens']),
-    createPhoneProject('android', ['native']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

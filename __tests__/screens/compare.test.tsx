@@ -1,0 +1,27 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { launchAndAcceptDisclaimer } from './launchApp';
+
+describe('Compare', () => {
+  it('hides a 5% difference and keeps a 50% one under the significance filter', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://compare?a=sample-1&b=sample-3' });
+    expect(await screen.findByTestId('nutrient-row-calcium')).toHaveTextContent(/5%/);
+
+    fireEvent(screen.getByRole('switch', { name: 'Only differences ≥10%' }), 'valueChange', true);
+
+    await waitFor(() => expect(screen.queryByTestId('nutrient-row-calcium')).toBeNull());
+    expect(screen.getByTestId('nutrient-row-iron')).toHaveTextContent(/50%/);
+  });
+
+  it("fills a slot through a ranking row's screen reader action", async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://rankings?groups=seafood' });
+    const row = await screen.findByLabelText(/Tuna, canned/);
+    const [action] = row.props.accessibilityActions;
+    expect(action.label).toBe('Add to Compare');
+
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: action.name } });
+    await userEvent.press(await screen.findByText('Open Compare'));
+
+    expect(await screen.findByLabelText('Food A: Tuna, canned')).toBeOnTheScreen();
+  });
+});

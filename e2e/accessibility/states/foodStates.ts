@@ -1,0 +1,34 @@
+import { pressButton, type StateVisitor } from '../stateVisitor';
+
+export const FOOD_STATES: Record<string, StateVisitor> = {
+  async 'Food detail'(page, checkState) {
+    await page.goto('/food/usda-01009');
+    await checkState('Cholesterol');
+    await page.getByTestId('nutrient-row-protein').click();
+    await checkState('Rank by this nutrient');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Better swaps');
+    await checkState('Low sodium');
+    await page.goto('/food/usda-0');
+    await checkState('Food not found');
+  },
+
+  async Compare(page, checkState) {
+    await page.goto('/compare?a=usda-01123&basis=dry');
+    await checkState('Pick a second food');
+    await pressButton(page, 'Choose food B');
+    await page.getByTestId('search-input').fill('egg');
+    await checkState('Already chosen');
+    await page.getByTestId('search-input').fill('spinach');
+    await page.getByTestId('search-row-usda-11457').click();
+    await checkState('Cholesterol');
+  },
+
+  async Search(page, checkState) {
+    await page.goto('/search');
+    await page.getByTestId('search-input').fill('brocoli');
+    await checkState('Showing results for');
+    await page.getByTestId('search-input').fill('zzqqxx');
+    await checkState('No foods found');
+  },
+};

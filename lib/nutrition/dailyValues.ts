@@ -1,3 +1,4 @@
+import type { DailyTargets } from './dailyShare';
 import { formatInteger } from './numbers';
 
 /** FDA Daily Values for adults and children from 4 years (21 CFR 101.9), in the catalog's units. */
@@ -18,6 +19,7 @@ const DAILY_VALUES = new Map<string, number>(
     thiamin: 1.2,
     riboflavin: 1.3,
     niacin: 16,
+    'niacin-equivalents': 16,
     'pantothenic-acid': 5,
     'vitamin-b6': 1.7,
     biotin: 30,
@@ -38,6 +40,18 @@ const DAILY_VALUES = new Map<string, number>(
     molybdenum: 45,
   })
 );
+
+const CEILING_IDS = ['fat', 'saturated-fat', 'cholesterol', 'added-sugars', 'sodium'];
+
+export const DAILY_VALUE_TARGETS: DailyTargets = {
+  description: 'the US Daily Values for adults',
+  byNutrientId: new Map(
+    Array.from(DAILY_VALUES, ([id, amount]) => [
+      id,
+      { amount, isCeiling: CEILING_IDS.includes(id) },
+    ])
+  ),
+};
 
 /** A serving is "high" in a nutrient from this percentage of its Daily Value (21 CFR 101.54). */
 export const HIGH_DAILY_VALUE_PERCENT = 20;

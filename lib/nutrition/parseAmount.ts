@@ -1,35 +1,38 @@
-export type ParsedAmount = { value: number; error?: never } | { value?: never; error: string };
+import { parseNumber, UNKNOWN_LOCALE, type NumberLocale, type ParsedNumber } from './parseNumber';
+import { convertTypedUnit } from './typedUnits';
 
-const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
-// The app itself shows values such as 1.086, so a point is in doubt only before a round hundred.
-const AMBIGUOUS_POINT = /^[1-9]\d{0,2}\.\d00$/;
-const COMMA_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+\.\d+$/;
-const POINT_THOUSANDS = /^[1-9]\d{0,2}(\.\d{3})+,\d+$/;
-const PLAIN_DECIMAL = /^(\d+[.,]?\d{0,12}|[.,]\d{1,12})$/;
+export type ParsedAmount = ParsedNumber;
 
-function removeThousandsSeparators(text: string): string {
-  if (COMMA_THOUSANDS.test(text)) return text.replace(/,/g, '');
-  if (POINT_THOUSANDS.test(text)) return text.replace(/\./g, '');
-  return text;
+const FULL_WIDTH_CHARACTERS = /[！-～]/g;
+/** A letter, a percent sign or a square unit such as ㎎. */
+const UNIT_START = /[a-zµμ%㎀-㏟]/i;
+
+/** Parses a typed amount such as "1 1/2 oz" and converts it to `unit`, which is also the default. */
+export function parseAmount(
+  input: string,
+  unit: string,
+  locale: NumberLocale = UNKNOWN_LOCALE
+): ParsedAmount {
+  // NFKC on the whole input would turn "10²" into "102" and "1½" into "11⁄2".
+  const text = input.replace(FULL_WIDTH_CHARACTERS, (match) => match.normalize('NFKC')).trim();
+  const [numberText] = text.split(UNIT_START);
+  const typedUnit = text.slice(numberText.length);
+  if (numberText === '' || /\d/.test(typedUnit)) {
+    return { error: `Type one amount, such as 1.5 ${unit}.` };
+  }
+
+  const parsed = parseNumber(numberText, locale);
+  if (parsed.error !== undefined || typedUnit === '') return parsed;
+  const value = convertTypedUnit(parsed.value, typedUnit, unit);
+  return value === null ? { error: `“${typedUnit}” cannot be converted to ${unit}.` } : { value };
 }
 
-/** Parses a typed non-negative number with either decimal mark, optionally followed by `unit`. */
-export function parseAmount(input: string, unit: string): ParsedAmount {
-  const compact = input
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s+(?=\d{3}|\D)/g, '')
-    .toLowerCase();
-  const text = compact.endsWith(unit.toLowerCase()) ? compact.slice(0, -unit.length) : compact;
-
-  if (AMBIGUOUS_COMMA.test(text) || AMBIGUOUS_POINT.test(text)) {
-    const asInteger = text.replace(/[.,]/, '');
-    const asDecimal = Number(text.replace(',', '.'));
-    return { error: `“${text}” can be read two ways. Type ${asInteger} or ${asDecimal}.` };
-  }
-  if (/^[-−]/.test(text)) return { error: 'An amount cannot be negative.' };
-
-  const decimal = removeThousandsSeparators(text);
-  if (!PLAIN_DECIMAL.test(decimal)) return { error: `Type an amount in ${unit}, such as 1.5.` };
-  return { value: Number(decimal.replace(',', '.')) };
+/**
+ * Parses an amount in a link, whose author's locale is unknown. A number in the form that the app
+ * writes, such as "113.398", is never ambiguous.
+ */
+export function parseLinkAmount(text: string, unit: string): ParsedAmount {
+  const value = Number(text);
+  const isCanonical = Number.isFinite(value) && value >= 0 && String(value) === text;
+  return isCanonical ? { value } : parseAmount(text, unit, UNKNOWN_LOCALE);
 }

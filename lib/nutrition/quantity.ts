@@ -7,7 +7,14 @@ import { convertEnergy, type EnergyUnit } from './units';
 export const MISSING_VALUE_TEXT = '—';
 export const SCORE_UNIT = 'score';
 
-/** A value in the unit in which it is displayed and exported. */
+const MIN_READABLE_VALUE = 0.1;
+/** Maps a unit to the one that is a thousandth of it. */
+const SMALLER_UNITS = new Map([
+  ['g', 'mg'],
+  ['mg', 'mcg'],
+]);
+
+/** A value in the unit in which it is exported. */
 export interface Quantity {
   value: number;
   unit: string;
@@ -67,23 +74,41 @@ export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
   return { ...per100g, value, significantDigits: DERIVED_DIGITS };
 }
 
-export function formatQuantityValue({ value, significantDigits, isTrace }: Quantity): string {
+/** Converts a small mass to a smaller unit: 0.0208 g becomes 20.8 mg. */
+function convertToReadableUnit(quantity: Quantity): Quantity {
+  const { value, unit } = quantity;
+  const smallerUnit = SMALLER_UNITS.get(unit);
+  if (!smallerUnit || value === 0 || Math.abs(value) >= MIN_READABLE_VALUE) return quantity;
+  return convertToReadableUnit({ ...quantity, value: value * 1000, unit: smallerUnit });
+}
+
+/** Returns the number in the unit that `formatQuantityUnit` names, which may not be `unit`. */
+export function formatQuantityValue(quantity: Quantity): string {
+  const { value, significantDigits, isTrace } = convertToReadableUnit(quantity);
   return isTrace ? 'Trace' : formatNumber(value, significantDigits).replace('-', '−');
 }
 
 /** Returns the text that follows the number, including any space. */
-export function formatQuantityUnit({ unit, isTrace }: Quantity): string {
+export function formatQuantityUnit(quantity: Quantity): string {
+  const { unit, isTrace } = convertToReadableUnit(quantity);
   if (isTrace || unit === SCORE_UNIT) return '';
   return unit === '%' ? unit : ` ${unit}`;
 }
 
+/** Formats for people, in a readable unit. Data files write `value` and `unit` as they are. */
 export function formatQuantity(quantity: Quantity | null): string {
   if (quantity === null) return MISSING_VALUE_TEXT;
   return formatQuantityValue(quantity) + formatQuantityUnit(quantity);
 }
 
+/** Joins two quantities with `separator`, naming a shared unit once. */
+export function formatQuantityPair(first: Quantity, second: Quantity, separator: string): string {
+  const isSameUnit = formatQuantityUnit(first) === formatQuantityUnit(second);
+  const firstText = isSameUnit ? formatQuantityValue(first) : formatQuantity(first);
+  return firstText + separator + formatQuantity(second);
+}
+
 export function formatQuantityRange(minimum: Quantity, maximum: Quantity): string {
-  const minimumText = formatQuantityValue(minimum);
-  if (minimumText === formatQuantityValue(maximum)) return formatQuantity(maximum);
-  return minimumText + (minimum.value < 0 ? ' to ' : '–') + formatQuantity(maximum);
+  if (formatQuantity(minimum) === formatQuantity(maximum)) return formatQuantity(maximum);
+  return formatQuantityPair(minimum, maximum, minimum.value < 0 ? ' to ' : '–');
 }

@@ -5,7 +5,7 @@ import { describeIncrease } from '@/lib/nutrition/compare/difference';
 import type { NutrientRise, Swap } from '@/lib/nutrition/detail/swaps';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
-import { createQuantity, formatQuantity, formatQuantityValue } from '@/lib/nutrition/quantity';
+import { createQuantity, formatQuantity, formatQuantityPair } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { FoodCard } from '../common/FoodCard';
@@ -17,9 +17,9 @@ function describeRise({ nutrient, fromAmount, toAmount, isSlight }: NutrientRise
   const increase = isSlight
     ? `Slightly more ${name}`
     : `But ${describeIncrease(toAmount, fromAmount, name)}`;
-  const from = formatQuantityValue(createQuantity(fromAmount, nutrient, 'eaten', 'kcal'));
-  const to = formatQuantity(createQuantity(toAmount, nutrient, 'eaten', 'kcal'));
-  return `${increase} (${from} → ${to}).`;
+  const from = createQuantity(fromAmount, nutrient, 'eaten', 'kcal');
+  const to = createQuantity(toAmount, nutrient, 'eaten', 'kcal');
+  return `${increase} (${formatQuantityPair(from, to, ' → ')}).`;
 }
 
 function describeTradeOff({ largestRise, unmeasuredNutrients }: Swap): string {

@@ -1,0 +1,29 @@
+import { formatQuantity, formatQuantityRange, type Quantity } from '@/lib/nutrition/quantity';
+
+function createAmount(value: number, unit: string): Quantity {
+  return { value, unit, significantDigits: 3, isTrace: false };
+}
+
+test.each([
+  [0.021, 'g', '21 mg'],
+  [0.0208, 'g', '20.8 mg'],
+  [0.00004, 'g', '40 mcg'],
+  [0.078, 'mg', '78 mcg'],
+  [0.02, 'mcg', '0.02 mcg'],
+  [0.1, 'g', '0.1 g'],
+  [0, 'g', '0 g'],
+  [0.05, '%', '0.05%'],
+])('%d %s is displayed as %s', (value, unit, expected) => {
+  expect(formatQuantity(createAmount(value, unit))).toBe(expected);
+});
+
+test.each([
+  [2.24, 30.6, '2.24–30.6 g'],
+  [0.02, 0.05, '20–50 mg'],
+  [0.02, 20, '20 mg–20 g'],
+  [5, 5, '5 g'],
+])('the range from %d g to %d g is displayed as %s', (minimum, maximum, expected) => {
+  expect(formatQuantityRange(createAmount(minimum, 'g'), createAmount(maximum, 'g'))).toBe(
+    expected
+  );
+});

@@ -10,7 +10,9 @@ export const NEW_FORMULA_ID = 'new';
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
-  Food: { foodId: string; grams?: string; measure?: string };
+  Food: LinkParams & { foodId: string };
+  Ranking: LinkParams | undefined;
+  Comparison: LinkParams | undefined;
   Formula: { formulaId: string };
   NotFound: undefined;
 };

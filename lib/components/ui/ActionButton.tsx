@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { createThemedStyles } from '@/lib/theme/themeContext';
+import { createThemedStyles, useTheme } from '@/lib/theme/themeContext';
 import { getTint, type Tone } from '@/lib/theme/themes';
 import { DENSE_PADDING, radius, spacing } from '@/lib/theme/tokens';
 
@@ -20,17 +21,34 @@ export interface ActionButtonProps {
   onPress: () => void;
   emphasis?: keyof typeof TEXT_TONES;
   icon?: IconName;
+  /** Shows a spinner and ignores presses while the action runs. */
+  isBusy?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function ActionButton({ emphasis = 'main', icon, ...props }: ActionButtonProps): ReactNode {
+export function ActionButton({
+  emphasis = 'main',
+  icon,
+  isBusy,
+  onPress,
+  ...props
+}: ActionButtonProps): ReactNode {
+  const theme = useTheme();
   const styles = useStyles();
   const tone = TEXT_TONES[emphasis];
   return (
-    <Touchable style={[styles.button, emphasis !== 'main' && styles[emphasis]]} {...props}>
+    <Touchable
+      aria-busy={isBusy}
+      onPress={() => {
+        if (!isBusy) onPress();
+      }}
+      style={[styles.button, emphasis !== 'main' && styles[emphasis]]}
+      {...props}
+    >
       {emphasis === 'main' && <GradientFill borderRadius={radius.control} />}
-      {icon && <Icon name={icon} tone={tone} />}
+      {isBusy && <ActivityIndicator aria-hidden color={theme.text[tone]} />}
+      {icon && !isBusy && <Icon name={icon} tone={tone} />}
       <AppText variant="name" tone={tone} style={styles.text}>
         {props.label}
       </AppText>

@@ -5,7 +5,7 @@ import { createThemedStyles, useTheme } from '@/lib/theme/themeContext';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { textStyles } from '@/lib/theme/typography';
 
-export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -13,7 +13,14 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' 
 }
 
 /** The outlined box that text and search fields share. */
-export function InputBox({ label, prefix, suffix, ...inputProps }: InputBoxProps): ReactNode {
+export function InputBox({
+  label,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,8 +32,16 @@ export function InputBox({ label, prefix, suffix, ...inputProps }: InputBoxProps
         placeholderTextColor={theme.text.muted}
         cursorColor={theme.accentFill}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        // With this hint, iOS adds a Done bar above the number pads, which have no return key.
+        enterKeyHint={inputProps.multiline ? undefined : 'done'}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
@@ -11,6 +12,7 @@ import {
 import { Keyboard, View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { createThemedStyles } from '@/lib/theme/themeContext';
 
 import { RecyclingList } from './RecyclingList';
 
@@ -26,6 +28,9 @@ interface Props<T> {
   renderItem: (item: T) => ReactNode;
   /** Items of one type recycle each other's views. */
   getItemType?: (item: T) => string;
+  keyExtractor?: (item: T) => string;
+  /** Indexes of the items that stay pinned while the rows after them scroll. */
+  stickyHeaderIndices?: number[];
   header?: ReactNode;
   /** The list returns to its top whenever this value changes. */
   scrollResetKey?: unknown;
@@ -42,6 +47,7 @@ export function VirtualList<T>({
   listRef,
   ...listProps
 }: Props<T>): ReactNode {
+  const styles = useStyles();
   const [isMeasured, setIsMeasured] = useState(false);
   const data = useMemo(
     () => (isMeasured ? items : items.slice(0, INITIAL_ITEM_COUNT)),
@@ -49,27 +55,39 @@ export function VirtualList<T>({
   );
   const ownRef = useRef<FlashListRef<T>>(null);
   const ref = listRef ?? ownRef;
+  useScrollToTop(ref);
   useLayoutEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [ref, scrollResetKey]);
 
   const renderColumnItem = useCallback<ListRenderItem<T>>(
-    ({ item }) => <View style={layoutStyles.column}>{renderItem(item)}</View>,
-    [renderItem]
+    ({ item, target }) => (
+      <View style={target === 'StickyHeader' ? styles.stickyItem : layoutStyles.column}>
+        {renderItem(item)}
+      </View>
+    ),
+    [renderItem, styles]
   );
 
   return (
-    <RecyclingList
-      ref={ref}
-      data={data}
-      onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
-      renderItem={renderColumnItem}
-      ListHeaderComponent={<View style={layoutStyles.column}>{header}</View>}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={layoutStyles.scrollEnd}
-      {...listProps}
-    />
+    // FlashList 2.0.2 subtracts its own y in its parent from the scroll offset, so y must be 0.
+    <View style={layoutStyles.fill}>
+      <RecyclingList
+        ref={ref}
+        data={data}
+        onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
+        renderItem={renderColumnItem}
+        ListHeaderComponent={<View style={layoutStyles.column}>{header}</View>}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={layoutStyles.scrollEnd}
+        {...listProps}
+      />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((theme) => ({
+  stickyItem: { ...layoutStyles.column, backgroundColor: theme.screen },
+}));

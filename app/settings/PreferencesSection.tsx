@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useCatalog } from '@/hooks/useCatalog';
+import { useHomeTables } from '@/hooks/useHomeTables';
 import { useSetting } from '@/hooks/useSetting';
 import { ChoiceField } from '@/lib/components/settings/ChoiceField';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { BASES, getBasisLabel } from '@/lib/nutrition/basis';
+import { COUNTRIES } from '@/lib/nutrition/table';
 import { ENERGY_UNITS } from '@/lib/nutrition/units';
 import { setThemeChoice, usePreferencesStore } from '@/lib/state/preferencesStore';
 import { setDefaultBasis } from '@/lib/state/settingsActions';
@@ -21,11 +24,19 @@ const CSV_SEGMENTS = [
   { value: 'semicolon', text: 'Semicolons, 9,1' },
 ] as const;
 
+const COUNTRY_SEGMENTS = [
+  { value: 'US', text: 'United States' },
+  { value: 'KR', text: 'Korea' },
+] as const;
+
 export function PreferencesSection(): ReactNode {
   const themeChoice = usePreferencesStore((state) => state.themeChoice);
   const defaultBasis = useSetting('defaultBasis');
   const energyUnit = useSetting('energyUnit');
   const csvFormat = useSetting('csvFormat');
+  const { tables } = useCatalog();
+  const { country } = useHomeTables();
+  const hasAllCountries = COUNTRIES.every((code) => tables.some((table) => table.country === code));
   return (
     <Section title="Preferences">
       <RowGroup>
@@ -35,6 +46,15 @@ export function PreferencesSection(): ReactNode {
           value={themeChoice}
           onChange={setThemeChoice}
         />
+        {hasAllCountries && (
+          <ChoiceField
+            label="Home tables"
+            hint="Everyday foods come from this country’s tables."
+            segments={COUNTRY_SEGMENTS}
+            value={country}
+            onChange={(code) => saveSetting('homeCountry', code)}
+          />
+        )}
         <ChoiceField
           label="Default basis"
           segments={BASES.map((basis) => ({

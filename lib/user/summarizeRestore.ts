@@ -9,6 +9,7 @@ const SETTING_NAMES: Record<Setting['key'], string> = {
   defaultBasis: 'Default basis',
   energyUnit: 'Energy unit',
   csvFormat: 'CSV format',
+  homeCountry: 'Home tables',
   rankingView: 'Last ranking',
   compareView: 'Last comparison',
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { BASES } from '@/lib/nutrition/basis';
 import { formulaDraftSchema, nameSchema } from '@/lib/nutrition/scores/formula';
+import { COUNTRIES } from '@/lib/nutrition/table';
 import { ENERGY_UNITS } from '@/lib/nutrition/units';
 
 export const MAX_RECENT_VIEW_COUNT = 20;
@@ -37,6 +38,7 @@ const settingSchema = z.discriminatedUnion('key', [
   timestampedSchema.extend({ key: z.literal('defaultBasis'), value: z.enum(BASES) }),
   timestampedSchema.extend({ key: z.literal('energyUnit'), value: z.enum(ENERGY_UNITS) }),
   timestampedSchema.extend({ key: z.literal('csvFormat'), value: z.enum(['comma', 'semicolon']) }),
+  timestampedSchema.extend({ key: z.literal('homeCountry'), value: z.enum(COUNTRIES).nullable() }),
   timestampedSchema.extend({ key: z.literal('rankingView'), value: linkParamsSchema }),
   timestampedSchema.extend({ key: z.literal('compareView'), value: linkParamsSchema }),
 ]);
@@ -71,6 +73,7 @@ const DEFAULT_SETTINGS: SettingValues = {
   defaultBasis: 'eaten',
   energyUnit: 'kcal',
   csvFormat: 'comma',
+  homeCountry: null,
   rankingView: {},
   compareView: {},
 };

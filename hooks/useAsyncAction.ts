@@ -4,8 +4,27 @@ import { dismissToast, showToast } from '@/lib/state/toastStore';
 
 type RunAction = (action: () => Promise<unknown>) => void;
 
+/** The text to show after a failure, or a function that derives it from the error. */
+type FailureMessage = string | ((error: unknown) => string);
+
+interface FormAction {
+  runAction: RunAction;
+  isRunning: boolean;
+  /** The failure message of the latest run, or null. */
+  error: string | null;
+}
+
+interface RunListeners {
+  onStart: () => void;
+  onFailure: (message: string) => void;
+  onEnd?: () => void;
+}
+
 /** Returns a function that runs one action at a time, so that a double tap runs it once. */
-function useExclusiveRunner(onStart: () => void, onFailure: () => void): RunAction {
+function useExclusiveRunner(
+  failureMessage: FailureMessage,
+  { onStart, onFailure, onEnd }: RunListeners
+): RunAction {
   const isRunning = useRef(false);
   return async (action) => {
     if (isRunning.current) return;
@@ -13,28 +32,31 @@ function useExclusiveRunner(onStart: () => void, onFailure: () => void): RunActi
     onStart();
     try {
       await action();
-    } catch {
-      onFailure();
+    } catch (error) {
+      onFailure(typeof failureMessage === 'string' ? failureMessage : failureMessage(error));
     } finally {
       isRunning.current = false;
+      onEnd?.();
     }
   };
 }
 
 /** For an action on a screen. A failure shows `failureMessage` in a toast. */
-export function useScreenAction(failureMessage: string): RunAction {
-  return useExclusiveRunner(dismissToast, () => showToast(failureMessage));
+export function useScreenAction(failureMessage: FailureMessage): RunAction {
+  return useExclusiveRunner(failureMessage, { onStart: dismissToast, onFailure: showToast });
 }
 
-/** For an action in a form or sheet. After a failure, `error` is `failureMessage`. */
-export function useFormAction(failureMessage: string): {
-  runAction: RunAction;
-  error: string | null;
-} {
+/** For an action in a form or sheet, which shows the progress and the failure itself. */
+export function useFormAction(failureMessage: FailureMessage): FormAction {
+  const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const runAction = useExclusiveRunner(
-    () => setError(null),
-    () => setError(failureMessage)
-  );
-  return { runAction, error };
+  const runAction = useExclusiveRunner(failureMessage, {
+    onStart: () => {
+      setIsRunning(true);
+      setError(null);
+    },
+    onFailure: setError,
+    onEnd: () => setIsRunning(false),
+  });
+  return { runAction, isRunning, error };
 }

@@ -1,9 +1,10 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 
 import { describeBasis } from '@/lib/nutrition/basis';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { rankByFormula } from '@/lib/nutrition/ranking/rankFoods';
+import { changeView } from '@/lib/nutrition/ranking/rankingView';
 import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 import { useRankingStore } from '@/lib/state/rankingStore';
 
@@ -15,12 +16,20 @@ import { useRankingOptions } from './useRankingOptions';
 const PREVIEW_ROW_COUNT = 5;
 
 /** Ranks by `terms` with the basis and filters of Rankings, so that it predicts that screen. */
-export function useFormulaPreview(terms: readonly FormulaTerm[]): {
+export function useFormulaPreview(
+  terms: readonly FormulaTerm[],
+  formulaId = ''
+): {
   rows: RankedRow[];
   caption: string;
+  isPending: boolean;
 } {
   const { repository } = useCatalog();
-  const view = useRankingStore((state) => state.view);
+  const tabView = useRankingStore((state) => state.view);
+  const view = useMemo(
+    () => changeView(tabView, { target: { kind: 'formula', id: formulaId } }),
+    [tabView, formulaId]
+  );
   const options = useRankingOptions(view);
   const filterCount = useActiveFilters(view).length;
   const deferredTerms = useDeferredValue(terms);
@@ -31,10 +40,10 @@ export function useFormulaPreview(terms: readonly FormulaTerm[]): {
     const ranking = await rankByFormula(repository, deferredTerms, view.basis, topOptions);
     return listTopRows(ranking, PREVIEW_ROW_COUNT);
   }, [repository, deferredTerms, view.basis, options]);
-  const rows = useCatalogQuery(runQuery).data ?? [];
+  const { data: rows = [], isPending } = useCatalogQuery(runQuery);
 
-  if (terms.length === 0) return { rows, caption: 'Add a nutrient to see it' };
+  if (terms.length === 0) return { rows, isPending, caption: 'Add a nutrient to see it' };
   const { energyUnit } = options;
   const scope = filterCount === 0 ? 'All foods' : formatCount(filterCount, 'Rankings filter');
-  return { rows, caption: `${scope}, ${describeBasis(view.basis, energyUnit)}` };
+  return { rows, isPending, caption: `${scope}, ${describeBasis(view.basis, energyUnit)}` };
 }

@@ -5,6 +5,7 @@ import { ScoreExplanation } from '@/lib/components/rankings/ScoreExplanation';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
 import type { Food } from '@/lib/nutrition/food';
+import { selectRankingTarget } from '@/lib/state/rankingStore';
 
 import { BreakdownSheet } from './BreakdownSheet';
 import { FiltersSheet } from './FiltersSheet';
@@ -33,7 +34,9 @@ export function RankingsSheet({ name, state, onClose }: Props): ReactNode {
   const { subject, activeFilters, result } = state;
   switch (name) {
     case 'target':
-      return <TargetPicker selectedId={subject.id} onClose={onClose} />;
+      return (
+        <TargetPicker selectedId={subject.id} onSelect={selectRankingTarget} onClose={onClose} />
+      );
     case 'filters':
       return <FiltersSheet state={state} onClose={onClose} />;
     case 'saved':

@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import type { RankingTarget } from '@/lib/nutrition/ranking/rankingView';
 import { PRESETS } from '@/lib/nutrition/scores/presets';
 import { PUBLISHED_SCORES } from '@/lib/nutrition/scores/publishedScores';
-import { updateRankingView } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { listNutrientSections } from '../sheets/NutrientPicker';
@@ -30,7 +30,8 @@ function createOptions(
 }
 
 interface Props {
-  selectedId: string;
+  selectedId?: string;
+  onSelect: (target: RankingTarget) => void;
   onClose: () => void;
 }
 
@@ -47,15 +48,5 @@ export function TargetPicker(props: Props): ReactNode {
     ];
   }, [nutrients, formulas]);
 
-  return (
-    <OptionPicker
-      title="Rank by"
-      sections={sections}
-      // A score's best foods are its highest, whichever way the previous nutrient was sorted.
-      onSelect={(target) =>
-        updateRankingView(target.kind === 'nutrient' ? { target } : { target, order: 'desc' })
-      }
-      {...props}
-    />
-  );
+  return <OptionPicker title="Rank by" sections={sections} {...props} />;
 }

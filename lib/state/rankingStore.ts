@@ -3,7 +3,12 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { LinkParams } from '@/lib/nutrition/linkParams';
-import { changeView, DEFAULT_VIEW, type RankingView } from '@/lib/nutrition/ranking/rankingView';
+import {
+  changeView,
+  DEFAULT_VIEW,
+  type RankingTarget,
+  type RankingView,
+} from '@/lib/nutrition/ranking/rankingView';
 import {
   formatViewParams,
   parseViewParams,
@@ -28,7 +33,7 @@ export function getViewContext(): ViewContext {
   };
 }
 
-function getRankingParams(): Record<string, string> {
+export function getRankingParams(): Record<string, string> {
   return formatViewParams(useRankingStore.getState().view);
 }
 
@@ -43,6 +48,10 @@ export function updateRankingView(changes: Partial<RankingView>): void {
   useRankingStore.setState(({ view }) => ({ view: changeView(view, changes) }));
   const params = getRankingParams();
   if (!shallow(params, previousParams)) saveSetting('rankingView', params);
+}
+
+export function selectRankingTarget(target: RankingTarget): void {
+  updateRankingView(target.kind === 'nutrient' ? { target } : { target, order: 'desc' });
 }
 
 export function applyRankingParams(params: LinkParams): void {

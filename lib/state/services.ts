@@ -25,6 +25,8 @@ export interface Catalog {
   findFood(foodId: string): Food | undefined;
   /** Returns the food's source badge, or null if the catalog has only one table. */
   getSourceLabel(food: Food): string | null;
+  /** A list shows source badges only if this is true of its foods. */
+  hasMixedCountries(foods: readonly Food[]): boolean;
 }
 
 interface ServicesState {
@@ -54,6 +56,7 @@ function mapCategoriesToTables(
 export function createCatalog(repository: FoodRepository): Catalog {
   const foods = repository.listFoods();
   const { tables } = repository.getDetails();
+  const countriesByTableId = new Map(tables.map((table) => [table.id, table.country]));
   let foodsById: Map<string, Food> | undefined;
   return {
     repository,
@@ -67,6 +70,10 @@ export function createCatalog(repository: FoodRepository): Catalog {
     getSourceLabel(food) {
       if (tables.length === 1) return null;
       return tables.find((table) => table.id === food.tableId)?.shortName ?? null;
+    },
+    hasMixedCountries(listedFoods) {
+      const firstCountry = countriesByTableId.get(listedFoods[0]?.tableId);
+      return listedFoods.some((food) => countriesByTableId.get(food.tableId) !== firstCountry);
     },
   };
 }

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 import type { Quantity } from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { spacing } from '@/lib/theme/tokens';
+import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { describeFood, joinDetails } from './describeFood';
+import { FoodIcon } from './FoodIcon';
+import { Caption } from '../ui/Caption';
 import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
@@ -19,49 +21,65 @@ function createPlainSegments(text: string): TextSegment[] {
 interface Props {
   food: Food;
   quantity: Quantity | null;
+  /** Shown under the quantity, such as its share of the day. */
+  quantityNote?: string | null;
   badge?: string | null;
   /** Precedes the details, such as the serving. */
   note?: string | null;
+  showsLocalName?: boolean;
+  /** The details are truncated after this many lines, except with large text. */
+  maxDetailLines?: number;
   /** Splits a name for highlighting. */
   splitText?: (text: string) => TextSegment[];
 }
 
-/** A food's title and details beside one value, as every list shows them. */
+/** A food's icon, title and details beside one value, as every list shows them. */
 export function FoodLine({
   food,
   quantity,
+  quantityNote,
   badge,
   note,
+  showsLocalName,
+  maxDetailLines,
   splitText = createPlainSegments,
 }: Props): ReactNode {
   const { isSingleColumn } = useLayout();
-  const textStyle = !isSingleColumn && layoutStyles.fill;
-  const details = joinDetails([note ?? null, describeFood(food), FOOD_GROUP_LABELS[food.group]]);
+  const lineStyle = isSingleColumn ? styles.stacked : styles.line;
+  const textStyle = isSingleColumn ? styles.stackedText : layoutStyles.fill;
+  const details = [note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]];
   return (
-    <View>
-      <View style={!isSingleColumn && styles.line}>
-        <HighlightedText
-          variant="name"
-          tone="strong"
-          segments={splitText(food.title)}
-          style={textStyle}
-        />
-        {quantity && <QuantityText quantity={quantity} />}
-      </View>
-      <View style={isSingleColumn ? styles.stacked : styles.line}>
-        <HighlightedText
-          variant="caption"
-          tone="muted"
-          segments={splitText(details)}
-          style={textStyle}
-        />
-        {badge ? <Tag text={badge} tone="muted" /> : null}
+    <View style={styles.container}>
+      {!isSingleColumn && <FoodIcon food={food} />}
+      <View style={layoutStyles.fill}>
+        <View style={lineStyle}>
+          <HighlightedText
+            variant="name"
+            tone="strong"
+            segments={splitText(food.title)}
+            style={textStyle}
+          />
+          {quantity && <QuantityText quantity={quantity} />}
+        </View>
+        <View style={lineStyle}>
+          <HighlightedText
+            variant="caption"
+            tone="muted"
+            numberOfLines={isSingleColumn ? undefined : maxDetailLines}
+            segments={splitText(joinDetails(details))}
+            style={textStyle}
+          />
+          {badge ? <Tag text={badge} tone="muted" /> : null}
+          <Caption tone="body">{quantityNote}</Caption>
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  container: { flexDirection: 'row', gap: DENSE_PADDING },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   stacked: { alignItems: 'flex-start' },
+  stackedText: { alignSelf: 'stretch' },
 });

@@ -87,18 +87,18 @@ function impliesLimit(limits: readonly Limit[], limit: Limit): boolean {
 }
 
 function addBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {
-  return [...limits, ...preset.bestPickLimits.filter((limit) => !impliesLimit(limits, limit))];
+  return [...limits, ...preset.limits.filter((limit) => !impliesLimit(limits, limit))];
 }
 
 function removeBestPickLimits(limits: readonly Limit[], preset: Preset): readonly Limit[] {
-  return limits.filter((limit) => !includesLimit(preset.bestPickLimits, limit));
+  return limits.filter((limit) => !includesLimit(preset.limits, limit));
 }
 
 export function hasBestPicks(filters: RankingFilters, preset: Preset): boolean {
   return (
     filters.everydayOnly &&
     filters.groupVariants &&
-    preset.bestPickLimits.every((limit) => impliesLimit(filters.limits, limit))
+    preset.limits.every((limit) => impliesLimit(filters.limits, limit))
   );
 }
 

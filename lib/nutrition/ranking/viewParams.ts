@@ -110,3 +110,17 @@ export function isViewAvailable(params: LinkParams, context: ViewContext): boole
     categories.every((category) => context.categories.includes(category))
   );
 }
+
+/** Returns `params` with another target and the same filters. */
+export function replaceTargetParams(
+  params: LinkParams,
+  target: RankingTarget
+): Record<string, string> {
+  return omitEmptyParams({
+    ...params,
+    by: '',
+    preset: '',
+    formula: '',
+    [getTargetParamName(target)]: target.id,
+  });
+}

@@ -1,10 +1,13 @@
 import type { Formula, FormulaTerm } from './formula';
+import type { Basis } from '../basis';
 import type { Limit } from '../ranking/limit';
 
 export interface Preset extends Formula {
   summary: string;
-  /** The limits of the preset's "Best picks" view. */
-  bestPickLimits: readonly Limit[];
+  /** The basis that the preset opens on. */
+  basis: Basis;
+  /** Applied with the preset, and never stored among the user's limits. */
+  limits: readonly Limit[];
 }
 
 function createTerms(weights: Record<string, number>): FormulaTerm[] {
@@ -22,28 +25,32 @@ export const PRESETS: readonly Preset[] = [
     name: 'Clean Eating',
     summary: 'Rewards fiber and vitamin C. Penalises sodium and estimated added sugars.',
     terms: createTerms({ fiber: 1, 'added-sugars': -0.8, sodium: -0.6, 'vitamin-c': 0.5 }),
-    bestPickLimits: [LOW_SODIUM],
+    basis: 'serving',
+    limits: [LOW_SODIUM],
   },
   {
     id: 'lean-diet',
     name: 'Lean Diet',
     summary: 'Rewards protein. Penalises fat and energy.',
     terms: createTerms({ protein: 1, fat: -0.8, energy: -0.6 }),
-    bestPickLimits: [PROTEIN_SOURCE, MODERATE_SODIUM],
+    basis: 'serving',
+    limits: [PROTEIN_SOURCE, MODERATE_SODIUM],
   },
   {
     id: 'blood-sugar-care',
     name: 'Blood Sugar Care',
     summary: 'Rewards fiber. Penalises sugars and carbohydrate.',
     terms: createTerms({ fiber: 1, sugars: -1, carbohydrate: -0.6 }),
-    bestPickLimits: [FIBER_DENSE],
+    basis: 'serving',
+    limits: [FIBER_DENSE],
   },
   {
     id: 'muscle-bulking',
     name: 'Muscle Bulking',
     summary: 'Rewards protein, leucine and energy. Penalises nothing.',
     terms: createTerms({ protein: 1, leucine: 0.6, energy: 0.4 }),
-    bestPickLimits: [PROTEIN_SOURCE, MODERATE_SODIUM],
+    basis: 'serving',
+    limits: [PROTEIN_SOURCE, MODERATE_SODIUM],
   },
   {
     id: 'heart-health',
@@ -57,7 +64,8 @@ export const PRESETS: readonly Preset[] = [
       sodium: -1,
       'saturated-fat': -0.8,
     }),
-    bestPickLimits: [LOW_SODIUM],
+    basis: 'serving',
+    limits: [LOW_SODIUM],
   },
 ];
 

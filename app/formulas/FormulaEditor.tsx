@@ -18,6 +18,7 @@ import type { UserFormula } from '@/lib/user/userData';
 
 import { SavedFormulaActions } from './SavedFormulaActions';
 import { TermsField } from './TermsField';
+import { useApplyFormula } from './useApplyFormula';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** On a shorter window, measured in unscaled text, the preview scrolls with the form. */
@@ -29,11 +30,12 @@ interface Props {
 }
 
 export function FormulaEditor({ id, saved }: Props): ReactNode {
-  const { goBack, openRanking } = useAppNavigation();
+  const { goBack } = useAppNavigation();
+  const applyFormula = useApplyFormula();
   const { height, fontScale } = useLayout();
   const { name, terms, isDirty, saveError, submitForm } = useFormulaForm(id, saved);
   const leaveRequest = useLeaveGuard(isDirty);
-  const preview = <TopFive {...useFormulaPreview(terms.field.value)} />;
+  const preview = <TopFive {...useFormulaPreview(terms.field.value, id)} />;
   const isPreviewPinned = height / fontScale >= PINNED_PREVIEW_MIN_HEIGHT;
   const isSaved = saved !== undefined && !isDirty;
   const { ref: nameInputRef, value: nameText, onChange: changeName } = name.field;
@@ -73,7 +75,7 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
             emphasis={isSaved ? 'main' : 'outlined'}
             label="Apply to Rankings"
             disabled={!isSaved}
-            onPress={() => openRanking({ target: { kind: 'formula', id } })}
+            onPress={() => applyFormula(id)}
           />
         </ButtonRow>
       </FooterBar>

@@ -9,40 +9,33 @@ import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { Section } from '@/lib/components/ui/Section';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
-import { changeView, getBestPickChanges } from '@/lib/nutrition/ranking/rankingView';
 import type { Formula } from '@/lib/nutrition/scores/formula';
-import { findPreset, PRESETS, type Preset } from '@/lib/nutrition/scores/presets';
+import { PRESETS } from '@/lib/nutrition/scores/presets';
 import { useRankingStore } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
+import { useApplyFormula } from './useApplyFormula';
 import { NEW_FORMULA_ID } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { RestoreSheet } from '../sheets/RestoreSheet';
 
 export function FormulasScreen(): ReactNode {
   const { nutrients } = useCatalog();
-  const { openFormula, openRanking } = useAppNavigation();
+  const { openFormula } = useAppNavigation();
+  const applyFormula = useApplyFormula();
   const { pickBackup, pickedBackup, clearPickedBackup } = useBackup();
   const formulas = useUserDataStore((data) => data.formulas);
-  const view = useRankingStore((state) => state.view);
-
-  function showBestPicks(preset: Preset): void {
-    const target = { kind: 'formula', id: preset.id } as const;
-    openRanking({ target, ...getBestPickChanges(changeView(view, { target }), preset, true) });
-  }
+  const appliedId = useRankingStore((state) => state.view.target.id);
 
   function renderCard(formula: Formula): ReactNode {
-    const target = { kind: 'formula', id: formula.id } as const;
-    const preset = findPreset(formula.id);
     return (
       <FormulaCard
         key={formula.id}
         formula={formula}
         nutrients={nutrients}
-        isApplied={formula.id === view.target.id}
+        isApplied={formula.id === appliedId}
         onOpen={() => openFormula(formula.id)}
-        onApply={() => openRanking({ target })}
-        onShowBestPicks={preset && (() => showBestPicks(preset))}
+        onApply={() => applyFormula(formula.id)}
       />
     );
   }

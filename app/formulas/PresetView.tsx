@@ -15,14 +15,16 @@ import { Section } from '@/lib/components/ui/Section';
 import { TitleBar } from '@/lib/components/ui/TitleBar';
 import type { Preset } from '@/lib/nutrition/scores/presets';
 
+import { useApplyFormula } from './useApplyFormula';
 import { useDuplicateFormula } from './useDuplicateFormula';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function PresetView({ preset }: { preset: Preset }): ReactNode {
   const { nutrients } = useCatalog();
-  const { goBack, openRanking } = useAppNavigation();
+  const { goBack } = useAppNavigation();
+  const applyFormula = useApplyFormula();
   const duplicateFormula = useDuplicateFormula();
-  const preview = useFormulaPreview(preset.terms);
+  const preview = useFormulaPreview(preset.terms, preset.id);
   return (
     <ScreenFrame hasBottomInset>
       <TitleBar title="Preset" onBack={goBack} />
@@ -45,10 +47,7 @@ export function PresetView({ preset }: { preset: Preset }): ReactNode {
             label="Duplicate"
             onPress={() => duplicateFormula(preset)}
           />
-          <ActionButton
-            label="Apply to Rankings"
-            onPress={() => openRanking({ target: { kind: 'formula', id: preset.id } })}
-          />
+          <ActionButton label="Apply to Rankings" onPress={() => applyFormula(preset.id)} />
         </ButtonRow>
       </FooterBar>
     </ScreenFrame>

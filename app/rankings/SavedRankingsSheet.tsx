@@ -12,7 +12,8 @@ import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { TextField } from '@/lib/components/ui/TextField';
 import { createCopyName, nameSchema, truncateName } from '@/lib/nutrition/scores/formula';
-import { applyRankingParams, saveCurrentRanking } from '@/lib/state/rankingStore';
+import { applyRankingParams } from '@/lib/state/rankingStore';
+import { saveCurrentRanking } from '@/lib/state/savedRankingActions';
 import { showToast, WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
 import { commitChanges } from '@/lib/state/userDataStore';
 

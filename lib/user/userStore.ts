@@ -33,3 +33,5 @@ export interface OpenedUserStore {
 }
 
 export class NewerDatabaseError extends Error {}
+
+export type OpenUserStore = (canCreateFallback: boolean) => Promise<OpenedUserStore>;

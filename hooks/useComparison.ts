@@ -1,23 +1,16 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
-import { formatCompareParams, type CompareView } from '@/lib/nutrition/compare/compareView';
+import type { CompareView } from '@/lib/nutrition/compare/compareView';
 import { loadComparison, type Comparison } from '@/lib/nutrition/compare/comparison';
-import { applyCompareParams, useCompareStore } from '@/lib/state/compareStore';
 
 import { useCatalog } from './useCatalog';
-import { useCatalogQuery } from './useCatalogQuery';
-import { useMirroredParams } from './useLinkParams';
+import { useCatalogQuery, type QueryState } from './useCatalogQuery';
 import { useSetting } from './useSetting';
 
-/** `comparison` is null until both slots hold a food and its values have loaded. */
-export function useComparison(): { view: CompareView; comparison: Comparison | null } {
+/** The result is null unless both slots hold a known food. */
+export function useComparison({ foodIds, basis }: CompareView): QueryState<Comparison | null> {
   const { repository } = useCatalog();
   const energyUnit = useSetting('energyUnit');
-  const view = useCompareStore();
-  const { foodIds, basis } = view;
-
-  const params = useMemo(() => formatCompareParams(view), [view]);
-  useMirroredParams(params, applyCompareParams);
 
   const runQuery = useCallback(async () => {
     if (foodIds.A === null || foodIds.B === null) return null;
@@ -25,5 +18,5 @@ export function useComparison(): { view: CompareView; comparison: Comparison | n
     return A && B && loadComparison(repository, { A, B }, basis, energyUnit);
   }, [repository, foodIds.A, foodIds.B, basis, energyUnit]);
 
-  return { view, comparison: useCatalogQuery(runQuery).data ?? null };
+  return useCatalogQuery(runQuery);
 }

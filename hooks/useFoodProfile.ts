@@ -9,9 +9,9 @@ import { useCatalogQuery } from './useCatalogQuery';
 /** Loads a food and records the view. Gives undefined while loading, and null for an unknown id. */
 export function useFoodProfile(foodId: string): FoodProfile | null | undefined {
   const { repository } = useCatalog();
-  const food = useCatalogQuery(
-    useCallback(() => repository.get(foodId), [repository, foodId])
-  ).data;
+  const runQuery = useCallback(() => repository.get(foodId), [repository, foodId]);
+  const { data, isPending } = useCatalogQuery(runQuery);
+  const food = isPending ? undefined : data;
   useEffect(() => {
     if (food) recordFoodView(food.id);
   }, [food]);

@@ -8,7 +8,7 @@ import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import { verifyCatalog } from '@/lib/state/startupStore';
 
 import { useCatalog } from './useCatalog';
-import { useCatalogQuery } from './useCatalogQuery';
+import { useCatalogQuery, type QueryState } from './useCatalogQuery';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_MS = 150;
@@ -19,7 +19,7 @@ export interface SearchResults {
   getMacros(food: Food): CompositionPart[];
 }
 
-export function useSearchResults(criteria: SearchCriteria): SearchResults | undefined {
+export function useSearchResults(criteria: SearchCriteria): QueryState<SearchResults> {
   const { repository } = useCatalog();
   const { groups, tableIds } = criteria;
   const query = useDebouncedValue(criteria.query.trim(), DEBOUNCE_MS);
@@ -39,5 +39,5 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults | unde
     return { matches, getMacros };
   }, [repository, query, groups, tableIds]);
 
-  return useCatalogQuery(runQuery).data;
+  return useCatalogQuery(runQuery);
 }

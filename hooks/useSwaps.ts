@@ -9,10 +9,7 @@ import { useCatalogQuery } from './useCatalogQuery';
 /** Gives undefined until the swaps for this `goal` have loaded. */
 export function useSwaps(food: Food, goal: SwapGoal): Swap[] | undefined {
   const { repository } = useCatalog();
-  const runQuery = useCallback(
-    async () => ({ goal, swaps: await loadSwaps(repository, food, goal) }),
-    [repository, food, goal]
-  );
-  const result = useCatalogQuery(runQuery).data;
-  return result?.goal === goal ? result.swaps : undefined;
+  const runQuery = useCallback(() => loadSwaps(repository, food, goal), [repository, food, goal]);
+  const { data, isPending } = useCatalogQuery(runQuery);
+  return isPending ? undefined : data;
 }

@@ -1,6 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { launchAndAcceptDisclaimer } from './launchApp';
+import { createDeferred } from './createDeferred';
+import { createSpyableProviders } from './createSpyableProviders';
+import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
 
 describe('Compare', () => {
   it('hides a 5% difference and keeps a 50% one under the significance filter', async () => {
@@ -23,5 +25,27 @@ describe('Compare', () => {
     await userEvent.press(await screen.findByText('Open Compare'));
 
     expect(await screen.findByLabelText('Food A: Tuna, canned')).toBeOnTheScreen();
+  });
+
+  it('disables the exports until the rows match the view', async () => {
+    const { providers, repository } = await createSpyableProviders();
+    await launchAndAcceptDisclaimer({ providers, url: 'pith://compare?a=sample-1&b=sample-3' });
+    await screen.findByTestId('nutrient-row-calcium');
+    const slowResponse = createDeferred();
+    const { get: getFood } = repository;
+    jest
+      .spyOn(repository, 'get')
+      .mockImplementation((id) => slowResponse.promise.then(() => getFood(id)));
+
+    await pressControl('Swap foods');
+    expect(screen.getByTestId('export-csv')).toBeDisabled();
+
+    await act(async () => slowResponse.resolve());
+    await waitFor(() => expect(screen.getByTestId('export-csv')).toBeEnabled());
+  });
+
+  it('names an invalid link parameter', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://compare?a=sample-1&b=sample-3&basis=wet' });
+    expect(await screen.findByText(/Not applied.*“basis=wet”/)).toBeOnTheScreen();
   });
 });

@@ -34,4 +34,9 @@ describe('Search', () => {
     expect(screen.getByLabelText(/^Kale, raw/)).toBeOnTheScreen();
     expect(screen.queryAllByLabelText(/^Spinach/)).toHaveLength(0);
   });
+
+  it('names an invalid link parameter', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://search?q=kale&groups=vegetable,candy' });
+    expect(await screen.findByText(/Not applied.*“groups=candy”/)).toBeOnTheScreen();
+  });
 });

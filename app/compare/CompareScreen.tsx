@@ -1,91 +1,31 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useCatalog } from '@/hooks/useCatalog';
-import { useComparison } from '@/hooks/useComparison';
-import { useSetting } from '@/hooks/useSetting';
-import { BasisToggle } from '@/lib/components/common/BasisToggle';
-import { ComparisonBody } from '@/lib/components/compare/ComparisonBody';
-import type { SlotContent } from '@/lib/components/compare/SlotCard';
-import { SlotPair } from '@/lib/components/compare/SlotPair';
+import { useAddressParams } from '@/hooks/useAddressParams';
+import { useIncomingLink } from '@/hooks/useLinkParams';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
-import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
-import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
-import { COMPARE_BASES, getOtherSlot, SLOTS, type Slot } from '@/lib/nutrition/compare/compareView';
-import { setSlotFood, swapSlots, updateCompareView } from '@/lib/state/compareStore';
-import { useLayout } from '@/lib/theme/useLayout';
+import { formatCompareParams } from '@/lib/nutrition/compare/compareView';
+import { applyCompareParams, updateCompareView, useCompareStore } from '@/lib/state/compareStore';
 
-import { ComparisonExports } from './ComparisonExports';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { FoodPicker } from '../search/FoodPicker';
+import { COMPARE_SUBTITLE, CompareContent } from './CompareContent';
 
-const SIDE_BY_SIDE_WIDTH = 1000;
-
+/** The tab, whose view is stored. */
 export function CompareScreen(): ReactNode {
-  const { findFood, getSourceLabel } = useCatalog();
-  const { openFood } = useAppNavigation();
-  const { view, comparison } = useComparison();
-  const energyUnit = useSetting('energyUnit');
-  const { width, fontScale } = useLayout();
-  const [pickedSlot, setPickedSlot] = useState<Slot | null>(null);
-  const isSideBySide = comparison !== null && width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  const view = useCompareStore();
+  useIncomingLink(applyCompareParams);
+  useAddressParams(formatCompareParams(view));
 
-  function getSlotContent(foodId: string | null): SlotContent {
-    const food = foodId === null ? undefined : findFood(foodId);
-    return {
-      food,
-      sourceLabel: food ? getSourceLabel(food) : null,
-      isUnavailable: foodId !== null && !food,
-    };
-  }
-
-  const slots = { A: getSlotContent(view.foodIds.A), B: getSlotContent(view.foodIds.B) };
-  const emptySlots = SLOTS.filter((slot) => !slots[slot].food);
   return (
     <ScreenFrame>
-      <ScrollColumn maxWidth={isSideBySide ? SIDE_BY_SIDE_WIDTH : undefined}>
-        <TabTitle title="Compare" subtitle="Two foods, nutrient by nutrient">
-          <ComparisonExports comparison={comparison} significantOnly={view.significantOnly} />
-        </TabTitle>
-        <SlotPair slots={slots} basis={view.basis} onPick={setPickedSlot} onSwap={swapSlots} />
-        {emptySlots.length > 0 ? (
-          <StatusMessage
-            icon="git-compare-outline"
-            title={emptySlots.length === 1 ? 'Pick a second food' : 'Pick two foods'}
-            message="Search for one here, or press and hold any row in Rankings."
-            actions={[
-              {
-                label: `Choose food ${emptySlots[0]}`,
-                onPress: () => setPickedSlot(emptySlots[0]),
-              },
-            ]}
-          />
-        ) : (
-          <BasisToggle
-            bases={COMPARE_BASES}
-            value={view.basis}
-            energyUnit={energyUnit}
-            onChange={(basis) => updateCompareView({ basis })}
-          />
+      <CompareContent
+        view={view}
+        onChange={updateCompareView}
+        renderHeader={(exportButtons) => (
+          <TabTitle title="Compare" subtitle={COMPARE_SUBTITLE}>
+            {exportButtons}
+          </TabTitle>
         )}
-        {comparison && (
-          <ComparisonBody
-            comparison={comparison}
-            significantOnly={view.significantOnly}
-            isSideBySide={isSideBySide}
-            onOpenFood={openFood}
-            onChangeSignificantOnly={(significantOnly) => updateCompareView({ significantOnly })}
-          />
-        )}
-      </ScrollColumn>
-      {pickedSlot && (
-        <FoodPicker
-          title={`Food ${pickedSlot}`}
-          disabledFoodId={view.foodIds[getOtherSlot(pickedSlot)]}
-          onSelect={(foodId) => setSlotFood(pickedSlot, foodId)}
-          onClose={() => setPickedSlot(null)}
-        />
-      )}
+      />
     </ScreenFrame>
   );
 }

@@ -12,9 +12,10 @@ import { HandoutSheet } from '../sheets/HandoutSheet';
 interface Props {
   comparison: Comparison | null;
   significantOnly: boolean;
+  isPending: boolean;
 }
 
-export function ComparisonExports({ comparison, significantOnly }: Props): ReactNode {
+export function ComparisonExports({ comparison, significantOnly, isPending }: Props): ReactNode {
   const csvFormat = useSetting('csvFormat');
   const shareFile = useShareFile();
   const [isSharingPdf, setIsSharingPdf] = useState(false);
@@ -22,6 +23,7 @@ export function ComparisonExports({ comparison, significantOnly }: Props): React
   return (
     <>
       <ExportButtons
+        disabled={isPending}
         onSharePdf={() => setIsSharingPdf(true)}
         onExportCsv={() =>
           shareFile(createComparisonCsv(comparison, significantOnly, csvFormat, new Date()))

@@ -16,6 +16,7 @@ import { createFoodHandoutContent } from '@/lib/export/handouts/foodHandout';
 import type { NutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile, Serving } from '@/lib/nutrition/food';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
+import { createCompareView } from '@/lib/state/compareStore';
 import { updateRankingView, useRankingStore } from '@/lib/state/rankingStore';
 import { showToast } from '@/lib/state/toastStore';
 
@@ -32,7 +33,7 @@ interface Props {
 
 export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
   const { tables } = useCatalog();
-  const { openRanking, openComparison } = useAppNavigation();
+  const { openRanking, pushComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
   const { portion, rows, standouts } = useFoodDetail(food);
   const [sheet, setSheet] = useState<'compare' | 'swaps' | 'handout' | null>(null);
@@ -89,7 +90,7 @@ export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
         <FoodPicker
           title="Compare with…"
           disabledFoodId={food.id}
-          onSelect={(otherId) => openComparison(food.id, otherId)}
+          onSelect={(otherId) => pushComparison(createCompareView(food.id, otherId))}
           onClose={() => setSheet(null)}
         />
       )}

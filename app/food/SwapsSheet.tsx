@@ -16,6 +16,7 @@ import type { Swap, SwapGoal } from '@/lib/nutrition/detail/swaps';
 import type { FoodProfile } from '@/lib/nutrition/food';
 import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import { formatQuantity, getFoodQuantity } from '@/lib/nutrition/quantity';
+import { createCompareView } from '@/lib/state/compareStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -36,7 +37,7 @@ interface Props {
 
 export function SwapsSheet({ food, onClose }: Props): ReactNode {
   const { nutrients, getSourceLabel } = useCatalog();
-  const { openComparison } = useAppNavigation();
+  const { pushComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
   const [goal, setGoal] = useState<SwapGoal>({ nutrientId: 'sodium', direction: 'less' });
   const swaps = useSwaps(food, goal);
@@ -49,10 +50,7 @@ export function SwapsSheet({ food, onClose }: Props): ReactNode {
       nutrient={nutrient}
       sourceLabel={getSourceLabel(swap.food)}
       energyUnit={energyUnit}
-      onPress={() => {
-        onClose();
-        openComparison(food.id, swap.food.id);
-      }}
+      onPress={() => pushComparison(createCompareView(food.id, swap.food.id))}
     />
   );
 

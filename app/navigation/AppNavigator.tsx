@@ -13,6 +13,7 @@ import { NotFoundScreen } from './NotFoundScreen';
 import type { StackParamList } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { TabNavigator } from './TabNavigator';
+import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
 
@@ -37,6 +38,7 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Food" component={FoodScreen} />
+        <Stack.Screen name="Comparison" component={PushedCompareScreen} />
         {/* A back swipe from anywhere would compete with the sliders. */}
         <Stack.Screen
           name="Formula"

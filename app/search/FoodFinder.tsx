@@ -7,6 +7,7 @@ import { useSearchResults } from '@/hooks/useSearchResults';
 import { GroupChips } from '@/lib/components/common/GroupChips';
 import { TableChips } from '@/lib/components/common/TableChips';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
+import { PendingContent } from '@/lib/components/ui/PendingContent';
 import { SearchField } from '@/lib/components/ui/SearchField';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -31,7 +32,7 @@ export function FoodFinder({
   ...listProps
 }: Props): ReactNode {
   const { tables } = useCatalog();
-  const results = useSearchResults(criteria);
+  const { data: results, isPending } = useSearchResults(criteria);
   const personalItems = usePersonalFoods(criteria);
   const changeCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => onChange((current) => ({ ...current, ...changes })),
@@ -58,13 +59,15 @@ export function FoodFinder({
         </ChipRow>
       </View>
       {results && (
-        <FoodList
-          results={results}
-          personalItems={personalItems}
-          isFiltered={criteria.groups.length + criteria.tableIds.length > 0}
-          onChange={changeCriteria}
-          {...listProps}
-        />
+        <PendingContent isPending={isPending} style={layoutStyles.fill}>
+          <FoodList
+            results={results}
+            personalItems={personalItems}
+            isFiltered={criteria.groups.length + criteria.tableIds.length > 0}
+            onChange={changeCriteria}
+            {...listProps}
+          />
+        </PendingContent>
       )}
     </>
   );

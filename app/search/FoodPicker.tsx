@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { EMPTY_CRITERIA } from '@/lib/search/searchCriteria';
@@ -9,19 +9,13 @@ interface Props {
   title: string;
   /** The food on the other side of the comparison. */
   disabledFoodId: string | null;
+  /** The picker stays open, so that Back can return to it from a screen that this pushes. */
   onSelect: (foodId: string) => void;
   onClose: () => void;
 }
 
 export function FoodPicker({ title, disabledFoodId, onSelect, onClose }: Props): ReactNode {
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
-  const selectFood = useCallback(
-    (foodId: string) => {
-      onClose();
-      onSelect(foodId);
-    },
-    [onClose, onSelect]
-  );
   return (
     <BottomSheet title={title} hasOwnList onClose={onClose}>
       <FoodFinder
@@ -29,7 +23,7 @@ export function FoodPicker({ title, disabledFoodId, onSelect, onClose }: Props):
         criteria={criteria}
         disabledFoodId={disabledFoodId}
         onChange={setCriteria}
-        onSelect={selectFood}
+        onSelect={onSelect}
       />
     </BottomSheet>
   );

@@ -1,10 +1,9 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { useLinkParams, useMirroredParams } from '@/hooks/useLinkParams';
+import { useLinkedView } from '@/hooks/useLinkedView';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
-import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { formatSearchParams, parseSearchParams } from '@/lib/search/searchCriteria';
 
@@ -14,11 +13,9 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 export function SearchScreen(): ReactNode {
   const { repository, tables } = useCatalog();
   const { openFood } = useAppNavigation();
-  const initialParams = useLinkParams();
-  const [criteria, setCriteria] = useState(() => parseSearchParams(initialParams, tables));
-  useMirroredParams(
-    useMemo(() => formatSearchParams(criteria), [criteria]),
-    useCallback((params: LinkParams) => setCriteria(parseSearchParams(params, tables)), [tables])
+  const [criteria, setCriteria] = useLinkedView(
+    (params) => parseSearchParams(params, tables),
+    formatSearchParams
   );
 
   const subtitle = `${formatCount(repository.listFoods().length, 'food')}, with values per 100 g`;

@@ -19,7 +19,7 @@ interface Props {
 
 export function HandoutSheet({ content, onClose }: Props): ReactNode {
   const { tables } = useCatalog();
-  const { runAction, error } = useFormAction(EXPORT_FAILURE_MESSAGE);
+  const { runAction, isRunning, error } = useFormAction(EXPORT_FAILURE_MESSAGE);
   const [text, setText] = useState({ title: '', note: '' });
   const [sharedText, setSharedText] = useState(text);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
@@ -37,6 +37,7 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
       footer={
         <ActionButton
           label="Create PDF"
+          isBusy={isRunning}
           icon="document-text-outline"
           onPress={() => runAction(shareHandout)}
         />

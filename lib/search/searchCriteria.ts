@@ -1,5 +1,6 @@
 import { FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
-import { omitEmptyParams, parseOptionList, type LinkParams } from '@/lib/nutrition/linkParams';
+import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
+import { readLink } from '@/lib/nutrition/readLink';
 import type { TableDetails } from '@/lib/nutrition/table';
 
 /** An empty list does not filter. */
@@ -18,13 +19,11 @@ export function formatSearchParams({ query, groups, tableIds }: SearchCriteria):
 export function parseSearchParams(
   params: LinkParams,
   tables: readonly TableDetails[]
-): SearchCriteria {
-  return {
-    query: params.q ?? '',
-    groups: parseOptionList(params.groups, FOOD_GROUPS),
-    tableIds: parseOptionList(
-      params.tables,
-      tables.map((table) => table.id)
-    ),
-  };
+): { view: SearchCriteria; ignoredParams: string[] } {
+  const tableIds = tables.map((table) => table.id);
+  return readLink(params, (link) => ({
+    query: link.readValue('q', String) ?? '',
+    groups: link.readOptionList('groups', FOOD_GROUPS),
+    tableIds: link.readOptionList('tables', tableIds),
+  }));
 }

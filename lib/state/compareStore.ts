@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import type { Basis } from '@/lib/nutrition/basis';
 import {
   formatCompareParams,
+  parseCompareLink,
   parseCompareParams,
   SLOTS,
   type CompareView,
@@ -14,8 +16,21 @@ import { getSetting } from '@/lib/user/userData';
 import { selectCatalog, useServicesStore } from './services';
 import { saveSetting, useUserDataStore } from './userDataStore';
 
+function getDefaultBasis(): Basis {
+  return getSetting(useUserDataStore.getState(), 'defaultBasis');
+}
+
 function parseView(params: LinkParams): CompareView {
-  return parseCompareParams(params, getSetting(useUserDataStore.getState(), 'defaultBasis'));
+  return parseCompareParams(params, getDefaultBasis());
+}
+
+export function readCompareLink(params: LinkParams): ReturnType<typeof parseCompareLink> {
+  return parseCompareLink(params, getDefaultBasis());
+}
+
+/** Returns a new view of two foods on the default basis. The store is unchanged. */
+export function createCompareView(foodAId: string, foodBId: string): CompareView {
+  return parseView({ a: foodAId, b: foodBId });
 }
 
 export const useCompareStore = create<CompareView>(() => parseView({}));
@@ -36,17 +51,11 @@ export function updateCompareView(changes: Partial<CompareView>): void {
   if (!shallow(params, previousParams)) saveSetting('compareView', params);
 }
 
-export function applyCompareParams(params: LinkParams): void {
-  updateCompareView(parseView(params));
-}
-
-export function setSlotFood(slot: Slot, foodId: string): void {
-  updateCompareView({ foodIds: { ...useCompareStore.getState().foodIds, [slot]: foodId } });
-}
-
-export function swapSlots(): void {
-  const { foodIds } = useCompareStore.getState();
-  updateCompareView({ foodIds: { A: foodIds.B, B: foodIds.A } });
+/** Returns the parameters that were not applied. */
+export function applyCompareParams(params: LinkParams): string[] {
+  const { view, ignoredParams } = readCompareLink(params);
+  updateCompareView(view);
+  return ignoredParams;
 }
 
 /** Fills slot A, else fills or replaces slot B. A food that is already in a slot stays there. */
@@ -57,6 +66,6 @@ export function addToComparison(foodId: string): { slot: Slot; wasPresent: boole
 
   const { findFood } = selectCatalog(useServicesStore.getState());
   const slot = foodIds.A !== null && findFood(foodIds.A) ? 'B' : 'A';
-  setSlotFood(slot, foodId);
+  updateCompareView({ foodIds: { ...foodIds, [slot]: foodId } });
   return { slot, wasPresent: false };
 }

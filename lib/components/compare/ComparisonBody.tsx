@@ -11,6 +11,7 @@ import { DifferenceSummary } from './DifferenceSummary';
 import { RadarPanel } from './RadarPanel';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { PendingContent } from '../ui/PendingContent';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -57,7 +58,9 @@ export function ComparisonBody({
           />
         </Panel>
         {tableComparison && (
-          <ComparisonTable comparison={tableComparison} significantOnly={significantOnly} />
+          <PendingContent isPending={tableComparison !== comparison} style={layoutStyles.stack}>
+            <ComparisonTable comparison={tableComparison} significantOnly={significantOnly} />
+          </PendingContent>
         )}
       </View>
     </View>

@@ -1,12 +1,6 @@
 import type { Basis } from '../basis';
-import {
-  formatFlag,
-  omitEmptyParams,
-  parseFlag,
-  parseId,
-  parseOption,
-  type LinkParams,
-} from '../linkParams';
+import { formatFlag, omitEmptyParams, parseId, type LinkParams } from '../linkParams';
+import { readLink } from '../readLink';
 
 export const COMPARE_BASES = ['eaten', 'dry', 'serving'] as const;
 export type CompareBasis = (typeof COMPARE_BASES)[number];
@@ -38,12 +32,24 @@ export function formatCompareParams(view: CompareView): Record<string, string> {
 }
 
 /** Builds a whole view. A missing or invalid parameter takes its default. */
+export function parseCompareLink(
+  params: LinkParams,
+  defaultBasis: Basis
+): { view: CompareView; ignoredParams: string[] } {
+  return readLink(params, (link) => {
+    const foodAId = link.readValue('a', parseId);
+    const foodBId = link.readValue('b', (text) =>
+      parseId(text) === foodAId ? undefined : parseId(text)
+    );
+    return {
+      foodIds: { A: foodAId || null, B: foodBId || null },
+      basis: link.readOption('basis', COMPARE_BASES) ?? getCompareBasis(defaultBasis),
+      significantOnly: link.readFlag('significant'),
+    };
+  });
+}
+
+/** Parses a stored view, whose invalid values need no notice. */
 export function parseCompareParams(params: LinkParams, defaultBasis: Basis): CompareView {
-  const foodAId = parseId(params.a) || null;
-  const foodBId = parseId(params.b) || null;
-  return {
-    foodIds: { A: foodAId, B: foodBId === foodAId ? null : foodBId },
-    basis: parseOption(params.basis, COMPARE_BASES) ?? getCompareBasis(defaultBasis),
-    significantOnly: parseFlag(params.significant),
-  };
+  return parseCompareLink(params, defaultBasis).view;
 }

@@ -1,16 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormAction } from '@/hooks/useAsyncAction';
 import { useCatalog } from '@/hooks/useCatalog';
 import { EXPORT_FAILURE_MESSAGE } from '@/hooks/useShareFile';
+import { CheckboxRow } from '@/lib/components/common/CheckboxRow';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
+import { AppText } from '@/lib/components/ui/AppText';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
-import { Caption } from '@/lib/components/ui/Caption';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { TextButton } from '@/lib/components/ui/TextButton';
 import { TextField } from '@/lib/components/ui/TextField';
-import { createHandout, type HandoutContent } from '@/lib/export/handouts/handout';
+import { toggleItem } from '@/lib/components/ui/toggleItem';
+import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { createHandout, type HandoutContent, type HandoutRow } from '@/lib/export/handouts/handout';
 import { shareFile } from '@/lib/export/shareFile';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 interface Props {
   content: HandoutContent;
@@ -22,27 +28,31 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
   const { runAction, isRunning, error } = useFormAction(EXPORT_FAILURE_MESSAGE);
   const [text, setText] = useState({ title: '', note: '' });
   const [sharedText, setSharedText] = useState(text);
+  const [excludedRowIds, setExcludedRowIds] = useState<readonly string[]>([]);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasUnsharedText = text !== sharedText && text.title + text.note !== '';
+  const { rows = [] } = content;
+  const includedCount = rows.filter((row) => !excludedRowIds.includes(row.id)).length;
+  const includesAll = includedCount === rows.length;
 
   async function shareHandout(): Promise<void> {
-    await shareFile(createHandout(content, text, tables, new Date()));
+    await shareFile(createHandout(content, { ...text, excludedRowIds }, tables, new Date()));
     setSharedText(text);
   }
 
-  return (
-    <BottomSheet
-      title="Share as PDF"
-      onClose={hasUnsharedText ? () => setIsConfirmingClose(true) : onClose}
-      footer={
-        <ActionButton
-          label="Create PDF"
-          isBusy={isRunning}
-          icon="document-text-outline"
-          onPress={() => runAction(shareHandout)}
-        />
-      }
-    >
+  const renderRow = useCallback(
+    ({ id, ...row }: HandoutRow) => (
+      <CheckboxRow
+        {...row}
+        isChecked={!excludedRowIds.includes(id)}
+        onPress={() => setExcludedRowIds((ids) => toggleItem(ids, id))}
+      />
+    ),
+    [excludedRowIds]
+  );
+
+  const header = (
+    <View style={layoutStyles.tightStack}>
       <TextField
         label="Title (optional)"
         placeholder={content.defaultTitle}
@@ -55,10 +65,40 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
         value={text.note}
         onChangeText={(note) => setText({ ...text, note })}
       />
-      <Caption>
-        The handout also carries the basis, the date, the data credit and the disclaimer.
-      </Caption>
-      <ErrorText message={error} />
+      {rows.length > 0 && (
+        <View style={layoutStyles.spread}>
+          <AppText
+            variant="bodyStrong"
+            headingLevel={2}
+          >{`Rows to include: ${includedCount} of ${rows.length}`}</AppText>
+          <TextButton
+            text={includesAll ? 'Untick all' : 'Tick all'}
+            onPress={() => setExcludedRowIds(includesAll ? rows.map((row) => row.id) : [])}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <BottomSheet
+      title="Share as PDF"
+      hasOwnList
+      onClose={hasUnsharedText ? () => setIsConfirmingClose(true) : onClose}
+      footer={
+        <>
+          <ErrorText message={error} />
+          <ActionButton
+            label="Create PDF"
+            icon="document-text-outline"
+            isBusy={isRunning}
+            disabled={includedCount === 0 && !includesAll}
+            onPress={() => runAction(shareHandout)}
+          />
+        </>
+      }
+    >
+      <VirtualList items={rows} renderItem={renderRow} header={header} />
       {isConfirmingClose && (
         <ConfirmDialog
           title="Discard your text?"

@@ -7,23 +7,36 @@ import type { ExportFile } from '../exportFile';
 import { HANDOUT_STYLES } from './handoutStyles';
 import { html, type Markup } from './markup';
 
+/** A row that the user can leave out, as the sheet lists it. */
+export interface HandoutRow {
+  id: string;
+  title: string;
+  detail?: string;
+  value?: string;
+}
+
+export type IsRowIncluded = (rowId: string) => boolean;
+
 /** The part of a handout that depends on what is shared. */
 export interface HandoutContent {
   defaultTitle: string;
   basisText: string;
   /** The foods shown, whose tables are credited. */
   foods: readonly Food[];
-  body: Markup;
+  rows?: readonly HandoutRow[];
+  body?: Markup;
+  renderBody?(isIncluded: IsRowIncluded): Markup;
 }
 
 /** The user's own text. Either may be empty. */
 export interface HandoutText {
   title: string;
   note: string;
+  excludedRowIds?: readonly string[];
 }
 
 export function createHandout(
-  { defaultTitle, basisText, foods, body }: HandoutContent,
+  { defaultTitle, basisText, foods, body: fixedBody, renderBody }: HandoutContent,
   text: HandoutText,
   tables: readonly TableDetails[],
   date: Date
@@ -37,6 +50,7 @@ export function createHandout(
     month: 'long',
     year: 'numeric',
   });
+  const body = renderBody?.((rowId) => !text.excludedRowIds?.includes(rowId)) ?? fixedBody ?? null;
   const credits = tables
     .filter((table) => foods.some((food) => food.tableId === table.id))
     .map((table) => html`<p>Data: ${table.shortName} ${table.edition}. ${table.credit}</p>`);

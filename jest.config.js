@@ -1,5 +1,12 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
+
+// The sheet library runs unmocked, so Babel must compile its worklets.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@gorhom|')
+);
 
 const createPhoneProject = (platform) => ({
   displayName: platform,
@@ -8,7 +15,9 @@ const createPhoneProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/native/setUpLibraryMocks.ts'],
-  moduleNameMapper,
+  transformIgnorePatterns,
+  // Metro resolves the package's `react-native` field, which Jest ignores.
+  moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   modulePathIgnorePatterns,
 });
 

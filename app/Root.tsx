@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { useStartup } from '@/hooks/useStartup';
 import { ICON_FONT_ASSETS } from '@/lib/components/ui/Icon';
-import { ModalHost } from '@/lib/components/ui/ModalHost';
+import { OverlayHost } from '@/lib/components/ui/overlay/OverlayHost';
 import { RecoveryBoundary } from '@/lib/components/ui/RecoveryBoundary';
 import { usePreferencesStore } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
@@ -37,9 +37,9 @@ export function Root({ providers }: { providers: ServiceProviders }): ReactNode 
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider isDark={(themeChoice === 'system' ? systemScheme : themeChoice) !== 'light'}>
           <RecoveryBoundary>
-            <ModalHost>
+            <OverlayHost>
               <StartupGate />
-            </ModalHost>
+            </OverlayHost>
           </RecoveryBoundary>
           <ToastHost />
         </ThemeProvider>

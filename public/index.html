@@ -31,6 +31,9 @@
         outline: 2px solid #8b5cf6;
         outline-offset: -2px;
       }
+      [role='dialog']:focus-visible {
+        outline: none;
+      }
       @media (prefers-color-scheme: light) {
         body {
           background: #f6f7fb;

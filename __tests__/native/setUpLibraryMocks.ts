@@ -21,3 +21,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => rowLayout,
   };
 });
+
+// Testing Library recognises a switch only by the name and `value` prop of its iOS view.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  default: (props: { on: boolean }) =>
+    jest.requireActual('react').createElement('RCTSwitch', { ...props, value: props.on }),
+  Commands: { setNativeValue: jest.fn() },
+}));
+
+// The test renderer's views have no native tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -11,7 +11,7 @@ import { useTheme } from '@/lib/theme/themeContext';
 import { linking } from './linking';
 import { NotFoundScreen } from './NotFoundScreen';
 import type { StackParamList } from './routes';
-import { renderScreenBoundary } from './ScreenBoundary';
+import { renderStackScreenLayout } from './StackScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
@@ -33,7 +33,7 @@ export function AppNavigator(): ReactNode {
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Pith` }}
     >
       <Stack.Navigator
-        screenLayout={renderScreenBoundary}
+        screenLayout={renderStackScreenLayout}
         screenOptions={{ headerShown: false, animation }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

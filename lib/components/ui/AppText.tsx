@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -11,6 +11,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   headingLevel?: 1 | 2;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -8,7 +8,8 @@ import { radius, spacing } from '@/lib/theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
-import { ModalLayer } from './ModalLayer';
+import { Overlay } from './overlay/Overlay';
+import { OverlayTitle } from './overlay/OverlayTitle';
 
 interface Props {
   title: string;
@@ -29,29 +30,25 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactNode {
   const styles = useStyles();
-  // iOS hangs if a modal and its parent modal close together, so there the dialog closes first.
-  const [isDismissing, setIsDismissing] = useState(false);
-  const confirmAction = Platform.OS === 'ios' ? () => setIsDismissing(true) : onConfirm;
   return (
-    <ModalLayer
-      label={title}
-      visible={!isDismissing}
-      onDismiss={isDismissing ? onConfirm : undefined}
-      onRequestClose={onCancel}
-    >
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+    <Overlay label={title} onRequestClose={onCancel}>
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={onCancel}
+        style={styles.dialog}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText variant="heading" tone="strong" headingLevel={1}>
-            {title}
-          </AppText>
+          <OverlayTitle title={title} />
           <AppText>{message}</AppText>
           <ButtonRow>
             <ActionButton emphasis="outlined" label={cancelLabel} onPress={onCancel} />
-            <ActionButton emphasis="danger" label={confirmLabel} onPress={confirmAction} />
+            <ActionButton emphasis="danger" label={confirmLabel} onPress={onConfirm} />
           </ButtonRow>
         </ScrollView>
       </Dialog>
-    </ModalLayer>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,21 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/lib/theme/themeContext';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { textStyles } from '@/lib/theme/typography';
+
+import { SheetTextInput } from './keyboard/SheetTextInput';
+import { SheetPhaseContext } from './overlay/sheetContext';
+import { useImmediateValue } from './overlay/useImmediateValue';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -19,15 +31,34 @@ export function InputBox({
   suffix,
   onFocus,
   onBlur,
+  value,
+  onChangeText,
+  autoFocus,
+  ref,
   ...inputProps
 }: InputBoxProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, changeText] = useImmediateValue(value, onChangeText);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // A field in a sheet takes the focus once the sheet is in view.
+  const sheetPhase = useContext(SheetPhaseContext);
+  useEffect(() => {
+    if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
+
+  const Input = sheetPhase ? SheetTextInput : TextInput;
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       {prefix}
-      <TextInput
+      <Input
+        ref={inputRef}
+        value={text}
+        onChangeText={changeText}
+        autoFocus={autoFocus && !sheetPhase}
         aria-label={label}
         placeholderTextColor={theme.text.muted}
         cursorColor={theme.accentFill}

@@ -1,9 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { CONTENT_WIDTH } from '@/lib/theme/tokens';
+
+import { revealFocusedInput } from './keyboard/revealFocusedInput';
+import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
 
 interface Props {
   maxWidth?: number;
@@ -12,23 +15,20 @@ interface Props {
   children: ReactNode;
 }
 
-/** A screen's scrolling content, centred and kept above the keyboard. */
+/** A screen's scrolling content, in the centred column. */
 export function ScrollColumn({ maxWidth = CONTENT_WIDTH, tabIndex, children }: Props): ReactNode {
-  const { fill, column, stack, scrollEnd } = layoutStyles;
+  const { column, stack, scrollEnd } = layoutStyles;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
-    // iOS adjusts the scroll view's insets. An edge-to-edge Android window is not resized.
-    <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={fill}>
-      <ScrollView
-        ref={scrollRef}
-        tabIndex={tabIndex}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, stack, scrollEnd, { maxWidth }]}
-      >
-        {children}
-      </ScrollView>
-    </KeyboardAvoidingView>
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={tabIndex}
+      onLayout={() => revealFocusedInput(scrollRef.current)}
+      contentContainerStyle={[column, stack, scrollEnd, { maxWidth }]}
+      {...SCROLL_KEYBOARD_PROPS}
+    >
+      {children}
+    </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -11,6 +12,8 @@ import {
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
 import { getKeyProps } from './getKeyProps';
+import { setLastPressedControl } from './lastPressedControl';
+import { useTapFilter } from './useTapFilter';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   label: string;
@@ -28,6 +31,14 @@ export function Touchable({
   style,
   ...pressableProps
 }: Props): ReactNode {
+  const acceptTap = useTapFilter();
+
+  function handlePress(event?: GestureResponderEvent): void {
+    if (!acceptTap(event)) return;
+    setLastPressedControl(event?.currentTarget ?? null);
+    onPress();
+  }
+
   // A browser presses only buttons with the space key.
   const spaceKeyProps = role === 'button' || disabled ? {} : getKeyProps(' ', onPress);
   return (
@@ -35,7 +46,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.base,
         style,

@@ -1,7 +1,9 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
+  useContext,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -9,11 +11,14 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 
+import { revealFocusedInput } from './keyboard/revealFocusedInput';
+import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
+import { SheetPhaseContext } from './overlay/sheetContext';
 import { RecyclingList } from './RecyclingList';
 
 /**
@@ -32,6 +37,8 @@ interface Props<T> {
   /** Indexes of the items that stay pinned while the rows after them scroll. */
   stickyHeaderIndices?: number[];
   header?: ReactNode;
+  footer?: ReactNode;
+  onScroll?: FlashListProps<T>['onScroll'];
   /** The list returns to its top whenever this value changes. */
   scrollResetKey?: unknown;
   listRef?: RefObject<FlashListRef<T> | null>;
@@ -43,11 +50,14 @@ export function VirtualList<T>({
   items,
   renderItem,
   header,
+  footer,
   scrollResetKey,
   listRef,
   ...listProps
 }: Props<T>): ReactNode {
   const styles = useStyles();
+  const isInSheet = useContext(SheetPhaseContext) !== null;
+  const SheetScrollView = useBottomSheetScrollableCreator();
   const [isMeasured, setIsMeasured] = useState(false);
   const data = useMemo(
     () => (isMeasured ? items : items.slice(0, INITIAL_ITEM_COUNT)),
@@ -71,17 +81,21 @@ export function VirtualList<T>({
 
   return (
     // FlashList 2.0.2 subtracts its own y in its parent from the scroll offset, so y must be 0.
-    <View style={layoutStyles.fill}>
+    <View
+      style={layoutStyles.fill}
+      onLayout={() => revealFocusedInput(ref.current?.getNativeScrollRef())}
+    >
       <RecyclingList
         ref={ref}
         data={data}
         onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
         renderItem={renderColumnItem}
         ListHeaderComponent={<View style={layoutStyles.column}>{header}</View>}
+        ListFooterComponent={footer ? <View style={layoutStyles.column}>{footer}</View> : null}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
+        renderScrollComponent={isInSheet ? SheetScrollView : undefined}
         contentContainerStyle={layoutStyles.scrollEnd}
+        {...SCROLL_KEYBOARD_PROPS}
         {...listProps}
       />
     </View>

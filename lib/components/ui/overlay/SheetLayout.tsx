@@ -1,0 +1,99 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useContext, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { getCoveredProps } from './getCoveredProps';
+import { IsClosingContext } from './overlayContext';
+import { OverlayTitle } from './OverlayTitle';
+import { SheetPhaseContext } from './sheetContext';
+import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
+import { FooterBar } from '../FooterBar';
+import { IconButton } from '../IconButton';
+import { revealFocusedInput } from '../keyboard/revealFocusedInput';
+import { SCROLL_KEYBOARD_PROPS } from '../keyboard/scrollKeyboardProps';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Takes the full height and leaves scrolling to a `VirtualList` among the children. */
+  hasOwnList?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  return (
+    <View style={styles.header}>
+      <OverlayTitle title={title} isInView={useContext(SheetPhaseContext) === 'open'} />
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+/** A header and a footer around scrolling content, in a sheet that is as high as the three. */
+export function SheetLayout({
+  title,
+  onClose,
+  hasOwnList,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useLayout().height;
+  const isClosing = useContext(IsClosingContext);
+  const scrollRef = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const fittedHeight = Math.ceil(SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight);
+
+  return (
+    <SheetFrame height={hasOwnList ? '100%' : fittedHeight} onClose={onClose}>
+      {/* Until the sheet is measured its height is unbounded, and a list would mount every row. */}
+      <View
+        style={[layoutStyles.fill, { maxHeight: windowHeight }]}
+        {...getCoveredProps(isClosing)}
+      >
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <SheetHeader title={title} onClose={onClose} />
+        </View>
+        {hasOwnList ? (
+          <View style={layoutStyles.fill}>{children}</View>
+        ) : (
+          <BottomSheetScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            onLayout={() => revealFocusedInput(scrollRef.current)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            contentContainerStyle={styles.content}
+            {...SCROLL_KEYBOARD_PROPS}
+          >
+            {children}
+          </BottomSheetScrollView>
+        )}
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {footer && <FooterBar>{footer}</FooterBar>}
+        </View>
+      </View>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...layoutStyles.row,
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
+});

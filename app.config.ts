@@ -43,6 +43,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/mark.png', themeColor: DARK_BACKGROUND },
   plugins: [
+    // An app that is built with Xcode 27 must use the scene life cycle to launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Without the system's scrim, the navigation bar shows the app's own background.
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       {

@@ -6,6 +6,7 @@ import catalogAssetId from '@/assets/catalog/catalog.db';
 import catalogManifest from '@/assets/catalog/manifest.json';
 import { acquireStorage } from '@/lib/catalog/acquireStorage';
 import { createCatalogInstaller } from '@/lib/catalog/catalogInstaller';
+import { deleteExtractedAssets } from '@/lib/catalog/deleteExtractedAssets';
 import type { ServiceProviders } from '@/lib/state/services';
 import { openUserStore } from '@/lib/user/openUserStore';
 
@@ -15,5 +16,6 @@ const providers: ServiceProviders = {
   openUserStore,
 };
 
+deleteExtractedAssets();
 registerRootComponent(() => <Root providers={providers} />);
 registerServiceWorker();

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useStartup } from '@/hooks/useStartup';
+import { TILE_FONT_ASSETS } from '@/lib/components/common/IconTile';
 import { ICON_FONT_ASSETS } from '@/lib/components/ui/Icon';
 import { OverlayHost } from '@/lib/components/ui/overlay/OverlayHost';
 import { RecoveryBoundary } from '@/lib/components/ui/RecoveryBoundary';
@@ -13,6 +14,7 @@ import { usePreferencesStore } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
 import { ThemeProvider } from '@/lib/theme/ThemeProvider';
 import { FONT_ASSETS } from '@/lib/theme/typography';
+import { useNativeColorScheme } from '@/lib/theme/useNativeColorScheme';
 
 import { StartupGate } from './startup/StartupGate';
 import { ToastHost } from './ToastHost';
@@ -21,9 +23,14 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root({ providers }: { providers: ServiceProviders }): ReactNode {
   useStartup(providers);
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const [areFontsLoaded, fontError] = useFonts({
+    ...FONT_ASSETS,
+    ...ICON_FONT_ASSETS,
+    ...TILE_FONT_ASSETS,
+  });
   const arePreferencesLoaded = usePreferencesStore((state) => state.isLoaded);
   const themeChoice = usePreferencesStore((state) => state.themeChoice);
+  useNativeColorScheme(themeChoice);
   const systemScheme = useColorScheme();
   const canRender = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
 

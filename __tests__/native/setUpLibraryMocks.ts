@@ -32,3 +32,9 @@ jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent
 
 // The test renderer's views have no native tags.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// The preset's mock of View lacks the commands with which a press drives Android's ripple.
+jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate: () => {},
+  setPressed: () => {},
+};

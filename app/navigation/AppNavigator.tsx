@@ -16,6 +16,7 @@ import { TabNavigator } from './TabNavigator';
 import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
+import { PrivacyScreen } from '../privacy/PrivacyScreen';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
 if (Platform.OS === 'web') enableScreens();
@@ -47,6 +48,7 @@ export function AppNavigator(): ReactNode {
           component={FormulaScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
       </Stack.Navigator>
     </NavigationContainer>

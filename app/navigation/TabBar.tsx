@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((theme) => ({
   tab: { flex: 1, minHeight: 58, alignItems: 'center', gap: 2 },
   indicator: {
     position: 'absolute',
-    top: -1,
+    top: 0,
     width: 28,
     height: 3,
     borderRadius: radius.pill,

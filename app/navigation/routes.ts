@@ -14,5 +14,6 @@ export type StackParamList = {
   Ranking: LinkParams | undefined;
   Comparison: LinkParams | undefined;
   Formula: { formulaId: string };
+  Privacy: undefined;
   NotFound: undefined;
 };

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { formatCompareParams, type CompareView } from '@/lib/nutrition/compare/compareView';
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { formatViewParams } from '@/lib/nutrition/ranking/viewParams';
-import { updateCompareView } from '@/lib/state/compareStore';
 import { updateRankingView } from '@/lib/state/rankingStore';
 
 import type { StackParamList, TabName } from './routes';
@@ -24,7 +24,7 @@ interface AppNavigation {
   pushRanking: (view: RankingView, foodId?: string) => void;
   /** Opens a comparison above this screen. The tab keeps its own view. */
   pushComparison: (view: CompareView) => void;
-  openComparison: (foodAId: string, foodBId: string) => void;
+  openPrivacyPolicy: () => void;
 }
 
 export function useAppNavigation(): AppNavigation {
@@ -32,10 +32,26 @@ export function useAppNavigation(): AppNavigation {
   return useMemo(() => {
     const openTab = (screen: TabName): void =>
       navigation.navigate('Tabs', { screen }, { pop: true });
+
+    // A control stays pressable while its screen slides away, so a double tap can call these twice.
+    function pushScreen<Name extends keyof StackParamList>(
+      name: Name,
+      params?: StackParamList[Name]
+    ): void {
+      const { routes, index } = (navigation.getParent() ?? navigation).getState();
+      if (routes[index].name === name && shallow(routes[index].params, params)) return;
+      Keyboard.dismiss();
+      navigation.dispatch(StackActions.push(name, params));
+    }
+
+    function goBack(): void {
+      if (navigation.isFocused()) navigation.goBack();
+    }
+
     return {
-      goBack: () => navigation.goBack(),
+      goBack,
       openTab,
-      openFood: (foodId, params) => navigation.push('Food', { ...params, foodId }),
+      openFood: (foodId, params) => pushScreen('Food', { ...params, foodId }),
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
       replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),
       openRanking: (changes) => {
@@ -43,15 +59,9 @@ export function useAppNavigation(): AppNavigation {
         openTab('Rankings');
       },
       pushRanking: (view, foodId) =>
-        navigation.push('Ranking', omitEmptyParams({ ...formatViewParams(view), food: foodId })),
-      pushComparison: (view) => navigation.push('Comparison', formatCompareParams(view)),
-      openComparison: (foodAId, foodBId) => {
-        updateCompareView({ foodIds: { A: foodAId, B: foodBId } });
-        if (Platform.OS !== 'web') return openTab('Compare');
-        // In one step, Compare would replace the browser's history entry for the previous tab.
-        navigation.goBack();
-        setTimeout(() => openTab('Compare'));
-      },
+        pushScreen('Ranking', omitEmptyParams({ ...formatViewParams(view), food: foodId })),
+      pushComparison: (view) => pushScreen('Comparison', formatCompareParams(view)),
+      openPrivacyPolicy: () => pushScreen('Privacy'),
     };
   }, [navigation]);
 }

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -59,6 +60,8 @@ export function ThemeProvider({ isDark, children }: Props): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      {/* React Native styles Android's bar only once, when the activity is created. */}
+      <NavigationBar style={isDark ? 'light' : 'dark'} />
       <PaperThemeProvider theme={paperTheme}>
         <LayoutContext value={layout}>{children}</LayoutContext>
       </PaperThemeProvider>

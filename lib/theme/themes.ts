@@ -13,6 +13,7 @@ export interface Theme {
   outline: string;
   accentFill: string;
   backdrop: string;
+  ripple: string;
   text: Record<Tone, string>;
 }
 
@@ -51,6 +52,7 @@ export const DARK_THEME: Theme = {
   outline: '#374151',
   accentFill: '#8B5CF6',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  ripple: 'rgba(255, 255, 255, 0.14)',
   text: {
     strong: '#FFFFFF',
     body: '#E5E7EB',
@@ -73,6 +75,7 @@ export const LIGHT_THEME: Theme = {
   outline: '#CBD0DA',
   accentFill: '#7C3AED',
   backdrop: 'rgba(15, 20, 25, 0.45)',
+  ripple: 'rgba(15, 20, 25, 0.12)',
   text: {
     strong: '#0F1419',
     body: '#374151',

@@ -14,27 +14,41 @@ export const fontFamilies = {
 };
 
 /** Titles are large already, and five tab labels share one row, so these grow less than the rest. */
-export const MAX_FONT_SCALES = { display: 1.3, title: 1.3, tiny: 1.1 } as const;
+const CAPPED_SIZES = {
+  display: { fontSize: 48, lineHeight: 56, maxScale: 1.3 },
+  title: { fontSize: 30, lineHeight: 36, maxScale: 1.3 },
+  tiny: { fontSize: 11, lineHeight: 14, maxScale: 1.1 },
+};
+
+export type CappedVariant = keyof typeof CAPPED_SIZES;
+
+export function isCappedVariant(variant: TextVariant): variant is CappedVariant {
+  return variant in CAPPED_SIZES;
+}
+
+export function getCappedTextSize(variant: CappedVariant, fontScale: number): TextStyle {
+  const { fontSize, lineHeight, maxScale } = CAPPED_SIZES[variant];
+  const scale = Math.min(fontScale, maxScale);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
 
 function createTextStyle(
   weight: keyof typeof fontFamilies,
   fontSize: number,
-  lineHeight: number,
-  maxScale = Infinity
+  lineHeight: number
 ): TextStyle {
-  const scale = Math.min(MANUAL_FONT_SCALE, maxScale);
   return {
     fontFamily: fontFamilies[weight],
-    fontSize: fontSize * scale,
-    lineHeight: lineHeight * scale,
+    fontSize: fontSize * MANUAL_FONT_SCALE,
+    lineHeight: lineHeight * MANUAL_FONT_SCALE,
   };
 }
 
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const textStyles = StyleSheet.create({
-  display: { ...createTextStyle('bold', 48, 56, MAX_FONT_SCALES.display), letterSpacing: -1.5 },
-  title: { ...createTextStyle('bold', 30, 36, MAX_FONT_SCALES.title), letterSpacing: -0.7 },
+  display: { fontFamily: fontFamilies.bold, letterSpacing: -1.5 },
+  title: { fontFamily: fontFamilies.bold, letterSpacing: -0.7 },
   heading: { ...createTextStyle('semibold', 18, 24), letterSpacing: -0.2 },
   name: { ...createTextStyle('semibold', 16, 21), letterSpacing: -0.2 },
   input: createTextStyle('regular', 16, 21),
@@ -44,7 +58,7 @@ export const textStyles = StyleSheet.create({
   caption: createTextStyle('regular', 12, 17),
   captionStrong: createTextStyle('semibold', 12, 17),
   label: { ...createTextStyle('semibold', 12, 16), letterSpacing: 0.6, textTransform: 'uppercase' },
-  tiny: createTextStyle('semibold', 11, 14, MAX_FONT_SCALES.tiny),
+  tiny: { fontFamily: fontFamilies.semibold },
   largeValue: { ...createTextStyle('bold', 28, 34), ...tabularFigures, letterSpacing: -0.8 },
   value: { ...createTextStyle('bold', 19, 24), ...tabularFigures, letterSpacing: -0.5 },
   cell: { ...createTextStyle('regular', 13, 18), ...tabularFigures, letterSpacing: -0.4 },

@@ -3,9 +3,26 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import type { Tone } from '@/lib/theme/themes';
-import { MAX_FONT_SCALES, textStyles, type TextVariant } from '@/lib/theme/typography';
+import {
+  getCappedTextSize,
+  isCappedVariant,
+  textStyles,
+  type CappedVariant,
+  type TextVariant,
+} from '@/lib/theme/typography';
+import { useLayout } from '@/lib/theme/useLayout';
 
-const maxFontScales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
+/** Scales the text itself, because Android's `maxFontSizeMultiplier` does not cap the line height. */
+function CappedText({
+  variant,
+  style,
+  ...textProps
+}: TextProps & { variant: CappedVariant }): ReactNode {
+  const size = getCappedTextSize(variant, useLayout().fontScale);
+  return (
+    <Text allowFontScaling={false} style={[textStyles[variant], size, style]} {...textProps} />
+  );
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,18 +36,18 @@ export function AppText({
   tone = 'body',
   headingLevel,
   style,
-  ...textProps
+  ...otherProps
 }: AppTextProps): ReactNode {
-  const toneStyles = useToneStyles();
-  return (
-    <Text
-      role={headingLevel && 'heading'}
-      aria-level={headingLevel}
-      maxFontSizeMultiplier={maxFontScales[variant]}
-      style={[textStyles[variant], toneStyles[tone], style]}
-      {...textProps}
-    />
-  );
+  const toneStyle = useToneStyles()[tone];
+  const textProps = {
+    role: headingLevel && 'heading',
+    'aria-level': headingLevel,
+    ...otherProps,
+  } as const;
+  if (isCappedVariant(variant)) {
+    return <CappedText variant={variant} style={[toneStyle, style]} {...textProps} />;
+  }
+  return <Text style={[textStyles[variant], toneStyle, style]} {...textProps} />;
 }
 
 const useToneStyles = createThemedStyles((theme): Record<string, TextStyle> =>

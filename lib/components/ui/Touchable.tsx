@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -9,11 +10,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useTheme } from '@/lib/theme/themeContext';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
 import { getKeyProps } from './getKeyProps';
 import { setLastPressedControl } from './lastPressedControl';
 import { useTapFilter } from './useTapFilter';
+
+const HAS_RIPPLE = Platform.OS === 'android';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   label: string;
@@ -22,7 +26,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
 }
 
-/** The base of every control: labelled, at least 44 high, and visibly pressed. */
+/** The base of every control: labelled, at least `TOUCH_TARGET` high, and visibly pressed. */
 export function Touchable({
   label,
   role = 'button',
@@ -31,6 +35,7 @@ export function Touchable({
   style,
   ...pressableProps
 }: Props): ReactNode {
+  const theme = useTheme();
   const acceptTap = useTapFilter();
 
   function handlePress(event?: GestureResponderEvent): void {
@@ -47,6 +52,7 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       onPress={handlePress}
+      android_ripple={{ color: theme.ripple, foreground: true }}
       style={({ pressed }) => [
         styles.base,
         style,
@@ -60,7 +66,12 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  base: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  base: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    // Clips the ripple to the control's corners.
+    ...(HAS_RIPPLE && { overflow: 'hidden' }),
+  },
+  pressed: { opacity: HAS_RIPPLE ? 1 : 0.8, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.4 },
 });

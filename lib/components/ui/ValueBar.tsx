@@ -1,29 +1,14 @@
-import { memo, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { getBarExtent } from '@/lib/nutrition/barExtent';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { gradients, type Gradient } from '@/lib/theme/themes';
 import { BAR_HEIGHT } from '@/lib/theme/tokens';
 
+import { getGradientStyle } from './getGradientStyle';
 import { useTransitionMs } from './useTransitionMs';
-
-const GradientRect = memo(function GradientRect({ gradient }: { gradient: Gradient }): ReactNode {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height={BAR_HEIGHT}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-          <Stop offset="0" stopColor={gradient[0]} />
-          <Stop offset="1" stopColor={gradient[1]} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height={BAR_HEIGHT} fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-});
 
 interface Props {
   /** From 0 to 1, or from −1 to 1 if the bar diverges. */
@@ -48,24 +33,20 @@ export function ValueBar({
   const transitionDuration = useTransitionMs();
   const { startPercent, widthPercent } = getBarExtent(fraction, isDiverging);
   const extent = { left: `${startPercent}%`, width: `${widthPercent}%` } as const;
-  const gradientRect = <GradientRect gradient={fraction < 0 ? gradients.negative : gradient} />;
+  const fillStyles = [
+    styles.fill,
+    extent,
+    getGradientStyle(fraction < 0 ? gradients.negative : gradient),
+  ];
   return (
     <View aria-hidden style={styles.track}>
       {isAnimated ? (
         <Animated.View
           testID="bar-fill"
-          style={[
-            styles.fill,
-            extent,
-            { transitionProperty: ['left', 'width'], transitionDuration },
-          ]}
-        >
-          {gradientRect}
-        </Animated.View>
+          style={[...fillStyles, { transitionProperty: ['left', 'width'], transitionDuration }]}
+        />
       ) : (
-        <View testID="bar-fill" style={[styles.fill, extent]}>
-          {gradientRect}
-        </View>
+        <View testID="bar-fill" style={fillStyles} />
       )}
       {markFraction !== undefined && (
         <View style={[styles.mark, { left: `${markFraction * 100}%` }]} />
@@ -79,7 +60,6 @@ const useStyles = createThemedStyles((theme) => ({
   fill: {
     position: 'absolute',
     height: BAR_HEIGHT,
-    overflow: 'hidden',
     borderRadius: BAR_HEIGHT / 2,
   },
   mark: { position: 'absolute', top: -2, bottom: -2, width: 1, backgroundColor: theme.text.muted },

@@ -64,6 +64,11 @@ describe('the release configuration', () => {
     expect(listMergedPermissions(configuration)).toEqual([]);
   });
 
+  it('adopts the scene life cycle that iOS 27 requires', () => {
+    const sceneManifest = configuration.ios.infoPlist.UIApplicationSceneManifest;
+    expect(JSON.stringify(sceneManifest)).toContain('EXExpoAppSceneDelegate');
+  });
+
   it('has no iOS usage description', () => {
     const keys = Object.keys(configuration.ios.infoPlist);
     expect(keys).toContain('CFBundleDisplayName');

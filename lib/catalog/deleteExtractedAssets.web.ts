@@ -1,0 +1,2 @@
+/** A browser imports the catalog straight from its URL. */
+export function deleteExtractedAssets(): void {}

@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Text, View } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, Text, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
+import { ActionButton } from '@/lib/components/ui/ActionButton';
+import { AppText } from '@/lib/components/ui/AppText';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { IconButton } from '@/lib/components/ui/IconButton';
 import { LongPressTouchable } from '@/lib/components/ui/LongPressTouchable';
 import { playHaptic } from '@/lib/components/ui/playHaptic';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
@@ -53,5 +56,42 @@ describe('the screen reader', () => {
       'Enter a name.',
       { queue: true }
     );
+  });
+});
+
+describe('a control', () => {
+  it('is 48 dp on Android and 44 pt on iOS', async () => {
+    await renderOnPhone(<IconButton icon="close" label="Close" onPress={jest.fn()} />);
+
+    const expectedSize = Platform.OS === 'android' ? 48 : 44;
+    expect(screen.getByLabelText('Close')).toHaveStyle({
+      minWidth: expectedSize,
+      minHeight: expectedSize,
+    });
+  });
+
+  it('has a ripple on Android only', async () => {
+    await renderOnPhone(<IconButton icon="close" label="Close" onPress={jest.fn()} />);
+
+    const { nativeForegroundAndroid } = screen.getByLabelText('Close').props;
+    expect(nativeForegroundAndroid?.type).toBe(Platform.select({ android: 'RippleAndroid' }));
+  });
+
+  it('ignores a press while it is busy', async () => {
+    const onPress = jest.fn();
+    await renderOnPhone(<ActionButton isBusy label="Create PDF" onPress={onPress} />);
+
+    fireEvent.press(screen.getByRole('button', { busy: true }));
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('a title at the largest text size', () => {
+  it('caps its line height with its font size', async () => {
+    await renderOnPhone(<AppText variant="title">Rankings</AppText>, { fontScale: 2 });
+
+    expect(screen.getByText('Rankings')).toHaveStyle({ fontSize: 30 * 1.3, lineHeight: 36 * 1.3 });
+    expect(screen.getByText('Rankings')).toHaveProp('allowFontScaling', false);
   });
 });

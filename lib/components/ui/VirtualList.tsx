@@ -15,6 +15,7 @@ import { View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
+import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 
 import { revealFocusedInput } from './keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
@@ -36,6 +37,8 @@ interface Props<T> {
   keyExtractor?: (item: T) => string;
   /** Indexes of the items that stay pinned while the rows after them scroll. */
   stickyHeaderIndices?: number[];
+  /** The width of the centred column. */
+  maxWidth?: number;
   header?: ReactNode;
   footer?: ReactNode;
   onScroll?: FlashListProps<T>['onScroll'];
@@ -49,6 +52,7 @@ interface Props<T> {
 export function VirtualList<T>({
   items,
   renderItem,
+  maxWidth = CONTENT_WIDTH,
   header,
   footer,
   scrollResetKey,
@@ -70,13 +74,14 @@ export function VirtualList<T>({
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [ref, scrollResetKey]);
 
+  const columnStyle = useMemo(() => [layoutStyles.column, { maxWidth }], [maxWidth]);
   const renderColumnItem = useCallback<ListRenderItem<T>>(
     ({ item, target }) => (
-      <View style={target === 'StickyHeader' ? styles.stickyItem : layoutStyles.column}>
+      <View style={target === 'StickyHeader' ? [columnStyle, styles.stickyItem] : columnStyle}>
         {renderItem(item)}
       </View>
     ),
-    [renderItem, styles]
+    [renderItem, columnStyle, styles]
   );
 
   return (
@@ -90,8 +95,8 @@ export function VirtualList<T>({
         data={data}
         onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
         renderItem={renderColumnItem}
-        ListHeaderComponent={<View style={layoutStyles.column}>{header}</View>}
-        ListFooterComponent={footer ? <View style={layoutStyles.column}>{footer}</View> : null}
+        ListHeaderComponent={<View style={columnStyle}>{header}</View>}
+        ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         renderScrollComponent={isInSheet ? SheetScrollView : undefined}
         contentContainerStyle={layoutStyles.scrollEnd}
@@ -103,5 +108,5 @@ export function VirtualList<T>({
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  stickyItem: { ...layoutStyles.column, backgroundColor: theme.screen },
+  stickyItem: { backgroundColor: theme.screen },
 }));

@@ -1,4 +1,6 @@
+import type { Family } from '@/lib/nutrition/families';
 import type { FoodGroup } from '@/lib/nutrition/food';
+import type { Ingredient } from '@/lib/nutrition/foodLabels';
 import type { NutrientValue } from '@/lib/nutrition/nutrient';
 import type { SourceFood, SourceTable } from '@/scripts/catalog/source';
 
@@ -34,6 +36,25 @@ const SAMPLE_ROWS: readonly SampleRow[] = [
   ['Water, tap', 'other', 99.9, 0, 0, 0, 0, 0, 0, 0, 0, 3, 0, 1, 0, 4, 0],
 ];
 
+const FAMILIES_BY_GROUP: Record<FoodGroup, Family> = {
+  vegetable: 'Leafy greens',
+  fruit: 'Fruit',
+  meat: 'Poultry',
+  seafood: 'Fish',
+  dairy: 'Cheese',
+  nut: 'Nuts and seeds',
+  grain: 'Breakfast cereals',
+  other: 'Condiments and dips',
+};
+
+const INGREDIENTS_BY_GROUP: Partial<Record<FoodGroup, Ingredient[]>> = {
+  meat: ['meat'],
+  seafood: ['fish'],
+  dairy: ['milk'],
+  nut: ['tree-nut'],
+  grain: ['gluten'],
+};
+
 function createSampleFood([name, group, ...amounts]: SampleRow, index: number): SourceFood {
   const [title, subtitle] = name.split(', ');
   const values = new Map<string, NutrientValue>();
@@ -51,19 +72,26 @@ function createSampleFood([name, group, ...amounts]: SampleRow, index: number): 
     localName: null,
     group,
     category: group,
-    family: group,
-    variantKey: title,
+    family: FAMILIES_BY_GROUP[group],
+    genericId: title.toLowerCase().replace(' ', '-'),
+    localTitle: null,
+    otherNames: [],
+    commonness: group === 'other' ? 'ingredient' : 'staple',
+    formOrder: index - SAMPLE_ROWS.findIndex(([otherName]) => otherName.startsWith(`${title},`)),
+    formTags: [],
+    contains: INGREDIENTS_BY_GROUP[group] ?? [],
+    mayContain: [],
+    hazards: [],
     serving,
     measures: [serving],
     aliasList: [],
     values,
+    withheldValues: new Map(),
     addedSugarsRule: isProduce ? 'none' : 'unknown',
     isEveryday: group !== 'other',
     isPlant: isProduce || group === 'nut' || group === 'grain',
     isFortified: false,
     isProduce,
-    isBranded: false,
-    isSurveyFood: true,
   };
 }
 

@@ -34,8 +34,8 @@ test('sorts foods by name, ignoring case', async () => {
 
 test('shares a variant group across tables', async () => {
   const { bytes } = await buildDatabase([
-    createSourceTable([createSourceFood('a', { variantKey: 'oats' }), createSourceFood('b')]),
-    createSourceTable([createSourceFood('c', { variantKey: 'oats' })], 'other'),
+    createSourceTable([createSourceFood('a', { genericId: 'oats' }), createSourceFood('b')]),
+    createSourceTable([createSourceFood('c', { genericId: 'oats' })], 'other'),
   ]);
   const rows = await queryDatabase(bytes, 'SELECT variant_group FROM food ORDER BY food_index');
   expect(rows.flat()).toEqual([0, 1, 0]);

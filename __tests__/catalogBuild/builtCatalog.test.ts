@@ -1,17 +1,17 @@
-import { unzipSync } from 'fflate';
+import AdmZip from 'adm-zip';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { NUTRIENT_CATEGORIES } from '@/lib/nutrition/nutrient';
+import { DATA_DIRECTORY } from '@/scripts/catalog/dataDirectory';
 import { NUTRIENT_IDS } from '@/scripts/catalog/usda/nutrientIds';
 
-import { describeFullEdition } from '../support/builtCatalog';
+import { describeFullEdition, openBuiltCatalog } from '../support/builtCatalog';
+import { listErrataKeys } from '../support/listErrataKeys';
 import { queryCatalog } from '../support/queryCatalog';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..', '..');
-const DATA_DIRECTORY = process.env.FOOD_DATA_DIR || path.join(PROJECT_DIRECTORY, 'data');
 const ARCHIVE_PATH = path.join(DATA_DIRECTORY, 'sr28asc.zip');
-const ERRATA_KEYS = ['16056 manganese', '17267 tryptophan', '17268 tryptophan', '17269 tryptophan'];
+const ERRATA_KEYS = listErrataKeys('usda').map((key) => key.replace('usda-', ''));
 
 /** ABBREV.txt's value columns, by id so that they also check the build's nutrient numbers. */
 const ABBREVIATED_IDS = `water energy protein fat ash carbohydrate fiber sugars calcium iron
@@ -32,10 +32,7 @@ function splitRows(bytes: Uint8Array): string[][] {
 }
 
 function readArchiveRows(entryName: string): string[][] {
-  const entries = unzipSync(readFileSync(ARCHIVE_PATH), {
-    filter: ({ name }) => name === entryName,
-  });
-  return splitRows(entries[entryName]);
+  return splitRows(new AdmZip(ARCHIVE_PATH).readFile(entryName)!);
 }
 
 /** `sourceAmounts` is keyed by "<food number> <nutrient id>". */
@@ -103,12 +100,25 @@ describeFullEdition('the catalog built from sr28asc.zip', () => {
   });
 
   test.each([
-    ['flaxseed', 'usda-12220', 22.813],
-    ['walnuts', 'usda-12155', 9.08],
-  ])('estimates ALA for %s', async (_, foodId, expectedAmount) => {
+    ['ala', 'flaxseed', 'usda-12220', 22.813],
+    ['ala', 'walnuts', 'usda-12155', 9.08],
+    ['omega-3', 'flaxseed', 'usda-12220', 22.813],
+    ['omega-3', 'chia seeds', 'usda-12006', 17.83],
+    ['omega-3', 'wild salmon', 'usda-15076', 2.101],
+    ['omega-6', 'walnuts', 'usda-12155', 38.093],
+    ['niacin-equivalents', 'raw egg', 'usda-01123', 2.858333333],
+  ])('derives %s for %s', async (nutrientId, _, foodId, expectedAmount) => {
     const rows = await queryValues(
-      `SELECT amount_per_100g FROM food_nutrient WHERE nutrient_id = 'ala' AND food_id = '${foodId}'`
+      `SELECT amount_per_100g FROM food_nutrient WHERE nutrient_id = '${nutrientId}' AND food_id = '${foodId}'`
     );
     expect(rows).toEqual([[expectedAmount]]);
+  });
+
+  test("reads the origins of a banana's values from the derivation codes", async () => {
+    const { values } = (await (await openBuiltCatalog()).get('usda-09040'))!;
+    const origins = ['energy', 'carbohydrate', 'folate', 'potassium'].map(
+      (id) => values.get(id)?.origin
+    );
+    expect(origins).toEqual(['energy-factors', 'by-difference', 'from-nutrients', 'analysed']);
   });
 });

@@ -96,3 +96,9 @@ test('"never" sends no request', async () => {
   await downloadArchive('never');
   expect(sendResponse).not.toHaveBeenCalled();
 });
+
+test('logs the cause of a network error', async () => {
+  sendResponse.mockImplementation((response) => response.destroy());
+  await downloadArchive('once');
+  expectFailure('fetch failed: other side closed');
+});

@@ -1,3 +1,4 @@
+import { SAMPLE_TABLE } from '@/dev/sampleTable';
 import type { NutrientValue } from '@/lib/nutrition/nutrient';
 import type { SourceFood, SourceTable } from '@/scripts/catalog/source';
 
@@ -12,24 +13,12 @@ export function createValues(amounts: Record<string, number>): Map<string, Nutri
 
 export function createSourceFood(name: string, overrides: Partial<SourceFood> = {}): SourceFood {
   return {
+    ...SAMPLE_TABLE.foods[0],
     sourceCode: name,
     name,
     title: name,
     subtitle: '',
-    localName: null,
-    group: 'other',
-    category: 'Test foods',
-    family: 'Test foods',
-    variantKey: name,
-    serving: { label: null, grams: 100 },
-    isEveryday: true,
-    isPlant: true,
-    isFortified: false,
-    isProduce: false,
-    isBranded: false,
-    isSurveyFood: false,
-    aliasList: [],
-    measures: [],
+    genericId: name,
     values: createValues({ protein: 1 }),
     addedSugarsRule: 'unknown',
     ...overrides,
@@ -40,6 +29,7 @@ export function createSourceTable(foods: SourceFood[], id = 'test'): SourceTable
   return {
     details: {
       id,
+      country: 'US',
       shortName: 'Test',
       name: 'Test table',
       edition: '1',

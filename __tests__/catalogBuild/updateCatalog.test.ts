@@ -2,13 +2,17 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { describeTables } from '@/scripts/catalog/describeTables';
+import { SURVEY_ARCHIVE } from '@/scripts/catalog/fndds/fnddsSource';
 import { type CatalogOptions, updateCatalog } from '@/scripts/catalog/updateCatalog';
 
 import { queryDatabase } from './queryDatabase';
 import { createSourceFood, createSourceTable } from './sourceFixtures';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
-const FULL_TABLE = createSourceTable([createSourceFood('kelp')]);
+const FULL_TABLE = createSourceTable(
+  [createSourceFood('kelp', { categoryGroup: 'other' })],
+  'usda'
+);
 const CORE_TABLE = { ...FULL_TABLE, details: { ...FULL_TABLE.details, isFullEdition: false } };
 
 const readTable = jest.fn();
@@ -97,7 +101,17 @@ test('rejects an up-to-date core edition when the full edition is required', asy
   );
 });
 
-test('explains how to get the full edition only for a core edition', () => {
-  expect(describeTables([CORE_TABLE.details])).toContain('npm run catalog');
-  expect(describeTables([FULL_TABLE.details])).not.toContain('npm run catalog');
+test('counts the food codes that have no mapping', async () => {
+  await updateCatalog(options);
+  expect(options.logMessage).toHaveBeenCalledWith(expect.stringContaining('without a mapping: 1'));
+});
+
+test('names a missing file and how to get it', () => {
+  expect(describeTables([FULL_TABLE.details], [SURVEY_ARCHIVE])).toMatch(
+    /without USDA's survey foods[^]*npm run catalog/
+  );
+});
+
+test('gives no download advice when no file is missing', () => {
+  expect(describeTables([FULL_TABLE.details], [])).not.toContain('npm run catalog');
 });

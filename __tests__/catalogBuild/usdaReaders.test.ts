@@ -1,4 +1,3 @@
-import { strToU8, zipSync } from 'fflate';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -9,18 +8,19 @@ import { readCoreEdition } from '@/scripts/catalog/usda/readCoreEdition';
 import { readFullEdition } from '@/scripts/catalog/usda/readFullEdition';
 import type { UsdaFood } from '@/scripts/catalog/usda/usdaFood';
 
+import { createZip } from './createZip';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 const DESCRIPTION_ROW = '~00001~^~0100~^~Crème, 1" cube~^~CREME~^^~~^~Y~^^0^\r\n';
 
 function createArchive(amount: string) {
-  return zipSync(
+  return createZip(
     {
-      'FOOD_DES.txt': strToU8(DESCRIPTION_ROW, true),
-      'NUT_DATA.txt': strToU8(`~00001~^~203~^${amount}^3^^~1~\r\n`, true),
-      'WEIGHT.txt': strToU8('~00001~^1^.5^~cup~^100\r\n', true),
+      'FOOD_DES.txt': DESCRIPTION_ROW,
+      'NUT_DATA.txt': `~00001~^~203~^${amount}^3^^~1~\r\n`,
+      'WEIGHT.txt': '~00001~^1^.5^~cup~^100\r\n',
     },
-    { level: 0 }
+    'latin1'
   );
 }
 
@@ -30,7 +30,7 @@ function changeDigit(archive: Uint8Array) {
 
 test('parses Windows-1252 text, quotation marks and bare empty fields', () => {
   const food = parseFoodDescriptions(Buffer.from(DESCRIPTION_ROW, 'latin1')).get('00001');
-  expect(food).toMatchObject({ name: 'Crème, 1" cube', commonNames: '', isSurveyFood: true });
+  expect(food).toMatchObject({ name: 'Crème, 1" cube', commonNames: '' });
 });
 
 test('lists common and scientific names as aliases, without trade codes', () => {
@@ -41,15 +41,15 @@ test('lists common and scientific names as aliases, without trade codes', () => 
 test.each([
   ['is empty', new Uint8Array(), 'zip format'],
   ['is truncated', createArchive('1').slice(0, 100), 'zip format'],
-  ['lacks an entry', zipSync({}), 'FOOD_DES.txt'],
+  ['lacks an entry', createZip({}), 'FOOD_DES.txt'],
   ['has one changed digit', changeDigit(createArchive('12.5')), 'CRC'],
   ['has a non-numeric amount', createArchive('x'), 'expected number'],
   ['has too few foods', createArchive('1'), 'Expected 8789 foods, found 1'],
-])('names the file and the cause when the archive %s', (_, bytes, expectedCause) => {
+])('names the file and the cause when the archive %s', async (_, bytes, expectedCause) => {
   const archivePath = path.join(createTemporaryDirectory(), 'sr28asc.zip');
   writeFileSync(archivePath, bytes);
-  expect(() => readFullEdition(archivePath)).toThrow(`${archivePath} is damaged`);
-  expect(() => readFullEdition(archivePath)).toThrow(expectedCause);
+  await expect(readFullEdition(archivePath)).rejects.toThrow(`${archivePath} is damaged`);
+  await expect(readFullEdition(archivePath)).rejects.toThrow(expectedCause);
 });
 
 describe('core edition', () => {

@@ -1,22 +1,17 @@
-import path from 'node:path';
 import readXlsxFile from 'read-excel-file/node';
 
+import { DATA_DIRECTORY } from '@/scripts/catalog/dataDirectory';
 import { NUTRIENT_IDS } from '@/scripts/catalog/rda/columns';
 import { listWorkbookPaths } from '@/scripts/catalog/rda/workbook';
 
 import { describeKoreanTable } from '../support/builtCatalog';
+import { listErrataKeys } from '../support/listErrataKeys';
 import { queryCatalog } from '../support/queryCatalog';
 
-const DATA_DIRECTORY = process.env.FOOD_DATA_DIR || path.join(__dirname, '../../data');
 const WORKBOOK_PATHS = listWorkbookPaths(DATA_DIRECTORY);
 const SHEET_NAME = '국가표준식품성분 Database 10.3';
 const UNIT_EXPONENTS: Record<string, number> = { kcal: 0, g: 0, mg: -3, μg: -6, mcg: -6 };
-const WITHHELD_KEYS = [
-  'rda-581 leucine',
-  'rda-2588 water',
-  'rda-3015 eicosatrienoic-acid',
-  'rda-3258 fat',
-];
+const WITHHELD_KEYS = listErrataKeys('rda');
 
 /** Reads the amounts without the build's parser, keyed by "<food id> <nutrient id>". */
 async function readWorkbookAmounts(): Promise<Map<string, number>> {
@@ -100,9 +95,9 @@ describeKoreanTable('edition 10.3 in the built catalog', () => {
     ['Egg, whole, raw, fresh', '달걀, 생것'],
     ['Fish, salmon, sockeye, raw', '연어, 홍연어, 생것'],
     ['Beef, variety meats and by-products, liver, raw', '소 부산물, 간, 생것'],
-  ])('gives %p and %p one variant group and family', async (usdaName, koreanName) => {
+  ])('gives %p and %p one generic food', async (usdaName, koreanName) => {
     const [first, second] = await queryCatalog(
-      "SELECT variant_group, family FROM food WHERE (table_id = 'usda' AND name = ?) OR local_name = ?",
+      "SELECT variant_group FROM food WHERE (table_id = 'usda' AND name = ?) OR local_name = ?",
       [usdaName, koreanName]
     );
     expect(second).toBeDefined();

@@ -31,8 +31,6 @@ it.each([{ koreanName: '귀리, 겉귀리, 말린것' }, { foodIndex: 8 }])(
       name: '귀리, 겉귀리, 생것',
       localName: null,
       aliasList: [],
-      title: '귀리',
-      subtitle: '겉귀리, 생것',
     });
   }
 );

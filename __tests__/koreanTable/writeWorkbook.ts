@@ -1,5 +1,6 @@
-import { strToU8, zipSync } from 'fflate';
 import { writeFileSync } from 'node:fs';
+
+import { createZip } from '../catalogBuild/createZip';
 
 export type CellContent = string | number | null;
 /** Rows by sheet name. */
@@ -29,10 +30,7 @@ export function writeWorkbook(filePath: string, sheets: Sheets): void {
       `<worksheet><sheetData>${sheets[name].map(formatRow).join('')}</sheetData></worksheet>`,
     ]),
   ];
-  writeFileSync(
-    filePath,
-    zipSync(Object.fromEntries(parts.map(([name, xml]) => [name, strToU8(xml)])))
-  );
+  writeFileSync(filePath, createZip(Object.fromEntries(parts)));
 }
 
 function formatRow(row: CellContent[], rowIndex: number): string {

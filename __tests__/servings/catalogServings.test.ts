@@ -16,6 +16,9 @@ test.each([
   ['honey', 'usda-19296', 21, 21],
   ['ketchup', 'usda-11935', 15, 17],
   ['grilled sirloin filet', 'usda-23258', 75, 95],
+  ['a fried thigh with skin', 'usda-21471', 136, 136],
+  ['a drumstick with skin', 'usda-05069', 105, 105],
+  ['a candy bar', 'usda-19135', 58, 58],
   ['whole milk', 'usda-01077', 244, 244],
 ])('a serving of %s (%s) weighs %d to %d g', async (_name, foodId, minGrams, maxGrams) => {
   const [{ grams }] = await queryCatalog<{ grams: number }>(

@@ -1,20 +1,22 @@
-import { fitServing } from '@/scripts/catalog/usda/servings/fitServing';
+import { fitServing } from '@/scripts/catalog/servings/fitServing';
+
+const fitMeasures = (measures, kind, name = 'Food') => fitServing({ name, measures }, kind);
 
 test.each([
-  ['scales a volume', '1 cup, chopped', 170, 85, '1/2 cup, chopped', 85],
-  ['scales a fraction', '1/2 cup', 15, 60, '2 cups', 60],
-  ['scales ounces', '3 oz', 84, 110, '4 oz', 112],
-  ['converts a cup to spoons', '1 cup', 240, 15, '1 tbsp', 15],
-  ['counts small pieces', '1 patty, cooked', 27, 55, '2 patties', 54],
-  ['drops remarks', '1 oz (23 whole kernels)', 28.35, 30, '1 oz', 28.35],
-  ['puts a size before its noun', '1 slice, thin', 25, 50, '2 thin slices', 50],
-  ['reads the unit inside a serving', '1 serving 1/2 cup', 126, 125, '1/2 cup', 126],
-  ['keeps a listed half', '1/2 breast, bone removed', 86, 85, '1/2 breast', 86],
-  ['keeps a bar whole', '1 bar 2 oz', 57, 30, '1 bar', 57],
-  ['keeps a large sandwich whole', '1 sandwich', 350, 140, '1 sandwich', 350],
-  ['does not read a length as a count', '6 inch sub', 200, 140, '1 sub', 200],
-])('fitServing %s', (_description, label, grams, referenceGrams, expectedLabel, expectedGrams) => {
-  expect(fitServing([{ label, grams }], referenceGrams)).toEqual({
+  ['scales a volume', '1 cup, chopped', 170, 'appetizer', '1/2 cup, chopped', 85],
+  ['scales a fraction', '1/2 cup', 15, 'gravy', '2 cups', 60],
+  ['scales ounces', '3 oz', 84, 'eggDish', '4 oz', 112],
+  ['converts a cup to spoons', '1 cup', 240, 'relish', '1 tbsp', 15],
+  ['counts small pieces', '1 patty, cooked', 27, 'luncheonMeat', '2 patties', 54],
+  ['drops remarks', '1 oz (23 whole kernels)', 28.35, 'candy', '1 oz', 28.35],
+  ['puts a size before its noun', '1 slice, thin', 25, 'ingredientFruit', '2 thin slices', 50],
+  ['reads the unit inside a serving', '1 serving 1/2 cup', 126, 'pastaSauce', '1/2 cup', 126],
+  ['keeps a listed half', '1/2 breast, bone removed', 86, 'appetizer', '1/2 breast', 86],
+  ['keeps a bar whole', '1 bar 2 oz', 57, 'candy', '1 bar', 57],
+  ['keeps a large sandwich whole', '1 sandwich', 350, 'sandwichOrPizza', '1 sandwich', 350],
+  ['does not read a length as a count', '6 inch sub', 200, 'sandwichOrPizza', '1 sub', 200],
+])('fitServing %s', (_description, label, grams, kind, expectedLabel, expectedGrams) => {
+  expect(fitMeasures([{ label, grams }], kind)).toEqual({
     label: expectedLabel,
     grams: expectedGrams,
   });
@@ -31,11 +33,11 @@ test.each([
   ['a zero weight', '1 cup', 0],
   ['a label without a quantity', 'cup', 85],
 ])('fitServing falls back to grams for %s', (_description, label, grams) => {
-  expect(fitServing([{ label, grams }], 85)).toEqual({ label: null, grams: 85 });
+  expect(fitMeasures([{ label, grams }], 'appetizer')).toEqual({ label: null, grams: 85 });
 });
 
 test('fitServing falls back to grams without measures', () => {
-  expect(fitServing([], 30)).toEqual({ label: null, grams: 30 });
+  expect(fitMeasures([], 'candy')).toEqual({ label: null, grams: 30 });
 });
 
 test('fitServing chooses the preferred unit over a slightly closer weight', () => {
@@ -43,21 +45,42 @@ test('fitServing chooses the preferred unit over a slightly closer weight', () =
     { label: '1 oz', grams: 28.35 },
     { label: '1 slice', grams: 32 },
   ];
-  expect(fitServing(measures, 50, { unitName: 'slice' }).label).toBe('2 slices');
+  expect(fitMeasures(measures, 'bread').label).toBe('2 slices');
 });
 
 test('fitServing keeps a reference volume for a food of low density', () => {
-  const serving = fitServing([{ label: '1 cup', grams: 120 }], 240, {
-    unitName: 'cup',
-    quantityText: '1',
-  });
+  const serving = fitMeasures([{ label: '1 cup', grams: 120 }], 'mixedDish');
   expect(serving).toEqual({ label: '1 cup', grams: 120 });
 });
 
 test('fitServing rejects a piece above maxRatio', () => {
-  const serving = fitServing([{ label: '1 fillet', grams: 120 }], 85, {
-    unitName: 'oz',
-    maxRatio: 1.2,
-  });
+  const serving = fitMeasures([{ label: '1 fillet', grams: 120 }], 'cookedMeat');
   expect(serving).toEqual({ label: null, grams: 85 });
+});
+
+test.each([
+  ['Chicken, drumstick, meat and skin', 105],
+  ['Chicken, drumstick, meat only', 96],
+])('fitServing takes the measure that describes %p', (name, expectedGrams) => {
+  const measures = [
+    { label: '1 drumstick with skin', grams: 105 },
+    { label: '1 drumstick without skin', grams: 96 },
+  ];
+  expect(fitMeasures(measures, 'cookedMeat', name).grams).toBe(expectedGrams);
+});
+
+test('fitServing does not pass off a fun-size bar as a bar', () => {
+  const measures = [
+    { label: '1 bar fun size', grams: 17 },
+    { label: '1 serving 2.05 oz bar', grams: 58 },
+  ];
+  expect(fitMeasures(measures, 'candy')).toEqual({ label: '1 bar', grams: 58 });
+});
+
+test('fitServing gives a label only the weight of its first measure', () => {
+  const measures = [
+    { label: '1 link, 4/lb', grams: 80 },
+    { label: '1 link, 5/lb', grams: 60 },
+  ];
+  expect(fitMeasures(measures, 'luncheonMeat').grams).toBe(80);
 });

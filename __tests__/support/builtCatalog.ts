@@ -32,3 +32,13 @@ export const describeKoreanTable = createConditionalDescribe(
   manifest.tables.some((table) => table.id === 'rda'),
   "Korea's table"
 );
+
+export const describeSurveyTable = createConditionalDescribe(
+  manifest.tables.some((table) => table.id === 'fndds'),
+  "USDA's survey table"
+);
+
+export const describeIodineValues = createConditionalDescribe(
+  manifest.tables.some((table) => table.credit.includes('Iodine')),
+  "USDA's iodine values"
+);

@@ -19,7 +19,7 @@ function createFood([name, amounts, overrides]: TestFood): SourceFood {
     name,
     title: name,
     subtitle: '',
-    variantKey: name,
+    genericId: name,
     group: 'vegetable',
     serving: { label: '1 cup', grams: 50 },
     addedSugarsRule: 'unknown',

@@ -1,3 +1,5 @@
+import { VALUE_ORIGINS, type ValueOrigin } from '@/lib/nutrition/nutrient';
+
 /**
  * Values are stored in blocks: one row holds one nutrient for this many consecutive foods. Both a
  * whole column and one food's profile are then a few hundred rows at most.
@@ -7,6 +9,21 @@ export const BLOCK_SIZE = 256;
 /** The character in `value_block.origins` for a food that has no value. */
 export const NO_VALUE_ORIGIN = '-';
 
+const ORIGIN_RADIX = 36;
+
+export function encodeOrigin(origin: ValueOrigin): string {
+  return VALUE_ORIGINS.indexOf(origin).toString(ORIGIN_RADIX);
+}
+
+export function decodeOrigin(character: string): ValueOrigin {
+  return VALUE_ORIGINS[parseInt(character, ORIGIN_RADIX)];
+}
+
+/** Returns the SQL for the JSON path of the value of the food at `offsetSql` in a block. */
+export function formatValuePath(offsetSql: string): string {
+  return `'$[' || length(replace(substr(origins, 1, ${offsetSql}), '${NO_VALUE_ORIGIN}', '')) || ']'`;
+}
+
 export const CATALOG_SCHEMA = `
 PRAGMA page_size = 16384;
 
@@ -15,18 +32,30 @@ CREATE TABLE catalog (
   tables TEXT NOT NULL -- JSON array of TableDetails
 );
 
+CREATE TABLE generic_food (
+  variant_group INTEGER PRIMARY KEY, -- consecutive from 0
+  id TEXT NOT NULL,
+  title TEXT NOT NULL,
+  local_title TEXT,
+  family TEXT NOT NULL
+);
+
 CREATE TABLE food (
   food_index INTEGER PRIMARY KEY, -- consecutive from 0, in name order
   table_id TEXT NOT NULL,
   source_code TEXT NOT NULL,
   name TEXT NOT NULL,
-  title TEXT NOT NULL,
   subtitle TEXT NOT NULL,
   local_name TEXT,
   food_group TEXT NOT NULL,
   category TEXT NOT NULL,
-  family TEXT NOT NULL,
-  variant_group INTEGER NOT NULL,
+  variant_group INTEGER NOT NULL REFERENCES generic_food,
+  form_order NUMERIC NOT NULL,
+  commonness TEXT NOT NULL,
+  form_tags INTEGER NOT NULL, -- bit mask over FORM_TAGS
+  contains INTEGER NOT NULL, -- bit mask over INGREDIENTS
+  may_contain INTEGER NOT NULL, -- bit mask over INGREDIENTS
+  hazards INTEGER NOT NULL, -- bit mask over HAZARDS
   moisture_g REAL,
   energy_kcal REAL,
   serving_label TEXT,
@@ -37,6 +66,7 @@ CREATE TABLE food (
   is_produce INTEGER NOT NULL,
   alias_list TEXT NOT NULL, -- JSON array of strings
   measures TEXT NOT NULL, -- JSON array of Measure
+  withheld_values TEXT NOT NULL, -- JSON array of [nutrient id, WithheldValue]
   id TEXT NOT NULL UNIQUE
 );
 
@@ -57,19 +87,19 @@ CREATE TABLE nutrient (
 CREATE TABLE value_block (
   nutrient_id TEXT NOT NULL,
   block_index INTEGER NOT NULL, -- food_index / ${BLOCK_SIZE}
-  amounts TEXT NOT NULL, -- JSON array of amounts per 100 g; null is not measured
-  origins TEXT NOT NULL, -- one character per food: an index in VALUE_ORIGINS, or '${NO_VALUE_ORIGIN}'
-  sample_counts TEXT NOT NULL, -- JSON array; 0 where the source records none
+  origins TEXT NOT NULL, -- one character per food: an encoded origin, or '${NO_VALUE_ORIGIN}' if not measured
+  amounts TEXT NOT NULL, -- JSON array of amounts per 100 g, for the foods that have a value
+  sample_counts TEXT, -- JSON array like amounts, with 0 for none recorded; null if all are 0
   PRIMARY KEY (nutrient_id, block_index)
 );
 
 -- The values as one row each, for SQL clients.
 CREATE VIEW food_nutrient AS
-SELECT food.id AS food_id, block.nutrient_id, cell.value AS amount_per_100g
-FROM value_block AS block
-CROSS JOIN json_each(block.amounts) AS cell
-CROSS JOIN food ON food.food_index = block.block_index * ${BLOCK_SIZE} + cell.key
-WHERE cell.value IS NOT NULL;
+SELECT food.id AS food_id, nutrient_id,
+  json_extract(amounts, ${formatValuePath(`food_index % ${BLOCK_SIZE}`)}) AS amount_per_100g
+FROM value_block
+JOIN food ON food_index BETWEEN block_index * ${BLOCK_SIZE} AND (block_index + 1) * ${BLOCK_SIZE} - 1
+WHERE substr(origins, food_index % ${BLOCK_SIZE} + 1, 1) <> '${NO_VALUE_ORIGIN}';
 
 CREATE TABLE search_index (
   part_key TEXT PRIMARY KEY,

@@ -1,46 +1,51 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { NutrientColumn } from '@/lib/nutrition/column';
-import { VALUE_ORIGINS, type NutrientValue } from '@/lib/nutrition/nutrient';
+import type { NutrientValue } from '@/lib/nutrition/nutrient';
 
-import { BLOCK_SIZE } from './schema';
+import { BLOCK_SIZE, decodeOrigin, encodeOrigin, formatValuePath, NO_VALUE_ORIGIN } from './schema';
 
-const TRACE_ORIGIN = String(VALUE_ORIGINS.indexOf('trace'));
+const NO_VALUE_CODE = NO_VALUE_ORIGIN.charCodeAt(0);
+const TRACE_CODE = encodeOrigin('trace').charCodeAt(0);
 
-/** `origins` is empty for a block without a trace value. */
-type ColumnBlock = [blockIndex: number, amountsJson: string, origins: string];
+type ColumnBlock = [blockIndex: number, origins: string, amounts: number[]];
 
+// Concatenation gives one JSON text without SQLite parsing or escaping the amounts.
 const COLUMN_QUERY = `
-  SELECT json_group_array(json_array(
-    block_index, amounts, iif(instr(origins, '${TRACE_ORIGIN}'), origins, '')
-  )) AS json
+  SELECT group_concat('[' || block_index || ',"' || origins || '",' || amounts || ']') AS blocks
   FROM value_block WHERE nutrient_id = ?`;
 
 const FOOD_VALUES_QUERY = `
   SELECT nutrient_id,
-    json_extract(amounts, $path) AS amount,
+    json_extract(amounts, ${formatValuePath('$offset')}) AS amount,
     substr(origins, $offset + 1, 1) AS origin,
-    json_extract(sample_counts, $path) AS sample_count
+    json_extract(sample_counts, ${formatValuePath('$offset')}) AS sample_count
   FROM value_block
-  WHERE block_index = $block AND nutrient_id IN (SELECT id FROM nutrient) AND amount IS NOT NULL`;
+  WHERE block_index = $block AND nutrient_id IN (SELECT id FROM nutrient)
+    AND origin <> '${NO_VALUE_ORIGIN}'`;
 
 export async function readColumn(
   database: SQLiteDatabase,
   nutrientId: string,
   foodCount: number
 ): Promise<NutrientColumn> {
-  const [{ json }] = await database.getAllAsync<{ json: string }>(COLUMN_QUERY, nutrientId);
+  const [{ blocks }] = await database.getAllAsync<{ blocks: string | null }>(
+    COLUMN_QUERY,
+    nutrientId
+  );
 
   const amounts = new Float64Array(foodCount).fill(NaN);
   const traceIndexes = new Set<number>();
-  for (const [blockIndex, amountsJson, origins] of JSON.parse(json) as ColumnBlock[]) {
+  for (const [blockIndex, origins, blockAmounts] of JSON.parse(
+    `[${blocks ?? ''}]`
+  ) as ColumnBlock[]) {
     const startIndex = blockIndex * BLOCK_SIZE;
-    const blockAmounts = JSON.parse(amountsJson) as (number | null)[];
-    for (let offset = 0; offset < blockAmounts.length; offset++) {
-      amounts[startIndex + offset] = blockAmounts[offset] ?? NaN;
-    }
+    let valueIndex = 0;
     for (let offset = 0; offset < origins.length; offset++) {
-      if (origins[offset] === TRACE_ORIGIN) traceIndexes.add(startIndex + offset);
+      const originCode = origins.charCodeAt(offset);
+      if (originCode === NO_VALUE_CODE) continue;
+      amounts[startIndex + offset] = blockAmounts[valueIndex++];
+      if (originCode === TRACE_CODE) traceIndexes.add(startIndex + offset);
     }
   }
   return { amounts, traceIndexes };
@@ -50,24 +55,22 @@ export async function readFoodValues(
   database: SQLiteDatabase,
   foodIndex: number
 ): Promise<Map<string, NutrientValue>> {
-  const offset = foodIndex % BLOCK_SIZE;
   const rows = await database.getAllAsync<{
     nutrient_id: string;
     amount: number;
     origin: string;
-    sample_count: number;
+    sample_count: number | null;
   }>(FOOD_VALUES_QUERY, {
     $block: Math.floor(foodIndex / BLOCK_SIZE),
-    $offset: offset,
-    $path: `$[${offset}]`,
+    $offset: foodIndex % BLOCK_SIZE,
   });
   return new Map(
     rows.map((row) => [
       row.nutrient_id,
       {
         amount: row.amount,
-        origin: VALUE_ORIGINS[Number(row.origin)],
-        sampleCount: row.sample_count > 0 ? row.sample_count : null,
+        origin: decodeOrigin(row.origin),
+        sampleCount: row.sample_count || null,
       },
     ])
   );

@@ -1,4 +1,6 @@
-import type { NutrientValue } from './nutrient';
+import type { Family } from './families';
+import type { Commonness, FoodContents, FormTag, Hazard } from './foodLabels';
+import type { NutrientValue, WithheldValue } from './nutrient';
 
 export const FOOD_GROUPS = [
   'vegetable',
@@ -36,7 +38,8 @@ export interface Serving {
   grams: number;
 }
 
-export interface Food {
+/** One entry of a source's table, which is one form of a generic food. */
+export interface Food extends FoodContents {
   /** `<tableId>-<sourceCode>`. User data refers to it, so it never changes. */
   id: string;
   /** Index in the catalog's food list and in every nutrient column. Foods are sorted by name. */
@@ -45,8 +48,12 @@ export interface Food {
   sourceCode: string;
   /** The source's full name. */
   name: string;
-  /** Short name for list rows, such as "Beef liver". */
+  /** The id of the generic food, such as "beef-liver". */
+  genericId: string;
+  /** The generic food's name, such as "Beef liver". */
   title: string;
+  /** The generic food's everyday Korean name. */
+  localTitle: string | null;
   /** The words that distinguish foods with the same title, such as "Pan-fried". May be empty. */
   subtitle: string;
   /** The name in the source's language, where that differs from `name`. */
@@ -55,9 +62,15 @@ export interface Food {
   /** The source's own category name. */
   category: string;
   /** Foods of one family, such as "Cheese" or "Leafy greens", can replace each other in a meal. */
-  family: string;
-  /** Forms of one food share this number. It is less than the catalog's food count. */
+  family: Family;
+  /** How common the generic food is in the country of this food's table. */
+  commonness: Commonness;
+  /** `genericId` as a number that is less than the catalog's food count. */
   variantGroup: number;
+  /** Lower is more typical among the forms of the generic food, in all tables. */
+  formOrder: number;
+  formTags: readonly FormTag[];
+  hazards: readonly Hazard[];
   moistureG: number | null;
   energyKcal: number | null;
   serving: Serving;
@@ -74,6 +87,8 @@ export interface FoodProfile extends Food {
   measures: readonly Measure[];
   /** Values per 100 g by nutrient id. An absent key means not measured. */
   values: ReadonlyMap<string, NutrientValue>;
+  /** Suspected errors by nutrient id. `values` lacks them. */
+  withheldValues: ReadonlyMap<string, WithheldValue>;
 }
 
 /** Returns the amount per 100 g, or null if it is not measured. */

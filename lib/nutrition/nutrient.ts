@@ -36,7 +36,6 @@ export interface Nutrient {
   foodCount: number;
 }
 
-/** The catalog stores an origin as its one-digit index in this list. */
 export const VALUE_ORIGINS = [
   'unrecorded',
   'analysed',
@@ -46,6 +45,10 @@ export const VALUE_ORIGINS = [
   'aggregated',
   'trace',
   'derived',
+  'energy-factors',
+  'by-difference',
+  'from-nutrients',
+  'survey',
 ] as const;
 
 export type ValueOrigin = (typeof VALUE_ORIGINS)[number];
@@ -55,4 +58,12 @@ export interface NutrientValue {
   amount: number;
   origin: ValueOrigin;
   sampleCount: number | null;
+}
+
+/** A source's value that is a suspected error. */
+export interface WithheldValue {
+  /** Per 100 g, in the nutrient's unit. */
+  amount: number;
+  /** One sentence for users. */
+  reason: string;
 }

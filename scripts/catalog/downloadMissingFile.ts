@@ -16,6 +16,17 @@ interface DownloadOptions {
   logMessage: (message: string) => void;
 }
 
+const PROXY_HINT = 'Behind a proxy, set HTTPS_PROXY and NODE_USE_ENV_PROXY=1 (Node 22.21+ or 24+).';
+
+/** `fetch` rejects with only "fetch failed", and puts the network error in `cause`. */
+function describeError(error: unknown): string {
+  if (!(error instanceof Object)) return String(error);
+  const { message, code, cause } = error as Partial<NodeJS.ErrnoException>;
+  // The AggregateError for a host with several addresses has a code but no message.
+  const description = message || String(code);
+  return cause ? `${description}: ${describeError(cause)}` : description;
+}
+
 /** Downloads `file` unless `dataDirectory` has it. A failure is logged and recorded, not thrown. */
 export async function downloadMissingFile({
   file,
@@ -33,7 +44,7 @@ export async function downloadMissingFile({
     await downloadFile(file, outputPath);
     rmSync(failureMarkerPath, { force: true });
   } catch (error) {
-    logMessage(`Download failed. ${String(error)}`);
-    writeFileAtomically(failureMarkerPath, `${String(error)}\n`);
+    logMessage(`Download failed: ${describeError(error)}\n${PROXY_HINT}`);
+    writeFileAtomically(failureMarkerPath, `${describeError(error)}\n`);
   }
 }

@@ -2,14 +2,14 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
+import { CUSTOM_DATA_DIRECTORY, DATA_DIRECTORY, PROJECT_DIRECTORY } from './dataDirectory';
 import { describeTables } from './describeTables';
+import { listLocalCopies } from './downloadFile';
 import { DOWNLOAD_MODES, downloadMissingFile } from './downloadMissingFile';
 import { listModuleFiles } from './listModuleFiles';
 import { SOURCES } from './sources';
+import { listLabelFiles } from './taxonomy/readMapping';
 import { updateCatalog } from './updateCatalog';
-import { USDA_ARCHIVE } from './usda/usdaArchive';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..', '..');
 
 const argumentsSchema = z.object({
   download: z.enum(DOWNLOAD_MODES).default('never'),
@@ -33,25 +33,25 @@ function parseArguments(): z.infer<typeof argumentsSchema> {
 
 async function runBuild(): Promise<void> {
   const args = parseArguments();
-  const customDataDirectory = process.env.FOOD_DATA_DIR || undefined;
-  const dataDirectory = customDataDirectory ?? path.join(PROJECT_DIRECTORY, 'data');
-
-  await downloadMissingFile({
-    file: USDA_ARCHIVE,
-    dataDirectory,
-    // FOOD_DATA_DIR may be read-only.
-    mode: customDataDirectory ? 'never' : args.download,
-    logMessage: console.log,
-  });
+  const remoteFiles = SOURCES.flatMap((source) => source.remoteFiles);
+  const mode = CUSTOM_DATA_DIRECTORY ? 'never' : args.download;
+  await Promise.all(
+    remoteFiles.map((file) =>
+      downloadMissingFile({ file, dataDirectory: DATA_DIRECTORY, mode, logMessage: console.log })
+    )
+  );
   const { tables } = await updateCatalog({
     sources: SOURCES,
-    dataDirectory,
+    dataDirectory: DATA_DIRECTORY,
     outputDirectory: args.output,
-    codeFiles: listModuleFiles(module),
+    codeFiles: [...listModuleFiles(module), ...listLabelFiles()],
     isFullEditionRequired: args['require-full'],
     logMessage: console.log,
   });
-  console.log(describeTables(tables, customDataDirectory));
+  const missingFiles = remoteFiles.filter(
+    (file) => listLocalCopies([file], DATA_DIRECTORY).length === 0
+  );
+  console.log(describeTables(tables, missingFiles, CUSTOM_DATA_DIRECTORY));
 }
 
 runBuild().catch((error: unknown) => {

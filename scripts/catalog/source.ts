@@ -1,24 +1,34 @@
 import type { AddedSugarsRule } from '@/lib/nutrition/derivedNutrients';
-import type { Food, Measure } from '@/lib/nutrition/food';
-import type { NutrientCategory, NutrientUnit, NutrientValue } from '@/lib/nutrition/nutrient';
+import type { FoodGroup, FoodProfile } from '@/lib/nutrition/food';
+import type { NutrientCategory, NutrientUnit } from '@/lib/nutrition/nutrient';
 import type { TableDetails } from '@/lib/nutrition/table';
 
-export type { AddedSugarsRule };
+import type { RemoteFile } from './downloadFile';
 
-/** The fields of `Food` that the build assigns after it has merged all tables. */
+type RecordField =
+  | 'sourceCode'
+  | 'name'
+  | 'localName'
+  | 'category'
+  | 'aliasList'
+  | 'measures'
+  | 'values'
+  | 'isProduce';
+
+/** One food as its source gives it. `values` has no derived nutrient. */
+export interface SourceRecord extends Pick<FoodProfile, RecordField> {
+  /** The group of the source's category, which applies if the mapping lacks the food's code. */
+  categoryGroup: FoodGroup;
+}
+
+/** The fields that the build assigns after it has merged all tables. */
 type AssignedField = 'id' | 'index' | 'tableId' | 'variantGroup' | 'moistureG' | 'energyKcal';
 
-export interface SourceFood extends Omit<Food, AssignedField> {
-  /** Foods with an equal key, in any table, are forms of one food. */
-  variantKey: string;
-  aliasList: readonly string[];
-  measures: readonly Measure[];
-  /** Values per 100 g by nutrient id, without derived ones. An absent key means not measured. */
-  values: ReadonlyMap<string, NutrientValue>;
+/** A source's record with the labels of the taxonomy. */
+export interface SourceFood extends Omit<FoodProfile, AssignedField> {
+  /** The generic food's other names, in any language. */
+  otherNames: readonly string[];
   addedSugarsRule: AddedSugarsRule;
-  isBranded: boolean;
-  /** Reported in a national dietary survey, which indicates a commonly eaten food. */
-  isSurveyFood: boolean;
 }
 
 export interface NutrientDefinition {
@@ -40,16 +50,18 @@ export interface ExtraNutrientDefinition extends NutrientDefinition {
   after: string;
 }
 
-export interface SourceTable {
+export interface SourceTable<TableFood = SourceFood> {
   details: TableDetails;
-  foods: readonly SourceFood[];
+  foods: readonly TableFood[];
   /** The table's nutrients that `BASE_NUTRIENTS` does not define. */
   extraNutrients: readonly ExtraNutrientDefinition[];
 }
 
 export interface Source {
+  /** The files that the build downloads if the data directory lacks them. */
+  remoteFiles: readonly RemoteFile[];
   /** Returns the paths of the existing files that `readTable` reads, for the staleness check. */
   listInputFiles(dataDirectory: string): string[];
   /** Resolves to null if the source's files are absent. */
-  readTable(dataDirectory: string): Promise<SourceTable | null>;
+  readTable(dataDirectory: string): Promise<SourceTable<SourceRecord> | null>;
 }

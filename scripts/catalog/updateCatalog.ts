@@ -1,18 +1,20 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { UNMAPPED_FAMILY } from '@/lib/nutrition/families';
 import type { CatalogDetails, TableDetails } from '@/lib/nutrition/table';
 
 import { computeSha256 } from './computeSha256';
 import { buildDatabase } from './database/buildDatabase';
-import type { Source, SourceTable } from './source';
+import { readTables } from './readTables';
+import type { Source } from './source';
 import { writeFileAtomically } from './writeFileAtomically';
 
 export interface CatalogOptions {
   sources: readonly Source[];
   dataDirectory: string;
   outputDirectory: string;
-  /** The build's own code. A change in any of these files makes the catalog stale. */
+  /** The build's own code and labels. A change in any of these files makes the catalog stale. */
   codeFiles: readonly string[];
   isFullEditionRequired: boolean;
   logMessage: (message: string) => void;
@@ -41,6 +43,10 @@ export async function updateCatalog(options: CatalogOptions): Promise<CatalogDet
   logMessage('[1/3] Reading the food tables');
   const tables = await readTables(sources, dataDirectory);
   if (isFullEditionRequired) assertFullEditions(tables.map((table) => table.details));
+  const unmappedCount = tables
+    .flatMap((table) => table.foods)
+    .filter((food) => food.family === UNMAPPED_FAMILY).length;
+  logMessage(`      Food codes without a mapping: ${unmappedCount}`);
 
   logMessage('[2/3] Building the database and search index');
   const { bytes, details } = await buildDatabase(tables);
@@ -54,14 +60,6 @@ export async function updateCatalog(options: CatalogOptions): Promise<CatalogDet
 
 function hashFiles(filePaths: readonly string[]): string {
   return computeSha256(filePaths.map((filePath) => computeSha256(readFileSync(filePath))).join());
-}
-
-async function readTables(
-  sources: readonly Source[],
-  dataDirectory: string
-): Promise<SourceTable[]> {
-  const tables = await Promise.all(sources.map((source) => source.readTable(dataDirectory)));
-  return tables.filter((table) => table !== null);
 }
 
 function assertFullEditions(tables: readonly TableDetails[]): void {

@@ -15,6 +15,22 @@ const ORIGIN_DESCRIPTIONS: Record<ValueOrigin, OriginDescription> = {
     title: 'Calculated',
     text: 'The source worked it out from a recipe or borrowed it from a similar food.',
   },
+  'energy-factors': {
+    title: 'Calculated energy',
+    text: 'The source worked it out from this food’s protein, fat, carbohydrate and alcohol.',
+  },
+  'by-difference': {
+    title: 'Calculated by difference',
+    text: 'It is what remains of 100 g after the water, protein, fat, ash and alcohol.',
+  },
+  'from-nutrients': {
+    title: 'Calculated',
+    text: 'The source worked it out from this food’s other nutrients.',
+  },
+  survey: {
+    title: 'Survey value',
+    text: 'USDA worked it out from a recipe or from its other tables, and estimated any gaps.',
+  },
   manufacturer: {
     title: 'From a label or maker',
     text: 'Taken from the product’s label or its maker’s own figures.',

@@ -1,10 +1,12 @@
+import { OPTIONAL_TOTAL_IDS } from '@/lib/nutrition/derivedNutrients';
+
 import { BASE_NUTRIENTS, UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
 import type { SourceTable } from '../source';
 
 /** Throws if a food has an invalid amount, or a value for an undefined or derived nutrient. */
 export function assertValidValues({ details, foods, extraNutrients }: SourceTable): void {
   const definedIds = [...BASE_NUTRIENTS, ...extraNutrients].map(({ id }) => id);
-  const allowedIds = new Set([...definedIds, ...UNLISTED_NUTRIENT_IDS]);
+  const allowedIds = new Set([...definedIds, ...UNLISTED_NUTRIENT_IDS, ...OPTIONAL_TOTAL_IDS]);
 
   for (const { sourceCode, values } of foods) {
     const foodId = `${details.id}-${sourceCode}`;

@@ -6,6 +6,7 @@ import type { CatalogDetails } from '@/lib/nutrition/table';
 import { assertValidValues } from './assertValidValues';
 import {
   createFoodRows,
+  createGenericFoodRows,
   createNutrientRows,
   createSearchIndexRows,
   createValueBlockRows,
@@ -52,6 +53,7 @@ function insertContent(database: Database, tables: readonly SourceTable[]): void
   const foods = mergeFoods(tables);
   const nutrients = listNutrients(tables, foods);
 
+  insertRows(database, 'generic_food', createGenericFoodRows(foods));
   insertRows(database, 'food', createFoodRows(foods));
   insertRows(database, 'nutrient', createNutrientRows(nutrients));
   for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {

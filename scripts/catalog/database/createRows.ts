@@ -1,12 +1,25 @@
 import type { SqlValue } from 'sql.js';
 
-import { BLOCK_SIZE, NO_VALUE_ORIGIN } from '@/lib/catalog/schema';
-import { VALUE_ORIGINS, type Nutrient } from '@/lib/nutrition/nutrient';
+import { BLOCK_SIZE, encodeOrigin, NO_VALUE_ORIGIN } from '@/lib/catalog/schema';
+import { FORM_TAGS, HAZARDS, INGREDIENTS } from '@/lib/nutrition/foodLabels';
+import { encodeLabelMask } from '@/lib/nutrition/labelMasks';
+import type { Nutrient } from '@/lib/nutrition/nutrient';
 
 import type { CatalogFood } from './mergeFoods';
 
 /** Values by column name. */
 export type Row = Record<string, SqlValue>;
+
+export function createGenericFoodRows(foods: readonly CatalogFood[]): Row[] {
+  const foodsByGroup = new Map(foods.map((food) => [food.variantGroup, food]));
+  return [...foodsByGroup.values()].map((food) => ({
+    variant_group: food.variantGroup,
+    id: food.genericId,
+    title: food.title,
+    local_title: food.localTitle,
+    family: food.family,
+  }));
+}
 
 export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
   return foods.map((food) => ({
@@ -14,13 +27,17 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
     table_id: food.tableId,
     source_code: food.sourceCode,
     name: food.name,
-    title: food.title,
     subtitle: food.subtitle,
     local_name: food.localName,
     food_group: food.group,
     category: food.category,
-    family: food.family,
     variant_group: food.variantGroup,
+    form_order: food.formOrder,
+    commonness: food.commonness,
+    form_tags: encodeLabelMask(FORM_TAGS, food.formTags),
+    contains: encodeLabelMask(INGREDIENTS, food.contains),
+    may_contain: encodeLabelMask(INGREDIENTS, food.mayContain),
+    hazards: encodeLabelMask(HAZARDS, food.hazards),
     moisture_g: food.moistureG,
     energy_kcal: food.energyKcal,
     serving_label: food.serving.label,
@@ -31,6 +48,7 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
     is_produce: Number(food.isProduce),
     alias_list: JSON.stringify(food.aliasList),
     measures: JSON.stringify(food.measures),
+    withheld_values: JSON.stringify([...food.withheldValues]),
     id: food.id,
   }));
 }
@@ -57,15 +75,17 @@ export function createValueBlockRows(nutrientId: string, foods: readonly Catalog
     const values = foods
       .slice(startIndex, startIndex + BLOCK_SIZE)
       .map((food) => food.values.get(nutrientId));
-    if (values.every((value) => value === undefined)) continue;
+    const measuredValues = values.filter((value) => value !== undefined);
+    if (measuredValues.length === 0) continue;
+    const sampleCounts = measuredValues.map((value) => value.sampleCount ?? 0);
     rows.push({
       nutrient_id: nutrientId,
       block_index: startIndex / BLOCK_SIZE,
-      amounts: JSON.stringify(values.map((value) => value?.amount ?? null)),
       origins: values
-        .map((value) => (value ? VALUE_ORIGINS.indexOf(value.origin) : NO_VALUE_ORIGIN))
+        .map((value) => (value ? encodeOrigin(value.origin) : NO_VALUE_ORIGIN))
         .join(''),
-      sample_counts: JSON.stringify(values.map((value) => value?.sampleCount ?? 0)),
+      amounts: JSON.stringify(measuredValues.map((value) => value.amount)),
+      sample_counts: sampleCounts.some((count) => count > 0) ? JSON.stringify(sampleCounts) : null,
     });
   }
   return rows;

@@ -23,8 +23,8 @@ export function mergeFoods(tables: readonly SourceTable[]): CatalogFood[] {
 
   const variantGroups = new Map<string, number>();
   return foods.map((food, index) => {
-    const variantGroup = variantGroups.get(food.variantKey) ?? variantGroups.size;
-    variantGroups.set(food.variantKey, variantGroup);
+    const variantGroup = variantGroups.get(food.genericId) ?? variantGroups.size;
+    variantGroups.set(food.genericId, variantGroup);
     return {
       ...food,
       index,

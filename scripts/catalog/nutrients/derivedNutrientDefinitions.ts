@@ -72,4 +72,32 @@ export const DERIVED_NUTRIENT_DEFINITIONS: readonly DerivedNutrientDefinition[] 
     derivation:
       'Measured ALA where the source has it; otherwise all linolenic acid (18:3) minus its other measured forms.',
   },
+  {
+    id: 'niacin-equivalents',
+    name: 'Niacin equivalents',
+    category: 'vitamin',
+    unit: 'mg',
+    synonyms: ['NE', 'vitamin B3'],
+    after: 'niacin',
+    derivation:
+      'Niacin, plus 1 mg for every 60 mg of tryptophan, which the body turns into niacin.',
+  },
+  {
+    id: 'omega-3',
+    name: 'Omega-3 (total)',
+    category: 'fatty-acid',
+    unit: 'g',
+    synonyms: ['n-3 fatty acids'],
+    after: 'polyunsaturated-fat',
+    derivation: 'The sum of ALA, EPA, DHA and the other omega-3 fats that were measured.',
+  },
+  {
+    id: 'omega-6',
+    name: 'Omega-6 (total)',
+    category: 'fatty-acid',
+    unit: 'g',
+    synonyms: ['n-6 fatty acids'],
+    after: 'polyunsaturated-fat',
+    derivation: 'The sum of linoleic acid and the other omega-6 fats that were measured.',
+  },
 ];

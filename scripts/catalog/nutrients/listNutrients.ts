@@ -2,6 +2,7 @@ import type { Nutrient } from '@/lib/nutrition/nutrient';
 
 import { BASE_NUTRIENTS } from './baseNutrients';
 import { DERIVED_NUTRIENT_DEFINITIONS } from './derivedNutrientDefinitions';
+import { KOREAN_NAMES } from './koreanNames';
 import { orderNutrients } from './orderNutrients';
 import type { CatalogFood } from '../database/mergeFoods';
 import type { SourceTable } from '../source';
@@ -19,7 +20,7 @@ export function listNutrients(
       name: definition.name,
       category: definition.category,
       unit: definition.unit,
-      synonyms: definition.synonyms ?? [],
+      synonyms: [...(definition.synonyms ?? []), ...(KOREAN_NAMES[definition.id] ?? [])],
       isRadarAxis: definition.isRadarAxis ?? false,
       isCompareCore: definition.isCompareCore ?? false,
       derivation: definition.derivation ?? null,

@@ -84,5 +84,6 @@ export const MINERALS: readonly NutrientDefinition[] = [
     synonyms: ['Se'],
     isCompareCore: true,
   },
+  { id: 'iodine', name: 'Iodine', category: 'mineral', unit: 'mcg', synonyms: ['iodide'] },
   { id: 'fluoride', name: 'Fluoride', category: 'mineral', unit: 'mcg', synonyms: ['fluorine'] },
 ];

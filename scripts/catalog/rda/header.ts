@@ -12,6 +12,7 @@ import {
 import { IGNORED_HEADERS, NUTRIENT_IDS, UNITS } from './columns';
 import { EXTRA_NUTRIENTS } from './extraNutrients';
 import { BASE_NUTRIENTS } from '../nutrients/baseNutrients';
+import { DERIVED_NUTRIENT_DEFINITIONS } from '../nutrients/derivedNutrientDefinitions';
 
 export const HEADER_ROW_COUNT = 3;
 const SECTION_ROW_INDEX = 0;
@@ -19,7 +20,10 @@ const NAME_ROW_INDEX = 1;
 const UNIT_ROW_INDEX = 2;
 
 const CATALOG_UNITS = new Map(
-  [...BASE_NUTRIENTS, ...EXTRA_NUTRIENTS].map(({ id, unit }) => [id, unit])
+  [...BASE_NUTRIENTS, ...DERIVED_NUTRIENT_DEFINITIONS, ...EXTRA_NUTRIENTS].map(({ id, unit }) => [
+    id,
+    unit,
+  ])
 );
 
 export interface NutrientColumn {

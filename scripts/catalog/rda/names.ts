@@ -1,9 +1,9 @@
-import type { SourceFood } from '../source';
+import type { SourceRecord } from '../source';
 import type { OfficialNames } from './nameSheet';
-import { getParenthetical, splitSegments } from './segments';
+import { splitSegments } from '../splitSegments';
 import { toSentenceCase } from './spelling';
 
-type FoodNames = Pick<SourceFood, 'name' | 'localName' | 'aliasList'>;
+type FoodNames = Pick<SourceRecord, 'name' | 'localName' | 'aliasList'>;
 
 export function getFoodNames(
   koreanName: string,
@@ -25,6 +25,6 @@ function normalizeEnglishName(englishName: string): string {
 
 /** RDA puts the romanised name in the first segment's parentheses. A list there is ingredients. */
 function getRomanisedName(name: string): string | null {
-  const parenthetical = getParenthetical(splitSegments(name)[0]);
+  const parenthetical = /\((.*)\)/.exec(splitSegments(name)[0])?.[1] ?? null;
   return parenthetical?.includes(',') ? null : parenthetical;
 }

@@ -1,7 +1,4 @@
-import type { Source, SourceFood, SourceTable } from '../source';
-import { withholdErrata } from '../withholdErrata';
-import { classifyFood } from './classify/classifyFood';
-import { ERRATA } from './errata';
+import type { Source, SourceRecord, SourceTable } from '../source';
 import { EXTRA_NUTRIENTS } from './extraNutrients';
 import { parseHeader } from './header';
 import { getFoodNames } from './names';
@@ -9,27 +6,21 @@ import { createNameKey, type OfficialNames, parseNameSheets } from './nameSheet'
 import { type FoodRow, parseFoodRows } from './valueSheet';
 import { listWorkbookPaths, readWorkbook } from './workbook';
 
-function createFood(row: FoodRow, officialNames: OfficialNames | undefined): SourceFood {
-  const names = getFoodNames(row.koreanName, officialNames);
-  const traits = classifyFood(row.category, row.koreanName, officialNames ? names.name : null);
-  const folicAcid = row.values.get('folic-acid');
+function createRecord(row: FoodRow, officialNames: OfficialNames | undefined): SourceRecord {
+  const [category, categoryGroup] = row.category;
   return {
-    ...names,
-    ...traits,
-    // Folic acid does not occur naturally.
-    isFortified: traits.isFortified || (folicAcid !== undefined && folicAcid.amount > 0),
+    ...getFoodNames(row.koreanName, officialNames),
     sourceCode: row.sourceCode,
-    category: row.category.name,
+    category,
+    categoryGroup,
     values: row.values,
     measures: [],
-    // The table lists no brands or survey use, and the powerhouse score covers only SR28's groups.
-    isBranded: false,
-    isSurveyFood: false,
+    // The powerhouse score covers only SR28's groups.
     isProduce: false,
   };
 }
 
-async function readTable(dataDirectory: string): Promise<SourceTable | null> {
+async function readTable(dataDirectory: string): Promise<SourceTable<SourceRecord> | null> {
   const workbookPaths = listWorkbookPaths(dataDirectory);
   if (workbookPaths.length === 0) return null;
 
@@ -37,7 +28,7 @@ async function readTable(dataDirectory: string): Promise<SourceTable | null> {
   const layout = parseHeader(valueSheet, edition);
   const officialNames = parseNameSheets(nameSheets);
   const foods = parseFoodRows(valueSheet, layout).map((row) =>
-    createFood(row, officialNames.get(createNameKey(row.sourceCode, row.koreanName)))
+    createRecord(row, officialNames.get(createNameKey(row.sourceCode, row.koreanName)))
   );
 
   return {
@@ -53,10 +44,10 @@ async function readTable(dataDirectory: string): Promise<SourceTable | null> {
       foodCount: foods.length,
       nutrientCount: layout.nutrientColumns.length,
     },
-    foods: withholdErrata(foods, ERRATA),
+    foods,
     extraNutrients: EXTRA_NUTRIENTS,
   };
 }
 
 /** The table of Korea's Rural Development Administration. */
-export const rdaSource: Source = { listInputFiles: listWorkbookPaths, readTable };
+export const rdaSource: Source = { remoteFiles: [], listInputFiles: listWorkbookPaths, readTable };

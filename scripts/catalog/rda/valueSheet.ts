@@ -2,9 +2,8 @@ import type { Sheet } from 'read-excel-file/node';
 
 import type { NutrientValue } from '@/lib/nutrition/nutrient';
 
+import { CATEGORIES, type Category } from './categories';
 import { createCellError, getCell, listDataRowIndexes, readFoodIndex, readText } from './cell';
-import { CATEGORIES } from './classify/categories';
-import type { Category } from './classify/rule';
 import { type ColumnLayout, HEADER_ROW_COUNT } from './header';
 import { parseValueCell } from './valueCell';
 

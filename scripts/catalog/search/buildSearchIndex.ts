@@ -21,7 +21,7 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): Map<string, 
   documents.forEach((document, index) => applyDefaultVarieties(document, names[index]));
   addAliases(documents, aliases);
 
-  const mentionCounts = countMentions(foods.filter((food) => food.isSurveyFood));
+  const mentionCounts = countMentions(foods.filter((food) => food.isEveryday));
   const foodCosts = listFoodCosts(foods);
   const baseCosts = documents.map((document, index) =>
     Math.round(

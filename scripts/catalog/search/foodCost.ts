@@ -2,8 +2,6 @@ import type { Food } from '@/lib/nutrition/food';
 
 export type SearchableFood = Food & {
   aliasList: readonly string[];
-  isBranded: boolean;
-  isSurveyFood: boolean;
 };
 
 const BRANDED_COST = 50;
@@ -26,15 +24,15 @@ const CATEGORY_COSTS: readonly (readonly [RegExp, number])[] = [
 /** Returns how unlikely a person is to mean each of `foods`, whatever the query. */
 export function listFoodCosts(foods: readonly SearchableFood[]): number[] {
   const everydayGroups = collectVariantGroups(foods.filter((food) => food.isEveryday));
-  const surveyGroups = collectVariantGroups(foods.filter((food) => food.isSurveyFood));
+  const surveyGroups = collectVariantGroups(foods.filter((food) => food.commonness === 'staple'));
   return foods.map(
     (food) =>
       getCategoryCost(food.category) +
-      (food.isBranded ? BRANDED_COST : 0) +
+      (food.formTags.includes('branded') ? BRANDED_COST : 0) +
       (everydayGroups.has(food.variantGroup) ? 0 : UNCOMMON_FOOD_COST) +
       (surveyGroups.has(food.variantGroup) ? 0 : NON_SURVEY_FOOD_COST) +
       (food.isEveryday ? 0 : UNCOMMON_VARIANT_COST) +
-      (food.isSurveyFood ? 0 : NON_SURVEY_VARIANT_COST) +
+      (food.formOrder === 0 ? 0 : NON_SURVEY_VARIANT_COST) +
       (hasEnglishSourceName(food) ? 0 : NON_ENGLISH_SOURCE_COST)
   );
 }

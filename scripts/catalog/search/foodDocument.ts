@@ -54,7 +54,7 @@ export function buildFoodDocument(
   splitWords(`${food.name} ${food.title} ${food.subtitle}`)
     .filter((word) => !document.gainsByTerm.has(word))
     .forEach((word) => addOwnName(document, [word], 0));
-  if (!food.isBranded) addTitlePhrase(document, splitWords(food.title));
+  if (!food.formTags.includes('branded')) addTitlePhrase(document, splitWords(food.title));
   return document;
 }
 

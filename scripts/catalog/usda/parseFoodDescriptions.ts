@@ -5,15 +5,12 @@ import type { UsdaFood } from './usdaFood';
 export function parseFoodDescriptions(bytes: Uint8Array): Map<string, UsdaFood> {
   const foods = new Map<string, UsdaFood>();
   parseRows(bytes, (fields) => {
-    const [foodNumber, groupCode, name, , commonNames, manufacturer, survey, , , scientificName] =
-      fields;
+    const [foodNumber, groupCode, name, , commonNames, , , , , scientificName] = fields;
     foods.set(foodNumber, {
       foodNumber,
       groupCode,
       name,
       commonNames,
-      manufacturer,
-      isSurveyFood: survey === 'Y',
       scientificName,
       measures: [],
       values: new Map(),

@@ -1,5 +1,3 @@
-import AdmZip from 'adm-zip';
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import type { ValueOrigin } from '@/lib/nutrition/nutrient';
@@ -9,6 +7,8 @@ import { NUTRIENT_IDS } from './nutrientIds';
 import { parseFoodDescriptions } from './parseFoodDescriptions';
 import { parseRows } from './parseRows';
 import type { UsdaFood } from './usdaFood';
+import { amountSchema } from '../parseCsv';
+import { assertCount, readArchive, type ReadEntry } from '../readArchive';
 
 /** SR28's counts. `values` is its 679,045 rows minus the 8,756 of energy in kJ. */
 const EXPECTED_COUNTS = { foods: 8_789, values: 670_289, measures: 15_438 };
@@ -27,46 +27,50 @@ const ORIGINS: Readonly<Record<string, ValueOrigin>> = {
   13: 'analysed',
 };
 
-const numberSchema = z.string().min(1).transform(Number).pipe(z.number().nonnegative());
+/** The codes of DERIV_CD.txt for a value that is calculated from the food's other nutrients. */
+const FORMULA_DERIVATION_CODES = ['NC', 'NP', 'NR'];
+
+const FORMULA_ORIGINS: Readonly<Record<string, ValueOrigin | undefined>> = {
+  energy: 'energy-factors',
+  carbohydrate: 'by-difference',
+};
+
 const originCodeSchema = z.enum(Object.keys(ORIGINS));
 
-/** Reads sr28asc.zip. Throws an error that names `archivePath` if the archive is damaged. */
-export function readFullEdition(archivePath: string): UsdaFood[] {
-  const bytes = readFileSync(archivePath);
-  try {
-    const foods = parseArchive(new AdmZip(bytes));
+/** Reads sr28asc.zip. Rejects with an error that names `archivePath` if the archive is damaged. */
+export function readFullEdition(archivePath: string): Promise<UsdaFood[]> {
+  return readArchive(archivePath, (readEntry) => {
+    const foods = parseArchive(readEntry);
     assertCounts(foods);
     return foods;
-  } catch (cause) {
-    const detail = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
-    throw new Error(`${archivePath} is damaged. Replace or delete it.\n${detail}`, { cause });
-  }
+  });
 }
 
-/** The library verifies the entry's CRC. */
-function readEntry(archive: AdmZip, entryName: string): Uint8Array {
-  const content = archive.readFile(entryName);
-  if (!content) throw new Error(`Missing archive entry ${entryName}`);
-  return content;
+function getOrigin(nutrientId: string, originCode: string, derivationCode: string): ValueOrigin {
+  const origin = ORIGINS[originCodeSchema.parse(originCode)];
+  if (origin !== 'calculated' || !FORMULA_DERIVATION_CODES.includes(derivationCode)) return origin;
+  // NR copies another nutrient's value without a formula.
+  return (derivationCode !== 'NR' && FORMULA_ORIGINS[nutrientId]) || 'from-nutrients';
 }
 
-function parseArchive(archive: AdmZip): UsdaFood[] {
-  const foods = parseFoodDescriptions(readEntry(archive, 'FOOD_DES.txt'));
+function parseArchive(readEntry: ReadEntry): UsdaFood[] {
+  const foods = parseFoodDescriptions(readEntry('FOOD_DES.txt'));
 
-  parseRows(readEntry(archive, 'NUT_DATA.txt'), (fields) => {
-    const [foodNumber, nutrientNumber, amount, dataPointCount, , originCode] = fields;
+  parseRows(readEntry('NUT_DATA.txt'), (fields) => {
+    const [foodNumber, nutrientNumber, amount, dataPointCount, , originCode, derivationCode] =
+      fields;
     if (!(nutrientNumber in NUTRIENT_IDS)) return;
     foods.get(foodNumber)?.values.set(NUTRIENT_IDS[nutrientNumber], {
-      amount: numberSchema.parse(amount),
-      origin: ORIGINS[originCodeSchema.parse(originCode)],
+      amount: amountSchema.parse(amount),
+      origin: getOrigin(NUTRIENT_IDS[nutrientNumber], originCode, derivationCode),
       sampleCount: Number(dataPointCount) > 0 ? Number(dataPointCount) : null,
     });
   });
 
-  parseRows(readEntry(archive, 'WEIGHT.txt'), ([foodNumber, , quantity, description, grams]) => {
+  parseRows(readEntry('WEIGHT.txt'), ([foodNumber, , quantity, description, grams]) => {
     foods.get(foodNumber)?.measures.push({
-      label: formatMeasureLabel(numberSchema.parse(quantity), description),
-      grams: numberSchema.parse(grams),
+      label: formatMeasureLabel(amountSchema.parse(quantity), description),
+      grams: amountSchema.parse(grams),
     });
   });
 
@@ -80,8 +84,6 @@ function assertCounts(foods: readonly UsdaFood[]): void {
     measures: foods.reduce((sum, food) => sum + food.measures.length, 0),
   };
   for (const key of ['foods', 'values', 'measures'] as const) {
-    if (counts[key] !== EXPECTED_COUNTS[key]) {
-      throw new Error(`Expected ${EXPECTED_COUNTS[key]} ${key}, found ${counts[key]}.`);
-    }
+    assertCount(key, counts[key], EXPECTED_COUNTS[key]);
   }
 }

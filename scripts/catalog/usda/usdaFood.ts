@@ -9,8 +9,6 @@ export interface UsdaFood {
   groupCode: string;
   name: string;
   commonNames: string;
-  manufacturer: string;
-  isSurveyFood: boolean;
   scientificName: string;
   /** In USDA's order, with labels such as "1 cup, chopped", "3 oz" and "1/2 cup". */
   measures: Measure[];

@@ -1,33 +1,39 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import type { NutrientValue } from '@/lib/nutrition/nutrient';
 
-import { getAddedSugarsRule } from './addedSugarsRules';
-import { classifyFoods } from './classify/classifyFood';
-import { USDA_ERRATA } from './errata';
-import { GROUP_NAMES } from './groupNames';
+import { CATEGORIES, PRODUCE_GROUP_CODES } from './categories';
 import { listAliases } from './listAliases';
 import { CORE_EDITION_FILES, readCoreEdition } from './readCoreEdition';
 import { readFullEdition } from './readFullEdition';
-import { chooseServing } from './servings/chooseServing';
-import { USDA_ARCHIVE } from './usdaArchive';
+import { readIodineValues } from './readIodineValues';
+import { IODINE_ARCHIVE, SR28_ARCHIVE } from './usdaArchives';
 import type { UsdaFood } from './usdaFood';
+import { listLocalCopies } from '../downloadFile';
 import { BASE_NUTRIENTS } from '../nutrients/baseNutrients';
-import type { Source, SourceFood, SourceTable } from '../source';
-import { withholdErrata } from '../withholdErrata';
+import type { Source, SourceRecord, SourceTable } from '../source';
+
+const SR28_CREDIT =
+  'US Department of Agriculture, Agricultural Research Service, Nutrient Data Laboratory. Public domain.';
+const IODINE_CREDIT =
+  'Iodine: USDA, FDA and ODS-NIH Database for the Iodine Content of Common Foods, Release 4.';
 
 /** USDA SR28: the full edition if the data directory has the archive, else the core edition. */
-export const usdaSource = { listInputFiles, readTable } satisfies Source;
+export const usdaSource = {
+  remoteFiles: [SR28_ARCHIVE, IODINE_ARCHIVE],
+  listInputFiles,
+  readTable,
+} satisfies Source;
 
 function listInputFiles(dataDirectory: string): string[] {
-  const archivePath = path.join(dataDirectory, USDA_ARCHIVE.fileName);
-  return existsSync(archivePath) ? [archivePath] : CORE_EDITION_FILES;
+  const [archivePath] = listLocalCopies([SR28_ARCHIVE], dataDirectory);
+  const editionFiles = archivePath ? [archivePath] : CORE_EDITION_FILES;
+  return [...editionFiles, ...listLocalCopies([IODINE_ARCHIVE], dataDirectory)];
 }
 
-async function readTable(dataDirectory: string): Promise<SourceTable> {
-  const archivePath = path.join(dataDirectory, USDA_ARCHIVE.fileName);
-  const isFullEdition = existsSync(archivePath);
-  const usdaFoods = isFullEdition ? readFullEdition(archivePath) : readCoreEdition();
-  const foods = withholdErrata(convertFoods(usdaFoods), USDA_ERRATA);
+async function readTable(dataDirectory: string): Promise<SourceTable<SourceRecord>> {
+  const [archivePath] = listLocalCopies([SR28_ARCHIVE], dataDirectory);
+  const [iodinePath] = listLocalCopies([IODINE_ARCHIVE], dataDirectory);
+  const foods = archivePath ? await readFullEdition(archivePath) : readCoreEdition();
+  const iodineValues = iodinePath ? await readIodineValues(iodinePath) : null;
   const nutrients = BASE_NUTRIENTS.filter(({ id }) => foods.some((food) => food.values.has(id)));
 
   return {
@@ -36,35 +42,28 @@ async function readTable(dataDirectory: string): Promise<SourceTable> {
       country: 'US',
       shortName: 'USDA',
       name: 'USDA National Nutrient Database for Standard Reference',
-      edition: isFullEdition ? 'SR28, full edition' : 'SR28, core edition',
-      isFullEdition,
-      credit:
-        'US Department of Agriculture, Agricultural Research Service, Nutrient Data Laboratory. Public domain.',
+      edition: archivePath ? 'SR28, full edition' : 'SR28, core edition',
+      isFullEdition: Boolean(archivePath),
+      credit: iodinePath ? `${SR28_CREDIT} ${IODINE_CREDIT}` : SR28_CREDIT,
       foodCount: foods.length,
       nutrientCount: nutrients.length,
     },
-    foods,
+    foods: foods.map((food) => createRecord(food, iodineValues?.get(food.foodNumber))),
     extraNutrients: [],
   };
 }
 
-function convertFoods(foods: UsdaFood[]): SourceFood[] {
-  const classifications = classifyFoods(foods);
-  return foods.map((food) => {
-    const classification = classifications.get(food.foodNumber);
-    if (!classification) throw new Error(`Food ${food.foodNumber} has no classification.`);
-    return {
-      ...classification,
-      sourceCode: food.foodNumber,
-      name: food.name,
-      localName: null,
-      category: GROUP_NAMES[food.groupCode],
-      serving: chooseServing(food),
-      aliasList: listAliases(food),
-      measures: food.measures,
-      values: food.values,
-      addedSugarsRule: getAddedSugarsRule(food),
-      isSurveyFood: food.isSurveyFood,
-    };
-  });
+function createRecord(food: UsdaFood, iodine: NutrientValue | undefined): SourceRecord {
+  const [category, categoryGroup] = CATEGORIES[food.groupCode];
+  return {
+    sourceCode: food.foodNumber,
+    name: food.name,
+    localName: null,
+    category,
+    categoryGroup,
+    aliasList: listAliases(food),
+    measures: food.measures,
+    values: iodine ? new Map(food.values).set('iodine', iodine) : food.values,
+    isProduce: PRODUCE_GROUP_CODES.includes(food.groupCode),
+  };
 }

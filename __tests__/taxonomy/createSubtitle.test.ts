@@ -1,0 +1,19 @@
+import { createSubtitle } from '@/scripts/catalog/taxonomy/createSubtitle';
+
+test.each([
+  ['Lentils, mature seeds, cooked, boiled, without salt', 'Lentils', 'Boiled, unsalted'],
+  [
+    'Chicken, broilers or fryers, breast, meat only, cooked, roasted',
+    'Chicken breast',
+    'Roasted, skinless',
+  ],
+  ['Cheese, cheddar', 'Cheddar', ''],
+  ['Fish, salmon, Atlantic, farmed, raw', 'Salmon', 'Raw, Atlantic, farmed'],
+  ['Strawberry (ttalgi), raw', 'Strawberries', 'Raw'],
+  ['Milk, NFS', 'Milk', 'Any kind'],
+  ['Broccoli, NS as to form, cooked', 'Broccoli', 'Cooked, form not specified'],
+  ['Egg roll, with shrimp', 'Egg rolls', 'With shrimp'],
+  ['Yogurt, Greek, nonfat, plain, CHOBANI', 'Greek yogurt', 'Nonfat, plain, Chobani'],
+])('%p under the title %p reads %p', (name, title, expected) => {
+  expect(createSubtitle(name, title)).toBe(expected);
+});

@@ -1,0 +1,58 @@
+/** Joins comma-separated phrases into the alternatives of a pattern. */
+const listAlternatives = (phrases: string): string => phrases.split(/,\s*/).join('|');
+
+const COOKING_METHODS = listAlternatives(`baked, boiled, braised, broiled, fried, grilled,
+  microwaved, poached, roasted, rotisserie, sauteed, scrambled, simmered, steamed, stewed, toasted`);
+
+const SHELF_HEADINGS = listAlternatives(`alcoholic beverages?, beef, beverages?, candies, candy,
+  cereals?, cereals ready-to-eat, cheese, crustaceans, fish, game meat, leavening agents, melons,
+  mollusks, nuts, pork, seaweed, seeds, side dishes, snacks?, spices, squash`);
+
+const NOISE_SEGMENTS = listAlternatives(`all (grades|varieties|commercial varieties|types|areas),
+  all classes, broilers? or fryers?, broiler, commercial, common, composite of cuts, drained, fluid,
+  imported, includes from concentrate, mature seeds, mixed species, ready.to.serve, regular pack,
+  salad or cooking, single brand, sulfured, total edible, variety meats and by-products,
+  year round average`);
+
+/** A first segment that only says where a source files the food. */
+export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( fresh,)?`, 'i');
+
+/** A segment that tells a shopper nothing. */
+export const NOISE_SEGMENT = new RegExp(`^(${NOISE_SEGMENTS})$`, 'i');
+
+/** Replacements of the sources' jargon, applied in order. */
+export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
+  [/ ?\((includes?|may |formerly)[^)]*\)/gi, ''],
+  [/\bNS as to ([^,]*)/g, '$1 not specified'],
+  [/\bNFS\b/g, 'any kind'],
+  [new RegExp(`cooked, (?=(pan-|hard-|stir-)?(${COOKING_METHODS}))`, 'i'), ''],
+  [/boiled[,.] drained/i, 'boiled'],
+  [/(separable )?lean only/i, 'lean'],
+  [/separable /gi, ''],
+  [/trimmed to (\S+?) ?"? ?fat/i, '$1" trim'],
+  [/composite of trimmed retail cuts( \(.*?\))?/i, 'mixed cuts'],
+  [/(\d+%) lean( meat)? ?\/ ?\d+% fat/i, '$1 lean'],
+  [/without (added salt|salt added|salt)|no salt added/i, 'unsalted'],
+  [/(?<=, )(with (added salt|salt added|salt)|salt added)(?=,|$)/i, 'salted'],
+  [/solids (and|&) liquids?|total can contents/i, 'with liquid'],
+  [/drained solids/i, 'without liquid'],
+  [/vitamin A and vitamin D/i, 'vitamins A and D'],
+  [/without added/gi, 'no added'],
+  [/ascorbic acid/i, 'vitamin C'],
+  [/commercially[- ]prepared/i, 'store-bought'],
+  [/(home[- ])?prepared[- ]from[- ]recipe|home[- ]prepared|home recipe/i, 'homemade'],
+  [/(?<=, )((extra )?(light |heavy )?syrup|water|juice) pack/i, 'in $1'],
+  [/exposed to ultraviolet light/i, 'UV-exposed'],
+  [/(meat|flesh) and skin|includes skin/i, 'with skin'],
+  [/meat only/i, 'skinless'],
+  [/immature seeds/i, 'young'],
+  [/with added solution/i, 'brined'],
+  [/milkfat/i, 'fat'],
+];
+
+/** A detail takes the rank of the first pattern that matches it, else 0. Lower ranks come first. */
+export const DETAIL_RANKS: readonly (readonly [RegExp, number])[] = [
+  [/^(choice|select|prime|australian|new zealand|prepared with calcium|.*" trim$)/i, 1],
+  [new RegExp(`^(pan-)?(${COOKING_METHODS}|raw|cooked|dried|dry|canned|frozen|smoked)$`, 'i'), -2],
+  [/^((un)?(salted|sweetened)|(low|reduced) (sodium|fat)|lowfat|nonfat|fat.free|lean)$/i, -1],
+];

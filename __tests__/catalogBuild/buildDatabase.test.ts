@@ -5,9 +5,9 @@ import type { ExtraNutrientDefinition, SourceFood } from '@/scripts/catalog/sour
 import { queryDatabase } from './queryDatabase';
 import { createSourceFood, createSourceTable, createValues } from './sourceFixtures';
 
-const IODINE: ExtraNutrientDefinition = {
-  id: 'iodine',
-  name: 'Iodine',
+const BORON: ExtraNutrientDefinition = {
+  id: 'boron',
+  name: 'Boron',
   category: 'mineral',
   unit: 'mcg',
   after: 'iron',
@@ -52,7 +52,7 @@ test('stores a measured zero, an absent value and a sample count distinctly', as
     }),
   ];
   const rows = await queryFoods(foods, 'SELECT amounts, origins, sample_counts FROM value_block');
-  expect(rows).toEqual([['[0,null,2.5]', '4-1', '[0,0,12]']]);
+  expect(rows).toEqual([['[0,2.5]', '4-1', '[0,12]']]);
 });
 
 test('omits a block without any value', async () => {
@@ -72,9 +72,9 @@ test('lists measured and derived nutrients that have a value, but no IU column',
 });
 
 test('lists an extra nutrient after the nutrient that it names', async () => {
-  const { bytes } = await buildSingleFood({ zinc: 1, iodine: 1, iron: 1 }, [IODINE]);
+  const { bytes } = await buildSingleFood({ zinc: 1, boron: 1, iron: 1 }, [BORON]);
   const rows = await queryDatabase(bytes, 'SELECT id FROM nutrient ORDER BY display_order');
-  expect(rows.flat()).toEqual(['iron', 'iodine', 'zinc']);
+  expect(rows.flat()).toEqual(['iron', 'boron', 'zinc']);
 });
 
 test('gives equal bytes for equal tables', async () => {
@@ -90,7 +90,7 @@ test('changes the version when a value changes', async () => {
 });
 
 test('rejects a value for an undefined nutrient', async () => {
-  await expect(buildSingleFood({ iodine: 1 })).rejects.toThrow('test-kelp: "iodine"');
+  await expect(buildSingleFood({ boron: 1 })).rejects.toThrow('test-kelp: "boron"');
 });
 
 test.each([NaN, Infinity, -1])('rejects the amount %d', async (iron) => {
@@ -98,9 +98,9 @@ test.each([NaN, Infinity, -1])('rejects the amount %d', async (iron) => {
 });
 
 test('rejects an extra nutrient with an existing id', async () => {
-  await expect(buildSingleFood({}, [{ ...IODINE, id: 'zinc' }])).rejects.toThrow('defined twice');
+  await expect(buildSingleFood({}, [{ ...BORON, id: 'zinc' }])).rejects.toThrow('defined twice');
 });
 
 test('rejects an extra nutrient that follows an unknown id', async () => {
-  await expect(buildSingleFood({}, [{ ...IODINE, after: 'tin' }])).rejects.toThrow('"tin"');
+  await expect(buildSingleFood({}, [{ ...BORON, after: 'tin' }])).rejects.toThrow('"tin"');
 });

@@ -20,10 +20,10 @@ it.each<[string, string, FoodFixture, string]>([
   ['a name above part of an alias', 'ban', 'Pork sausage', 'Bananas, raw'],
   ['a subject above a negation', 'broth', 'Chicken, no broth', 'Fish broth'],
   ['the default variety first', 'oil', 'Oil, babassu', 'Oil, olive, salad or cooking'],
-  ['generic above branded', 'kefir', { name: 'Kefir', isBranded: true }, 'Kefir, lowfat'],
+  ['generic above branded', 'kefir', { name: 'Kefir', formTags: ['branded'] }, 'Kefir, lowfat'],
   ['generic above baby food', 'pears', { name: 'Pears', category: 'Baby Foods' }, 'Pears, dried'],
   ['everyday foods first', 'plums', { name: 'Plums, java', isEveryday: false }, 'Plums, red'],
-  ['survey foods first', 'plums', { name: 'Plums, java', isSurveyFood: false }, 'Plums, red'],
+  ['survey foods first', 'plums', { name: 'Plums, java', formOrder: 1 }, 'Plums, red'],
   ['an English name above a translation', 'fig', { name: 'Fig', localName: '무화과' }, 'Figs, raw'],
 ])('ranks %s', async (_, query, otherFood, expectedName) => {
   const names = await findNames([otherFood, expectedName], query);

@@ -25,8 +25,8 @@ function createFood(fixture: FoodFixture, index: number): SearchableFood {
     isFortified: false,
     isProduce: false,
     aliasList: [],
-    isBranded: false,
-    isSurveyFood: true,
+    formTags: [],
+    formOrder: 0,
     ...(typeof fixture === 'string' ? { name: fixture } : fixture),
   };
 }

@@ -20,7 +20,6 @@ const PROXY_HINT = 'Behind a proxy, set HTTPS_PROXY and NODE_USE_ENV_PROXY=1 (No
 
 /** `fetch` rejects with only "fetch failed", and puts the network error in `cause`. */
 function describeError(error: unknown): string {
-  if (!(error instanceof Object)) return String(error);
   const { message, code, cause } = error as Partial<NodeJS.ErrnoException>;
   // The AggregateError for a host with several addresses has a code but no message.
   const description = message || String(code);

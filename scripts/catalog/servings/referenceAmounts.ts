@@ -167,6 +167,7 @@ export const REFERENCE_AMOUNTS = {
   rawSeaweed: 10,
   driedSeaweed: 3,
   driedSmallFish: 15,
+  friedChickenPiece: 140,
   kimchi: 40,
   largeBowl: 450,
   driedTofu: 17,

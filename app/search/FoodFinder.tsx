@@ -20,7 +20,7 @@ interface Props {
   onSelect: (foodId: string) => void;
   title?: ReactNode;
   autoFocus?: boolean;
-  disabledFoodId?: string | null;
+  disabledFoodIds?: readonly string[];
 }
 
 /** The search field, filters and results that Search and the food picker share. */

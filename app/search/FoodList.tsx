@@ -41,7 +41,7 @@ interface Props {
   results: SearchResults;
   personalItems: readonly SearchListItem[];
   isFiltered: boolean;
-  disabledFoodId?: string | null;
+  disabledFoodIds?: readonly string[];
   onChange: (changes: Partial<SearchCriteria>) => void;
   onSelect: (foodId: string) => void;
 }
@@ -50,7 +50,7 @@ export const FoodList = memo(function FoodList({
   results: { matches, getMacros },
   personalItems,
   isFiltered,
-  disabledFoodId,
+  disabledFoodIds = [],
   onChange,
   onSelect,
 }: Props): ReactNode {
@@ -67,7 +67,7 @@ export const FoodList = memo(function FoodList({
         macros={getMacros(item)}
         sourceLabel={getSourceLabel(item)}
         energyUnit={energyUnit}
-        isAlreadyChosen={item.id === disabledFoodId}
+        isAlreadyChosen={disabledFoodIds.includes(item.id)}
         splitText={(text) => splitByMatches(text, matches?.matchedTerms ?? [])}
         onSelect={({ id }) => {
           Keyboard.dismiss();

@@ -7,21 +7,30 @@ import { FoodFinder } from './FoodFinder';
 
 interface Props {
   title: string;
-  /** The food on the other side of the comparison. */
-  disabledFoodId: string | null;
+  /** The foods that are already in the comparison. */
+  disabledFoodIds?: readonly string[];
+  disabledFoodId?: string | null;
+  footer?: ReactNode;
   /** The picker stays open, so that Back can return to it from a screen that this pushes. */
   onSelect: (foodId: string) => void;
   onClose: () => void;
 }
 
-export function FoodPicker({ title, disabledFoodId, onSelect, onClose }: Props): ReactNode {
+export function FoodPicker({
+  title,
+  disabledFoodId,
+  disabledFoodIds = disabledFoodId ? [disabledFoodId] : [],
+  footer,
+  onSelect,
+  onClose,
+}: Props): ReactNode {
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   return (
-    <BottomSheet title={title} hasOwnList onClose={onClose}>
+    <BottomSheet title={title} hasOwnList footer={footer} onClose={onClose}>
       <FoodFinder
         autoFocus
         criteria={criteria}
-        disabledFoodId={disabledFoodId}
+        disabledFoodIds={disabledFoodIds}
         onChange={setCriteria}
         onSelect={onSelect}
       />

@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   'lib/user': RULE_LAYERS,
   'lib/export': RULE_LAYERS,
   'lib/search': ['lib/nutrition'],
-  'lib/nutrition': ['lib/search'],
+  'lib/nutrition': [],
   'lib/components': ['lib/theme', 'lib/nutrition'],
   'lib/theme': [],
   scripts: RULE_LAYERS,

@@ -44,25 +44,23 @@ test('an empty ranking names the filter to loosen and removes it', async ({ page
 test('grouped variants show one row that opens to the other forms', async ({ page }) => {
   await openRanking(page, 'by=iron&with=spinach&groups=vegetable&tables=usda');
   await getButton(page, /^Filters/).click();
-  await page.getByRole('switch', { name: 'Group variants' }).click();
-  await getButton(page, /^Show \d+ foods$/).click();
-  const formsButton = getButton(page, /^\+\d+ forms, [\d.]+–[\d.]+ mg, Spinach$/);
-  const formCount = parseInt(await formsButton.innerText(), 10);
-  await expect(getButton(page, /Spinach, raw/)).toBeHidden();
+  await page.getByRole('switch', { name: 'One row for each food' }).click();
+  await getButton(page, /^Show \d+ foods?$/).click();
 
-  await formsButton.click();
+  await getButton(page, /^\d+ forms of Spinach$/).click();
 
-  await expect(getButton(page, /^Another form, Spinach/)).toHaveCount(formCount);
-  await expect(getButton(page, /^Another form, Spinach, raw, 2\.71 mg/)).toBeVisible();
+  await expect(page.getByTestId('form-row-usda-11457')).toContainText('2.71 mg');
 });
 
 test('the count line lists the foods that are not measured', async ({ page }) => {
   await openRanking(page, 'by=leucine');
 
-  await getButton(page, /^[\d,]+ not measured$/).click();
+  await getButton(page, /^[\d,]+ not measured for leucine$/).click();
   await getTextbox(page, 'Find a food in this list').fill('whey');
 
-  await expect(getButton(getDialog(page, 'Not measured'), /^Whey protein/).first()).toBeVisible();
+  await expect(
+    getButton(getDialog(page, 'Not ranked'), /No value for leucine$/).first()
+  ).toBeVisible();
 });
 
 test('a saved ranking reopens with its filters after a restart', async ({ page }) => {

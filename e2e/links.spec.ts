@@ -24,16 +24,22 @@ test('invalid values in a link take their defaults', async ({ page }) => {
 });
 
 test.describe('with a remembered ranking', () => {
-  const rememberedParams = { by: 'iron', basis: 'kcal', everyday: '1' };
+  const rememberedParams = {
+    by: 'iron',
+    basis: 'kcal',
+    everyday: '1',
+    variants: 'grouped',
+    tables: 'home',
+  };
 
   test.beforeEach(async ({ page }) => {
     await openRanking(page, 'by=iron&basis=kcal');
-    await applyFilters(page, () => page.getByRole('checkbox', { name: 'Everyday foods' }).click());
+    await applyFilters(page, () => page.getByRole('radio', { name: 'Everyday' }).click());
     await waitForStoredSetting(page, 'rankingView', rememberedParams);
   });
 
   test('a link without parameters restores it', async ({ page }) => {
-    await openRanking(page);
+    await openRanking(page, '');
 
     await expect(getButton(page, 'Rank by Iron')).toBeVisible();
     await expect.poll(() => getLinkParams(page)).toEqual(rememberedParams);
@@ -43,7 +49,7 @@ test.describe('with a remembered ranking', () => {
     await openRanking(page, 'by=fiber');
 
     await expect.poll(() => getLinkParams(page)).toEqual({ by: 'fiber', basis: 'eaten' });
-    await expect(page.getByRole('checkbox', { name: 'Everyday foods' })).not.toBeChecked();
+    await expect(page.getByRole('radio', { name: 'Everyday' })).not.toBeChecked();
   });
 });
 

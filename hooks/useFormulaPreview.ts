@@ -1,49 +1,53 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 
-import { describeBasis } from '@/lib/nutrition/basis';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
-import { rankByFormula } from '@/lib/nutrition/ranking/rankFoods';
-import { changeView } from '@/lib/nutrition/ranking/rankingView';
+import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
+import { createRankingQuery, type RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
+import { selectTarget } from '@/lib/nutrition/ranking/viewChanges';
 import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 import { useRankingStore } from '@/lib/state/rankingStore';
 
-import { useActiveFilters } from './useActiveFilters';
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
-import { useRankingOptions } from './useRankingOptions';
+import { useRankingContext } from './useRankingContext';
 
 const PREVIEW_ROW_COUNT = 5;
 
-/** Ranks by `terms` with the basis and filters of Rankings, so that it predicts that screen. */
+interface FormulaPreview {
+  rows: RankedRow[];
+  /** The basis and filters in effect, or why there are no rows. */
+  caption: string;
+}
+
+function describeQuery({ view, subject, activeFilters }: RankingQuery): string {
+  const filterCount = activeFilters.filter((filter) => filter.control !== 'scope').length;
+  const text = `${view.everydayOnly ? 'Everyday' : 'All'} foods, ${subject.basisText}`;
+  return filterCount === 0 ? text : `${text}, ${formatCount(filterCount, 'filter')}`;
+}
+
+/** Gives the first rows of the view that selecting the formula in Rankings opens. */
 export function useFormulaPreview(
   terms: readonly FormulaTerm[],
-  formulaId = ''
-): {
-  rows: RankedRow[];
-  caption: string;
-  isPending: boolean;
-} {
+  formulaId: string
+): FormulaPreview & { isPending: boolean } {
   const { repository } = useCatalog();
   const tabView = useRankingStore((state) => state.view);
-  const view = useMemo(
-    () => changeView(tabView, { target: { kind: 'formula', id: formulaId } }),
-    [tabView, formulaId]
-  );
-  const options = useRankingOptions(view);
-  const filterCount = useActiveFilters(view).length;
+  const context = useRankingContext(tabView);
   const deferredTerms = useDeferredValue(terms);
 
-  const runQuery = useCallback(async () => {
-    if (deferredTerms.length === 0) return [];
-    const topOptions = { ...options, order: 'desc', skipLeadingTie: false } as const;
-    const ranking = await rankByFormula(repository, deferredTerms, view.basis, topOptions);
-    return listTopRows(ranking, PREVIEW_ROW_COUNT);
-  }, [repository, deferredTerms, view.basis, options]);
-  const { data: rows = [], isPending } = useCatalogQuery(runQuery);
+  const loadPreview = useCallback(async (): Promise<FormulaPreview> => {
+    if (deferredTerms.length === 0) return { rows: [], caption: 'Add a nutrient to see it' };
+    const view = selectTarget(tabView, { kind: 'formula', id: formulaId });
+    const formulas = [{ id: formulaId, name: '', terms: [...deferredTerms] }];
+    const result = await rankFoods(repository, createRankingQuery(view, { ...context, formulas }));
+    const rows = listTopRows(result.ranking, PREVIEW_ROW_COUNT);
+    return {
+      rows,
+      caption: rows.length > 0 ? describeQuery(result) : 'No food passes the filters in Rankings',
+    };
+  }, [repository, tabView, context, formulaId, deferredTerms]);
 
-  if (terms.length === 0) return { rows, isPending, caption: 'Add a nutrient to see it' };
-  const { energyUnit } = options;
-  const scope = filterCount === 0 ? 'All foods' : formatCount(filterCount, 'Rankings filter');
-  return { rows, isPending, caption: `${scope}, ${describeBasis(view.basis, energyUnit)}` };
+  const { data, isPending } = useCatalogQuery(loadPreview);
+  return { rows: [], caption: '', ...data, isPending: isPending || terms !== deferredTerms };
 }

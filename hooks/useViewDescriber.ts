@@ -1,12 +1,13 @@
 import type { LinkParams } from '@/lib/nutrition/linkParams';
-import { listActiveFilters } from '@/lib/nutrition/ranking/activeFilters';
-import { describeSubjectBasis, getSubject } from '@/lib/nutrition/ranking/rankingSubject';
-import { isViewAvailable, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
+import { createRankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
+import { describeSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import { parseTargetParams } from '@/lib/nutrition/ranking/rankingTarget';
+import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
+import { parseViewParams } from '@/lib/nutrition/ranking/viewParams';
 import { getViewContext } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
-import { useCatalog } from './useCatalog';
-import { useSetting } from './useSetting';
+import { useRankingContext } from './useRankingContext';
 
 export interface ViewDescription {
   description: string;
@@ -18,21 +19,20 @@ export interface ViewDescription {
 
 /** Returns a function that describes the view that stored parameters stand for. */
 export function useViewDescriber(): (params: LinkParams) => ViewDescription {
-  const { nutrients, tables } = useCatalog();
-  const energyUnit = useSetting('energyUnit');
+  const context = useRankingContext(DEFAULT_VIEW);
   const formulas = useUserDataStore((data) => data.formulas);
-  const context = getViewContext();
 
   return (params) => {
-    const view = parseViewParams(params, context);
-    const subject = getSubject(view.target, nutrients, formulas);
-    const hasTarget = subject.id === (params.formula ?? params.preset ?? params.by);
+    const viewContext = getViewContext();
+    const { view, ignoredParams } = parseViewParams(params, viewContext);
+    const { subject, activeFilters } = createRankingQuery(view, { ...context, formulas });
+    const hasTarget = parseTargetParams(params, viewContext) !== undefined;
     const parts = [
-      hasTarget && `${subject.name}, ${describeSubjectBasis(subject, view.basis, energyUnit)}`,
+      hasTarget && describeSubject(subject),
       view.order === 'asc' && 'Lowest first',
-      ...listActiveFilters(view, { nutrients, tables, energyUnit }).map(({ label }) => label),
+      ...activeFilters.map((filter) => filter.label),
     ];
     const description = parts.filter(Boolean).join(' · ');
-    return { description, hasTarget, isAvailable: isViewAvailable(params, context) };
+    return { description, hasTarget, isAvailable: hasTarget && ignoredParams.length === 0 };
   };
 }

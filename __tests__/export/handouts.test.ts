@@ -31,8 +31,8 @@ function renderHandout(content: HandoutContent, text?: Partial<HandoutText>) {
   return createHandout(content, { title: '', note: '', ...text }, tables, new Date(2027, 0, 8));
 }
 
-async function loadRankingContent(filterLabels: string[] = []) {
-  return createRankingHandoutContent(await loadRanking(catalog), filterLabels);
+async function loadRankingContent(excludedWords = '') {
+  return createRankingHandoutContent(await loadRanking(catalog, { excludedWords }));
 }
 
 async function loadComparisonContent() {
@@ -77,12 +77,9 @@ test.each([
   [
     'a formula name',
     async () =>
-      createRankingHandoutContent(
-        await loadFormulaRanking(catalog, { protein: 1 }, {}, MARKUP),
-        []
-      ),
+      createRankingHandoutContent(await loadFormulaRanking(catalog, { protein: 1 }, {}, MARKUP)),
   ],
-  ['a filter label', () => loadRankingContent([MARKUP])],
+  ['a filter label', () => loadRankingContent(MARKUP)],
 ])('markup in %s is escaped', async (_description, loadContent) => {
   const { content } = renderHandout(await loadContent());
   expect(content).toContain(ESCAPED_MARKUP);

@@ -3,7 +3,6 @@ import { createRankingCsv } from '@/lib/export/createRankingCsv';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import { listTopRows } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { getScoreBreakdown } from '@/lib/nutrition/ranking/scoreBreakdown';
 
 import { parseCsv } from './parseCsv';
 import { openBuiltCatalog } from '../support/builtCatalog';
@@ -73,6 +72,17 @@ test.each<[string, ViewChanges, string[]]>([
   expect(row).toEqual(['1', 'Kale, 1/2" strips', 'Vegetables', ...expectedCells]);
 });
 
+test.each([
+  ['vitamin-c', 'protein', ['12.5', 'mg per g', 'per g of protein']],
+  ['protein', 'water', ['0.0444444', 'ratio', 'per g of water']],
+])('%s per %s exports as %j', async (id, perId, expectedCells) => {
+  const kaleCatalog = createTestCatalog(['Kale', { water: 90, protein: 4, 'vitamin-c': 50 }]);
+  const [, row] = exportRows(
+    await loadRanking(kaleCatalog, { target: { kind: 'ratio', id, perId } })
+  );
+  expect(row.slice(3)).toEqual(expectedCells);
+});
+
 test('a formula exports in displayed order, with the unit "score" and partial data marked', async () => {
   const result = await loadFormulaRanking(testCatalog, { protein: 0.6, 'vitamin-c': -1 });
   const [, ...rows] = parseCsv(createRankingCsv(result, 'semicolon', new Date(0)).content, ';');
@@ -106,7 +116,7 @@ describe.each([
   test('in the rows equal the sum of the displayed points, before any cap', async () => {
     const result = await loadRanking(builtCatalog, { target });
     const mismatchedRows = listRows(result).filter((row) => {
-      const { lines, uncappedScore } = getScoreBreakdown(result, row.food.index);
+      const { lines, uncappedScore } = result.ranking.metric.getBreakdown!(row.food.index);
       const total = lines.reduce((sum, line) => sum + parseDisplayedNumber(line.pointsText), 0);
       const expectedTotal = parseDisplayedNumber(formatQuantity(uncappedScore ?? row.quantity));
       return !(Math.abs(total - expectedTotal) < 1e-9);

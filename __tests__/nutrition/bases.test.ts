@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { describeBasis } from '@/lib/nutrition/basis';
 import { formatNumber } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
-import { changeView, DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
 
 import { listNames, listRows, loadNutrientRanking, loadRanking } from '../support/loadViews';
 import { createTestCatalog } from '../support/testCatalog';
@@ -58,10 +57,13 @@ test.each([
   ['energy', 'kcal', 'eaten'],
   ['water', 'kcal', 'kcal'],
   ['energy', 'dry', 'dry'],
-] as const)('choosing %s on the %s basis gives the %s basis', (id, basis, expectedBasis) => {
-  const view = changeView({ ...DEFAULT_VIEW, basis }, { target: { kind: 'nutrient', id } });
-  expect(view.basis).toBe(expectedBasis);
-});
+] as const)(
+  '%s with the %s basis selected is ranked on the %s basis',
+  async (id, basis, expectedBasis) => {
+    const { subject } = await loadNutrientRanking(catalog, id, { basis });
+    expect(subject.basis).toBe(expectedBasis);
+  }
+);
 
 test.each([
   [0, '0'],

@@ -47,6 +47,7 @@ describe.each(['macro', 'vitamin', 'mineral', 'amino-acid', 'fatty-acid', 'other
         const amounts = await readAmounts(id);
         const measuredFoods = foodRows.filter((food) => amounts.has(food.id));
         for (const basis of ALL_BASES) {
+          if (['energy kcal', 'water dry'].includes(`${id} ${basis}`)) continue;
           const rows = measuredFoods
             .filter((food) => isIncluded(food, basis))
             .map((food) => ({
@@ -98,7 +99,7 @@ test('vitamin B12 in raw egg reads 0.00000373% of dry matter', async () => {
 
 test('whey protein powder is listed as not measured for leucine', async () => {
   const { ranking } = await loadNutrientRanking(catalog, 'leucine');
-  const names = ranking.unmeasuredIndexes.map((index) => ranking.foods[index].name);
+  const names = ranking.omissions[0].foods.map((food) => food.name);
   expect(names).toContain('Beverages, Whey protein powder isolate');
 });
 

@@ -1,8 +1,9 @@
-import { listActiveFilters } from '@/lib/nutrition/ranking/activeFilters';
+import { formatQuantity } from '@/lib/nutrition/quantity';
+import { findBlockingFilter } from '@/lib/nutrition/ranking/blockingFilters';
 import { addLimit, describeLimit, type Limit } from '@/lib/nutrition/ranking/limit';
-import { NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
+import { changeView } from '@/lib/nutrition/ranking/viewChanges';
 
-import { listNames, loadRanking, type ViewChanges } from '../support/loadViews';
+import { listNames, listRows, loadRanking, type ViewChanges } from '../support/loadViews';
 import { createTestCatalog } from '../support/testCatalog';
 
 const catalog = createTestCatalog(
@@ -23,6 +24,8 @@ test.each<[ViewChanges, string[]]>([
   [{ hideFortified: true }, ['Tuna, raw', 'Thyme', 'Cherries, raw']],
   [{ everydayOnly: true, plantOnly: true, hideFortified: true }, ['Cherries, raw']],
   [{ favouritesOnly: true, favouriteIds: new Set(['test-thyme', 'rda-2410']) }, ['Thyme']],
+  [{ tableIds: ['home'], homeTables: { country: 'KR', tableIds: ['rda'] } }, []],
+  [{ tableIds: ['home'], groups: ['grain'] }, ['Cereal']],
   [{ categories: ['Herbs'] }, ['Thyme']],
   [{ requiredWords: ' RAW  tuna ' }, ['Tuna, raw']],
   [{ requiredWords: 'thyme, raw tuna,' }, ['Tuna, raw', 'Thyme']],
@@ -30,7 +33,7 @@ test.each<[ViewChanges, string[]]>([
   [{ requiredWords: 'cherry' }, ['Cherries, raw']],
   [{ requiredWords: '버찌' }, ['Cherries, raw']],
   [{ requiredWords: '(tuna* [' }, ['Tuna, raw']],
-  [{ excludedWords: 'raw cereals' }, ['Thyme']],
+  [{ excludedWords: 'raw, cereals' }, ['Thyme']],
 ])('the filters %j keep %j', async (filters, expectedNames) => {
   expect(listNames(await loadRanking(catalog, filters))).toEqual(expectedNames);
 });
@@ -69,9 +72,18 @@ describe('limits', () => {
   test('report a food without the value as not measured', async () => {
     const limits = [createSodiumLimit('max', 140, 'eaten')];
     const { ranking } = await loadRanking(catalog, { limits });
-    expect(ranking.unmeasuredIndexes.map((index) => ranking.foods[index].name)).toEqual([
-      'Cherries, raw',
-    ]);
+    expect(ranking.omissions[0].foods.map((food) => food.name)).toEqual(['Cherries, raw']);
+  });
+
+  test("show a limited nutrient's amount once in each row", async () => {
+    const limits = [
+      createSodiumLimit('min', 10, 'serving'),
+      createSodiumLimit('max', 99, 'serving'),
+    ];
+    const [{ amounts }] = listRows(await loadRanking(catalog, { limits }));
+    expect(
+      amounts.map(({ nutrient, quantity }) => [nutrient.id, formatQuantity(quantity)])
+    ).toEqual([['sodium', '70 mg']]);
   });
 
   test('replace a limit that differs only in its amount', () => {
@@ -91,15 +103,33 @@ describe('limits', () => {
   });
 });
 
-test('each active filter has a change that removes only that filter', () => {
+describe('an active filter', () => {
   const limits = [createSodiumLimit('min', 10, 'eaten'), createSodiumLimit('max', 200, 'eaten')];
-  const activeFilters = listActiveFilters(
-    { ...NO_FILTERS, plantOnly: true, requiredWords: '  ', limits },
-    { nutrients: catalog.nutrients(), tables: [], energyUnit: 'kcal' }
-  );
-  expect(activeFilters.map((filter) => filter.removal)).toEqual([
-    { limits: [limits[1]] },
-    { limits: [limits[0]] },
-    { plantOnly: false },
-  ]);
+
+  test('is removed without the others', async () => {
+    const { view, activeFilters } = await loadRanking(catalog, { plantOnly: true, limits });
+    expect(changeView(view, activeFilters[0].removal)).toEqual({ ...view, limits: [limits[1]] });
+  });
+
+  test('is restored at its index', async () => {
+    const { view, activeFilters } = await loadRanking(catalog, { limits });
+    const { removal, restoration } = activeFilters[0];
+    expect(changeView(changeView(view, removal), restoration)).toEqual(view);
+  });
+});
+
+describe('for an empty ranking', () => {
+  test('the filter whose removal returns the most foods is found', async () => {
+    const limits = [createSodiumLimit('min', 999, 'eaten')];
+    const result = await loadRanking(catalog, { plantOnly: true, limits });
+    expect(await findBlockingFilter(catalog, result)).toMatchObject({
+      label: 'Sodium ≥ 999 mg per 100 g',
+      foodCount: 3,
+    });
+  });
+
+  test('no filter is found if every food fails two', async () => {
+    const result = await loadRanking(catalog, { groups: ['meat'], requiredWords: 'beef' });
+    expect(await findBlockingFilter(catalog, result)).toBeNull();
+  });
 });

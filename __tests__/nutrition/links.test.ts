@@ -1,21 +1,18 @@
 import fc from 'fast-check';
 
 import { formatCompareParams, parseCompareParams } from '@/lib/nutrition/compare/compareView';
+import type { ViewContext } from '@/lib/nutrition/ranking/paramCodecs';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
-import {
-  formatViewParams,
-  isViewAvailable,
-  parseViewParams,
-  type ViewContext,
-} from '@/lib/nutrition/ranking/viewParams';
+import { formatViewParams, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
 
 import { ALL_BASES } from './referenceCalculation';
+import { createTestCatalog } from '../support/testCatalog';
 
 const CONTEXT: ViewContext = {
-  nutrientIds: ['protein', 'sodium', 'iron', 'water'],
+  nutrients: createTestCatalog(['Kale', { protein: 1, sodium: 1, iron: 1, water: 1 }]).nutrients(),
   tableIds: ['usda', 'rda'],
   categories: ['Soups, Sauces, and Gravies', 'Fats & Oils'],
-  formulaIds: ['my-formula'],
+  formulas: [{ id: 'my-formula', name: 'Mine', terms: [] }],
   defaultBasis: 'eaten',
 };
 
@@ -27,39 +24,80 @@ describe('a ranking link', () => {
       'by=iron&basis=dry&order=asc',
       { target: { kind: 'nutrient', id: 'iron' }, basis: 'dry', order: 'asc' },
     ],
-    ['groups=seafood,meat', { groups: ['meat', 'seafood'] }],
+    ['groups=seafood,meat', { groups: ['seafood', 'meat'] }],
     ['by=powerhouse', { target: { kind: 'score', id: 'powerhouse' } }],
     ['by=amino-acid-score', { target: { kind: 'score', id: 'amino-acid-score' } }],
     ['preset=heart-health', { target: { kind: 'formula', id: 'heart-health' } }],
     ['formula=my-formula', { target: { kind: 'formula', id: 'my-formula' } }],
     ['everyday=1&variants=grouped', { everydayOnly: true, groupVariants: true }],
+    ['by=iron&per=protein', { target: { kind: 'ratio', id: 'iron', perId: 'protein' } }],
+    ['by=Iron.', { target: { kind: 'nutrient', id: 'iron' } }],
+    ['basis=dry).', { basis: 'dry' }],
+    ['everyday=0&order=desc&utm_source=mail', {}],
     ['tables=usda', { tableIds: ['usda'] }],
   ])('%s changes only what it names', (query, expectedChanges) => {
     expect(parseViewParams(parseQuery(query), CONTEXT)).toEqual({
-      ...DEFAULT_VIEW,
-      ...expectedChanges,
+      view: { ...DEFAULT_VIEW, ...expectedChanges },
+      ignoredParams: [],
     });
   });
 
   test.each([
-    'by=constructor&basis=wet&order=up&groups=sweets&everyday=0&tables=other',
-    'preset=unknown&formula=deleted',
-    'limits=sodium:max:-1,sodium:max:,sodium:max:NaN,iodine:min:1,water:min:1:dry',
-  ])('%s falls back to the defaults', (query) => {
-    expect(parseViewParams(parseQuery(query), CONTEXT)).toEqual(DEFAULT_VIEW);
+    'by=constructor',
+    'basis=wet',
+    'order=up',
+    'groups=sweets',
+    'everyday=maybe',
+    'tables=other',
+    'preset=unknown',
+    'formula=deleted',
+    'per=iron',
+    'limit=sodium:max:140',
+    'limits=sodium:max:-1',
+    'limits=sodium:max:',
+    'limits=sodium:max:NaN',
+    'limits=sodium:max:1,000:serving',
+    'limits=sodium:max:140mg:dry',
+    'limits=iodine:min:1',
+    'limits=water:min:1:dry',
+  ])('%s takes the default and is reported', (query) => {
+    expect(parseViewParams(parseQuery(query), CONTEXT)).toEqual({
+      view: DEFAULT_VIEW,
+      ignoredParams: [query],
+    });
   });
 
-  test('without a basis takes the default basis setting', () => {
-    expect(parseViewParams({ by: 'iron' }, { ...CONTEXT, defaultBasis: 'dry' }).basis).toBe('dry');
+  test.each(['iodine', 'iron'])('by=iron&per=%s ranks iron and reports the rest', (perId) => {
+    expect(parseViewParams({ by: 'iron', per: perId }, CONTEXT)).toMatchObject({
+      view: { target: { kind: 'nutrient', id: 'iron' } },
+      ignoredParams: [`per=${perId}`],
+    });
   });
 
   test.each([
-    ['by=iron&tables=rda', true],
-    ['by=iodine', false],
-    ['formula=deleted', false],
-    ['by=iron&limits=iodine:min:1:eaten', false],
-  ])('%s has the availability %s', (query, expected) => {
-    expect(isViewAvailable(parseQuery(query), CONTEXT)).toBe(expected);
+    ['sodium:max:140mg', [140]],
+    ['sodium:max:0.5 g', [500]],
+    ['sodium:max:140.', [140]],
+    ['sodium:max:140:eaten.', [140]],
+    ['sodium:max:1,5:serving,iron:min:2', [1.5, 2]],
+    ['sodium:max:1.125', [1.125]],
+  ])('limits=%s has the amounts %j', (limits, expectedAmounts) => {
+    const { view } = parseViewParams({ limits }, CONTEXT);
+    expect(view.limits.map((limit) => limit.amount)).toEqual(expectedAmounts);
+  });
+
+  test("keeps a limit that equals the preset's as the user's own", () => {
+    const params = { preset: 'heart-health', limits: 'sodium:max:140:eaten' };
+    expect(parseViewParams(params, CONTEXT).view).toMatchObject({
+      limits: [{ nutrientId: 'sodium', amount: 140 }],
+      usesPresetLimits: false,
+    });
+  });
+
+  test('without a basis takes the default basis setting', () => {
+    expect(parseViewParams({ by: 'iron' }, { ...CONTEXT, defaultBasis: 'dry' }).view.basis).toBe(
+      'dry'
+    );
   });
 
   test('round-trips any view', () => {
@@ -73,6 +111,7 @@ describe('a ranking link', () => {
     const anyView = fc.record({
       target: fc.constantFrom(
         { kind: 'nutrient', id: 'iron' },
+        { kind: 'ratio', id: 'iron', perId: 'protein' },
         { kind: 'score', id: 'nrf' },
         { kind: 'formula', id: 'lean-diet' },
         { kind: 'formula', id: 'my-formula' }
@@ -87,7 +126,19 @@ describe('a ranking link', () => {
       favouritesOnly: fc.boolean(),
       mergePartial: fc.boolean(),
       skipLeadingTie: fc.boolean(),
-      tableIds: fc.subarray([...CONTEXT.tableIds]),
+      tableIds: fc.subarray(['home', ...CONTEXT.tableIds]),
+      usesPresetLimits: fc.boolean(),
+      unlimitedPresetIds: fc.subarray(['lean-diet', 'heart-health']),
+      ownChoices: fc.record(
+        {
+          basis: fc.constantFrom(...ALL_BASES),
+          order: fc.constantFrom('asc', 'desc'),
+          everydayOnly: fc.boolean(),
+          groupVariants: fc.boolean(),
+          tableIds: fc.subarray(['usda']),
+        },
+        { requiredKeys: [] }
+      ),
       categories: fc.subarray([...CONTEXT.categories]),
       requiredWords: words,
       excludedWords: words,
@@ -95,7 +146,7 @@ describe('a ranking link', () => {
     });
     const property = fc.property(anyView, (view) => {
       const query = new URLSearchParams(formatViewParams(view)).toString();
-      expect(parseViewParams(parseQuery(query), CONTEXT)).toEqual(view);
+      expect(parseViewParams(parseQuery(query), CONTEXT)).toEqual({ view, ignoredParams: [] });
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });

@@ -1,6 +1,6 @@
 import { getBarExtent } from '@/lib/nutrition/barExtent';
 
-import { listNames, listRows, loadNutrientRanking, loadRanking } from '../support/loadViews';
+import { listNames, listRows, loadRanking } from '../support/loadViews';
 import { createTestCatalog, type TestFood } from '../support/testCatalog';
 
 function createProteinCatalog(proteinByName: Record<string, number | 'trace'>) {
@@ -63,29 +63,26 @@ describe('bars', () => {
     expect(listRows(result).map((row) => row.barFraction)).toEqual([0, 0]);
   });
 
-  test('of scores run both ways from the centre', () => {
+  test('that diverge run both ways from the centre', () => {
     expect(getBarExtent(0.5, true)).toEqual({ startPercent: 50, widthPercent: 25 });
     expect(getBarExtent(-0.5, true)).toEqual({ startPercent: 25, widthPercent: 25 });
   });
+
+  test('of negative scores run leftwards from the right end', () => {
+    expect(getBarExtent(-0.25)).toEqual({ startPercent: 75, widthPercent: 25 });
+  });
 });
 
-describe('grouped variants', () => {
-  const catalog = createTestCatalog(
-    ['Parmesan, grated', { sodium: 1804 }, { variantKey: 'parmesan' }],
-    ['Parmesan, hard', { sodium: 1376 }, { variantKey: 'parmesan' }],
-    ['Parmesan, low sodium', { sodium: 63 }, { variantKey: 'parmesan' }],
-    ['Parmesan, shaved', { protein: 30 }, { variantKey: 'parmesan' }],
-    ['Cheddar', { sodium: 653 }]
-  );
+describe('a food with none of the nutrient', () => {
+  const catalog = createProteinCatalog({ Beans: 9, Beer: 0, Tea: 'trace' });
 
-  test.each([
-    ['desc', 'Parmesan, grated'],
-    ['asc', 'Parmesan, low sodium'],
-  ] as const)('in %s order show %s, and ranks count groups', async (order, expectedName) => {
-    const result = await loadNutrientRanking(catalog, 'sodium', { order, groupVariants: true });
-    expect(listRows(result)).toMatchObject([
-      { food: { name: expectedName }, rank: 1, formsSummary: '+2 forms, 63–1,804 mg' },
-      { food: { name: 'Cheddar' }, rank: 2, formsSummary: null },
-    ]);
+  test('gets no medal highest first', async () => {
+    const rows = listRows(await loadRanking(catalog));
+    expect(rows.map((row) => row.medal)).toEqual(['gold', null, null]);
+  });
+
+  test('gets the gold medal lowest first', async () => {
+    const rows = listRows(await loadRanking(catalog, { order: 'asc' }));
+    expect(rows.map((row) => row.medal)).toEqual(['gold', 'gold', 'bronze']);
   });
 });

@@ -6,6 +6,102 @@ import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+describe('a fresh install', () => {
+  beforeEach(() => launchAndAcceptDisclaimer());
+
+  it('lists each everyday food once', async () => {
+    expect(await screen.findByText('16 foods ranked')).toBeOnTheScreen();
+  });
+
+  it('lists every form of every food after one tap on All foods', async () => {
+    await pressControl('All foods');
+
+    expect(await screen.findByText('20 foods ranked')).toBeOnTheScreen();
+  });
+
+  it("opens a food's forms with their range", async () => {
+    await pressControl('Rank by Protein');
+    await pressControl('Vitamin C');
+    await pressControl('2 forms of Spinach');
+
+    expect(await screen.findByText('10–50 mg')).toBeOnTheScreen();
+  });
+});
+
+describe('the picker', () => {
+  beforeEach(async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=protein&basis=dry' });
+    await pressControl('Rank by Protein');
+  });
+
+  it('answers a question with everyday foods per serving', async () => {
+    await pressControl('Strong bones');
+
+    expect(
+      await screen.findByLabelText(
+        /^Rank 1, Cheddar, mature, 560 mg, per 1 helping.*43% of your day/
+      )
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Everyday')).toBeChecked();
+  });
+
+  it('omits a question whose nutrient the catalog lacks', async () => {
+    await screen.findByLabelText('More iron');
+
+    expect(screen.queryByLabelText('More omega-3')).toBeNull();
+  });
+
+  it('returns to the selected basis after a nutrient that lacks it', async () => {
+    await pressControl('Water');
+    await pressControl('Rank by Water');
+    await pressControl('Fiber');
+    await screen.findByLabelText('Rank by Fiber');
+
+    expect(screen.getByTestId('basis-dry')).toBeChecked();
+  });
+
+  it('ranks by a ratio of any two nutrients', async () => {
+    await pressControl('Another ratio…');
+    await pressControl('Rank by this ratio');
+
+    expect(
+      await screen.findByLabelText(/^Rank 1, Almonds, plain, 2.38,.*Fat 50 g, Protein 21 g/)
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a link', () => {
+  it('names a formula that is not installed', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://rankings?formula=unknown' });
+
+    expect(await screen.findByText(/Not applied.*formula=unknown/)).toBeOnTheScreen();
+  });
+});
+
+describe('a pushed ranking', () => {
+  beforeEach(() =>
+    launchAndAcceptDisclaimer({ url: 'pith://ranking?by=iron&groups=meat&food=sample-1' })
+  );
+
+  it('names the filter that hides its food', async () => {
+    expect(await screen.findByText('Hidden by “Meats”')).toBeOnTheScreen();
+  });
+
+  it("gives the food's rank once that filter is removed", async () => {
+    await pressControl('Show it');
+
+    expect(await screen.findByText('No. 6 of 20, with 2 mg')).toBeOnTheScreen();
+  });
+
+  it("leaves the tab's view unchanged", async () => {
+    await pressControl('Show it');
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText('Rank by Protein')).toBeOnTheScreen();
+    expect(screen.getByText('16 foods ranked')).toBeOnTheScreen();
+  });
+});
+
 describe('dry matter basis', () => {
   it('shows 50 mg of vitamin C at 90 g of moisture as 0.5%', async () => {
     await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=vitamin-c&groups=vegetable' });
@@ -52,7 +148,8 @@ describe('CSV export', () => {
     // On both platforms a dismissed share sheet resolves without a value.
     jest.mocked(shareAsync).mockResolvedValue();
 
-    await pressControl('Export CSV');
+    await pressControl('Export');
+    await pressControl(/^Export CSV, The top 100/);
 
     await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
     expect(listTexts()).toEqual(initialTexts);
@@ -63,7 +160,8 @@ describe('CSV export', () => {
       throw new Error('ENOSPC');
     });
 
-    await pressControl('Export CSV');
+    await pressControl('Export');
+    await pressControl(/^Export CSV, The top 100/);
 
     expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(shareAsync).not.toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import { createFoodSearch } from '@/lib/search/foodSearch';
+import { createIndexLoader } from '@/lib/search/storedIndex';
 import { buildSearchIndex } from '@/scripts/catalog/search/buildSearchIndex';
 import type { SearchableFood } from '@/scripts/catalog/search/foodCost';
 
@@ -35,7 +36,7 @@ export function createSearchFixture(fixtures: readonly FoodFixture[]) {
   const foods = fixtures.map(createFood);
   const parts = buildSearchIndex(foods);
   const readIndexPart = jest.fn(async (partKey: string) => parts.get(partKey)!);
-  const search = createFoodSearch(foods, readIndexPart);
+  const search = createFoodSearch(foods, createIndexLoader(readIndexPart));
   const searchAll = (query: string) => search(query, () => true);
   return { search, searchAll, readIndexPart, partCount: parts.size };
 }

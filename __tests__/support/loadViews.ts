@@ -1,18 +1,21 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { rankBySubject } from '@/lib/catalog/rankBySubject';
 import type { CompareBasis } from '@/lib/nutrition/compare/compareView';
 import { loadComparison } from '@/lib/nutrition/compare/comparison';
 import { listTopRows } from '@/lib/nutrition/ranking/rankedRow';
-import { DEFAULT_OPTIONS, type RankingOptions } from '@/lib/nutrition/ranking/rankFoods';
+import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { describeSubjectBasis, getSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import {
+  createDefaultContext,
+  createRankingQuery,
+  type RankingContext,
+} from '@/lib/nutrition/ranking/rankingQuery';
 import { DEFAULT_VIEW, type RankingView } from '@/lib/nutrition/ranking/rankingView';
 import type { Formula } from '@/lib/nutrition/scores/formula';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { createTestCatalog, type TestAmounts } from './testCatalog';
 
-export type ViewChanges = Partial<RankingView & RankingOptions>;
+export type ViewChanges = Partial<RankingView & RankingContext>;
 
 /** Ranks the default view with `changes` applied. */
 export async function loadRanking(
@@ -20,15 +23,9 @@ export async function loadRanking(
   changes: ViewChanges = {},
   formulas: Formula[] = []
 ): Promise<RankingResult> {
-  const view = { ...DEFAULT_OPTIONS, ...DEFAULT_VIEW, ...changes };
-  const subject = getSubject(view.target, catalog.nutrients(), formulas);
-  return {
-    ranking: await rankBySubject(catalog, subject, view.basis, view),
-    view,
-    subject,
-    basisText: describeSubjectBasis(subject, view.basis, view.energyUnit),
-    isPerServing: view.basis === 'serving' && subject.kind !== 'score',
-  };
+  const defaultContext = createDefaultContext(catalog.nutrients(), catalog.getDetails().tables);
+  const context = { ...defaultContext, formulas, ...changes };
+  return rankFoods(catalog, createRankingQuery({ ...DEFAULT_VIEW, ...changes }, context));
 }
 
 export function loadNutrientRanking(catalog: FoodRepository, id: string, changes?: ViewChanges) {

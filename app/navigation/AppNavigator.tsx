@@ -17,6 +17,7 @@ import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
 import { PrivacyScreen } from '../privacy/PrivacyScreen';
+import { PushedRankingScreen } from '../rankings/PushedRankingScreen';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
 if (Platform.OS === 'web') enableScreens();
@@ -39,6 +40,7 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Food" component={FoodScreen} />
+        <Stack.Screen name="Ranking" component={PushedRankingScreen} />
         <Stack.Screen name="Comparison" component={PushedCompareScreen} />
         {/* A back swipe from anywhere would compete with the sliders. */}
         <Stack.Screen

@@ -3,30 +3,61 @@ import type { ReactNode } from 'react';
 import { useBlockingFilter } from '@/hooks/useBlockingFilter';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { formatCount } from '@/lib/nutrition/numbers';
+import type { BlockingFilter } from '@/lib/nutrition/ranking/blockingFilters';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
-import { updateRankingView } from '@/lib/state/rankingStore';
+import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 
-function describeCause({ subject, ranking }: RankingResult): string {
-  if (subject.kind === 'score') return 'No foods that this score covers pass these filters.';
-  if (ranking.metric.unmeasuredIndexes.length === 0) return 'No foods pass these filters.';
-  return 'No foods have data for this nutrient in the chosen groups.';
+interface Advice {
+  message: string;
+  actionLabel: string;
+  update: ViewUpdate;
 }
 
-export function EmptyRanking({ result }: { result: RankingResult }): ReactNode {
-  const filter = useBlockingFilter(result);
-  if (filter === undefined) return null;
+function describeCause({ subject, ranking }: RankingResult): string {
+  if (ranking.selectedCount === 0) return 'No foods pass these filters.';
+  return subject.inputIds.length === 1
+    ? 'No foods have data for this nutrient in the chosen groups.'
+    : `None of these foods can be ranked by this ${subject.valueName.toLowerCase()}.`;
+}
 
-  const advice = filter
+function getAdvice(filter: BlockingFilter | null): Advice {
+  if (!filter) {
+    return {
+      message: 'Remove some filters, or rank by something else.',
+      actionLabel: 'Clear all filters',
+      update: getClearingChanges,
+    };
+  }
+  const countText = formatCount(filter.foodCount, 'food');
+  const update = filter.removal;
+  return filter.control === 'scope'
     ? {
-        message: `Loosen or remove “${filter.label}” to see up to ${formatCount(filter.foodCount, 'food')}.`,
-        actions: [
-          { label: 'Remove this filter', onPress: () => updateRankingView(filter.removal) },
-        ],
+        message: `No everyday food is left, but All foods has ${countText}.`,
+        actionLabel: 'Show all foods',
+        update,
       }
     : {
-        message: 'Remove some filters, or rank by something else.',
-        actions: [{ label: 'Clear all filters', onPress: () => updateRankingView(NO_FILTERS) }],
+        message: `Loosen or remove “${filter.label}” to see up to ${countText}.`,
+        actionLabel: 'Remove this filter',
+        update,
       };
-  return <StatusMessage icon="funnel-outline" title={describeCause(result)} {...advice} />;
+}
+
+interface Props {
+  result: RankingResult;
+  onChange: (update: ViewUpdate) => void;
+}
+
+export function EmptyRanking({ result, onChange }: Props): ReactNode {
+  const { data: filter, isPending } = useBlockingFilter(result);
+  if (filter === undefined || isPending) return null;
+  const { message, actionLabel, update } = getAdvice(filter);
+  return (
+    <StatusMessage
+      icon="funnel-outline"
+      title={describeCause(result)}
+      message={message}
+      actions={[{ label: actionLabel, onPress: () => onChange(update) }]}
+    />
+  );
 }

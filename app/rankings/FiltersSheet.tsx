@@ -2,86 +2,87 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import type { RankingState } from '@/hooks/useRanking';
-import { GroupChips } from '@/lib/components/common/GroupChips';
+import { useRanking } from '@/hooks/useRanking';
+import { useWordFilterDraft } from '@/hooks/useWordFilterDraft';
 import { TableChips } from '@/lib/components/common/TableChips';
 import { CategoryFilter } from '@/lib/components/rankings/CategoryFilter';
 import { FilterSwitches } from '@/lib/components/rankings/FilterSwitches';
+import { WordFilterFields } from '@/lib/components/rankings/WordFilterFields';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { Section } from '@/lib/components/ui/Section';
-import { TextField } from '@/lib/components/ui/TextField';
 import { formatCount } from '@/lib/nutrition/numbers';
-import { MAX_WORDS_LENGTH } from '@/lib/nutrition/ranking/nameFilter';
-import { NO_FILTERS } from '@/lib/nutrition/ranking/rankingView';
-import { updateRankingView } from '@/lib/state/rankingStore';
+import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
+import { expandTableIds } from '@/lib/nutrition/ranking/selectFoods';
+import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { showToast } from '@/lib/state/toastStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { LimitsSection } from './LimitsSection';
 
-const WORD_FIELDS = [
-  { field: 'requiredWords', label: 'With these words', placeholder: 'lentils, black beans' },
-  { field: 'excludedWords', label: 'Without these words', placeholder: 'canned, dried' },
-] as const;
-
 interface Props {
-  state: RankingState;
+  view: RankingView;
+  onChange: (update: ViewUpdate) => void;
   onClose: () => void;
 }
 
-export function FiltersSheet({ state: { view, result }, onClose }: Props): ReactNode {
+export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
   const { tables, tableNamesByCategory } = useCatalog();
+  const draft = useWordFilterDraft(view, onChange);
+  const { query, result } = useRanking(draft.previewView);
+
+  function closeSheet(): void {
+    draft.commitWords();
+    onClose();
+  }
+
+  function clearFilters(): void {
+    const previousView = { ...view, ...draft.words };
+    draft.discardWords();
+    onChange(getClearingChanges);
+    showToast('Cleared the filters.', { label: 'Undo', onPress: () => onChange(previousView) });
+  }
+
   const footer = (
     <ButtonRow>
-      <ActionButton
-        emphasis="outlined"
-        label="Clear all"
-        onPress={() => updateRankingView(NO_FILTERS)}
-      />
+      <ActionButton emphasis="outlined" label="Clear all" onPress={clearFilters} />
       <ActionButton
         label={
           result ? `Show ${formatCount(result.ranking.foodIndexes.length, 'food')}` : 'Show foods'
         }
-        onPress={onClose}
+        onPress={closeSheet}
       />
     </ButtonRow>
   );
 
   return (
-    <BottomSheet title="Filters" onClose={onClose} footer={footer}>
-      <FilterSwitches filters={view} onChange={updateRankingView} />
-      <LimitsSection view={view} />
-      {tables.length > 1 && (
-        <Section title="Food table">
+    <BottomSheet title="Filters" onClose={closeSheet} footer={footer}>
+      <LimitsSection query={query} onChange={onChange} />
+      <Section title="Foods">
+        <FilterSwitches filters={view} onChange={onChange} />
+      </Section>
+      <WordFilterFields
+        words={draft.words}
+        onChange={draft.editWords}
+        onSubmit={draft.commitWords}
+      />
+      <Section title="Sources">
+        {tables.length > 1 && (
           <View style={layoutStyles.wrap}>
-            <TableChips tables={tables} tableIds={view.tableIds} onChange={updateRankingView} />
+            <TableChips
+              tables={tables}
+              tableIds={expandTableIds(view.tableIds, query.context.homeTables.tableIds)}
+              onChange={onChange}
+            />
           </View>
-        </Section>
-      )}
-      <Section title="Food groups">
-        <View style={layoutStyles.wrap}>
-          <GroupChips groups={view.groups} onChange={updateRankingView} />
-        </View>
+        )}
         <CategoryFilter
           tableNamesByCategory={tableNamesByCategory}
           showsTableNames={tables.length > 1}
           categories={view.categories}
-          onChange={updateRankingView}
+          onChange={onChange}
         />
-      </Section>
-      <Section title="Words in the name">
-        {WORD_FIELDS.map(({ field, ...fieldProps }) => (
-          <TextField
-            key={field}
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={MAX_WORDS_LENGTH}
-            value={view[field]}
-            onChangeText={(text) => updateRankingView({ [field]: text })}
-            {...fieldProps}
-          />
-        ))}
       </Section>
     </BottomSheet>
   );

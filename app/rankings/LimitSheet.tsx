@@ -1,13 +1,20 @@
 import { useState, type ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { useSetting } from '@/hooks/useSetting';
 import { BasisToggle } from '@/lib/components/common/BasisToggle';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { SegmentedControl } from '@/lib/components/ui/SegmentedControl';
 import { TextField } from '@/lib/components/ui/TextField';
-import { BASES, describeBasisOfUnit, getAllowedBasis, type Basis } from '@/lib/nutrition/basis';
+import {
+  BASES,
+  describeBasisOfUnit,
+  getAllowedBasis,
+  listAllowedBases,
+  type Basis,
+} from '@/lib/nutrition/basis';
 import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import { getDisplayUnit } from '@/lib/nutrition/quantity';
 import { formatLimitAmount, parseLimitAmount, type Limit } from '@/lib/nutrition/ranking/limit';
@@ -30,6 +37,7 @@ interface Props {
 export function LimitSheet({ limit, defaultBasis, onSave, onClose }: Props): ReactNode {
   const { nutrients } = useCatalog();
   const energyUnit = useSetting('energyUnit');
+  const locale = useNumberLocale();
   const [nutrientId, setNutrientId] = useState(limit?.nutrientId ?? 'sodium');
   const [bound, setBound] = useState(limit?.bound ?? 'max');
   const [selectedBasis, setSelectedBasis] = useState(limit?.basis ?? defaultBasis);
@@ -37,9 +45,13 @@ export function LimitSheet({ limit, defaultBasis, onSave, onClose }: Props): Rea
   const nutrient = getNutrient(nutrients, nutrientId);
   const basis = getAllowedBasis(nutrientId, selectedBasis);
   const unit = getDisplayUnit(nutrient.unit, basis, energyUnit);
-  const [amountText, setAmountText] = useState(limit ? formatLimitAmount(limit.amount, unit) : '');
+  // An amount belongs to the unit in which it was typed, so that 140 mg never becomes 140%.
+  const [textsByUnit, setTextsByUnit] = useState<Partial<Record<string, string>>>(
+    limit ? { [unit]: formatLimitAmount(limit.amount, unit, locale) } : {}
+  );
+  const amountText = textsByUnit[unit] ?? '';
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const amount = parseLimitAmount(amountText, unit);
+  const amount = parseLimitAmount(amountText, unit, locale);
 
   function submitLimit(): void {
     setIsSubmitted(true);
@@ -62,11 +74,11 @@ export function LimitSheet({ limit, defaultBasis, onSave, onClose }: Props): Rea
       <TextField
         label="Amount"
         unit={unit}
-        inputMode="decimal"
+        isAmount
         placeholder={describeBasisOfUnit(basis, unit, energyUnit)}
         value={amountText}
         error={isSubmitted ? amount.error : null}
-        onChangeText={setAmountText}
+        onChangeText={(text) => setTextsByUnit({ ...textsByUnit, [unit]: text })}
         onSubmitEditing={submitLimit}
       />
       <BasisToggle
@@ -74,7 +86,7 @@ export function LimitSheet({ limit, defaultBasis, onSave, onClose }: Props): Rea
         testIdPrefix="limit-basis"
         bases={BASES}
         value={basis}
-        nutrientId={nutrientId}
+        enabledBases={listAllowedBases(nutrientId)}
         energyUnit={energyUnit}
         onChange={setSelectedBasis}
       />

@@ -1,46 +1,61 @@
 import { useState, type ReactNode } from 'react';
 
-import { useCatalog } from '@/hooks/useCatalog';
-import { useSetting } from '@/hooks/useSetting';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { ListRow } from '@/lib/components/ui/ListRow';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
+import { SwitchRow } from '@/lib/components/ui/SwitchRow';
+import { listLimitFilters } from '@/lib/nutrition/ranking/activeFilters';
 import { addLimit, describeLimit, type Limit } from '@/lib/nutrition/ranking/limit';
-import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
-import { updateRankingView } from '@/lib/state/rankingStore';
+import type { RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
+import { getPresetLimitChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 
 import { LimitSheet } from './LimitSheet';
+import { removeFilter } from './removeFilter';
 
-export function LimitsSection({ view: { limits, basis } }: { view: RankingView }): ReactNode {
-  const { nutrients } = useCatalog();
-  const energyUnit = useSetting('energyUnit');
+interface Props {
+  query: RankingQuery;
+  onChange: (update: ViewUpdate) => void;
+}
+
+export function LimitsSection({ query: { view, subject, context }, onChange }: Props): ReactNode {
   const [editedLimit, setEditedLimit] = useState<Limit | 'new' | null>(null);
 
-  function renderLimit(limit: Limit): ReactNode {
-    const text = describeLimit(limit, nutrients, energyUnit);
-    const removeLimit = (): void =>
-      updateRankingView({ limits: limits.filter((other) => other !== limit) });
-    return (
-      <ListRow
-        key={text}
-        title={text}
-        onPress={() => setEditedLimit(limit)}
-        control={<IconButton icon="close" label={`Remove limit: ${text}`} onPress={removeLimit} />}
-      />
-    );
-  }
-
   function saveLimit(limit: Limit): void {
-    const otherLimits = limits.filter((other) => other !== editedLimit);
-    updateRankingView({ limits: addLimit(otherLimits, limit) });
+    const otherLimits = view.limits.filter((other) => other !== editedLimit);
+    onChange({ limits: addLimit(otherLimits, limit) });
     setEditedLimit(null);
   }
 
   return (
     <Section title="Limits" footnote="A food without a value for a limit does not pass it.">
+      {subject.limits && (
+        <RowGroup>
+          <SwitchRow
+            label={`Limits of ${subject.name}`}
+            detail={subject.limits
+              .map((limit) => describeLimit(limit, context.nutrients, context.energyUnit))
+              .join('\n')}
+            value={view.usesPresetLimits}
+            onChange={(isEnabled) => onChange(getPresetLimitChanges(view, isEnabled))}
+          />
+        </RowGroup>
+      )}
       <RowGroup>
-        {limits.map(renderLimit)}
+        {listLimitFilters(view, context).map((filter, index) => (
+          <ListRow
+            key={filter.label}
+            title={filter.label}
+            onPress={() => setEditedLimit(view.limits[index])}
+            control={
+              <IconButton
+                icon="close"
+                label={`Remove limit: ${filter.label}`}
+                onPress={() => removeFilter(filter, onChange)}
+              />
+            }
+          />
+        ))}
         <ListRow
           icon="add-circle-outline"
           title="Add a limit"
@@ -50,7 +65,7 @@ export function LimitsSection({ view: { limits, basis } }: { view: RankingView }
       {editedLimit && (
         <LimitSheet
           limit={editedLimit === 'new' ? undefined : editedLimit}
-          defaultBasis={basis === 'dry' ? 'eaten' : basis}
+          defaultBasis={subject.basis === null || subject.basis === 'dry' ? 'eaten' : subject.basis}
           onSave={saveLimit}
           onClose={() => setEditedLimit(null)}
         />

@@ -1,52 +1,64 @@
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { useCatalog } from '@/hooks/useCatalog';
+import { useTargetOptions } from '@/hooks/useTargetOptions';
+import { TargetOverview } from '@/lib/components/rankings/TargetOverview';
+import { QUESTIONS, type Question } from '@/lib/nutrition/ranking/questions';
+import type { TargetDefaults } from '@/lib/nutrition/ranking/rankingTarget';
 import type { RankingTarget } from '@/lib/nutrition/ranking/rankingView';
-import { PRESETS } from '@/lib/nutrition/scores/presets';
-import { PUBLISHED_SCORES } from '@/lib/nutrition/scores/publishedScores';
-import { useUserDataStore } from '@/lib/state/userDataStore';
+import type { TargetOption } from '@/lib/nutrition/ranking/targetOptions';
 
-import { listNutrientSections } from '../sheets/NutrientPicker';
-import { OptionPicker, type TargetOption } from '../sheets/OptionPicker';
-
-interface ScoreDefinition {
-  id: string;
-  name: string;
-  summary?: string;
-  synonyms?: readonly string[];
-}
-
-function createOptions(
-  kind: 'formula' | 'score',
-  definitions: readonly ScoreDefinition[]
-): TargetOption[] {
-  return definitions.map(({ id, name, summary, synonyms = [] }) => ({
-    kind,
-    id,
-    name,
-    synonyms,
-    detail: summary,
-  }));
-}
+import { RatioSheet } from './RatioSheet';
+import { OptionPicker } from '../sheets/OptionPicker';
 
 interface Props {
+  /** The selected target's key. */
   selectedId?: string;
-  onSelect: (target: RankingTarget) => void;
+  /** A question's answer depends on `defaults`, which the caller must then apply. */
+  offersQuestions?: boolean;
+  onSelect: (target: RankingTarget, defaults?: TargetDefaults) => void;
   onClose: () => void;
 }
 
-export function TargetPicker(props: Props): ReactNode {
-  const { nutrients } = useCatalog();
-  const formulas = useUserDataStore((data) => data.formulas);
-  const sections = useMemo(() => {
-    const [macros, ...otherSections] = listNutrientSections(nutrients);
-    return [
-      macros,
-      { title: 'Formulas', items: createOptions('formula', [...formulas, ...PRESETS]) },
-      { title: 'Published scores', items: createOptions('score', PUBLISHED_SCORES) },
-      ...otherSections,
-    ];
-  }, [nutrients, formulas]);
+export function TargetPicker({ selectedId, offersQuestions, onSelect, onClose }: Props): ReactNode {
+  const { sections, questionIds } = useTargetOptions();
+  const [isEditingRatio, setIsEditingRatio] = useState(false);
 
-  return <OptionPicker title="Rank by" sections={sections} {...props} />;
+  function submitTarget({ target, defaults }: Omit<Question, 'title'>): void {
+    onClose();
+    onSelect(target, defaults);
+  }
+
+  function selectOption({ target }: TargetOption): void {
+    if (target) submitTarget({ target });
+    else setIsEditingRatio(true);
+  }
+
+  if (isEditingRatio) {
+    return (
+      <RatioSheet
+        initialId={selectedId}
+        onSubmit={(target) => submitTarget({ target })}
+        onClose={() => setIsEditingRatio(false)}
+      />
+    );
+  }
+  return (
+    <OptionPicker
+      title="Rank by"
+      sections={sections}
+      selectedId={selectedId}
+      renderOverview={(openSection) => (
+        <TargetOverview
+          questionIds={offersQuestions ? questionIds : []}
+          sections={sections}
+          selectedId={selectedId}
+          onSelectQuestion={(id) => submitTarget(QUESTIONS[id])}
+          onSelectOption={selectOption}
+          onOpenSection={openSection}
+        />
+      )}
+      onSelect={selectOption}
+      onClose={onClose}
+    />
+  );
 }

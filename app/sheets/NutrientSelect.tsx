@@ -6,17 +6,19 @@ import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { NutrientPicker } from './NutrientPicker';
 
 interface Props {
+  /** Precedes the nutrient's name for screen readers. */
+  label?: string;
   nutrient: Nutrient;
   onChange: (nutrientId: string) => void;
 }
 
-export function NutrientSelect({ nutrient, onChange }: Props): ReactNode {
+export function NutrientSelect({ label = 'Nutrient', nutrient, onChange }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectButton
         text={nutrient.name}
-        label={`Nutrient: ${nutrient.name}`}
+        label={`${label}: ${nutrient.name}`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

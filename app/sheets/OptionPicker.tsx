@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePickerItems, type PickerItem, type PickerOption } from '@/hooks/usePickerItems';
+import { usePickerItems, type PickerItem } from '@/hooks/usePickerItems';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
@@ -11,13 +11,10 @@ import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { ToggleChip } from '@/lib/components/ui/ToggleChip';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import type { CategorySection } from '@/lib/nutrition/groupByCategory';
-import type { RankingTarget } from '@/lib/nutrition/ranking/rankingView';
+import type { TargetOption } from '@/lib/nutrition/ranking/targetOptions';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
-export interface TargetOption extends PickerOption, RankingTarget {
-  detail?: string;
-  countText?: string;
-}
+const NO_ITEMS: PickerItem<TargetOption>[] = [];
 
 interface Props {
   title: string;
@@ -25,26 +22,31 @@ interface Props {
   selectedId?: string;
   /** Options that are already in use, and cannot be chosen again. */
   disabledIds?: readonly string[];
-  onSelect: (target: RankingTarget) => void;
+  /** Replaces the full list while there is no query and no section is selected. */
+  renderOverview?: (openSection: (title: string) => void) => ReactNode;
+  onSelect: (option: TargetOption) => void;
   onClose: () => void;
 }
 
-/** A searchable sheet of nutrients, formulas or scores. */
+/** A searchable sheet of nutrients or other targets. */
 export function OptionPicker({
   title,
   sections,
   selectedId,
   disabledIds = [],
+  renderOverview,
   onSelect,
   onClose,
 }: Props): ReactNode {
   const [query, setQuery] = useState('');
   const [sectionTitle, setSectionTitle] = useState<string | null>(null);
   const items = usePickerItems(sections, query, sectionTitle);
+  const overview =
+    query.trim() === '' && sectionTitle === null && renderOverview?.(setSectionTitle);
 
   function renderItem(item: PickerItem<TargetOption>): ReactNode {
     if ('heading' in item) return <Section title={item.heading} />;
-    const { kind, id, name, detail, countText } = item.option;
+    const { id, name, detail, countText } = item.option;
     const isDisabled = disabledIds.includes(id);
     return (
       <PickerRow
@@ -54,10 +56,8 @@ export function OptionPicker({
         value={isDisabled ? 'Added' : countText}
         isSelected={id === selectedId}
         disabled={isDisabled}
-        onPress={() => {
-          onClose();
-          onSelect({ kind, id });
-        }}
+        testID={`target-${id}`}
+        onPress={() => onSelect(item.option)}
       />
     );
   }
@@ -89,18 +89,19 @@ export function OptionPicker({
         </ChipRow>
       </View>
       <VirtualList
-        items={items}
+        items={overview ? NO_ITEMS : items}
         renderItem={renderItem}
         getItemType={(item) => ('heading' in item ? 'heading' : 'option')}
         scrollResetKey={items}
         header={
-          items.length === 0 && (
+          overview ||
+          (items.length === 0 && (
             <StatusMessage
               icon="search-outline"
               title="No nutrients found"
               message="Try another name. The installed food data may not have this one."
             />
-          )
+          ))
         }
       />
     </BottomSheet>

@@ -4,7 +4,7 @@ import { getButton } from './controls';
 
 /** Matches a row's label, such as "Rank 1, Kale, raw, 4.28 g, gold medal, Vegetables". */
 const ROW_LABEL_PATTERN =
-  /^Rank (\d+), (.+?), (?:score (−?[\d,.]+)|([\d,.]+)(?: g| mg| mcg|%)), (.+)$/;
+  /^Rank (\d+), (.+?), (?:score (−?[\d,.]+)|([\d,.]+)(?: g| mg| mcg|%)(?: per g)?), (.+)$/;
 
 export interface RankingRow {
   foodId: string;
@@ -51,8 +51,8 @@ export async function waitForRows(page: Page): Promise<RankingRow[]> {
   return readVisibleRows(page);
 }
 
-/** Opens the ranking link with `query`, and returns its first rows. */
-export async function openRanking(page: Page, query = ''): Promise<RankingRow[]> {
+/** Opens the ranking link with `query`, and returns its first rows. The default is unfiltered. */
+export async function openRanking(page: Page, query = 'by=protein'): Promise<RankingRow[]> {
   await page.goto(query ? `/rankings?${query}` : '/rankings');
   return waitForRows(page);
 }

@@ -8,16 +8,18 @@ import type { ExportFile } from './exportFile';
 import { formatCsv, getQuantityCell, type CsvFormat } from './formatCsv';
 
 const HEADER = ['rank', 'food', 'group', 'value', 'unit', 'basis'];
-const MAX_ROW_COUNT = 100;
+export const MAX_CSV_ROW_COUNT = 100;
 
-function describeRowBasis({ basisText, isPerServing }: RankingResult, row: RankedRow): string {
-  const basis = isPerServing ? `${basisText}: ${describeServing(row.food.serving)}` : basisText;
+function describeRowBasis({ subject }: RankingResult, row: RankedRow): string {
+  const { basisText } = subject;
+  const basis =
+    subject.basis === 'serving' ? `${basisText}: ${describeServing(row.food.serving)}` : basisText;
   return row.isPartial ? `${basis} (partial data)` : basis;
 }
 
 export function createRankingCsv(result: RankingResult, format: CsvFormat, date: Date): ExportFile {
-  const rows = listTopRows(result.ranking, MAX_ROW_COUNT).map((row) => [
-    row.rank ?? '',
+  const rows = listTopRows(result.ranking, MAX_CSV_ROW_COUNT).map((row) => [
+    row.rank,
     row.food.name,
     FOOD_GROUP_LABELS[row.food.group],
     getQuantityCell(row.quantity),
@@ -25,7 +27,7 @@ export function createRankingCsv(result: RankingResult, format: CsvFormat, date:
     describeRowBasis(result, row),
   ]);
   return {
-    baseName: createBaseName([result.subject.name, result.basisText], date),
+    baseName: createBaseName([result.subject.name, result.subject.basisText], date),
     type: 'csv',
     content: formatCsv(HEADER, rows, format),
   };

@@ -3,9 +3,13 @@ export interface BarExtent {
   widthPercent: number;
 }
 
-/** Positions a bar in its track. A diverging bar starts at the centre, and goes left if negative. */
-export function getBarExtent(fraction: number, isDiverging: boolean): BarExtent {
-  if (!isDiverging) return { startPercent: 0, widthPercent: fraction * 100 };
-  const widthPercent = Math.abs(fraction) * 50;
-  return { startPercent: fraction < 0 ? 50 - widthPercent : 50, widthPercent };
+/**
+ * Positions a bar in its track. A negative bar runs leftwards: from the centre if it diverges, and
+ * otherwise from the right end.
+ */
+export function getBarExtent(fraction: number, isDiverging = false): BarExtent {
+  const maxWidthPercent = isDiverging ? 50 : 100;
+  const widthPercent = Math.abs(fraction) * maxWidthPercent;
+  const startPercent = fraction < 0 ? maxWidthPercent - widthPercent : 100 - maxWidthPercent;
+  return { startPercent, widthPercent };
 }

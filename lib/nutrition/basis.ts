@@ -57,6 +57,10 @@ export function isBasisAllowed(nutrientId: string, basis: Basis): boolean {
   return true;
 }
 
+export function listAllowedBases(nutrientId: string): Basis[] {
+  return BASES.filter((basis) => isBasisAllowed(nutrientId, basis));
+}
+
 export function getAllowedBasis(nutrientId: string, basis: Basis): Basis {
   return isBasisAllowed(nutrientId, basis) ? basis : 'eaten';
 }

@@ -20,3 +20,15 @@ export function getNutrientName(nutrients: readonly Nutrient[], id: string): str
 export function uncapitalizeName(name: string): string {
   return /^[A-Z][a-z]/.test(name) ? name.charAt(0).toLowerCase() + name.slice(1) : name;
 }
+
+/** Drops a qualifier that does not tell two nutrients apart: "Omega-3 (total)" gives "Omega-3". */
+export function getShortName({ name }: Nutrient): string {
+  return name.replace(/ \((total|omega-\d|B\d)\)$/, '');
+}
+
+/** Joins nutrients' names for use inside a sentence: "iron, zinc and vitamin C". */
+export function joinNames(names: readonly string[], conjunction: 'and' | 'or'): string {
+  const texts = names.map(uncapitalizeName);
+  if (texts.length < 2) return texts.join('');
+  return `${texts.slice(0, -1).join(', ')} ${conjunction} ${texts[texts.length - 1]}`;
+}

@@ -6,6 +6,8 @@ import { convertEnergy, type EnergyUnit } from './units';
 
 export const MISSING_VALUE_TEXT = '—';
 export const SCORE_UNIT = 'score';
+/** The unit of a ratio of two nutrients that share their own. */
+export const RATIO_UNIT = 'ratio';
 
 const MIN_READABLE_VALUE = 0.1;
 /** Maps a unit to the one that is a thousandth of it. */
@@ -91,7 +93,7 @@ export function formatQuantityValue(quantity: Quantity): string {
 /** Returns the text that follows the number, including any space. */
 export function formatQuantityUnit(quantity: Quantity): string {
   const { unit, isTrace } = convertToReadableUnit(quantity);
-  if (isTrace || unit === SCORE_UNIT) return '';
+  if (isTrace || unit === SCORE_UNIT || unit === RATIO_UNIT) return '';
   return unit === '%' ? unit : ` ${unit}`;
 }
 

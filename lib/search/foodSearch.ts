@@ -2,7 +2,6 @@ import type { Food } from '@/lib/nutrition/food';
 
 import type { SearchIndex } from './scoreDocuments';
 import { parseQuery, searchDocuments } from './searchDocuments';
-import { loadIndex } from './storedIndex';
 
 export interface FoodSearchResult {
   /** All matches, best first. */
@@ -22,23 +21,13 @@ export type FoodSearch = (
 const FOOD_NUMBER = /^([a-z]*) ?(\d+)$/;
 
 /**
- * Returns a search over `foods`, which must be in the order that the index was built in. The first
- * query, even an empty one, loads the index. If that fails, the next query retries.
+ * Returns a search over `foods`, which must be in the order that the index was built in. Every
+ * query, even an empty one, calls `getIndex`.
  */
 export function createFoodSearch(
   foods: readonly Food[],
-  readIndexPart: (partKey: string) => Promise<string>
+  getIndex: () => Promise<SearchIndex>
 ): FoodSearch {
-  let indexPromise: Promise<SearchIndex> | null = null;
-
-  function getIndex(): Promise<SearchIndex> {
-    indexPromise ??= loadIndex(readIndexPart).catch((error: unknown) => {
-      indexPromise = null;
-      throw error;
-    });
-    return indexPromise;
-  }
-
   return async function searchFoods(query, isIncluded) {
     const result = findFoods(foods, await getIndex(), query);
     const includedFoods = result.foods.filter((food) => isIncluded(food));

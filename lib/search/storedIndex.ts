@@ -45,6 +45,20 @@ export async function loadIndex(
   return { dictionary, baseCosts: new Float64Array(header.baseCosts) };
 }
 
+/** Returns a function that loads the index once. If that fails, the next call retries. */
+export function createIndexLoader(
+  readIndexPart: (partKey: string) => Promise<string>
+): () => Promise<SearchIndex> {
+  let indexPromise: Promise<SearchIndex> | null = null;
+  return () => {
+    indexPromise ??= loadIndex(readIndexPart).catch((error: unknown) => {
+      indexPromise = null;
+      throw error;
+    });
+    return indexPromise;
+  };
+}
+
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -1,34 +1,31 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { LinkParams } from '@/lib/nutrition/linkParams';
+import type { ViewContext } from '@/lib/nutrition/ranking/paramCodecs';
 import {
-  changeView,
-  DEFAULT_VIEW,
+  INITIAL_VIEW,
   type RankingTarget,
   type RankingView,
 } from '@/lib/nutrition/ranking/rankingView';
-import {
-  formatViewParams,
-  parseViewParams,
-  type ViewContext,
-} from '@/lib/nutrition/ranking/viewParams';
+import { changeView, selectTarget, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { formatViewParams, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
 import { getSetting } from '@/lib/user/userData';
 
 import { selectCatalog, useServicesStore } from './services';
-import { commitChanges, createTimestamp, saveSetting, useUserDataStore } from './userDataStore';
+import { saveSetting, useUserDataStore } from './userDataStore';
 
-export const useRankingStore = create<{ view: RankingView }>(() => ({ view: DEFAULT_VIEW }));
+/** The view of the Rankings tab. A ranking that is pushed above another screen has its own. */
+export const useRankingStore = create<{ view: RankingView }>(() => ({ view: INITIAL_VIEW }));
 
 export function getViewContext(): ViewContext {
   const { nutrients, tables, tableNamesByCategory } = selectCatalog(useServicesStore.getState());
   const data = useUserDataStore.getState();
   return {
-    nutrientIds: nutrients.map((nutrient) => nutrient.id),
+    nutrients,
+    formulas: data.formulas,
     tableIds: tables.map((table) => table.id),
     categories: [...tableNamesByCategory.keys()],
-    formulaIds: data.formulas.map((formula) => formula.id),
     defaultBasis: getSetting(data, 'defaultBasis'),
   };
 }
@@ -39,27 +36,34 @@ export function getRankingParams(): Record<string, string> {
 
 export function restoreRankingView(): void {
   const params = getSetting(useUserDataStore.getState(), 'rankingView');
-  useRankingStore.setState({ view: parseViewParams(params, getViewContext()) });
+  const context = getViewContext();
+  const view =
+    Object.keys(params).length === 0
+      ? { ...INITIAL_VIEW, basis: context.defaultBasis }
+      : parseViewParams(params, context).view;
+  useRankingStore.setState({ view });
 }
 
-/** Applies `changes` at once, and stores the view in the background. */
-export function updateRankingView(changes: Partial<RankingView>): void {
+/** Applies `update` at once, and stores the view in the background. */
+export function updateRankingView(update: ViewUpdate): void {
   const previousParams = getRankingParams();
-  useRankingStore.setState(({ view }) => ({ view: changeView(view, changes) }));
+  useRankingStore.setState(({ view }) => ({ view: changeView(view, update) }));
   const params = getRankingParams();
   if (!shallow(params, previousParams)) saveSetting('rankingView', params);
 }
 
 export function selectRankingTarget(target: RankingTarget): void {
-  updateRankingView(target.kind === 'nutrient' ? { target } : { target, order: 'desc' });
+  updateRankingView((view) => selectTarget(view, target));
 }
 
-export function applyRankingParams(params: LinkParams): void {
-  updateRankingView(parseViewParams(params, getViewContext()));
+/** Replaces the whole view, and returns the parts of `params` that were not applied. */
+export function applyRankingParams(params: LinkParams): string[] {
+  const { view, ignoredParams } = parseViewParams(params, getViewContext());
+  updateRankingView(view);
+  return ignoredParams;
 }
 
-export function saveCurrentRanking(name: string): Promise<void> {
-  const params = getRankingParams();
-  const savedRanking = { id: randomUUID(), name, params, createdAt: createTimestamp() };
-  return commitChanges([{ type: 'putSavedRanking', savedRanking }]);
+/** Returns the view that selecting a nutrient in the tab would open. The tab does not change. */
+export function createNutrientView(nutrientId: string): RankingView {
+  return selectTarget(useRankingStore.getState().view, { kind: 'nutrient', id: nutrientId });
 }

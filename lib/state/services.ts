@@ -6,13 +6,13 @@ import type { AcquireStorage } from '@/lib/catalog/storageAccess';
 import type { Food } from '@/lib/nutrition/food';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import type { TableDetails } from '@/lib/nutrition/table';
-import type { OpenedUserStore } from '@/lib/user/userStore';
+import type { OpenedUserStore, OpenUserStore } from '@/lib/user/userStore';
 
 /** What an entry point hands to the root. */
 export interface ServiceProviders {
   acquireStorage: AcquireStorage;
   catalogInstaller: CatalogInstaller;
-  openUserStore(canCreateFallback: boolean): Promise<OpenedUserStore>;
+  openUserStore: OpenUserStore;
 }
 
 /** The open repository with the lookups that screens need. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getBasisLabel, isBasisAllowed, type Basis } from '@/lib/nutrition/basis';
+import { getBasisLabel, type Basis } from '@/lib/nutrition/basis';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -10,8 +10,8 @@ interface Props<T extends Basis> {
   value: T;
   onChange: (basis: T) => void;
   energyUnit: EnergyUnit;
-  /** Disables the bases that this nutrient does not have. */
-  nutrientId?: string;
+  /** The others are shown disabled. */
+  enabledBases?: readonly Basis[];
   label?: string;
   testIdPrefix?: string;
 }
@@ -19,7 +19,7 @@ interface Props<T extends Basis> {
 export function BasisToggle<T extends Basis>({
   bases,
   energyUnit,
-  nutrientId,
+  enabledBases = bases,
   label = 'Basis',
   testIdPrefix = 'basis',
   ...controlProps
@@ -27,7 +27,7 @@ export function BasisToggle<T extends Basis>({
   const segments = bases.map((basis) => ({
     value: basis,
     text: getBasisLabel(basis, energyUnit),
-    disabled: nutrientId !== undefined && !isBasisAllowed(nutrientId, basis),
+    disabled: !enabledBases.includes(basis),
     testID: `${testIdPrefix}-${basis}`,
   }));
   return <SegmentedControl label={label} segments={segments} {...controlProps} />;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 import type { Quantity } from '@/lib/nutrition/quantity';
@@ -31,6 +31,9 @@ interface Props {
   maxDetailLines?: number;
   /** Splits a name for highlighting. */
   splitText?: (text: string) => TextSegment[];
+  detailsStyle?: StyleProp<ViewStyle>;
+  /** Further lines under the details. */
+  children?: ReactNode;
 }
 
 /** A food's icon, title and details beside one value, as every list shows them. */
@@ -43,6 +46,8 @@ export function FoodLine({
   showsLocalName,
   maxDetailLines,
   splitText = createPlainSegments,
+  detailsStyle,
+  children,
 }: Props): ReactNode {
   const { isSingleColumn } = useLayout();
   const lineStyle = isSingleColumn ? styles.stacked : styles.line;
@@ -61,7 +66,7 @@ export function FoodLine({
           />
           {quantity && <QuantityText quantity={quantity} />}
         </View>
-        <View style={lineStyle}>
+        <View style={[lineStyle, detailsStyle]}>
           <HighlightedText
             variant="caption"
             tone="muted"
@@ -72,6 +77,7 @@ export function FoodLine({
           {badge ? <Tag text={badge} tone="muted" /> : null}
           <Caption tone="body">{quantityNote}</Caption>
         </View>
+        {children}
       </View>
     </View>
   );

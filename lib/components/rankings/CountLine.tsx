@@ -2,16 +2,18 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount, formatInteger } from '@/lib/nutrition/numbers';
-import { formatQuantity } from '@/lib/nutrition/quantity';
+import { describeLeadingTie } from '@/lib/nutrition/ranking/describeLeadingTie';
+import { describeOmission } from '@/lib/nutrition/ranking/omissions';
 import type { Ranking } from '@/lib/nutrition/ranking/ranking';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
+import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextButton } from '../ui/TextButton';
+import { Touchable } from '../ui/Touchable';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** A shorter tie fits on the screen, so there is nothing to skip. */
@@ -24,56 +26,55 @@ function describeCount({ foodIndexes, partialCount }: Ranking): string {
   return `${count}\n${completeCount} complete, ${formatInteger(partialCount)} partial`;
 }
 
-function describeTie({ foodIndexes, leadingTieCount, metric }: Ranking): string {
-  const quantity = { ...metric.getQuantity(foodIndexes[0]), isTrace: false };
-  return `${formatCount(leadingTieCount, 'food')} tie at ${formatQuantity(quantity)}`;
-}
-
 interface Props {
   result: RankingResult;
-  onChange: (changes: Partial<RankingView>) => void;
-  onOpenSheet: (sheet: 'unmeasured') => void;
+  onChange: (update: ViewUpdate) => void;
+  onOpenSheet: (name: 'omitted') => void;
 }
 
 export const CountLine = memo(function CountLine({
-  result,
+  result: { ranking, view },
   onChange,
   onOpenSheet,
 }: Props): ReactNode {
-  const { ranking, view } = result;
+  const rowCount = ranking.foodIndexes.length;
   const countText = describeCount(ranking);
-  const unmeasuredCount = ranking.unmeasuredIndexes.length;
+  const omissionTexts = ranking.omissions.map(describeOmission);
   const isTieSkipped = ranking.firstPosition > 0;
   useAnnouncement(countText);
 
   return (
     <View testID="ranked-count" style={styles.container}>
       <View style={[layoutStyles.spread, styles.line]}>
-        <AppText variant="caption" tone="muted" aria-live="polite" style={layoutStyles.shrink}>
+        <Caption aria-live="polite" style={[layoutStyles.shrink, styles.text]}>
           {countText}
-        </AppText>
-        {unmeasuredCount > 0 && (
-          <TextButton
-            variant="captionStrong"
-            text={`${formatInteger(unmeasuredCount)} not measured`}
-            onPress={() => onOpenSheet('unmeasured')}
-          />
-        )}
-        {ranking.partialCount > 0 && ranking.partialCount < ranking.foodIndexes.length && (
+        </Caption>
+        {ranking.partialCount > 0 && ranking.partialCount < rowCount && (
           <SwitchRow
-            inlineText="Merge"
-            label="Merge partial-data foods into one order"
+            inlineText="Rank together"
+            label="Rank together foods with complete and partial data"
             value={view.mergePartial}
             onChange={(mergePartial) => onChange({ mergePartial })}
           />
         )}
+        {omissionTexts.length > 0 && (
+          <Touchable
+            label={omissionTexts.join(', ')}
+            onPress={() => onOpenSheet('omitted')}
+            style={styles.omissions}
+          >
+            <Caption tone="accent" style={[styles.text, styles.omissionText]}>
+              {omissionTexts.join('\n')}
+            </Caption>
+          </Touchable>
+        )}
       </View>
       {(isTieSkipped || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT) && (
-        <View style={[layoutStyles.spread, styles.line, styles.tieLine]}>
-          <AppText variant="caption" tone="muted" style={layoutStyles.shrink}>
-            {describeTie(ranking)}
-          </AppText>
-          {ranking.leadingTieCount < ranking.foodIndexes.length && (
+        <View style={[layoutStyles.spread, styles.line]}>
+          <Caption style={[layoutStyles.shrink, styles.text]}>
+            {describeLeadingTie(ranking)}
+          </Caption>
+          {ranking.leadingTieCount < rowCount && (
             <TextButton
               variant="captionStrong"
               text={isTieSkipped ? 'Show them' : 'Skip past them'}
@@ -89,6 +90,9 @@ export const CountLine = memo(function CountLine({
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xs },
-  line: { minHeight: TOUCH_TARGET, alignContent: 'center' },
-  tieLine: { marginTop: -spacing.sm },
+  // The touch targets reach into the gaps above and below the line.
+  line: { minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -6 },
+  text: { paddingVertical: 10 },
+  omissions: { ...layoutStyles.spreadText, flexBasis: 150 },
+  omissionText: { textAlign: 'right' },
 });

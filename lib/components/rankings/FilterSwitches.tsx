@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 
-import type { RankingFilters } from '@/lib/nutrition/ranking/rankingView';
+import type { RankingControls } from '@/lib/nutrition/ranking/rankingView';
 
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const SWITCHES = [
   {
-    field: 'everydayOnly',
-    label: 'Everyday foods',
-    detail: 'No spices, powders, raw meat, baby food, brands or rarities',
-  },
-  {
     field: 'groupVariants',
-    label: 'Group variants',
-    detail: 'One row for each food, in its best-ranked form',
+    label: 'One row for each food',
+    detail: 'In its usual form, with the other forms a tap away',
   },
   { field: 'plantOnly', label: 'Plant foods', detail: 'Nothing with meat, fish, dairy or egg' },
   {
@@ -26,8 +21,8 @@ const SWITCHES = [
 ] as const;
 
 interface Props {
-  filters: RankingFilters;
-  onChange: (changes: Partial<RankingFilters>) => void;
+  filters: RankingControls;
+  onChange: (changes: Partial<RankingControls>) => void;
 }
 
 export function FilterSwitches({ filters, onChange }: Props): ReactNode {

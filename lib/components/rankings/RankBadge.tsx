@@ -1,60 +1,57 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { formatInteger } from '@/lib/nutrition/numbers';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { createThemedStyles } from '@/lib/theme/themeContext';
 import { medalColors } from '@/lib/theme/themes';
-import { radius } from '@/lib/theme/tokens';
+import { radius, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from '../ui/AppText';
 import { useTransitionMs } from '../ui/useTransitionMs';
 
-const MEDAL_SIZE = 30;
+const BADGE_SIZE = 24;
 const ZOOM_IN = { from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ scale: 1 }] } };
 
+/** Sits on the corner of a row's icon or, with large text, above its title. */
 export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
+  const styles = useStyles();
   const animationDuration = useTransitionMs();
-  const minWidth = MEDAL_SIZE * Math.max(1, useLayout().fontScale * 0.7);
-  if (rank === null) return null;
-  if (medal === null) {
-    return (
-      <View style={styles.badge}>
-        <AppText variant="cellStrong" tone="muted">
-          {formatInteger(rank)}
-        </AppText>
-      </View>
-    );
-  }
+  const style = [styles.badge, useLayout().isSingleColumn ? styles.inFlow : styles.onCorner];
+  const text = (
+    <AppText variant="captionStrong" tone="strong" style={medal && styles.medalText}>
+      {formatInteger(rank)}
+    </AppText>
+  );
+  if (medal === null) return <View style={style}>{text}</View>;
   return (
     <Animated.View
       testID={`medal-${medal}`}
       style={[
-        styles.badge,
-        styles.medal,
-        {
-          minWidth,
-          backgroundColor: medalColors[medal],
-          animationName: ZOOM_IN,
-          animationDuration,
-        },
+        style,
+        { backgroundColor: medalColors[medal], animationName: ZOOM_IN, animationDuration },
       ]}
     >
-      <AppText variant="cellStrong" style={styles.medalText}>
-        {rank}
-      </AppText>
+      {text}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   badge: {
-    minWidth: MEDAL_SIZE,
-    minHeight: MEDAL_SIZE,
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderColor: theme.card,
+    borderRadius: radius.pill,
+    backgroundColor: theme.isDark ? theme.outline : theme.raised,
   },
-  medal: { borderWidth: 3, borderColor: medalColors.rim, borderRadius: radius.pill },
+  onCorner: { position: 'absolute', top: 3, left: spacing.xs, zIndex: 1 },
+  inFlow: { alignSelf: 'flex-start' },
   medalText: { color: medalColors.text },
-});
+}));

@@ -1,27 +1,25 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useImperativeHandle,
   useMemo,
-  useState,
+  useRef,
   type ReactElement,
   type ReactNode,
-  type RefObject,
+  type Ref,
 } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
-import { getFormRow, getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { canBeNegative } from '@/lib/nutrition/ranking/rankingSubject';
 
 import { listRankingItems, type RankingItem } from './listRankingItems';
 import { RankingRow, type RankingRowActions } from './RankingRow';
 import { Section } from '../ui/Section';
-import { toggleItem } from '../ui/toggleItem';
 import { VirtualList } from '../ui/VirtualList';
 
 /** A new ranking starts at the top. Lower bars would only animate when scrolling recycles them. */
 const ANIMATED_ROW_COUNT = 8;
-const NO_GROUPS: readonly number[] = [];
 const PARTIAL_NOTE =
   'These foods lack a value that the formula needs. It counts as halfway, so their scores are less sure.';
 
@@ -29,70 +27,77 @@ function getItemType(item: RankingItem): string {
   return item === 'partial-heading' ? 'heading' : 'row';
 }
 
-export type RankingListRef = FlashListRef<RankingItem>;
+export interface RankingListHandle {
+  scrollToFood(food: Food): void;
+}
 
 interface Props extends RankingRowActions {
   result: RankingResult | undefined;
+  /** Dims and disables the rows, which belong to an earlier query. */
+  isStale: boolean;
   header: ReactElement;
-  listRef: RefObject<RankingListRef | null>;
   getSourceLabel: (food: Food) => string | null;
+  showsLocalName: boolean;
+  onScroll: (offset: number) => void;
+  ref: Ref<RankingListHandle>;
 }
 
 export function RankingList({
   result,
+  isStale,
+  header,
   getSourceLabel,
+  showsLocalName,
   onOpen,
+  onOpenForms,
   onAddToCompare,
-  ...listProps
+  onScroll,
+  ref,
 }: Props): ReactNode {
-  const view = result?.view;
-  // A new view starts with every variant group collapsed.
-  const [expansion, setExpansion] = useState({ view, groups: NO_GROUPS });
-  const expandedGroups = expansion.view === view ? expansion.groups : NO_GROUPS;
+  const listRef = useRef<FlashListRef<RankingItem>>(null);
+  const items = useMemo(() => (result ? listRankingItems(result.ranking) : []), [result]);
 
-  const items = useMemo(
-    () => (result ? listRankingItems(result.ranking, expandedGroups) : []),
-    [result, expandedGroups]
-  );
+  useImperativeHandle(ref, () => ({
+    scrollToFood(food) {
+      const index = result ? items.indexOf(result.ranking.foodIndexes.indexOf(food.index)) : -1;
+      if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+  }));
 
   const renderItem = useCallback(
     (item: RankingItem) => {
       if (!result) return null;
-      if (item === 'partial-heading')
+      if (item === 'partial-heading') {
         return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
-      const row =
-        typeof item === 'number'
-          ? getRankedRow(result.ranking, item)
-          : getFormRow(result.ranking, item.formIndex);
+      }
+      const row = getRankedRow(result.ranking, item);
       return (
         <RankingRow
           row={row}
+          result={result}
           sourceLabel={getSourceLabel(row.food)}
-          isPerServing={result.isPerServing}
-          isDiverging={canBeNegative(result.subject)}
-          // A range of dry-matter percentages can be too long to share a line with the bar.
-          hasShortFormsText={result.view.groupVariants && row.quantity.unit !== '%'}
-          isAnimated={typeof item === 'number' && item < ANIMATED_ROW_COUNT}
-          isExpanded={expandedGroups.includes(row.food.variantGroup)}
+          showsLocalName={showsLocalName}
+          isAnimated={item < ANIMATED_ROW_COUNT}
+          isStale={isStale}
           onOpen={onOpen}
+          onOpenForms={onOpenForms}
           onAddToCompare={onAddToCompare}
-          onToggleForms={({ variantGroup }) =>
-            setExpansion({ view: result.view, groups: toggleItem(expandedGroups, variantGroup) })
-          }
         />
       );
     },
-    [result, expandedGroups, getSourceLabel, onOpen, onAddToCompare]
+    [result, isStale, getSourceLabel, showsLocalName, onOpen, onOpenForms, onAddToCompare]
   );
 
   return (
     <VirtualList
       testID="ranking-list"
+      listRef={listRef}
       items={items}
+      header={header}
       renderItem={renderItem}
       getItemType={getItemType}
-      scrollResetKey={view}
-      {...listProps}
+      scrollResetKey={result?.view}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { loadBasisColumn } from '../basisColumn';
 import type { ColumnSource } from '../column';
+import { computeQuantile } from '../computeQuantile';
 import type { FoodProfile } from '../food';
 import type { Nutrient } from '../nutrient';
 import { getFoodQuantity, type Quantity } from '../quantity';
@@ -22,14 +23,6 @@ export interface RadarAxis {
   nutrient: Nutrient;
   /** Null where the food has no value on this basis. */
   values: Record<Slot, RadarValue | null>;
-}
-
-/** Interpolates linearly between the nearest ranks, ignoring NaN. */
-function computeQuantile(values: Float64Array, quantile: number): number {
-  const sorted = values.filter((value) => !Number.isNaN(value)).sort();
-  const position = (sorted.length - 1) * quantile;
-  const lower = sorted[Math.floor(position)];
-  return lower + (sorted[Math.ceil(position)] - lower) * (position % 1);
 }
 
 export function loadRadarAxes(

@@ -1,50 +1,108 @@
 import { FOOD_GROUP_LABELS } from '../food';
-import type { Nutrient } from '../nutrient';
 import type { TableDetails } from '../table';
-import type { EnergyUnit } from '../units';
-import { describeLimit } from './limit';
-import { NO_FILTERS, type RankingFilters } from './rankingView';
+import { describeLimit, restoreLimit } from './limit';
+import type { RankingSubject, SubjectContext } from './rankingSubject';
+import { HOME_TABLES_ID, NO_FILTERS, type RankingFilters, type RankingView } from './rankingView';
+import { getPresetLimitChanges, getScopeChanges, type ViewUpdate } from './viewChanges';
 
 export interface ActiveFilter {
-  field: keyof RankingFilters;
+  /** The control that shows the filter: the Everyday switch, the group chips or the Filters sheet. */
+  control: 'scope' | 'groups' | 'sheet';
   label: string;
-  /** The change that turns this filter off. */
-  removal: Partial<RankingFilters>;
+  /** This filter alone. */
+  condition: Partial<RankingFilters>;
+  removal: ViewUpdate;
+  /** Undoes `removal`. */
+  restoration: ViewUpdate;
 }
 
-export interface FilterLabelContext {
-  nutrients: readonly Nutrient[];
+export interface FilterLabelContext extends Pick<SubjectContext, 'nutrients' | 'energyUnit'> {
   tables: readonly TableDetails[];
-  energyUnit: EnergyUnit;
 }
 
-export function listActiveFilters(
-  filters: RankingFilters,
-  { nutrients, tables, energyUnit }: FilterLabelContext
+function listScopeFilters(view: RankingView): ActiveFilter[] {
+  const { everydayOnly, groupVariants, tableIds } = view;
+  if (!everydayOnly) return [];
+  return [
+    {
+      control: 'scope',
+      label: 'Everyday foods',
+      condition: isHomeScope(view) ? { everydayOnly, tableIds } : { everydayOnly },
+      removal: (current) => getScopeChanges(current, false),
+      restoration: { everydayOnly, groupVariants, tableIds },
+    },
+  ];
+}
+
+function isHomeScope({ everydayOnly, tableIds }: RankingView): boolean {
+  return everydayOnly && tableIds.length === 1 && tableIds[0] === HOME_TABLES_ID;
+}
+
+/** Lists a preset's own limits, which are one filter. */
+export function listPresetFilters(
+  { limits }: RankingSubject,
+  { nutrients, energyUnit }: FilterLabelContext
 ): ActiveFilter[] {
-  const requiredWords = filters.requiredWords.trim();
-  const excludedWords = filters.excludedWords.trim();
-  const selectedTables = tables.filter((table) => filters.tableIds.includes(table.id));
+  if (!limits) return [];
+  const limitTexts = limits.map((limit) => describeLimit(limit, nutrients, energyUnit));
+  return [
+    {
+      control: 'sheet',
+      label: `Preset: ${limitTexts.join(', ')}`,
+      condition: { limits },
+      removal: (view) => getPresetLimitChanges(view, false),
+      restoration: (view) => getPresetLimitChanges(view, true),
+    },
+  ];
+}
+
+export function listLimitFilters(
+  { limits }: RankingView,
+  context: FilterLabelContext
+): ActiveFilter[] {
+  return limits.map((limit, index) => ({
+    control: 'sheet',
+    label: describeLimit(limit, context.nutrients, context.energyUnit),
+    condition: { limits: [limit] },
+    removal: (view) => ({ limits: view.limits.filter((other) => other !== limit) }),
+    restoration: (view) => ({ limits: restoreLimit(view.limits, limit, index) }),
+  }));
+}
+
+function describeTables(view: RankingView, tables: readonly TableDetails[]): string {
+  if (tables.length === 1 || isHomeScope(view)) return '';
+  return view.tableIds
+    .map((id) => tables.find((table) => table.id === id)?.shortName ?? 'Home tables')
+    .join(', ');
+}
+
+function listFieldFilters(view: RankingView, { tables }: FilterLabelContext): ActiveFilter[] {
+  const requiredWords = view.requiredWords.trim();
+  const excludedWords = view.excludedWords.trim();
   const labels: [field: keyof RankingFilters, label: string | false][] = [
-    ['everydayOnly', filters.everydayOnly && 'Everyday foods'],
-    ['groupVariants', filters.groupVariants && 'Variants grouped'],
-    ['plantOnly', filters.plantOnly && 'Plant foods'],
-    ['hideFortified', filters.hideFortified && 'Not fortified'],
-    ['favouritesOnly', filters.favouritesOnly && 'Favourites'],
-    ['groups', filters.groups.map((group) => FOOD_GROUP_LABELS[group]).join(', ')],
-    ['tableIds', selectedTables.map((table) => table.shortName).join(', ')],
-    ['categories', filters.categories.join('; ')],
+    ['groups', view.groups.map((group) => FOOD_GROUP_LABELS[group]).join(', ')],
+    ['plantOnly', view.plantOnly && 'Plant foods'],
+    ['hideFortified', view.hideFortified && 'Not fortified'],
+    ['favouritesOnly', view.favouritesOnly && 'Favourites'],
+    ['tableIds', describeTables(view, tables)],
+    ['categories', view.categories.join('; ')],
     ['requiredWords', requiredWords && `With “${requiredWords}”`],
     ['excludedWords', excludedWords && `Without “${excludedWords}”`],
   ];
+  return labels.flatMap(([field, label]): ActiveFilter[] => {
+    if (!label) return [];
+    const control = field === 'groups' ? 'groups' : 'sheet';
+    const condition = { [field]: view[field] };
+    const removal = { [field]: NO_FILTERS[field] };
+    return [{ control, label, condition, removal, restoration: condition }];
+  });
+}
 
-  const limitFilters = filters.limits.map((limit): ActiveFilter => ({
-    field: 'limits',
-    label: describeLimit(limit, nutrients, energyUnit),
-    removal: { limits: filters.limits.filter((other) => other !== limit) },
-  }));
-  const otherFilters = labels.flatMap(([field, label]) =>
-    label ? [{ field, label, removal: { [field]: NO_FILTERS[field] } }] : []
-  );
-  return [...limitFilters, ...otherFilters];
+/** Lists the user's filters, each of which can be removed by itself. */
+export function listActiveFilters(view: RankingView, context: FilterLabelContext): ActiveFilter[] {
+  return [
+    ...listScopeFilters(view),
+    ...listLimitFilters(view, context),
+    ...listFieldFilters(view, context),
+  ];
 }

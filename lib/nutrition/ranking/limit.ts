@@ -1,8 +1,9 @@
 import { describeBasisOfUnit, type Basis } from '../basis';
-import { formatInteger, formatPlainNumber, isAtLeast, SOURCE_DIGITS } from '../numbers';
+import { formatInteger, isAtLeast, SOURCE_DIGITS } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { getNutrient } from '../nutrientNames';
 import { parseAmount, type ParsedAmount } from '../parseAmount';
+import { formatEditableNumber, type NumberLocale } from '../parseNumber';
 import { createQuantity, formatQuantity } from '../quantity';
 import { convertEnergy, type EnergyUnit } from '../units';
 
@@ -25,7 +26,7 @@ export function meetsLimit(value: number, { bound, amount }: Limit): boolean {
 }
 
 /** Tests whether two limits differ at most in their amounts. */
-export function isSameCondition(first: Limit, second: Limit): boolean {
+function isSameCondition(first: Limit, second: Limit): boolean {
   return (
     first.nutrientId === second.nutrientId &&
     first.bound === second.bound &&
@@ -36,6 +37,16 @@ export function isSameCondition(first: Limit, second: Limit): boolean {
 /** Appends `limit`, replacing one that differs only in its amount. */
 export function addLimit(limits: readonly Limit[], limit: Limit): Limit[] {
   return [...limits.filter((other) => !isSameCondition(other, limit)), limit];
+}
+
+/** Reinserts a removed `limit` at `index`, unless the same condition has been set since. */
+export function restoreLimit(
+  limits: readonly Limit[],
+  limit: Limit,
+  index: number
+): readonly Limit[] {
+  if (limits.some((other) => isSameCondition(other, limit))) return limits;
+  return [...limits.slice(0, index), limit, ...limits.slice(index)];
 }
 
 export function describeLimit(
@@ -58,13 +69,21 @@ function getDisplayFactor(displayUnit: string): number {
   return displayUnit === 'kJ' ? convertEnergy(1, 'kJ') : 1;
 }
 
-export function formatLimitAmount(amount: number, displayUnit: string): string {
-  return formatPlainNumber(amount * getDisplayFactor(displayUnit), SOURCE_DIGITS);
+export function formatLimitAmount(
+  amount: number,
+  displayUnit: string,
+  locale: NumberLocale
+): string {
+  return formatEditableNumber(amount * getDisplayFactor(displayUnit), locale);
 }
 
 /** Parses an amount typed in `displayUnit` into a limit's `amount`. */
-export function parseLimitAmount(text: string, displayUnit: string): ParsedAmount {
-  const parsed = parseAmount(text, displayUnit);
+export function parseLimitAmount(
+  text: string,
+  displayUnit: string,
+  locale: NumberLocale
+): ParsedAmount {
+  const parsed = parseAmount(text, displayUnit, locale);
   if (parsed.error !== undefined) return parsed;
   if (parsed.value > MAX_LIMIT_AMOUNT) {
     return { error: `An amount is at most ${formatInteger(MAX_LIMIT_AMOUNT)}.` };

@@ -1,30 +1,46 @@
+import type { DailyShare } from '../dailyShare';
 import type { Quantity } from '../quantity';
+import type { AmountColumn } from './amountColumn';
+import type { ScoreBreakdown } from './scoreBreakdown';
 
-/** One line of a score's breakdown. */
-export interface ScorePart {
-  label: string;
-  /** Null if the nutrient is not measured. */
-  amount: Quantity | null;
-  /** Null for a published score's term. */
-  weight: number | null;
-  points: number;
+/** A nutrient without whose value a food cannot be ranked. */
+export interface RequiredInput {
+  name: string;
+  /** Indexed by `Food.index`. NaN is not measured. */
+  amounts: Float64Array;
 }
 
-/** A nutrient or score, evaluated for the foods that pass a ranking's filters. */
+/** A reason other than a missing input for which a metric gives a food no value. */
+export interface Exclusion {
+  /** Follows a count of foods, such as "without calories". */
+  summary: string;
+  explanation: string;
+  appliesTo(foodIndex: number): boolean;
+}
+
+/** A ranking's subject, evaluated for the foods that pass its filters. */
 export interface Metric {
-  /** Indexed by `Food.index`. */
+  /** Indexed by `Food.index`. NaN for an evaluated food that has no value. */
   values: Float64Array;
-  /** The foods that have a value, in name order. */
-  foodIndexes: readonly number[];
-  /** The foods that have no value because an input is not measured. */
-  unmeasuredIndexes: readonly number[];
-  /** For a formula, 1 at the index of each food that lacks a value for some term. */
-  partialFlags: Uint8Array | null;
+  requiredInputs: readonly RequiredInput[];
+  exclusion: Exclusion | null;
+  /** True if 0 is a point on a scale, and does not mean that a food has none of something. */
+  isRelative?: boolean;
+  /** 1 at the index of each food whose value rests on a missing input. */
+  partialFlags?: Uint8Array;
+  /** The column that `values` is, if the metric is one nutrient's amount. */
+  valueColumn?: AmountColumn;
+  /** The amounts that a row shows beside the value. */
+  inputColumns?: readonly AmountColumn[];
   getQuantity(foodIndex: number): Quantity;
-  /** Empty for a nutrient. */
-  getScoreParts(foodIndex: number): ScorePart[];
-  /** Returns marks such as "High sodium" for the nutrients that the score penalises. */
-  getWarnings(foodIndex: number): string[];
+  /** The share of the day in one serving, whatever the basis. */
+  getServingShare?(foodIndex: number): DailyShare | null;
+  getDailyShare?(foodIndex: number): DailyShare | null;
+  getBreakdown?(foodIndex: number): ScoreBreakdown;
+  /** Returns marks such as "High sodium" for the nutrients that a score penalises. */
+  getWarnings?(foodIndex: number): string[];
+  /** Returns a caution about the list of `foodIndexes` as a whole. */
+  getCaution?(foodIndexes: readonly number[]): string | null;
 }
 
 /** Evaluates a metric, whose columns are already loaded, for the foods at `foodIndexes`. */

@@ -1,56 +1,83 @@
+import type { DailyShare } from '../dailyShare';
 import type { Food } from '../food';
-import { formatCount } from '../numbers';
 import { formatQuantityRange, type Quantity } from '../quantity';
+import type { AmountColumn } from './amountColumn';
 import type { Ranking } from './ranking';
+import { sortByValue } from './sortByValue';
 
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
 export type Medal = (typeof MEDALS)[number];
 
-export interface RankedRow {
-  food: Food;
-  /** Null for a further form listed under its variant group's row. */
-  rank: number | null;
-  medal: Medal | null;
+export interface RowAmount extends Pick<AmountColumn, 'nutrient' | 'basis' | 'basisText'> {
   quantity: Quantity;
-  /** The value ÷ the ranking's largest magnitude, from −1 to 1. */
+}
+
+/** What a ranking says about one food, apart from its place. */
+export interface ValueRow {
+  food: Food;
+  quantity: Quantity;
+  /** Null unless the basis is an amount eaten and the nutrient has a daily target. */
+  dailyShare: DailyShare | null;
+  /** One for each of `Ranking.amountColumns`. */
+  amounts: readonly RowAmount[];
+  /** The value ÷ the list's largest magnitude, from −1 to 1. */
   barFraction: number;
   isPartial: boolean;
   warnings: readonly string[];
-  /** For a variant group with further forms, text such as "+3 forms, 63–1,804 mg". */
-  formsSummary: string | null;
 }
 
-/** Returns the row of a food that has no rank of its own. */
-export function getFormRow({ foods, metric, maxMagnitude }: Ranking, foodIndex: number): RankedRow {
-  const fraction = maxMagnitude === 0 ? 0 : metric.values[foodIndex] / maxMagnitude;
+export interface RankedRow extends ValueRow {
+  rank: number;
+  medal: Medal | null;
+  /** How many forms the row stands for, including its own. */
+  formCount: number;
+}
+
+/** The forms of one food that pass a ranking's filters, in its order. */
+export interface FormList {
+  foodIndexes: readonly number[];
+  /** Such as "63–1,804 mg". */
+  rangeText: string;
+  maxMagnitude: number;
+}
+
+export function getValueRow(
+  { foods, metric, amountColumns }: Ranking,
+  foodIndex: number,
+  maxMagnitude: number
+): ValueRow {
   return {
     food: foods[foodIndex],
-    rank: null,
-    medal: null,
     quantity: metric.getQuantity(foodIndex),
-    barFraction: Math.max(-1, Math.min(1, fraction)),
+    dailyShare: metric.getDailyShare?.(foodIndex) ?? null,
+    amounts: amountColumns.map(({ nutrient, basis, basisText, getQuantity }) => ({
+      nutrient,
+      basis,
+      basisText,
+      quantity: getQuantity(foodIndex),
+    })),
+    barFraction: maxMagnitude === 0 ? 0 : metric.values[foodIndex] / maxMagnitude,
     isPartial: metric.partialFlags?.[foodIndex] === 1,
-    warnings: metric.getWarnings(foodIndex),
-    formsSummary: null,
+    warnings: metric.getWarnings?.(foodIndex) ?? [],
   };
 }
 
-function summarizeForms({ metric, formsByGroup }: Ranking, food: Food): string | null {
-  const forms = formsByGroup.get(food.variantGroup) ?? [];
-  if (forms.length < 2) return null;
-  const { values, getQuantity } = metric;
-  const lowest = forms.reduce((best, index) => (values[index] < values[best] ? index : best));
-  const highest = forms.reduce((best, index) => (values[index] > values[best] ? index : best));
-  const range = formatQuantityRange(getQuantity(lowest), getQuantity(highest));
-  return `+${formatCount(forms.length - 1, 'form')}, ${range}`;
+function getMedal(ranking: Ranking, position: number): Medal | null {
+  const { foodIndexes, ranks, partialPosition, metric, order } = ranking;
+  if (partialPosition !== null && position >= partialPosition) return null;
+  const isZero = metric.values[foodIndexes[position]] === 0;
+  if (order === 'desc' && isZero && !metric.isRelative) return null;
+  return MEDALS[ranks[position] - 1] ?? null;
 }
 
 export function getRankedRow(ranking: Ranking, position: number): RankedRow {
-  const row = getFormRow(ranking, ranking.foodIndexes[position]);
-  const rank = ranking.ranks[position];
-  const isInPartialList = ranking.partialPosition !== null && position >= ranking.partialPosition;
-  const medal = rank <= MEDALS.length && !isInPartialList ? MEDALS[rank - 1] : null;
-  return { ...row, rank, medal, formsSummary: summarizeForms(ranking, row.food) };
+  const row = getValueRow(ranking, ranking.foodIndexes[position], ranking.maxMagnitude);
+  return {
+    ...row,
+    rank: ranking.ranks[position],
+    medal: getMedal(ranking, position),
+    formCount: ranking.formsByGroup.get(row.food.variantGroup)?.length ?? 1,
+  };
 }
 
 /** Returns the first `maxCount` rows as displayed. */
@@ -59,4 +86,20 @@ export function listTopRows(ranking: Ranking, maxCount: number): RankedRow[] {
   return Array.from({ length: rowCount }, (_, offset) =>
     getRankedRow(ranking, ranking.firstPosition + offset)
   );
+}
+
+export function listForms({ formsByGroup, metric, order }: Ranking, food: Food): FormList {
+  const { values, getQuantity } = metric;
+  const foodIndexes = sortByValue(
+    formsByGroup.get(food.variantGroup) ?? [food.index],
+    values,
+    order
+  );
+  const endIndexes = [foodIndexes[0], foodIndexes[foodIndexes.length - 1]];
+  const [lowestIndex, highestIndex] = order === 'asc' ? endIndexes : endIndexes.reverse();
+  return {
+    foodIndexes,
+    rangeText: formatQuantityRange(getQuantity(lowestIndex), getQuantity(highestIndex)),
+    maxMagnitude: Math.max(-values[lowestIndex], values[highestIndex]),
+  };
 }

@@ -1,120 +1,90 @@
 import type { Food } from '../food';
-import { isTie } from '../numbers';
+import type { AmountColumn } from './amountColumn';
 import type { Metric } from './metric';
-import type { RankingView } from './rankingView';
-import { sortByValue } from './sortByValue';
+import { listOmissions, type Omission } from './omissions';
+import type { RankingQuery } from './rankingQuery';
+import type { SortOrder } from './rankingView';
+import { createRankOrder, type RankOrder } from './rankOrder';
+import type { FoodSelection } from './selectFoods';
+import { selectTypicalForms } from './selectTypicalForms';
 
-export type OrderOptions = Pick<
-  RankingView,
-  'order' | 'groupVariants' | 'mergePartial' | 'skipLeadingTie'
->;
-
-/** A sorted list of foods as parallel arrays. Rows become objects only when they are displayed. */
-export interface Ranking {
+/** With grouped variants, both `foodIndexes` and `omissions` hold one form of each food. */
+export interface Ranking extends RankOrder {
+  /** The whole catalog. */
   foods: readonly Food[];
   metric: Metric;
-  /** The food at each position. With grouped variants, each group's best-ranked form. */
-  foodIndexes: readonly number[];
-  /** The shared rank at each position: 1, 1, 3. */
-  ranks: Uint32Array;
-  /** The first position to display, which is past the leading tie if that is skipped. */
-  firstPosition: number;
-  /** The position where a separate list of partial-data foods starts, or null if there is none. */
-  partialPosition: number | null;
-  partialCount: number;
-  /** How many rows share the first rank. */
-  leadingTieCount: number;
-  /** The largest absolute value, which fills a bar. */
-  maxMagnitude: number;
-  /** Every ranked form by `Food.variantGroup`, in ranking order. Empty unless variants are grouped. */
+  order: SortOrder;
+  /** How many forms pass the filters, with or without a value. */
+  selectedCount: number;
+  /** The forms that pass the filters and have a value, by `Food.variantGroup`. Empty if ungrouped. */
   formsByGroup: ReadonlyMap<number, readonly number[]>;
-  /** The foods left out because a value is not measured, in no particular order. */
-  unmeasuredIndexes: readonly number[];
-}
-
-function movePartialLast(foodIndexes: readonly number[], partialFlags: Uint8Array): number[] {
-  const completeIndexes = foodIndexes.filter((index) => partialFlags[index] === 0);
-  return completeIndexes.concat(foodIndexes.filter((index) => partialFlags[index] === 1));
-}
-
-/** Each of the one or two lists is sorted, so its extreme values are at its ends. */
-function getMaxMagnitude(
-  foodIndexes: readonly number[],
-  values: Float64Array,
-  partialPosition: number | null
-): number {
-  if (foodIndexes.length === 0) return 0;
-  const endPositions = [0, foodIndexes.length - 1];
-  if (partialPosition !== null) endPositions.push(partialPosition - 1, partialPosition);
-  return Math.max(...endPositions.map((position) => Math.abs(values[foodIndexes[position]])));
+  /** The amounts that each row shows: a ratio's two nutrients, then the limited ones. */
+  amountColumns: readonly AmountColumn[];
+  omissions: readonly Omission[];
+  /** A caution about the list as a whole. */
+  caution: string | null;
 }
 
 function groupForms(foods: readonly Food[], foodIndexes: readonly number[]): Map<number, number[]> {
   const formsByGroup = new Map<number, number[]>();
-  for (const foodIndex of foodIndexes) {
+  foodIndexes.forEach((foodIndex) => {
     const { variantGroup } = foods[foodIndex];
     const forms = formsByGroup.get(variantGroup);
     if (forms) forms.push(foodIndex);
     else formsByGroup.set(variantGroup, [foodIndex]);
-  }
+  });
   return formsByGroup;
 }
 
-function assignRanks(
-  foodIndexes: readonly number[],
-  values: Float64Array,
-  partialPosition: number | null
-): Uint32Array {
-  const ranks = new Uint32Array(foodIndexes.length);
-  for (let position = 0; position < foodIndexes.length; position++) {
-    const sharesRank =
-      position > 0 &&
-      position !== partialPosition &&
-      isTie(values[foodIndexes[position]], values[foodIndexes[position - 1]]);
-    ranks[position] = sharesRank ? ranks[position - 1] : position + 1;
-  }
-  return ranks;
+function listAmountColumns(
+  { valueColumn, inputColumns = [] }: Metric,
+  limitColumns: readonly AmountColumn[]
+): AmountColumn[] {
+  const getKey = ({ nutrient, basis }: AmountColumn): string => `${nutrient.id} ${basis}`;
+  const columns = [...inputColumns, ...limitColumns];
+  const columnsByKey = new Map(columns.map((column) => [getKey(column), column]));
+  if (valueColumn) columnsByKey.delete(getKey(valueColumn));
+  return [...columnsByKey.values()];
 }
 
 export function createRanking(
   foods: readonly Food[],
+  { foodIndexes, unmeasuredIndexes, limitColumns }: FoodSelection,
   metric: Metric,
-  options: OrderOptions,
-  unmeasuredIndexes: readonly number[]
+  { view, context }: RankingQuery
 ): Ranking {
   const { values, partialFlags } = metric;
-  const sortedIndexes = sortByValue(metric.foodIndexes, values, options.order);
-  const orderedIndexes =
-    partialFlags && !options.mergePartial
-      ? movePartialLast(sortedIndexes, partialFlags)
-      : sortedIndexes;
+  let rowIndexes = foodIndexes.filter((index) => !Number.isNaN(values[index]));
+  let omittedIndexes = foodIndexes
+    .filter((index) => Number.isNaN(values[index]))
+    .concat(unmeasuredIndexes);
 
-  const formsByGroup = groupForms(foods, options.groupVariants ? orderedIndexes : []);
-  const foodIndexes = options.groupVariants
-    ? Array.from(formsByGroup.values(), (forms) => forms[0])
-    : orderedIndexes;
+  const formsByGroup = groupForms(foods, view.groupVariants ? rowIndexes : []);
+  if (view.groupVariants) {
+    // A form with all of a formula's values is preferred to one with partial data.
+    rowIndexes = selectTypicalForms(foods, rowIndexes, (index) =>
+      index === context.focusedFoodIndex ? -1 : (partialFlags?.[index] ?? 0)
+    );
+    omittedIndexes = selectTypicalForms(foods, omittedIndexes).filter(
+      (index) => !formsByGroup.has(foods[index].variantGroup)
+    );
+  }
 
-  const partialCount = partialFlags
-    ? foodIndexes.filter((index) => partialFlags[index] === 1).length
-    : 0;
-  const completeCount = foodIndexes.length - partialCount;
-  const hasTwoLists = !options.mergePartial && partialCount > 0 && completeCount > 0;
-  const partialPosition = hasTwoLists ? completeCount : null;
-  const ranks = assignRanks(foodIndexes, values, partialPosition);
-  const leadingTieCount = ranks.lastIndexOf(1) + 1;
-  const canSkipTie = leadingTieCount > 1 && leadingTieCount < foodIndexes.length;
-
+  const omittedFoods = omittedIndexes.map((index) => foods[index]);
+  const limitInputs = limitColumns.map(({ nutrient, amounts }) => ({
+    name: nutrient.name,
+    amounts,
+  }));
+  const inputs = [...metric.requiredInputs, ...limitInputs];
   return {
+    ...createRankOrder(rowIndexes, metric, view),
     foods,
     metric,
-    foodIndexes,
-    ranks,
-    firstPosition: options.skipLeadingTie && canSkipTie ? leadingTieCount : 0,
-    partialPosition,
-    partialCount,
-    leadingTieCount,
-    maxMagnitude: getMaxMagnitude(foodIndexes, values, partialPosition),
+    order: view.order,
+    selectedCount: foodIndexes.length,
     formsByGroup,
-    unmeasuredIndexes,
+    amountColumns: listAmountColumns(metric, limitColumns),
+    omissions: listOmissions(omittedFoods, inputs, metric.exclusion),
+    caution: metric.getCaution?.(rowIndexes) ?? null,
   };
 }

@@ -1,13 +1,7 @@
 import type { Ranking } from './ranking';
-import type { RankingSubject } from './rankingSubject';
-import type { RankingView } from './rankingView';
+import type { RankingQuery } from './rankingQuery';
 
-/** A ranking together with the view that produced it. */
-export interface RankingResult {
+/** A ranking with the query that produced it. A heading, rows and exports all read one of these. */
+export interface RankingResult extends RankingQuery {
   ranking: Ranking;
-  view: RankingView;
-  subject: RankingSubject;
-  /** Such as "per 100 kcal". */
-  basisText: string;
-  isPerServing: boolean;
 }

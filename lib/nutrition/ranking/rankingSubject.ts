@@ -1,69 +1,51 @@
-import { describeBasis, describeBasisOfUnit, type Basis } from '../basis';
+import type { Basis } from '../basis';
+import type { ColumnSource } from '../column';
+import type { DailyTarget, DailyTargets } from '../dailyShare';
 import type { Nutrient } from '../nutrient';
-import { findNutrient, getNutrient } from '../nutrientNames';
-import type { Formula } from '../scores/formula';
-import { findFormula } from '../scores/presets';
-import type { PublishedScore } from '../scores/publishedScore';
-import { findPublishedScore } from '../scores/publishedScores';
 import type { EnergyUnit } from '../units';
-import { DEFAULT_VIEW, type RankingTarget } from './rankingView';
+import type { Limit } from './limit';
+import type { MetricEvaluator } from './metric';
+import type { RankingTarget } from './rankingView';
+import type { Formula } from '../scores/formula';
 
-/** A ranking's target, resolved to its definition. */
-export type RankingSubject =
-  | ({ kind: 'nutrient' } & Nutrient)
-  | ({ kind: 'score' } & PublishedScore)
-  | ({ kind: 'formula' } & Formula);
-
-function findSubject(
-  { kind, id }: RankingTarget,
-  nutrients: readonly Nutrient[],
-  userFormulas: readonly Formula[]
-): RankingSubject | undefined {
-  switch (kind) {
-    case 'nutrient': {
-      const nutrient = findNutrient(nutrients, id);
-      return nutrient && { kind, ...nutrient };
-    }
-    case 'score': {
-      const score = findPublishedScore(id);
-      return score && { kind, ...score };
-    }
-    case 'formula': {
-      const formula = findFormula(userFormulas, id);
-      return formula && { kind, ...formula };
-    }
-  }
+export interface SubjectContext {
+  nutrients: readonly Nutrient[];
+  formulas: readonly Formula[];
+  energyUnit: EnergyUnit;
+  dailyTargets: DailyTargets;
 }
 
-/** A target that no longer exists, such as a deleted formula, gives the default nutrient. */
-export function getSubject(
-  target: RankingTarget,
-  nutrients: readonly Nutrient[],
-  userFormulas: readonly Formula[]
-): RankingSubject {
-  const subject = findSubject(target, nutrients, userFormulas);
-  return subject ?? { kind: 'nutrient', ...getNutrient(nutrients, DEFAULT_VIEW.target.id) };
+/** Describes what is ranked, in the same terms for every kind of target. */
+export interface RankingSubject {
+  name: string;
+  /** The heading of a column of values. */
+  valueName: 'Amount' | 'Ratio' | 'Score';
+  /** The unit of every value, as exported. */
+  unit: string;
+  /** The bases that can be selected. Empty if the subject has a fixed basis. */
+  bases: readonly Basis[];
+  /** The one of `bases` that is in effect, which can differ from the view's. */
+  basis: Basis | null;
+  /** Such as "per 100 kcal". */
+  basisText: string;
+  /** Shown in place of the basis toggle if `bases` is empty. */
+  basisNote?: string;
+  /** The nutrients that the value is computed from. */
+  inputIds: readonly string[];
+  /** One or two plain sentences on what the subject is. */
+  summary: string | null;
+  /** Paragraphs on how the value is computed. */
+  method: readonly string[];
+  /** Set if rows show their share of the day. */
+  dailyTarget?: DailyTarget;
+  /** A ratio with its two nutrients exchanged. */
+  inverseTarget?: RankingTarget;
+  /** A preset's own limits. */
+  limits?: readonly Limit[];
+  loadMetric(source: ColumnSource): Promise<MetricEvaluator>;
 }
 
-/** Describes the basis in effect: a published score ignores the selected one. */
-export function describeSubjectBasis(
-  subject: RankingSubject,
-  basis: Basis,
-  energyUnit: EnergyUnit
-): string {
-  if (subject.kind === 'score') {
-    return subject.baseNutrientId === 'energy'
-      ? describeBasis('kcal', energyUnit)
-      : 'per gram of protein';
-  }
-  const isEnergy = subject.kind === 'nutrient' && subject.unit === 'kcal';
-  return isEnergy
-    ? describeBasisOfUnit(basis, energyUnit, energyUnit)
-    : describeBasis(basis, energyUnit);
-}
-
-/** Tests whether the subject's bars run both ways from zero. */
-export function canBeNegative(subject: RankingSubject): boolean {
-  if (subject.kind === 'score') return subject.penalisedNutrientIds.length > 0;
-  return subject.kind === 'formula';
+/** Returns text such as "Iron, per serving". A ratio's name already states its basis. */
+export function describeSubject({ name, basisText, inverseTarget }: RankingSubject): string {
+  return inverseTarget ? name : `${name}, ${basisText}`;
 }

@@ -1,7 +1,15 @@
 import { countDecimals, roundToTotal, sumValues } from '../numbers';
 import { createScoreQuantity, formatQuantity, type Quantity } from '../quantity';
-import type { ScorePart } from './metric';
-import type { RankingResult } from './rankingResult';
+
+/** One term's contribution to a food's score. */
+export interface ScorePart {
+  label: string;
+  /** Null if the nutrient is not measured. */
+  amount: Quantity | null;
+  /** Null for a published score's term. */
+  weight: number | null;
+  points: number;
+}
 
 export interface BreakdownLine extends ScorePart {
   pointsText: string;
@@ -14,15 +22,11 @@ export interface ScoreBreakdown {
   lines: BreakdownLine[];
   /** The sum of the points, where the score is capped below it. */
   uncappedScore: Quantity | null;
+  /** States the basis of the amounts. */
+  note: string;
 }
 
-function listMinimumLines(parts: readonly ScorePart[], score: Quantity): BreakdownLine[] {
-  return parts.map((part) => ({
-    ...part,
-    pointsText: formatQuantity(createScoreQuantity(part.points)),
-    isLimiting: part.points === score.value,
-  }));
-}
+type BreakdownFigures = Omit<ScoreBreakdown, 'note'>;
 
 /** Rounds the points so that, as displayed, they sum to `total` as displayed. */
 function listSummedLines(parts: readonly ScorePart[], total: Quantity): BreakdownLine[] {
@@ -36,17 +40,25 @@ function listSummedLines(parts: readonly ScorePart[], total: Quantity): Breakdow
   }));
 }
 
-export function getScoreBreakdown(
-  { ranking, subject }: Pick<RankingResult, 'ranking' | 'subject'>,
-  foodIndex: number
-): ScoreBreakdown {
-  const score = ranking.metric.getQuantity(foodIndex);
-  const parts = ranking.metric.getScoreParts(foodIndex);
-  if (subject.kind === 'score' && subject.aggregation === 'minimum') {
-    return { score, lines: listMinimumLines(parts, score), uncappedScore: null };
-  }
+export function createSummedBreakdown(
+  parts: readonly ScorePart[],
+  value: number,
+  maxScore = Infinity
+): BreakdownFigures {
+  const score = createScoreQuantity(value);
   const pointTotal = sumValues(parts.map((part) => part.points));
-  const isCapped = subject.kind === 'score' && pointTotal > subject.maxScore;
-  const uncappedScore = isCapped ? createScoreQuantity(pointTotal) : null;
+  const uncappedScore = pointTotal > maxScore ? createScoreQuantity(pointTotal) : null;
   return { score, lines: listSummedLines(parts, uncappedScore ?? score), uncappedScore };
+}
+
+export function createMinimumBreakdown(
+  parts: readonly ScorePart[],
+  value: number
+): BreakdownFigures {
+  const lines = parts.map((part) => ({
+    ...part,
+    pointsText: formatQuantity(createScoreQuantity(part.points)),
+    isLimiting: part.points === value,
+  }));
+  return { score: createScoreQuantity(value), lines, uncappedScore: null };
 }

@@ -1,23 +1,33 @@
-import { loadBasisColumn } from '../basisColumn';
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
+import { getNutrient } from '../nutrientNames';
+import { loadAmountColumn, type AmountColumn } from './amountColumn';
 import { meetsLimit } from './limit';
-import { createExcludedWordsFilter, createRequiredWordsFilter } from './nameFilter';
-import type { RankingFilters } from './rankingView';
+import type { RankingContext } from './rankingQuery';
+import { HOME_TABLES_ID, type RankingFilters, type WordFilters } from './rankingView';
+
+/** The part of the food repository that a ranking reads. */
+export interface RankingSource extends ColumnSource {
+  /** Resolves to the foods that pass both word filters, in name order. */
+  filterByWords(filters: WordFilters): Promise<readonly Food[]>;
+}
 
 export interface FoodSelection {
   /** Indexes of the foods that pass every filter, in name order. */
   foodIndexes: number[];
   /** Indexes of the foods that fail only because a limit's nutrient is not measured. */
   unmeasuredIndexes: number[];
+  /** One for each limit. */
+  limitColumns: readonly AmountColumn[];
 }
 
 function filterByAttributes(
   allFoods: readonly Food[],
   filters: RankingFilters,
-  favouriteIds: ReadonlySet<string>
+  { favouriteIds, homeTables }: RankingContext
 ): readonly Food[] {
-  const { groups, tableIds, categories } = filters;
+  const { groups, categories } = filters;
+  const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
   let foods = allFoods;
   if (filters.everydayOnly) foods = foods.filter((food) => food.isEveryday);
   if (filters.plantOnly) foods = foods.filter((food) => food.isPlant);
@@ -26,38 +36,40 @@ function filterByAttributes(
   if (groups.length > 0) foods = foods.filter((food) => groups.includes(food.group));
   if (tableIds.length > 0) foods = foods.filter((food) => tableIds.includes(food.tableId));
   if (categories.length > 0) foods = foods.filter((food) => categories.includes(food.category));
-  const hasRequiredWords = createRequiredWordsFilter(filters.requiredWords);
-  if (hasRequiredWords) foods = foods.filter(hasRequiredWords);
-  const lacksExcludedWords = createExcludedWordsFilter(filters.excludedWords);
-  if (lacksExcludedWords) foods = foods.filter(lacksExcludedWords);
   return foods;
 }
 
+/** Replaces the id that stands for the home tables with their own ids. */
+export function expandTableIds(
+  tableIds: readonly string[],
+  homeTableIds: readonly string[]
+): string[] {
+  return tableIds.flatMap((id) => (id === HOME_TABLES_ID ? homeTableIds : id));
+}
+
 export async function selectFoods(
-  source: ColumnSource,
+  source: RankingSource,
   filters: RankingFilters,
-  favouriteIds: ReadonlySet<string>
+  context: RankingContext
 ): Promise<FoodSelection> {
   const { limits } = filters;
-  const foods = filterByAttributes(source.listFoods(), filters, favouriteIds);
-  const foodIndexes = foods.map((food) => food.index);
-  if (limits.length === 0) return { foodIndexes, unmeasuredIndexes: [] };
-
-  const columns = await Promise.all(
-    limits.map((limit) => loadBasisColumn(source, limit.nutrientId, limit.basis))
+  const pendingColumns = limits.map(({ nutrientId, basis }) =>
+    loadAmountColumn(source, getNutrient(context.nutrients, nutrientId), basis, context.energyUnit)
   );
-  const selection: FoodSelection = { foodIndexes: [], unmeasuredIndexes: [] };
+  const [foods, limitColumns] = await Promise.all([
+    source.filterByWords(filters),
+    Promise.all(pendingColumns),
+  ]);
+  const selection: FoodSelection = { foodIndexes: [], unmeasuredIndexes: [], limitColumns };
 
-  for (const index of foodIndexes) {
+  filterByAttributes(foods, filters, context).forEach(({ index }) => {
     let isUnmeasured = false;
-    let isWithinLimits = true;
-    for (let limitIndex = 0; limitIndex < limits.length && isWithinLimits; limitIndex++) {
-      const { amounts, values } = columns[limitIndex];
+    for (let limitIndex = 0; limitIndex < limits.length; limitIndex++) {
+      const { amounts, values } = limitColumns[limitIndex];
       if (Number.isNaN(amounts[index])) isUnmeasured = true;
-      else isWithinLimits = meetsLimit(values[index], limits[limitIndex]);
+      else if (!meetsLimit(values[index], limits[limitIndex])) return;
     }
-    if (!isWithinLimits) continue;
     (isUnmeasured ? selection.unmeasuredIndexes : selection.foodIndexes).push(index);
-  }
+  });
   return selection;
 }

@@ -1,114 +1,100 @@
-import { BASES, isBasisAllowed, type Basis } from '../basis';
-import { FOOD_GROUPS } from '../food';
+import { omitEmptyParams, parseOption, type LinkParams, type ParsedLink } from '../linkParams';
+import { TRACKING_PARAM_NAME } from '../readLink';
+import { PARAM_CODECS, type ViewContext } from './paramCodecs';
+import { formatTargetParams, parseTargetParams, TARGET_PARAM_NAMES } from './rankingTarget';
 import {
-  formatFlag,
-  omitEmptyParams,
-  parseFlag,
-  parseId,
-  parseOption,
-  parseOptionList,
-  type LinkParams,
-} from '../linkParams';
-import { LIMIT_BOUNDS, MAX_LIMIT_AMOUNT, type Limit } from './limit';
-import { MAX_WORDS_LENGTH } from './nameFilter';
-import { changeView, DEFAULT_VIEW, type RankingTarget, type RankingView } from './rankingView';
-import { findPreset } from '../scores/presets';
-import { findPublishedScore } from '../scores/publishedScores';
+  DEFAULT_VIEW,
+  OVERRIDABLE_FIELDS,
+  type RankingControls,
+  type RankingTarget,
+  type RankingView,
+} from './rankingView';
 
-// Category names contain commas.
-const CATEGORY_SEPARATOR = '|';
+type ControlField = keyof RankingControls;
 
-/** What a link may refer to in this installation. */
-export interface ViewContext {
-  nutrientIds: readonly string[];
-  tableIds: readonly string[];
-  categories: readonly string[];
-  formulaIds: readonly string[];
-  defaultBasis: Basis;
-}
+const CONTROL_FIELDS = Object.keys(PARAM_CODECS) as ControlField[];
+/** Precedes the name of a parameter in `RankingView.ownChoices`. */
+const OWN_PREFIX = 'own-';
+const KNOWN_PARAM_NAMES = [
+  ...TARGET_PARAM_NAMES,
+  ...CONTROL_FIELDS.map((field) => PARAM_CODECS[field].name),
+  ...OVERRIDABLE_FIELDS.map((field) => OWN_PREFIX + PARAM_CODECS[field].name),
+];
 
-function getTargetParamName({ kind, id }: RankingTarget): string {
-  if (kind !== 'formula') return 'by';
-  return findPreset(id) ? 'preset' : 'formula';
+function formatControl<Field extends ControlField>(
+  controls: RankingControls,
+  field: Field
+): string {
+  return PARAM_CODECS[field].format(controls[field]);
 }
 
 /** Serialises a view. Links, saved rankings and the remembered view all use this form. */
 export function formatViewParams(view: RankingView): Record<string, string> {
-  return omitEmptyParams({
-    [getTargetParamName(view.target)]: view.target.id,
-    basis: view.basis,
-    groups: view.groups.join(','),
-    order: view.order === 'asc' ? 'asc' : '',
-    everyday: formatFlag(view.everydayOnly),
-    variants: view.groupVariants ? 'grouped' : '',
-    plant: formatFlag(view.plantOnly),
-    unfortified: formatFlag(view.hideFortified),
-    favourites: formatFlag(view.favouritesOnly),
-    tables: view.tableIds.join(','),
-    categories: view.categories.join(CATEGORY_SEPARATOR),
-    with: view.requiredWords.trim(),
-    without: view.excludedWords.trim(),
-    limits: view.limits
-      .map((limit) => [limit.nutrientId, limit.bound, limit.amount, limit.basis].join(':'))
-      .join(','),
-    partial: view.mergePartial ? 'merged' : '',
-    tie: view.skipLeadingTie ? 'skipped' : '',
-  });
+  const params = formatTargetParams(view.target);
+  for (const field of CONTROL_FIELDS) {
+    const text = formatControl(view, field);
+    // The default basis is a setting, which can differ where the link is opened.
+    const isDefault = field !== 'basis' && text === formatControl(DEFAULT_VIEW, field);
+    if (!isDefault) params[PARAM_CODECS[field].name] = text;
+  }
+  const ownView = { ...view, ...view.ownChoices };
+  for (const field of OVERRIDABLE_FIELDS.filter((name) => name in view.ownChoices)) {
+    params[OWN_PREFIX + PARAM_CODECS[field].name] = formatControl(ownView, field);
+  }
+  return params;
 }
 
-function parseTarget(params: LinkParams, context: ViewContext): RankingTarget | undefined {
-  const formulaId =
-    parseOption(params.formula, context.formulaIds) ?? findPreset(parseId(params.preset))?.id;
-  if (formulaId) return { kind: 'formula', id: formulaId };
-
-  const id = parseId(params.by);
-  if (findPublishedScore(id)) return { kind: 'score', id };
-  return context.nutrientIds.includes(id) ? { kind: 'nutrient', id } : undefined;
+function parseControls<Field extends ControlField>(
+  params: LinkParams,
+  context: ViewContext,
+  fields: readonly Field[],
+  namePrefix = ''
+): ParsedLink<Partial<Pick<RankingControls, Field>>> {
+  const view: Partial<Pick<RankingControls, Field>> = {};
+  const ignoredParams: string[] = [];
+  for (const field of fields) {
+    const name = namePrefix + PARAM_CODECS[field].name;
+    const text = params[name];
+    if (!text) continue;
+    const { value, ignoredTexts } = PARAM_CODECS[field].parse(text, context);
+    if (value !== undefined) view[field] = value;
+    ignoredParams.push(...ignoredTexts.map((ignoredText) => `${name}=${ignoredText}`));
+  }
+  return { view, ignoredParams };
 }
 
-function parseLimit(text: string, context: ViewContext): Limit[] {
-  const [idText, boundText, amountText, basisText = 'eaten'] = text.split(':');
-  const nutrientId = parseOption(idText, context.nutrientIds);
-  const bound = parseOption(boundText, LIMIT_BOUNDS);
-  const basis = parseOption(basisText, BASES);
-  const amount = amountText?.trim() ? Number(amountText) : NaN;
-  if (!nutrientId || !bound || !basis || !isBasisAllowed(nutrientId, basis)) return [];
-  return amount >= 0 && amount <= MAX_LIMIT_AMOUNT ? [{ nutrientId, bound, amount, basis }] : [];
+/** Lists the unknown parameters, and those that name something other than `target`. */
+function listUnusedParams(params: LinkParams, target: RankingTarget | undefined): string[] {
+  const targetIds = target ? Object.values(formatTargetParams(target)) : [];
+  const isUsed = (name: string, text: string): boolean => {
+    if (name === 'per') return targetIds.length > 1;
+    if (TARGET_PARAM_NAMES.includes(name)) return parseOption(text, targetIds) !== undefined;
+    return KNOWN_PARAM_NAMES.includes(name) || TRACKING_PARAM_NAME.test(name);
+  };
+  return Object.entries(omitEmptyParams(params))
+    .filter(([name, text]) => !isUsed(name, text))
+    .map(([name, text]) => `${name}=${text}`);
 }
 
 /** Builds a whole view. A missing or invalid parameter takes its default. */
-export function parseViewParams(params: LinkParams, context: ViewContext): RankingView {
-  return changeView(DEFAULT_VIEW, {
-    target: parseTarget(params, context) ?? DEFAULT_VIEW.target,
-    basis: parseOption(params.basis, BASES) ?? context.defaultBasis,
-    groups: parseOptionList(params.groups, FOOD_GROUPS),
-    order: parseOption(params.order, ['asc']) ?? 'desc',
-    everydayOnly: parseFlag(params.everyday),
-    groupVariants: parseId(params.variants) === 'grouped',
-    plantOnly: parseFlag(params.plant),
-    hideFortified: parseFlag(params.unfortified),
-    favouritesOnly: parseFlag(params.favourites),
-    tableIds: context.tableIds.length > 1 ? parseOptionList(params.tables, context.tableIds) : [],
-    categories: parseOptionList(params.categories, context.categories, CATEGORY_SEPARATOR),
-    requiredWords: params.with?.slice(0, MAX_WORDS_LENGTH) ?? '',
-    excludedWords: params.without?.slice(0, MAX_WORDS_LENGTH) ?? '',
-    limits: [...new Set(params.limits?.split(','))].flatMap((text) => parseLimit(text, context)),
-    mergePartial: parseId(params.partial) === 'merged',
-    skipLeadingTie: parseId(params.tie) === 'skipped',
-  });
-}
-
-/** Tests that stored `params` name no formula, nutrient, table or category that is now absent. */
-export function isViewAvailable(params: LinkParams, context: ViewContext): boolean {
-  const limitTexts = params.limits?.split(',') ?? [];
-  const tableIds = params.tables?.split(',') ?? [];
-  const categories = params.categories?.split(CATEGORY_SEPARATOR) ?? [];
-  return (
-    parseTarget(params, context) !== undefined &&
-    limitTexts.every((text) => parseLimit(text, context).length > 0) &&
-    tableIds.every((tableId) => context.tableIds.includes(tableId)) &&
-    categories.every((category) => context.categories.includes(category))
-  );
+export function parseViewParams(params: LinkParams, context: ViewContext): ParsedLink<RankingView> {
+  const target = parseTargetParams(params, context);
+  const controls = parseControls(params, context, CONTROL_FIELDS);
+  const ownChoices = parseControls(params, context, OVERRIDABLE_FIELDS, OWN_PREFIX);
+  return {
+    view: {
+      ...DEFAULT_VIEW,
+      basis: context.defaultBasis,
+      ...controls.view,
+      target: target ?? DEFAULT_VIEW.target,
+      ownChoices: ownChoices.view,
+    },
+    ignoredParams: [
+      ...listUnusedParams(params, target),
+      ...controls.ignoredParams,
+      ...ownChoices.ignoredParams,
+    ],
+  };
 }
 
 /** Returns `params` with another target and the same filters. */
@@ -116,11 +102,8 @@ export function replaceTargetParams(
   params: LinkParams,
   target: RankingTarget
 ): Record<string, string> {
-  return omitEmptyParams({
-    ...params,
-    by: '',
-    preset: '',
-    formula: '',
-    [getTargetParamName(target)]: target.id,
-  });
+  const otherEntries = Object.entries(params).filter(
+    ([name]) => !TARGET_PARAM_NAMES.includes(name)
+  );
+  return omitEmptyParams({ ...formatTargetParams(target), ...Object.fromEntries(otherEntries) });
 }

@@ -71,6 +71,9 @@ export const AMINO_ACID_SCORE: PublishedScore = {
   maxScore: Infinity,
   penalisedNutrientIds: [],
   scopeNutrientIds: AMINO_ACID_IDS,
+  scopeNote:
+    'The score needs 3 g of protein per 100 g, 10% of energy from protein, and amino acids that ' +
+    'do not add up to far more than that protein.',
   isInScope: (food, readAmount) =>
     isProteinSource(food, readAmount('protein')) && hasPlausibleAminoAcids(readAmount),
 };

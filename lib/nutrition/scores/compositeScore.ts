@@ -20,7 +20,7 @@ interface TermScale {
 }
 
 export interface CompositeScores {
-  /** Indexed by `Food.index`. Meaningful for the scored foods only. */
+  /** Indexed by `Food.index`. NaN for a food that is not scored. */
   scores: Float64Array;
   /** Indexed by `Food.index`: 1 if the food lacks a value for some term. */
   partialFlags: Uint8Array;
@@ -49,6 +49,12 @@ function computePoints(value: number, { minimum, range, maxPoints }: TermScale):
   return maxPoints * norm;
 }
 
+function removeRoundingError(score: number): number {
+  if (score > 100) return 100;
+  if (score < -100) return -100;
+  return score > -ZERO_TOLERANCE && score < ZERO_TOLERANCE ? 0 : score;
+}
+
 /** Scores the foods at `foodIndexes`, with each term min-max normalised across those foods. */
 export function computeCompositeScores(
   terms: readonly TermColumn[],
@@ -59,7 +65,7 @@ export function computeCompositeScores(
   const sortedTerms = [...terms].sort((a, b) => (a.nutrientId < b.nutrientId ? -1 : 1));
   const totalWeight = sumValues(sortedTerms.map((term) => Math.abs(term.weight)));
   const scales = terms.map((term) => measureScale(term, foodIndexes, totalWeight));
-  const scores = new Float64Array(foodCount);
+  const totals = new Float64Array(foodCount);
   const partialFlags = new Uint8Array(foodCount);
 
   for (const term of sortedTerms) {
@@ -67,15 +73,15 @@ export function computeCompositeScores(
     for (let position = 0; position < foodIndexes.length; position++) {
       const foodIndex = foodIndexes[position];
       const value = term.values[foodIndex];
-      scores[foodIndex] += computePoints(value, scale);
+      totals[foodIndex] += computePoints(value, scale);
       if (Number.isNaN(value)) partialFlags[foodIndex] = 1;
     }
   }
-  for (const foodIndex of foodIndexes) {
-    const score = scores[foodIndex];
-    if (score > 100) scores[foodIndex] = 100;
-    else if (score < -100) scores[foodIndex] = -100;
-    else if (score > -ZERO_TOLERANCE && score < ZERO_TOLERANCE) scores[foodIndex] = 0;
+
+  const scores = new Float64Array(foodCount).fill(NaN);
+  for (let position = 0; position < foodIndexes.length; position++) {
+    const foodIndex = foodIndexes[position];
+    scores[foodIndex] = removeRoundingError(totals[foodIndex]);
   }
 
   return {

@@ -36,7 +36,7 @@ export const NRF_SCORE: PublishedScore = {
   id: 'nrf',
   name: 'NRF9.3',
   synonyms: ['nutrient rich foods index', 'nutrient density', 'score'],
-  summary: 'Nine nutrients to get, less three to limit. Uses estimated added sugars.',
+  summary: 'All-round nutrition for the calories: nine nutrients to get, less three to limit.',
   explanation:
     'The Nutrient Rich Foods index. Per 100 kcal, it adds the daily percentages of nine nutrients, ' +
     'each capped at 100, and subtracts those of saturated fat, sodium and added sugars, uncapped. ' +
@@ -51,5 +51,6 @@ export const NRF_SCORE: PublishedScore = {
   maxScore: Infinity,
   penalisedNutrientIds: LIMITED_INPUTS.map(([id]) => id),
   scopeNutrientIds: [],
+  scopeNote: 'The score is per 100 kcal, and these foods have no energy.',
   isInScope: (food) => hasBasis(food, 'kcal'),
 };

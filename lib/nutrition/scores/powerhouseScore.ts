@@ -47,5 +47,6 @@ export const POWERHOUSE_SCORE: PublishedScore = {
   maxScore: 100,
   penalisedNutrientIds: [],
   scopeNutrientIds: [],
+  scopeNote: 'The score was published for USDA’s fruits and vegetables only.',
   isInScope: (food) => food.isProduce && hasBasis(food, 'kcal'),
 };

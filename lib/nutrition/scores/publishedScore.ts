@@ -27,6 +27,8 @@ export interface PublishedScore {
   penalisedNutrientIds: readonly string[];
   /** Nutrients that `isInScope` reads besides the terms' and the base. */
   scopeNutrientIds: readonly string[];
+  /** Tells users which foods `isInScope` accepts. */
+  scopeNote: string;
   isInScope(food: Food, readAmount: AmountReader): boolean;
 }
 

@@ -1,0 +1,81 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useFoodLabels } from '@/hooks/useFoodLabels';
+import { useOmittedFoods, type OmittedFood } from '@/hooks/useOmittedFoods';
+import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
+import { PickerRow } from '@/lib/components/common/PickerRow';
+import { BottomSheet } from '@/lib/components/ui/BottomSheet';
+import { SearchField } from '@/lib/components/ui/SearchField';
+import { Section } from '@/lib/components/ui/Section';
+import { StatusMessage } from '@/lib/components/ui/StatusMessage';
+import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { RowGroup } from '@/lib/components/ui/RowGroup';
+import { ListRow } from '@/lib/components/ui/ListRow';
+import { formatCount } from '@/lib/nutrition/numbers';
+import { describeOmission, type Omission } from '@/lib/nutrition/ranking/omissions';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { View } from 'react-native';
+
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+interface Props {
+  omissions: readonly Omission[];
+  onClose: () => void;
+}
+
+export function OmittedSheet({ omissions, onClose }: Props): ReactNode {
+  const { openFood } = useAppNavigation();
+  const [query, setQuery] = useState('');
+  const items = useOmittedFoods(omissions, query);
+  const { getSourceLabel, showsLocalName } = useFoodLabels(
+    useMemo(() => items.map(({ food }) => food.index), [items])
+  );
+
+  const renderItem = ({ food, omission }: OmittedFood): ReactNode => (
+    <PickerRow
+      title={food.title}
+      detail={joinDetails([
+        describeFood(food, showsLocalName),
+        getSourceLabel(food),
+        omission.describeFood(food),
+      ])}
+      endIcon="chevron-forward"
+      onPress={() => openFood(food.id)}
+    />
+  );
+
+  const header = (
+    <View style={layoutStyles.tightStack}>
+      <RowGroup>
+        {omissions.map((omission) => (
+          <ListRow
+            key={omission.summary}
+            title={describeOmission(omission)}
+            detail={omission.explanation}
+          />
+        ))}
+      </RowGroup>
+      <SearchField
+        label="Find a food in this list"
+        placeholder="Find a food"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {items.length > 0 ? (
+        <Section title={formatCount(items.length, 'food')} />
+      ) : (
+        <StatusMessage
+          icon="search-outline"
+          title="No foods found"
+          message="The food may be in the ranking, or a filter may hide it."
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <BottomSheet title="Not ranked" hasOwnList onClose={onClose}>
+      <VirtualList items={items} renderItem={renderItem} header={header} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import type { RankingState } from '@/hooks/useRanking';
+import { GroupChips } from '@/lib/components/common/GroupChips';
+import { BasisControl } from '@/lib/components/rankings/BasisControl';
+import { CountLine } from '@/lib/components/rankings/CountLine';
+import { FilterChips } from '@/lib/components/rankings/FilterChips';
+import { ListNote } from '@/lib/components/rankings/ListNote';
+import { RankingTitle } from '@/lib/components/rankings/RankingTitle';
+import { ChipRow } from '@/lib/components/ui/ChipRow';
+import { PendingContent } from '@/lib/components/ui/PendingContent';
+import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+
+import { EmptyRanking } from './EmptyRanking';
+import type { SheetName } from './RankingSheet';
+import { removeFilter } from './removeFilter';
+
+const DRY_BASIS_NOTE = 'Dry matter is the food once its water is gone.';
+
+interface Props {
+  state: RankingState;
+  /** The subject to name, which agrees with the rows. */
+  subject: RankingSubject;
+  onChange: (update: ViewUpdate) => void;
+  onOpenSheet: (name: SheetName) => void;
+}
+
+/** The controls and notes that scroll away with the rows. */
+export function RankingHeader({
+  state: { query, result, isPending },
+  subject,
+  onChange,
+  onOpenSheet,
+}: Props): ReactNode {
+  const { view, context } = query;
+  const sheetFilters = query.activeFilters.filter((filter) => filter.control === 'sheet');
+  return (
+    <>
+      <RankingTitle
+        name={subject.name}
+        order={view.order}
+        filterCount={sheetFilters.length}
+        onChangeOrder={(order) => onChange({ order })}
+        onOpenSheet={onOpenSheet}
+      />
+      <BasisControl
+        subject={subject}
+        energyUnit={context.energyUnit}
+        onChange={onChange}
+        onOpenSheet={onOpenSheet}
+      />
+      <ChipRow>
+        <GroupChips groups={view.groups} onChange={onChange} />
+      </ChipRow>
+      <FilterChips filters={sheetFilters} onRemove={(filter) => removeFilter(filter, onChange)} />
+      {result && (
+        <PendingContent isPending={isPending}>
+          <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
+          {result.subject.basis === 'dry' && <ListNote tone="accent" text={DRY_BASIS_NOTE} />}
+          {result.ranking.caution && <ListNote tone="caution" text={result.ranking.caution} />}
+          {result.ranking.foodIndexes.length === 0 && (
+            <EmptyRanking result={result} onChange={onChange} />
+          )}
+        </PendingContent>
+      )}
+    </>
+  );
+}

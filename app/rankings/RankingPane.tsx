@@ -1,0 +1,114 @@
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFoodLabels } from '@/hooks/useFoodLabels';
+import { useRanking } from '@/hooks/useRanking';
+import { RankingBar } from '@/lib/components/rankings/RankingBar';
+import { RankingList, type RankingListHandle } from '@/lib/components/rankings/RankingList';
+import { useIsSlow } from '@/lib/components/ui/useIsSlow';
+import type { Food } from '@/lib/nutrition/food';
+import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
+import { getScopeChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { TOUCH_TARGET } from '@/lib/theme/tokens';
+
+import { RankingHeader } from './RankingHeader';
+import { RankingSheet, type RankingSheetState, type SheetName } from './RankingSheet';
+import { StandingBar } from './StandingBar';
+import { useAddToCompare } from './useAddToCompare';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+const TITLE_HEIGHT = TOUCH_TARGET;
+
+interface Props {
+  view: RankingView;
+  onChange: (update: ViewUpdate) => void;
+  /** A food whose standing is shown below the list. */
+  focusedFood?: Food;
+  onBack?: () => void;
+}
+
+/** A whole ranking screen, for whoever owns its view. */
+export const RankingPane = memo(function RankingPane({
+  view,
+  onChange,
+  focusedFood,
+  onBack,
+}: Props): ReactNode {
+  const { openFood } = useAppNavigation();
+  const addToCompare = useAddToCompare();
+  const state = useRanking(view, focusedFood?.index);
+  const { query, result, isPending } = state;
+  const foodLabels = useFoodLabels(result?.ranking.foodIndexes);
+  const [sheet, setSheet] = useState<RankingSheetState | null>(null);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const listRef = useRef<RankingListHandle>(null);
+
+  // The title changes together with the rows: when they arrive, or when they are shown as stale.
+  const isStale = useIsSlow(isPending);
+  const { subject } = isStale || !result ? query : result;
+
+  const openSheet = useCallback((name: SheetName) => setSheet({ name }), []);
+  const openForms = useCallback(
+    (food: Food) => result && setSheet({ name: 'forms', food, result }),
+    [result]
+  );
+  const openRow = useCallback(
+    (food: Food) =>
+      result?.ranking.metric.getBreakdown
+        ? setSheet({ name: 'breakdown', food, result })
+        : openFood(food.id),
+    [result, openFood]
+  );
+
+  return (
+    <>
+      <RankingBar
+        subject={subject}
+        isEveryday={view.everydayOnly}
+        isCollapsed={isTitleHidden}
+        onChangeScope={(isEveryday) => onChange(getScopeChanges(view, isEveryday))}
+        onOpenSheet={openSheet}
+        onBack={onBack}
+      />
+      <View aria-busy={isPending} style={layoutStyles.fill}>
+        <RankingList
+          ref={listRef}
+          result={result}
+          isStale={isStale}
+          header={
+            <RankingHeader
+              state={state}
+              subject={subject}
+              onChange={onChange}
+              onOpenSheet={openSheet}
+            />
+          }
+          onOpen={openRow}
+          onOpenForms={openForms}
+          onAddToCompare={addToCompare}
+          onScroll={(offset) => setIsTitleHidden(offset > TITLE_HEIGHT)}
+          {...foodLabels}
+        />
+      </View>
+      {focusedFood && result && (
+        <StandingBar
+          food={focusedFood}
+          result={result}
+          isPending={isPending}
+          onLocate={() => listRef.current?.scrollToFood(focusedFood)}
+          onChange={onChange}
+        />
+      )}
+      {sheet && (
+        <RankingSheet
+          sheet={sheet}
+          state={state}
+          onChange={onChange}
+          onOpenSheet={openSheet}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import type { RankingState } from '@/hooks/useRanking';
+import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
+import type { Food } from '@/lib/nutrition/food';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { getTargetKey } from '@/lib/nutrition/ranking/rankingTarget';
+import { selectTarget, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+
+import { AboutSheet } from './AboutSheet';
+import { BreakdownSheet } from './BreakdownSheet';
+import { ExportSheet } from './ExportSheet';
+import { FiltersSheet } from './FiltersSheet';
+import { FormsSheet } from './FormsSheet';
+import { OmittedSheet } from './OmittedSheet';
+import { SavedRankingsSheet } from './SavedRankingsSheet';
+import { TargetPicker } from './TargetPicker';
+import { HandoutSheet } from '../sheets/HandoutSheet';
+
+export type SheetName = 'target' | 'filters' | 'saved' | 'about' | 'omitted' | 'export' | 'handout';
+
+/** A row's sheet keeps the result that the row came from, which a link could otherwise replace. */
+export type RankingSheetState =
+  { name: SheetName } | { name: 'forms' | 'breakdown'; food: Food; result: RankingResult };
+
+interface Props {
+  sheet: RankingSheetState;
+  state: RankingState;
+  onChange: (update: ViewUpdate) => void;
+  onOpenSheet: (name: SheetName) => void;
+  onClose: () => void;
+}
+
+/** The one sheet that is open over a ranking. */
+export function RankingSheet({ sheet, state, onChange, onOpenSheet, onClose }: Props): ReactNode {
+  const { query, result } = state;
+  switch (sheet.name) {
+    case 'target':
+      return (
+        <TargetPicker
+          offersQuestions
+          selectedId={getTargetKey(query.view.target)}
+          onSelect={(target, defaults) => onChange((view) => selectTarget(view, target, defaults))}
+          onClose={onClose}
+        />
+      );
+    case 'filters':
+      return <FiltersSheet view={query.view} onChange={onChange} onClose={onClose} />;
+    case 'saved':
+      return <SavedRankingsSheet defaultName={query.subject.name} onClose={onClose} />;
+    case 'about':
+      return <AboutSheet query={query} onClose={onClose} />;
+    case 'export':
+      return (
+        <ExportSheet state={state} onOpenHandout={() => onOpenSheet('handout')} onClose={onClose} />
+      );
+    case 'handout':
+      return (
+        result && <HandoutSheet content={createRankingHandoutContent(result)} onClose={onClose} />
+      );
+    case 'omitted':
+      return result && <OmittedSheet omissions={result.ranking.omissions} onClose={onClose} />;
+    case 'forms':
+      return <FormsSheet result={sheet.result} food={sheet.food} onClose={onClose} />;
+    case 'breakdown':
+      return <BreakdownSheet result={sheet.result} food={sheet.food} onClose={onClose} />;
+  }
+}

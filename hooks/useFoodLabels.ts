@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import type { Food } from '@/lib/nutrition/food';
+
+import { useCatalog } from './useCatalog';
+import { useHomeTables } from './useHomeTables';
+
+interface FoodLabels {
+  getSourceLabel: (food: Food) => string | null;
+  showsLocalName: boolean;
+}
+
+/** A list names sources only if it mixes countries, and shows Korean names only to Korea's users. */
+export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodLabels {
+  const catalog = useCatalog();
+  const { country } = useHomeTables();
+  return useMemo(() => {
+    const foods = catalog.repository.listFoods();
+    const isMixed = catalog.hasMixedCountries(foodIndexes?.map((index) => foods[index]) ?? []);
+    return {
+      getSourceLabel: (food) => (isMixed ? catalog.getSourceLabel(food) : null),
+      showsLocalName: country === 'KR',
+    };
+  }, [catalog, country, foodIndexes]);
+}

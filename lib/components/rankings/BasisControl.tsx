@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import type { EnergyUnit } from '@/lib/nutrition/units';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+
+import { BasisTabs } from './BasisTabs';
+import { AppText } from '../ui/AppText';
+import { TextButton } from '../ui/TextButton';
+
+interface Props {
+  subject: RankingSubject;
+  energyUnit: EnergyUnit;
+  onChange: (update: ViewUpdate) => void;
+  onOpenSheet: (name: 'about') => void;
+}
+
+/** The basis tabs or, for a subject with a fixed basis, a line that states it. */
+export function BasisControl({ subject, energyUnit, onChange, onOpenSheet }: Props): ReactNode {
+  const styles = useStyles();
+  if (subject.basis !== null) {
+    return (
+      <View style={styles.container}>
+        <BasisTabs
+          subject={subject}
+          energyUnit={energyUnit}
+          onChange={(basis) => onChange({ basis })}
+        />
+      </View>
+    );
+  }
+  const { inverseTarget } = subject;
+  return (
+    <View style={[layoutStyles.spread, styles.container]}>
+      <AppText variant="small" tone="muted" style={styles.text}>
+        {subject.basisNote}
+      </AppText>
+      {inverseTarget ? (
+        <TextButton
+          text="Flip"
+          label="Flip the ratio"
+          icon="swap-horizontal"
+          onPress={() => onChange({ target: inverseTarget })}
+        />
+      ) : (
+        <TextButton text="How it works" onPress={() => onOpenSheet('about')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  container: {
+    marginTop: -3,
+    marginBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.hairline,
+  },
+  text: { ...layoutStyles.spreadText, flexBasis: 120 },
+}));

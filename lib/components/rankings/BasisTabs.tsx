@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BASES, getBasisLabel, type Basis } from '@/lib/nutrition/basis';
+import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import type { EnergyUnit } from '@/lib/nutrition/units';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { radius, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  subject: RankingSubject;
+  energyUnit: EnergyUnit;
+  onChange: (basis: Basis) => void;
+}
+
+export function BasisTabs({ subject, energyUnit, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { isCompact, isSingleColumn } = useLayout();
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Basis"
+      style={[styles.row, isSingleColumn && styles.wrapped]}
+    >
+      {BASES.map((basis) => (
+        <Touchable
+          key={basis}
+          role="radio"
+          label={getBasisLabel(basis, energyUnit)}
+          aria-checked={basis === subject.basis}
+          disabled={!subject.bases.includes(basis)}
+          testID={`basis-${basis}`}
+          onPress={() => onChange(basis)}
+          style={styles.tab}
+        >
+          <AppText
+            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+            tone={basis === subject.basis ? 'strong' : 'muted'}
+            style={styles.text}
+          >
+            {getBasisLabel(basis, energyUnit)}
+          </AppText>
+          {basis === subject.basis && <View style={styles.indicator} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  row: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap' },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 56, paddingHorizontal: spacing.xs },
+  text: { textAlign: 'center' },
+  indicator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    borderRadius: radius.pill,
+    backgroundColor: theme.accentFill,
+  },
+}));

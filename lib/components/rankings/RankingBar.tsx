@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeSubject, type RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { ScopeSwitch } from './ScopeSwitch';
+import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
+import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  subject: RankingSubject;
+  isEveryday: boolean;
+  /** Names the subject in place of the minor buttons, once its title has scrolled away. */
+  isCollapsed: boolean;
+  onChangeScope: (isEveryday: boolean) => void;
+  onOpenSheet: (name: 'target' | 'about' | 'saved' | 'export') => void;
+  /** For a ranking above another screen. Saved rankings belong to the tab, so it has none. */
+  onBack?: () => void;
+}
+
+/** The bar that stays in view above a ranking. */
+export function RankingBar({
+  subject,
+  isEveryday,
+  isCollapsed,
+  onChangeScope,
+  onOpenSheet,
+  onBack,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const showsSubject = !useLayout().isSingleColumn && isCollapsed;
+  return (
+    <View
+      style={[
+        layoutStyles.column,
+        styles.bar,
+        onBack && styles.withBack,
+        isCollapsed && styles.collapsed,
+      ]}
+    >
+      {onBack && <IconButton icon="chevron-back" label="Back" tone="strong" onPress={onBack} />}
+      <ScopeSwitch isEveryday={isEveryday} onChange={onChangeScope} />
+      {showsSubject ? (
+        <Touchable
+          label={describeSubject(subject)}
+          onPress={() => onOpenSheet('target')}
+          style={styles.subject}
+        >
+          <AppText variant="bodyStrong" tone="strong" numberOfLines={1} style={styles.subjectText}>
+            {subject.name}
+          </AppText>
+          <Caption numberOfLines={1} style={styles.subjectText}>
+            {subject.basisText}
+          </Caption>
+        </Touchable>
+      ) : (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="information-circle-outline"
+            label={`About ${subject.name}`}
+            onPress={() => onOpenSheet('about')}
+          />
+          {!onBack && (
+            <IconButton
+              icon="bookmark-outline"
+              label="Saved rankings"
+              onPress={() => onOpenSheet('saved')}
+            />
+          )}
+        </View>
+      )}
+      <IconButton
+        icon="share-outline"
+        label="Export"
+        testID="export-menu"
+        onPress={() => onOpenSheet('export')}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
+  },
+  withBack: { paddingLeft: spacing.xs },
+  collapsed: { borderBottomColor: theme.hairline },
+  buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  subject: { ...layoutStyles.fill, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  subjectText: { textAlign: 'right' },
+}));

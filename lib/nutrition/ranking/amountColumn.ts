@@ -1,0 +1,34 @@
+import { describeBasisOfUnit, type Basis } from '../basis';
+import { loadBasisColumn, type BasisColumn } from '../basisColumn';
+import type { ColumnSource } from '../column';
+import type { Nutrient } from '../nutrient';
+import { createQuantity, getDisplayUnit, type Quantity } from '../quantity';
+import type { EnergyUnit } from '../units';
+
+/** One nutrient on one basis, for every food. */
+export interface AmountColumn extends BasisColumn {
+  nutrient: Nutrient;
+  basis: Basis;
+  /** Follows an amount, such as "per serving". */
+  basisText: string;
+  getQuantity(foodIndex: number): Quantity;
+}
+
+export async function loadAmountColumn(
+  source: ColumnSource,
+  nutrient: Nutrient,
+  basis: Basis,
+  energyUnit: EnergyUnit
+): Promise<AmountColumn> {
+  const column = await loadBasisColumn(source, nutrient.id, basis);
+  const { values, traceIndexes } = column;
+  const unit = getDisplayUnit(nutrient.unit, basis, energyUnit);
+  return {
+    ...column,
+    nutrient,
+    basis,
+    basisText: describeBasisOfUnit(basis, unit, energyUnit),
+    getQuantity: (index) =>
+      createQuantity(values[index], nutrient, basis, energyUnit, traceIndexes.has(index)),
+  };
+}

@@ -1,0 +1,38 @@
+import type { Basis } from '../basis';
+import type { TargetDefaults } from './rankingTarget';
+import type { RankingTarget } from './rankingView';
+
+/** A plain question, answered by a ranking of everyday foods. */
+export interface Question {
+  title: string;
+  target: RankingTarget;
+  /** Undefined where the target's own defaults answer the question. */
+  defaults?: TargetDefaults;
+}
+
+function createNutrientQuestion(title: string, id: string, basis: Basis = 'serving'): Question {
+  const defaults = { basis, order: 'desc', isEveryday: true } as const;
+  return { title, target: { kind: 'nutrient', id }, defaults };
+}
+
+export const QUESTIONS = {
+  'all-round': {
+    title: 'Best all-round',
+    target: { kind: 'score', id: 'nrf' },
+    defaults: { order: 'desc', isEveryday: true },
+  },
+  'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', 'kcal'),
+  iron: createNutrientQuestion('More iron', 'iron'),
+  bones: createNutrientQuestion('Strong bones', 'calcium'),
+  fiber: createNutrientQuestion('More fiber', 'fiber'),
+  heart: { title: 'A healthy heart', target: { kind: 'formula', id: 'heart-health' } },
+  muscle: createNutrientQuestion('Build muscle', 'protein'),
+  'blood-sugar': {
+    title: 'Steady blood sugar',
+    target: { kind: 'formula', id: 'blood-sugar-care' },
+  },
+  'vitamin-c': createNutrientQuestion('More vitamin C', 'vitamin-c'),
+  'omega-3': createNutrientQuestion('More omega-3', 'epa-dha'),
+} satisfies Record<string, Question>;
+
+export type QuestionId = keyof typeof QUESTIONS;

@@ -1,0 +1,88 @@
+import { isTie } from '../numbers';
+import type { Metric } from './metric';
+import type { RankingView } from './rankingView';
+import { sortByValue } from './sortByValue';
+
+/** A sorted list of foods as parallel arrays. Rows become objects only when they are displayed. */
+export interface RankOrder {
+  /** The food at each position. */
+  foodIndexes: readonly number[];
+  /** The shared rank at each position: 1, 1, 3. */
+  ranks: Uint32Array;
+  /** The first position to display, which is past the leading tie if that is skipped. */
+  firstPosition: number;
+  /** The position where a separate list of partial-data foods starts, or null if there is none. */
+  partialPosition: number | null;
+  partialCount: number;
+  /** How many rows share the first rank. */
+  leadingTieCount: number;
+  /** The largest absolute value, which fills a bar. */
+  maxMagnitude: number;
+}
+
+function movePartialLast(foodIndexes: readonly number[], partialFlags: Uint8Array): number[] {
+  const completeIndexes = foodIndexes.filter((index) => partialFlags[index] === 0);
+  return completeIndexes.concat(foodIndexes.filter((index) => partialFlags[index] === 1));
+}
+
+/** Each of the one or two lists is sorted, so its extreme values are at its ends. */
+function listEndValues(
+  foodIndexes: readonly number[],
+  values: Float64Array,
+  partialPosition: number | null
+): number[] {
+  if (foodIndexes.length === 0) return [];
+  const endPositions = [0, foodIndexes.length - 1];
+  if (partialPosition !== null) endPositions.push(partialPosition - 1, partialPosition);
+  return endPositions.map((position) => values[foodIndexes[position]]);
+}
+
+function assignRanks(
+  foodIndexes: readonly number[],
+  values: Float64Array,
+  partialPosition: number | null
+): Uint32Array {
+  const ranks = new Uint32Array(foodIndexes.length);
+  for (let position = 0; position < foodIndexes.length; position++) {
+    const sharesRank =
+      position > 0 &&
+      position !== partialPosition &&
+      isTie(values[foodIndexes[position]], values[foodIndexes[position - 1]]);
+    ranks[position] = sharesRank ? ranks[position - 1] : position + 1;
+  }
+  return ranks;
+}
+
+/** Sorts and ranks `rowIndexes`, which are in name order and all have a value. */
+export function createRankOrder(
+  rowIndexes: readonly number[],
+  { values, partialFlags }: Metric,
+  options: Pick<RankingView, 'order' | 'mergePartial' | 'skipLeadingTie'>
+): RankOrder {
+  const sortedIndexes = sortByValue(rowIndexes, values, options.order);
+  const foodIndexes =
+    partialFlags && !options.mergePartial
+      ? movePartialLast(sortedIndexes, partialFlags)
+      : sortedIndexes;
+
+  const partialCount = partialFlags
+    ? foodIndexes.filter((index) => partialFlags[index] === 1).length
+    : 0;
+  const completeCount = foodIndexes.length - partialCount;
+  const hasTwoLists = !options.mergePartial && partialCount > 0 && completeCount > 0;
+  const partialPosition = hasTwoLists ? completeCount : null;
+  const ranks = assignRanks(foodIndexes, values, partialPosition);
+  const leadingTieCount = ranks.lastIndexOf(1) + 1;
+  const canSkipTie = leadingTieCount > 1 && leadingTieCount < foodIndexes.length;
+  const endValues = listEndValues(foodIndexes, values, partialPosition);
+
+  return {
+    foodIndexes,
+    ranks,
+    firstPosition: options.skipLeadingTie && canSkipTie ? leadingTieCount : 0,
+    partialPosition,
+    partialCount,
+    leadingTieCount,
+    maxMagnitude: Math.max(0, ...endValues.map(Math.abs)),
+  };
+}

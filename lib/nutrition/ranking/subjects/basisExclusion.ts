@@ -1,0 +1,21 @@
+import { hasBasis, type Basis } from '../../basis';
+import type { Food } from '../../food';
+import type { Exclusion } from '../metric';
+
+const EXCLUSION_TEXTS: Partial<Record<Basis, Omit<Exclusion, 'appliesTo'>>> = {
+  dry: {
+    summary: 'without a dry weight',
+    explanation:
+      'These foods are almost all water, or their water was not measured, so they have no dry-matter value.',
+  },
+  kcal: {
+    summary: 'without calories',
+    explanation: 'These foods have no energy, so no amount of them makes 100 kcal.',
+  },
+};
+
+/** Returns null for a basis that every food has. */
+export function createBasisExclusion(foods: readonly Food[], basis: Basis): Exclusion | null {
+  const texts = EXCLUSION_TEXTS[basis];
+  return texts ? { ...texts, appliesTo: (index) => !hasBasis(foods[index], basis) } : null;
+}

@@ -1,0 +1,121 @@
+import { createBasisExclusion } from './basisExclusion';
+import { loadHighNutrientWarnings } from './highNutrientWarnings';
+import { BASES, describeBasis, describeServing, getAllowedBasis, type Basis } from '../../basis';
+import type { ColumnSource } from '../../column';
+import type { Food } from '../../food';
+import type { Nutrient } from '../../nutrient';
+import { findNutrient, getNutrientName, joinNames } from '../../nutrientNames';
+import { createScoreQuantity, SCORE_UNIT } from '../../quantity';
+import { computeCompositeScores } from '../../scores/compositeScore';
+import { formatWeight, type Formula, type FormulaTerm } from '../../scores/formula';
+import { findPreset } from '../../scores/presets';
+import type { EnergyUnit } from '../../units';
+import { loadAmountColumn } from '../amountColumn';
+import type { MetricEvaluator } from '../metric';
+import type { RankingSubject, SubjectContext } from '../rankingSubject';
+import { createSummedBreakdown, type ScorePart } from '../scoreBreakdown';
+
+const SCALING_NOTE =
+  'Scores run from −100 to 100 and are relative to the foods listed: each nutrient is scaled from ' +
+  'the lowest to the highest among them, so another filter or basis changes the score.';
+
+/** Water has no dry-matter basis, so there its term uses the amount as eaten. */
+function getTermBasis(nutrientId: string, basis: Basis): Basis {
+  return basis === 'dry' ? getAllowedBasis(nutrientId, basis) : basis;
+}
+
+function describeAmounts(food: Food, basis: Basis, energyUnit: EnergyUnit): string {
+  if (basis === 'serving') return `Amounts are per ${describeServing(food.serving)}.`;
+  if (basis === 'dry') return 'Amounts are on a dry matter basis.';
+  return `Amounts are ${describeBasis(basis, energyUnit)}.`;
+}
+
+async function loadFormulaMetric(
+  source: ColumnSource,
+  terms: readonly FormulaTerm[],
+  basis: Basis,
+  { nutrients, energyUnit, dailyTargets }: SubjectContext
+): Promise<MetricEvaluator> {
+  const foods = source.listFoods();
+  const penalisedIds = terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
+  const pendingColumns = terms.map(({ nutrientId }) => {
+    const nutrient = findNutrient(nutrients, nutrientId);
+    const termBasis = getTermBasis(nutrientId, basis);
+    return nutrient && loadAmountColumn(source, nutrient, termBasis, energyUnit);
+  });
+  const [columns, getWarnings] = await Promise.all([
+    Promise.all(pendingColumns),
+    loadHighNutrientWarnings(source, penalisedIds, dailyTargets),
+  ]);
+  const termColumns = terms.map((term, termIndex) => ({
+    ...term,
+    values: columns[termIndex]?.values ?? new Float64Array(foods.length).fill(NaN),
+  }));
+  const exclusion = createBasisExclusion(foods, basis);
+
+  function listScoreParts(foodIndex: number, points: readonly number[]): ScorePart[] {
+    return termColumns.map(({ nutrientId, weight, values }, termIndex) => {
+      const column = Number.isNaN(values[foodIndex]) ? undefined : columns[termIndex];
+      const amount = column ? column.getQuantity(foodIndex) : null;
+      const label = getNutrientName(nutrients, nutrientId);
+      return { label, amount, weight, points: points[termIndex] };
+    });
+  }
+
+  return (foodIndexes) => {
+    const scoredIndexes = exclusion
+      ? foodIndexes.filter((index) => !exclusion.appliesTo(index))
+      : foodIndexes;
+    const result = computeCompositeScores(termColumns, scoredIndexes, foods.length);
+    return {
+      values: result.scores,
+      requiredInputs: [],
+      exclusion,
+      isRelative: true,
+      partialFlags: result.partialFlags,
+      getQuantity: (index) => createScoreQuantity(result.scores[index]),
+      getBreakdown: (index) => ({
+        ...createSummedBreakdown(
+          listScoreParts(index, result.getPoints(index)),
+          result.scores[index]
+        ),
+        note: describeAmounts(foods[index], basis, energyUnit),
+      }),
+      getWarnings,
+    };
+  };
+}
+
+function summarizeTerms(terms: readonly FormulaTerm[], nutrients: readonly Nutrient[]): string {
+  const describeTerms = (prefix: string, sign: number): string[] => {
+    const names = terms
+      .filter((term) => Math.sign(term.weight) === sign)
+      .map((term) => getNutrientName(nutrients, term.nutrientId));
+    return names.length > 0 ? [`${prefix} ${joinNames(names, 'and')}`] : [];
+  };
+  const clauses = [...describeTerms('more', 1), ...describeTerms('less', -1)];
+  return `A higher score means ${clauses.join(', and ')}.`;
+}
+
+export function createFormulaSubject(
+  { id, name, terms }: Formula,
+  basis: Basis,
+  context: SubjectContext
+): RankingSubject {
+  const weights = terms.map(
+    (term) => `${getNutrientName(context.nutrients, term.nutrientId)} ${formatWeight(term.weight)}`
+  );
+  return {
+    name,
+    valueName: 'Score',
+    unit: SCORE_UNIT,
+    bases: BASES,
+    basis,
+    basisText: describeBasis(basis, context.energyUnit),
+    inputIds: terms.map((term) => term.nutrientId),
+    summary: summarizeTerms(terms, context.nutrients),
+    method: [`Weights: ${weights.join(', ')}.`, SCALING_NOTE],
+    limits: findPreset(id)?.limits,
+    loadMetric: (source) => loadFormulaMetric(source, terms, basis, context),
+  };
+}

@@ -1,0 +1,25 @@
+import { loadDailyShareReader } from './dailyShareReader';
+import type { ColumnSource } from '../../column';
+import { HIGH_SHARE_PERCENT, type DailyTargets } from '../../dailyShare';
+import { isAtLeast } from '../../numbers';
+import { getNutrientName, uncapitalizeName } from '../../nutrientNames';
+
+/** Returns a function that names those of `nutrientIds` in which one serving of a food is high. */
+export async function loadHighNutrientWarnings(
+  source: ColumnSource,
+  nutrientIds: readonly string[],
+  targets: DailyTargets
+): Promise<(foodIndex: number) => string[]> {
+  const shareReaders = await Promise.all(
+    nutrientIds.map((id) => loadDailyShareReader(source, id, targets))
+  );
+  return (foodIndex) => {
+    const { grams } = source.listFoods()[foodIndex].serving;
+    return nutrientIds
+      .filter((_, readerIndex) => {
+        const share = shareReaders[readerIndex](foodIndex, grams);
+        return share !== null && isAtLeast(share.percent, HIGH_SHARE_PERCENT);
+      })
+      .map((id) => `High ${uncapitalizeName(getNutrientName(source.nutrients(), id))}`);
+  };
+}

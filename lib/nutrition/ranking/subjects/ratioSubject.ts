@@ -1,0 +1,104 @@
+import type { ColumnSource } from '../../column';
+import { computeQuantile } from '../../computeQuantile';
+import { DERIVED_DIGITS } from '../../numbers';
+import type { Nutrient } from '../../nutrient';
+import { getShortName, uncapitalizeName } from '../../nutrientNames';
+import { createQuantity, formatQuantity, getDisplayUnit, RATIO_UNIT } from '../../quantity';
+import { convertEnergy, type EnergyUnit } from '../../units';
+import { loadAmountColumn } from '../amountColumn';
+import type { Metric, MetricEvaluator } from '../metric';
+import { findNamedRatio } from '../namedRatios';
+import type { RankingSubject, SubjectContext } from '../rankingSubject';
+
+/** A denominator must reach this quantile of its nutrient's positive values in the catalog. */
+const MIN_DENOMINATOR_QUANTILE = 0.25;
+
+function getRatioUnit(numerator: Nutrient, denominator: Nutrient, energyUnit: EnergyUnit): string {
+  if (numerator.unit === denominator.unit) return RATIO_UNIT;
+  return [numerator, denominator]
+    .map((nutrient) => getDisplayUnit(nutrient.unit, 'eaten', energyUnit))
+    .join(' per ');
+}
+
+function getDisplayFactor({ unit }: Nutrient, energyUnit: EnergyUnit): number {
+  return unit === 'kcal' ? convertEnergy(1, energyUnit) : 1;
+}
+
+function describeThresholdRule(denominator: Nutrient): string {
+  const name = uncapitalizeName(getShortName(denominator));
+  return `With very little ${name}, rounding would decide the ratio. So a food is ranked only if its amount in 100 g reaches the lower quartile of all the foods that have any.`;
+}
+
+async function loadRatioMetric(
+  source: ColumnSource,
+  numerator: Nutrient,
+  denominator: Nutrient,
+  energyUnit: EnergyUnit
+): Promise<MetricEvaluator> {
+  const columns = await Promise.all([
+    loadAmountColumn(source, numerator, 'eaten', energyUnit),
+    loadAmountColumn(source, denominator, 'eaten', energyUnit),
+  ]);
+  const [numerators, denominators] = columns.map((column) => column.amounts);
+  const positiveAmounts = denominators.filter((amount) => amount > 0);
+  const threshold = computeQuantile(positiveAmounts, MIN_DENOMINATOR_QUANTILE);
+  const thresholdText = formatQuantity(createQuantity(threshold, denominator, 'eaten', energyUnit));
+  const unit = getRatioUnit(numerator, denominator, energyUnit);
+  const factor =
+    getDisplayFactor(numerator, energyUnit) / getDisplayFactor(denominator, energyUnit);
+  const values = denominators.map((amount, index) =>
+    amount >= threshold ? (factor * numerators[index]) / amount : NaN
+  );
+
+  const metric: Metric = {
+    values,
+    inputColumns: columns,
+    requiredInputs: columns.map(({ nutrient, amounts }) => ({ name: nutrient.name, amounts })),
+    exclusion: {
+      summary: `left out: under ${thresholdText} of ${uncapitalizeName(getShortName(denominator))}`,
+      explanation: describeThresholdRule(denominator),
+      appliesTo: (index) =>
+        Number.isNaN(values[index]) && !Number.isNaN(numerators[index] + denominators[index]),
+    },
+    getQuantity: (index) => ({
+      value: values[index],
+      unit,
+      significantDigits: DERIVED_DIGITS,
+      isTrace: columns[0].traceIndexes.has(index),
+    }),
+  };
+  return () => metric;
+}
+
+function getRatioName(numerator: Nutrient, denominator: Nutrient): string {
+  return `${getShortName(numerator)} : ${uncapitalizeName(getShortName(denominator))}`;
+}
+
+export function createRatioSubject(
+  numerator: Nutrient,
+  denominator: Nutrient,
+  { energyUnit }: SubjectContext
+): RankingSubject {
+  const [numeratorName, denominatorName] = [numerator, denominator].map((nutrient) =>
+    uncapitalizeName(nutrient.name)
+  );
+  return {
+    name: getRatioName(numerator, denominator),
+    valueName: 'Ratio',
+    unit: getRatioUnit(numerator, denominator, energyUnit),
+    bases: [],
+    basis: null,
+    basisText: `per ${getDisplayUnit(denominator.unit, 'eaten', energyUnit)} of ${denominatorName}`,
+    basisNote: 'A ratio, with its two amounts per 100 g',
+    inputIds: [numerator.id, denominator.id],
+    summary:
+      findNamedRatio(numerator.id, denominator.id)?.summary ??
+      `How much ${numeratorName} comes with a food’s ${denominatorName}.`,
+    method: [
+      'A ratio is the same in any amount of a food, and it needs both values.',
+      describeThresholdRule(denominator),
+    ],
+    inverseTarget: { kind: 'ratio', id: denominator.id, perId: numerator.id },
+    loadMetric: (source) => loadRatioMetric(source, numerator, denominator, energyUnit),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Food } from '@/lib/nutrition/food';
+import type { WordFilters } from '@/lib/nutrition/ranking/rankingView';
+
+import { MAX_SEQUENCE_LENGTH, type SearchIndex } from './scoreDocuments';
+import { MATCH_COSTS, type TermDictionary } from './termDictionary';
+import { listInflections, splitWords } from './words';
+
+/** A shorter word must match whole, so that "pea" does not find peaches. */
+const MIN_PREFIX_LENGTH = 4;
+
+interface MatchContext {
+  foods: readonly Food[];
+  dictionary: TermDictionary;
+  canBePrefix: boolean;
+}
+
+function parsePhrases(text: string): string[][] {
+  return text
+    .split(/[,;、，]/)
+    .map(splitWords)
+    .filter((words) => words.length > 0);
+}
+
+/** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
+function createWordPattern(word: string, canBePrefix: boolean): RegExp {
+  if (!/^[a-z0-9]+$/.test(word)) return new RegExp(word, 'i');
+  const alternatives = listInflections(word).map((inflection) => `${inflection}\\b`);
+  if (canBePrefix && word.length >= MIN_PREFIX_LENGTH) alternatives.push(word);
+  return new RegExp(`\\b(${alternatives.join('|')})`, 'i');
+}
+
+/** Returns the indexes of the foods that have `word` in their own name. */
+function findByName(word: string, { foods, canBePrefix }: MatchContext): number[] {
+  const pattern = createWordPattern(word, canBePrefix);
+  const hasWord = ({ name, title, localName }: Food): boolean =>
+    pattern.test(name) || pattern.test(title) || (localName !== null && pattern.test(localName));
+  return foods.filter(hasWord).map((food) => food.index);
+}
+
+/** Returns the indexes of the foods that Search knows by the name `words`. */
+function findByAlias(words: readonly string[], { dictionary }: MatchContext): number[] {
+  const matches =
+    words.length === 1 ? dictionary.matchWholeWord(words[0]) : dictionary.matchSequence(words);
+  return (
+    matches
+      .filter((match) => match.cost === MATCH_COSTS.exact)
+      // A term without a gain does not name the food: "butter" is only a part of "butter beans".
+      .flatMap(({ entry }) => entry.documentIndexes.filter((_, offset) => entry.gains[offset] > 0))
+  );
+}
+
+/** Returns the indexes of the foods that match all of `words`. Source names invert word order. */
+function findByPhrase(words: readonly string[], context: MatchContext): number[] {
+  const matchesByWord = words.map((word) => new Set(findByName(word, context)));
+  for (let start = 0; start < words.length; start++) {
+    const maxEnd = Math.min(words.length, start + MAX_SEQUENCE_LENGTH);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      const foodIndexes = findByAlias(words.slice(start, end), context);
+      for (const matches of matchesByWord.slice(start, end)) {
+        foodIndexes.forEach((index) => matches.add(index));
+      }
+    }
+  }
+  return [...matchesByWord[0]].filter((index) =>
+    matchesByWord.every((matches) => matches.has(index))
+  );
+}
+
+/**
+ * Returns the `foods` that match any required phrase and no excluded one. `foods` must be in the
+ * order that the index was built in. The index is loaded only if a filter has a word.
+ */
+export async function filterByWords(
+  foods: readonly Food[],
+  getIndex: () => Promise<SearchIndex>,
+  { requiredWords, excludedWords }: WordFilters
+): Promise<readonly Food[]> {
+  const requiredPhrases = parsePhrases(requiredWords);
+  const excludedPhrases = parsePhrases(excludedWords);
+  if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foods;
+
+  const { dictionary } = await getIndex();
+  const findMatches = (phrases: string[][], canBePrefix: boolean): Set<number> =>
+    new Set(phrases.flatMap((words) => findByPhrase(words, { foods, dictionary, canBePrefix })));
+  const requiredIndexes = findMatches(requiredPhrases, true);
+  const excludedIndexes = findMatches(excludedPhrases, false);
+  return foods.filter(
+    ({ index }) =>
+      (requiredPhrases.length === 0 || requiredIndexes.has(index)) && !excludedIndexes.has(index)
+  );
+}

@@ -1,5 +1,10 @@
 import type { ServiceProviders } from '@/lib/state/services';
-import type { UserStore } from '@/lib/user/userStore';
+import {
+  UserDatabaseError,
+  type DatabaseFault,
+  type RecordAddress,
+  type UserStore,
+} from '@/lib/user/userStore';
 import type { SourceTable } from '@/scripts/catalog/source';
 
 import { createMemoryFoodRepository } from './memoryFoodRepository';
@@ -11,20 +16,23 @@ interface Options {
   userStore?: UserStore;
   /** Opening the catalog throws this until it is reinstalled. */
   catalogError?: Error;
-  /** Opening the user store throws this unless a fallback may be created. */
-  userStoreError?: Error;
+  /** Opening the user store fails with this until the user accepts the loss. */
+  userStoreFault?: DatabaseFault;
+  invalidRecords?: RecordAddress[];
 }
 
 export function createStandInProviders({
   table = SAMPLE_TABLE,
   userStore = createMemoryUserStore(),
   catalogError,
-  userStoreError,
+  userStoreFault,
+  invalidRecords = [],
 }: Options = {}): ServiceProviders {
   let openError = catalogError;
   return {
     acquireStorage: async () => 'granted',
     catalogInstaller: {
+      isInstalled: async () => false,
       async open() {
         if (openError) throw openError;
         return createMemoryFoodRepository(table);
@@ -34,13 +42,16 @@ export function createStandInProviders({
         return createMemoryFoodRepository(table);
       },
       checkIntegrity: async () => openError === undefined,
+      checkIntegrityInBackground: async () => openError === undefined,
     },
-    async openUserStore(canCreateFallback) {
-      if (userStoreError && !canCreateFallback) throw userStoreError;
+    async openUserStore({ isLossAccepted }) {
+      if (userStoreFault && !isLossAccepted) throw new UserDatabaseError(userStoreFault);
       return {
         store: userStore,
         initialData: await userStore.load(),
-        isFallback: userStoreError !== undefined,
+        invalidRecords,
+        bypassedFault: userStoreFault === 'missing' ? null : (userStoreFault ?? null),
+        salvage: null,
       };
     },
   };

@@ -7,7 +7,8 @@ test.beforeEach(({ page }) => page.goto('/settings'));
 
 test('names the edition and credit of each table, and the database version', async ({ page }) => {
   for (const table of CATALOG_TABLES) {
-    await expect(page.getByText(table.credit)).toContainText(table.edition);
+    await expect(page.getByTestId(`table-${table.id}`)).toContainText(table.edition);
+    await expect(page.getByTestId(`table-${table.id}`)).toContainText(table.credit);
   }
   await expect(page.getByText(CATALOG_VERSION)).toBeVisible();
 });

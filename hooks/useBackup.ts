@@ -1,27 +1,28 @@
-import { useState } from 'react';
-
 import { createBaseName } from '@/lib/export/createBaseName';
 import type { ExportFile } from '@/lib/export/exportFile';
-import { pickFile } from '@/lib/export/pickFile';
 import { saveToDirectory } from '@/lib/export/saveToDirectory';
+import { shareFile } from '@/lib/export/shareFile';
+import { getBackupData } from '@/lib/state/backupActions';
 import { showToast } from '@/lib/state/toastStore';
-import { useUserDataStore } from '@/lib/state/userDataStore';
-import { assertBackupSize, formatBackup, InvalidBackupError, parseBackup } from '@/lib/user/backup';
-import { EMPTY_USER_DATA, type UserData, type UserFormula } from '@/lib/user/userData';
+import { InvalidBackupError } from '@/lib/user/backup/backupFormat';
+import { SIZE_LIMIT_TEXT } from '@/lib/user/backup/describeFileFault';
+import { formatBackup } from '@/lib/user/backup/formatBackup';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
+import { EMPTY_USER_DATA, type UserData } from '@/lib/user/userData';
 
 import { useScreenAction } from './useAsyncAction';
-import { EXPORT_FAILURE_MESSAGE, useShareFile } from './useShareFile';
-
-/** A picked file's content, or why it is refused. */
-export type PickedBackup = { data: UserData } | { errorMessage: string };
+import { EXPORT_FAILURE_MESSAGE } from './useShareFile';
 
 interface BackupActions {
   shareBackup: () => void;
   saveBackupToDirectory: () => void;
   shareFormula: (formula: UserFormula) => void;
-  pickBackup: () => void;
-  pickedBackup: PickedBackup | null;
-  clearPickedBackup: () => void;
+}
+
+function describeFailure(error: unknown): string {
+  return error instanceof InvalidBackupError
+    ? `A backup holds at most ${SIZE_LIMIT_TEXT}, and you have more. Delete what you do not need, then back up.`
+    : EXPORT_FAILURE_MESSAGE;
 }
 
 function createBackupFile(nameParts: readonly string[], data: UserData): ExportFile {
@@ -33,41 +34,21 @@ function createBackupFile(nameParts: readonly string[], data: UserData): ExportF
   };
 }
 
-function createFullBackupFile(): ExportFile {
-  return createBackupFile(['backup'], useUserDataStore.getState());
+async function saveBackupToDirectory(): Promise<void> {
+  const isSaved = await saveToDirectory(createBackupFile(['backup'], getBackupData()));
+  if (isSaved) showToast('Backup saved.');
 }
 
-/** Resolves to null if the user cancels. */
-async function readPickedBackup(): Promise<PickedBackup | null> {
-  try {
-    const file = await pickFile();
-    if (!file) return null;
-    assertBackupSize(file.size);
-    return { data: parseBackup(await file.text()) };
-  } catch (error) {
-    const isInvalid = error instanceof InvalidBackupError;
-    return { errorMessage: isInvalid ? error.message : 'This file could not be read.' };
-  }
+function shareFormula(formula: UserFormula): Promise<void> {
+  const data = { ...EMPTY_USER_DATA, formulas: [formula] };
+  return shareFile(createBackupFile(['formula', formula.name], data));
 }
 
 export function useBackup(): BackupActions {
-  const shareFile = useShareFile();
-  const runAction = useScreenAction(EXPORT_FAILURE_MESSAGE);
-  const [pickedBackup, setPickedBackup] = useState<PickedBackup | null>(null);
-
-  async function saveBackup(): Promise<void> {
-    if (await saveToDirectory(createFullBackupFile())) showToast('Backup saved.');
-  }
-
+  const runAction = useScreenAction(describeFailure);
   return {
-    shareBackup: () => shareFile(createFullBackupFile()),
-    saveBackupToDirectory: () => runAction(saveBackup),
-    shareFormula: (formula) =>
-      shareFile(
-        createBackupFile(['formula', formula.name], { ...EMPTY_USER_DATA, formulas: [formula] })
-      ),
-    pickBackup: () => runAction(async () => setPickedBackup(await readPickedBackup())),
-    pickedBackup,
-    clearPickedBackup: () => setPickedBackup(null),
+    shareBackup: () => runAction(() => shareFile(createBackupFile(['backup'], getBackupData()))),
+    saveBackupToDirectory: () => runAction(saveBackupToDirectory),
+    shareFormula: (formula) => runAction(() => shareFormula(formula)),
   };
 }

@@ -1,9 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import { useController, useForm, type UseControllerReturn } from 'react-hook-form';
 
-import { formulaDraftSchema, type FormulaDraft } from '@/lib/nutrition/scores/formula';
-import { saveFormula } from '@/lib/state/formulaActions';
-import { WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
+import { createNameSchema } from '@/lib/nutrition/recordName';
+import {
+  areTermsEqual,
+  formulaDraftSchema,
+  type FormulaDraft,
+} from '@/lib/nutrition/scores/formula';
+import { listOtherFormulaNames, saveFormula } from '@/lib/state/formulaActions';
+import { showUndoToast } from '@/lib/state/toastStore';
+import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
 
 import { useFormAction } from './useAsyncAction';
 
@@ -12,27 +19,51 @@ interface FormulaForm {
   terms: UseControllerReturn<FormulaDraft, 'terms'>;
   isDirty: boolean;
   saveError: string | null;
+  /** Removes a term, and offers Undo for as long as the form is open. */
+  removeTerm: (nutrientId: string, nutrientName: string) => void;
   submitForm: () => void;
 }
 
 /** The editor's form for the formula `id`. `saved` is undefined until it is first saved. */
 export function useFormulaForm(id: string, saved: FormulaDraft | undefined): FormulaForm {
-  const { runAction, error } = useFormAction(WRITE_FAILURE_MESSAGE);
+  const { runAction, error } = useFormAction(describeWriteFailure);
   const savedDraft = { name: saved?.name ?? '', terms: saved?.terms ?? [] };
-  const { control, handleSubmit } = useForm<FormulaDraft>({
-    resolver: zodResolver(formulaDraftSchema),
+  const { control, getValues, handleSubmit } = useForm<FormulaDraft>({
+    resolver(...parameters) {
+      const nameSchema = createNameSchema(listOtherFormulaNames(id), 'formula');
+      return zodResolver(formulaDraftSchema.extend({ name: nameSchema }))(...parameters);
+    },
     defaultValues: savedDraft,
   });
   const name = useController({ control, name: 'name' });
   const terms = useController({ control, name: 'terms' });
-  const draft = { name: name.field.value.trim(), terms: terms.field.value };
 
+  const dismissUndoToast = useRef<() => void>(undefined);
+  useEffect(() => () => dismissUndoToast.current?.(), []);
+
+  function removeTerm(nutrientId: string, nutrientName: string): void {
+    const listOtherTerms = (): FormulaDraft['terms'] =>
+      getValues('terms').filter((term) => term.nutrientId !== nutrientId);
+    const index = getValues('terms').findIndex((term) => term.nutrientId === nutrientId);
+    if (index === -1) return;
+    const removedTerm = getValues('terms')[index];
+
+    terms.field.onChange(listOtherTerms());
+    dismissUndoToast.current = showUndoToast(`Removed ${nutrientName}.`, () => {
+      const restoredTerms = listOtherTerms();
+      restoredTerms.splice(index, 0, removedTerm);
+      terms.field.onChange(restoredTerms);
+    });
+  }
+
+  // Compared with the stored formula, so that an edit made during a save still counts as unsaved.
+  const areTermsDirty = !areTermsEqual(terms.field.value, savedDraft.terms);
   return {
     name,
     terms,
-    // Compared with the stored formula, so that an edit made during a save still counts as unsaved.
-    isDirty: JSON.stringify(draft) !== JSON.stringify(savedDraft),
+    isDirty: areTermsDirty || name.field.value.trim() !== savedDraft.name,
     saveError: error,
+    removeTerm,
     submitForm: () => runAction(handleSubmit((validDraft) => saveFormula(id, validDraft))),
   };
 }

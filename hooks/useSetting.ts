@@ -1,6 +1,7 @@
 import { useUserDataStore } from '@/lib/state/userDataStore';
-import { getSetting, type SettingValues } from '@/lib/user/userData';
+import type { SettingKey, SettingValues } from '@/lib/user/settings';
+import { getSetting } from '@/lib/user/userData';
 
-export function useSetting<Key extends keyof SettingValues>(key: Key): SettingValues[Key] {
+export function useSetting<Key extends SettingKey>(key: Key): SettingValues[Key] {
   return useUserDataStore((data) => getSetting(data, key));
 }

@@ -2,9 +2,13 @@ import { useEffect } from 'react';
 
 import { loadPreferences } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
-import { startServices, useStartupStore, verifyCatalog } from '@/lib/state/startupStore';
+import {
+  startServices,
+  useStartupStore,
+  verifyCatalogInBackground,
+} from '@/lib/state/startupStore';
 
-/** The integrity check occupies the database connection, so it waits for the first screens. */
+/** The integrity check reads the whole file, so it waits for the first screens. */
 const INTEGRITY_CHECK_DELAY_MS = 4000;
 
 /** Opens the services, and checks the catalog's integrity a few seconds after launch. */
@@ -18,7 +22,7 @@ export function useStartup(providers: ServiceProviders): void {
 
   useEffect(() => {
     if (!isReady) return;
-    const timeout = setTimeout(verifyCatalog, INTEGRITY_CHECK_DELAY_MS);
+    const timeout = setTimeout(verifyCatalogInBackground, INTEGRITY_CHECK_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [isReady]);
 }

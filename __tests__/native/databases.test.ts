@@ -16,6 +16,7 @@ jest.mock('expo-sqlite', () => jest.requireActual('./fileBackedSqlite'));
 const ASSET_ID = 1;
 const CORRUPT_CONTENT = 'not a database '.repeat(100);
 const FAVOURITE = { foodId: 'usda-01123', addedAt: '2026-01-01T00:00:00.000Z' };
+const hasEarlierInstall = async () => false;
 
 // expo-asset reads from the app bundle on iOS, and extracts the resource to the cache on Android.
 const assetFile =
@@ -62,6 +63,10 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the first catalog install', () => {
+  it('does not count as an earlier install', async () => {
+    expect(await createCatalogInstaller(ASSET_ID, 'v1').isInstalled()).toBe(false);
+  });
+
   it('copies the asset', async () => {
     expect(await openCatalogVersion('v1')).toBe('v1');
     expect(installedFile.base64Sync()).toBe(assetFile.base64Sync());
@@ -144,9 +149,21 @@ describe('an installed catalog', () => {
     expect(await createCatalogInstaller(ASSET_ID, 'v1').checkIntegrity()).toBe(false);
   });
 
+  it('is checked in the background on a connection of its own', async () => {
+    const installer = createCatalogInstaller(ASSET_ID, 'v1');
+    await installer.open();
+    // The first connection has already read the file, so only a second one can see this.
+    corruptLastPage(installedFile);
+    expect(await installer.checkIntegrityInBackground()).toBe(false);
+  });
+
+  it('counts as an earlier install', async () => {
+    expect(await createCatalogInstaller(ASSET_ID, 'v2').isInstalled()).toBe(true);
+  });
+
   it('is reinstalled without a change to the user database', async () => {
-    const { store } = await openUserStore(false);
-    await store.apply([{ type: 'putFavourite', favourite: FAVOURITE }]);
+    const { store } = await openUserStore({ isLossAccepted: false, hasEarlierInstall });
+    await store.apply([{ type: 'put', kind: 'favourites', record: FAVOURITE }]);
     const expectedContent = getDatabaseFile('user.db').base64Sync();
 
     await createCatalogInstaller(ASSET_ID, 'v1').reinstall();
@@ -164,13 +181,15 @@ describe('a corrupt user database', () => {
   });
 
   it('is rejected with every connection closed', async () => {
-    await expect(openUserStore(false)).rejects.toThrow('not a database');
+    await expect(openUserStore({ isLossAccepted: false, hasEarlierInstall })).rejects.toMatchObject(
+      { fault: 'corrupt' }
+    );
     expect([...openDatabaseUris]).toEqual([]);
   });
 
   it('is unchanged by writes to the fallback', async () => {
-    const { store } = await openUserStore(true);
-    await store.apply([{ type: 'putFavourite', favourite: FAVOURITE }]);
+    const { store } = await openUserStore({ isLossAccepted: true, hasEarlierInstall });
+    await store.apply([{ type: 'put', kind: 'favourites', record: FAVOURITE }]);
     expect(userFile.textSync()).toBe(CORRUPT_CONTENT);
   });
 });

@@ -1,9 +1,5 @@
-import {
-  createCopyName,
-  formulaDraftSchema,
-  snapWeight,
-  stepWeight,
-} from '@/lib/nutrition/scores/formula';
+import { createCopyName } from '@/lib/nutrition/recordName';
+import { formulaDraftSchema, snapWeight, stepWeight } from '@/lib/nutrition/scores/formula';
 
 const TERM = { nutrientId: 'protein', weight: 1 };
 

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStandInProviders } from '@/dev/createStandInProviders';
-import { NewerDatabaseError } from '@/lib/user/userStore';
 
 import { createUserStoreWith, TIMESTAMP } from './createUserStoreWith';
 import { launchAndAcceptDisclaimer, launchApp, pressControl } from './launchApp';
@@ -9,12 +8,12 @@ import { launchAndAcceptDisclaimer, launchApp, pressControl } from './launchApp'
 describe('first launch', () => {
   it('shows the disclaimer once', async () => {
     await launchAndAcceptDisclaimer();
-    await screen.findByText('20 foods ranked');
+    await screen.findByTestId('ranked-count');
     await screen.unmountAsync();
 
     await launchApp();
 
-    expect(await screen.findByText('20 foods ranked')).toBeOnTheScreen();
+    expect(await screen.findByTestId('ranked-count')).toBeOnTheScreen();
     expect(screen.queryByLabelText('I understand')).toBeNull();
   });
 });
@@ -22,7 +21,7 @@ describe('first launch', () => {
 describe('a catalog that throws on open', () => {
   it('recovers through "Reinstall data", with the favourites intact', async () => {
     const favourite = { foodId: 'sample-3', addedAt: TIMESTAMP };
-    const userStore = await createUserStoreWith({ type: 'putFavourite', favourite });
+    const userStore = await createUserStoreWith({ favourites: [favourite] });
     const catalogError = new Error('file is not a database');
     const providers = createStandInProviders({ userStore, catalogError });
     await launchAndAcceptDisclaimer({ providers, url: 'pith://search' });
@@ -36,23 +35,46 @@ describe('a catalog that throws on open', () => {
 
 describe('a user database that cannot be opened', () => {
   it.each([
-    ['Your saved data cannot be opened', new Error('file is not a database')],
-    ['Your saved data is from a newer version', new NewerDatabaseError('user_version is 99')],
-  ])('says "%s" and continues with a fallback', async (title, userStoreError) => {
-    const providers = createStandInProviders({ userStoreError });
+    ['corrupt', 'Your saved data cannot be opened'],
+    ['newer', 'Your saved data is from a newer version'],
+    ['missing', 'Your saved data is missing'],
+  ] as const)('names the fault "%s" and continues to Restore', async (userStoreFault, title) => {
+    const providers = createStandInProviders({ userStoreFault });
     await launchAndAcceptDisclaimer({ providers, url: 'pith://settings' });
     expect(await screen.findByText(title)).toBeOnTheScreen();
 
     await pressControl('Continue without it');
 
-    expect(await screen.findByText(/New work is saved beside it/)).toBeOnTheScreen();
+    expect(await screen.findByTestId('restore')).toBeOnTheScreen();
+  });
+});
+
+describe('an invalid stored record', () => {
+  beforeEach(async () => {
+    const providers = createStandInProviders({
+      invalidRecords: [{ kind: 'favourites', key: 'sample-3' }],
+    });
+    await launchAndAcceptDisclaimer({ providers, url: 'pith://settings' });
+  });
+
+  it('is reported at launch', async () => {
+    expect(
+      await screen.findByText(/^1 favourite could not be read\. Everything else/)
+    ).toBeOnTheScreen();
+  });
+
+  it('is reported in Settings until the user deletes it', async () => {
+    await pressControl('Delete what is damaged');
+    await pressControl('Delete');
+
+    await waitFor(() => expect(screen.queryByText(/kept untouched/)).toBeNull());
   });
 });
 
 describe('stored ids that the catalog lacks', () => {
   it('keeps and marks a favourite', async () => {
     const favourite = { foodId: 'rda-2410', addedAt: TIMESTAMP };
-    const userStore = await createUserStoreWith({ type: 'putFavourite', favourite });
+    const userStore = await createUserStoreWith({ favourites: [favourite] });
     const providers = createStandInProviders({ userStore });
 
     await launchAndAcceptDisclaimer({ providers, url: 'pith://search' });
@@ -69,7 +91,7 @@ describe('stored ids that the catalog lacks', () => {
       createdAt: TIMESTAMP,
       updatedAt: TIMESTAMP,
     };
-    const userStore = await createUserStoreWith({ type: 'putFormula', formula });
+    const userStore = await createUserStoreWith({ formulas: [formula] });
     const providers = createStandInProviders({ userStore });
 
     await launchAndAcceptDisclaimer({ providers, url: 'pith://formulas' });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { applyChanges } from '@/lib/user/applyChanges';
-import { EMPTY_USER_DATA } from '@/lib/user/userData';
+import { EMPTY_USER_DATA, repairUserData, type KindName } from '@/lib/user/userData';
 import type { UserChange } from '@/lib/user/userStore';
 
 import { createTimestamp, createUuid } from './userRecords';
@@ -9,16 +9,22 @@ import { createTimestamp, createUuid } from './userRecords';
 // Small ranges make keys and timestamps collide.
 const id = fc.nat(5).map(createUuid);
 const foodId = fc.nat(40).map((code) => `usda-${code}`);
+const viewedFoodId = fc.nat(19).map((code) => `usda-${code}`);
 const timestamp = fc.nat(10).map(createTimestamp);
 
 const name = fc
-  .oneof(fc.string({ maxLength: 40 }), fc.string({ unit: 'grapheme' }))
+  .oneof(
+    fc.constantFrom('Lean', 'lean', 'Lean (2)', '\u200B'),
+    fc.string({ maxLength: 40 }),
+    fc.string({ unit: 'grapheme' })
+  )
   .map((text) => text.trim())
   .filter((text) => text !== '' && [...text].length <= 40);
 const params = fc.dictionary(
   fc.constantFrom('by', 'with', 'limits'),
   fc.string({ unit: 'binary' })
 );
+const rankingParams = fc.oneof(params, fc.record({ formula: id }));
 const term = fc.record({
   nutrientId: fc.constantFrom('protein', 'sodium', 'iodine', 'vitamin-c'),
   weight: fc.constantFrom(-1, -0.7, -0.1, 0.3, 0.6, 1),
@@ -41,11 +47,12 @@ const setting = fc.oneof(
   createSettingArbitrary('compareView', params)
 );
 
-function createChangeArbitrary(
-  type: UserChange['type'],
-  fields: Record<string, fc.Arbitrary<unknown>>
-) {
-  return fc.record({ type: fc.constant(type), ...fields }) as fc.Arbitrary<UserChange>;
+function createPutArbitrary(kind: KindName, record: fc.Arbitrary<unknown>) {
+  return record.map((value) => ({ type: 'put', kind, record: value }) as UserChange);
+}
+
+function createDeleteArbitrary(kind: KindName, key: fc.Arbitrary<string>) {
+  return key.map((value): UserChange => ({ type: 'delete', kind, key: value }));
 }
 
 export const anyFormula = fc.record({
@@ -58,20 +65,21 @@ export const anyFormula = fc.record({
 
 export const anyChanges = fc.array(
   fc.oneof(
-    createChangeArbitrary('putFormula', { formula: anyFormula }),
-    createChangeArbitrary('deleteFormula', { id }),
-    createChangeArbitrary('putSavedRanking', {
-      savedRanking: fc.record({ id, name, params, createdAt: timestamp }),
-    }),
-    createChangeArbitrary('deleteSavedRanking', { id }),
-    createChangeArbitrary('putFavourite', { favourite: fc.record({ foodId, addedAt: timestamp }) }),
-    createChangeArbitrary('deleteFavourite', { foodId }),
-    createChangeArbitrary('putRecentView', {
-      recentView: fc.record({ foodId, viewedAt: timestamp }),
-    }),
-    createChangeArbitrary('putSetting', { setting })
+    createPutArbitrary('formulas', anyFormula),
+    createDeleteArbitrary('formulas', id),
+    createPutArbitrary(
+      'savedRankings',
+      fc.record({ id, name, params: rankingParams, createdAt: timestamp })
+    ),
+    createDeleteArbitrary('savedRankings', id),
+    createPutArbitrary('favourites', fc.record({ foodId, addedAt: timestamp })),
+    createDeleteArbitrary('favourites', foodId),
+    createPutArbitrary('recentViews', fc.record({ foodId: viewedFoodId, viewedAt: timestamp })),
+    createPutArbitrary('settings', setting)
   ),
   { maxLength: 300, size: 'max' }
 );
 
-export const anyUserData = anyChanges.map((changes) => applyChanges(EMPTY_USER_DATA, changes));
+export const anyUserData = anyChanges.map((changes) =>
+  repairUserData(applyChanges(EMPTY_USER_DATA, changes))
+);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createSqliteUserStore } from '@/lib/user/sqliteUserStore';
-import type { UserData, UserFormula } from '@/lib/user/userData';
+import { createSqliteUserStore } from '@/lib/user/database/sqliteUserStore';
+import type { UserData } from '@/lib/user/userData';
 import type { UserStore } from '@/lib/user/userStore';
 
 import { anyFormula, anyUserData } from './arbitraries';
@@ -10,13 +10,15 @@ import {
   openInterruptibleDatabase,
   type Interruption,
 } from './interruptibleDatabase';
-import { createFormula, openSqliteStore, restoreData } from './userRecords';
+import {
+  createFixtureBytes,
+  createFormula,
+  openSqliteStore,
+  restoreData,
+  saveFormula,
+} from './userRecords';
 
 type Operation = (store: UserStore) => Promise<void>;
-
-function saveFormula(store: UserStore, formula: UserFormula): Promise<void> {
-  return store.apply([{ type: 'putFormula', formula }]);
-}
 
 /** Opens the file `initialBytes`, runs `operation`, and returns what the next launch loads. */
 async function runLaunch(
@@ -61,7 +63,7 @@ test.each([
     offset: fc.nat(),
   });
   const property = fc.asyncProperty(scenario, async ({ existingData, operation, kind, offset }) => {
-    const { bytes } = await storeData(existingData);
+    const { bytes, data: initialData } = await storeData(existingData);
     const completed = await runLaunch(bytes, operation);
     const statementIndex = offset % completed.statementCount;
     const isCommitted = kind === 'exitAfter' && statementIndex === completed.statementCount - 1;
@@ -70,7 +72,7 @@ test.each([
 
     expect(completed.isConfirmed).toBe(true);
     expect(interrupted.isConfirmed).toBe(false);
-    expect(interrupted.data).toEqual(isCommitted ? completed.data : existingData);
+    expect(interrupted.data).toEqual(isCommitted ? completed.data : initialData);
   });
   await fc.assert(property, { seed: 1, numRuns: 200 });
 });
@@ -87,6 +89,20 @@ test.each(INTERRUPTION_KINDS)(
       const { bytes } = await runLaunch(undefined, doNothing, { kind, statementIndex });
       const { data } = await runLaunch(bytes, (store) => saveFormula(store, formula));
       expect(data.formulas).toEqual([formula]);
+    }
+  }
+);
+
+test.each(INTERRUPTION_KINDS)(
+  '%s at any step of the migration from version 1 loses no data',
+  async (kind) => {
+    const bytes = await createFixtureBytes();
+    const completed = await runLaunch(bytes, async () => {});
+    expect(completed.statementCount).toBeGreaterThan(5);
+
+    for (let statementIndex = 0; statementIndex < completed.statementCount; statementIndex++) {
+      const interrupted = await runLaunch(bytes, async () => {}, { kind, statementIndex });
+      expect(interrupted.data).toEqual(completed.data);
     }
   }
 );

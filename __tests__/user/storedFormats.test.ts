@@ -1,14 +1,25 @@
-import { formatBackup, parseBackup } from '@/lib/user/backup';
-import { migrateDatabase } from '@/lib/user/migrations';
+import { applyChanges } from '@/lib/user/applyChanges';
+import { formatBackup } from '@/lib/user/backup/formatBackup';
+import { parseBackup } from '@/lib/user/backup/parseBackup';
+import { migrateDatabase } from '@/lib/user/database/migrations';
 
-import { createFixtureBytes, openSqliteStore } from './userRecords';
+import { createFixtureBytes, createFormula, createUserData, openSqliteStore } from './userRecords';
 import { readFixture } from '../support/readFixture';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 
-const BACKUP_TEXT = readFixture('backupV1.json');
-const { formulas, savedRankings, favourites, recentViews, settings } = JSON.parse(BACKUP_TEXT);
-/** The content of both version 1 fixtures. */
-const EXPECTED_DATA = { formulas, savedRankings, favourites, recentViews, settings };
+const VERSION_1_BACKUP = JSON.parse(readFixture('backupV1.json'));
+const { formulas, savedRankings, favourites, recentViews, settings } = VERSION_1_BACKUP;
+/** The content of every fixture. */
+const EXPECTED_DATA = createUserData({
+  formulas,
+  savedRankings,
+  favourites,
+  recentViews,
+  settings,
+});
+const DATA_WITH_THEME = applyChanges(EXPECTED_DATA, [
+  { type: 'put', kind: 'settings', record: { key: 'theme', value: 'light' } },
+]);
 
 async function readMigratedSchema(bytes?: Uint8Array) {
   const database = await openSqlJsDatabase(bytes);
@@ -19,13 +30,14 @@ async function readMigratedSchema(bytes?: Uint8Array) {
     ORDER BY table_name, columns.cid`);
 }
 
-test('a version 1 database opens with all its data', async () => {
-  const store = await openSqliteStore(await createFixtureBytes());
+test.each([1, 2])('a version %d database opens with all its data', async (version) => {
+  const store = await openSqliteStore(await createFixtureBytes('', version));
   expect(await store.load()).toEqual(EXPECTED_DATA);
 });
 
-test('a new database and a version 1 database migrate to the same schema', async () => {
-  expect(await readMigratedSchema()).toEqual(await readMigratedSchema(await createFixtureBytes()));
+test.each([1, 2])('a version %d database migrates to the schema of a new one', async (version) => {
+  const bytes = await createFixtureBytes('', version);
+  expect(await readMigratedSchema(bytes)).toEqual(await readMigratedSchema());
 });
 
 test('migrating a current database writes nothing', async () => {
@@ -35,11 +47,23 @@ test('migrating a current database writes nothing', async () => {
   await expect(migrateDatabase(database)).resolves.toBeUndefined();
 });
 
-test('a version 1 backup opens with all its data', () => {
-  expect(parseBackup(BACKUP_TEXT)).toEqual(EXPECTED_DATA);
+test('a version 1 backup opens with all its data', async () => {
+  expect(await parseBackup(readFixture('backupV1.json'))).toEqual(EXPECTED_DATA);
 });
 
-test('a new backup has the version 1 format', () => {
-  const text = formatBackup(EXPECTED_DATA, new Date('2027-01-08T15:00:00Z'));
-  expect(JSON.parse(text)).toEqual(JSON.parse(BACKUP_TEXT));
+test('a version 1 backup with repeated and invisible names opens with unique, visible ones', async () => {
+  const oldFormulas = ['Lean', 'Lean', '\u200B'].map((name, index) =>
+    createFormula(index, { name })
+  );
+  const data = await parseBackup(JSON.stringify({ ...VERSION_1_BACKUP, formulas: oldFormulas }));
+  expect(data.formulas.map(({ name }) => name)).toEqual(['Untitled formula', 'Lean (2)', 'Lean']);
+});
+
+test('a version 2 backup opens with all its data', async () => {
+  expect(await parseBackup(readFixture('backupV2.json'))).toEqual(DATA_WITH_THEME);
+});
+
+test('a new backup has the version 2 format', () => {
+  const text = formatBackup(DATA_WITH_THEME, new Date('2027-01-08T15:00:00Z'));
+  expect(JSON.parse(text)).toEqual(JSON.parse(readFixture('backupV2.json')));
 });

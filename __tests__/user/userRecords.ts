@@ -1,6 +1,8 @@
-import { planRestore } from '@/lib/user/planRestore';
-import { createSqliteUserStore } from '@/lib/user/sqliteUserStore';
-import { EMPTY_USER_DATA, type UserData, type UserFormula } from '@/lib/user/userData';
+import { createSqliteUserStore } from '@/lib/user/database/sqliteUserStore';
+import { listPlannedChanges, planRestore } from '@/lib/user/merge/planRestore';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
+import type { SavedRanking } from '@/lib/user/records/savedRankingKind';
+import { EMPTY_USER_DATA, type UserData } from '@/lib/user/userData';
 import type { UserStore } from '@/lib/user/userStore';
 
 import { readFixture } from '../support/readFixture';
@@ -28,6 +30,20 @@ export function createFormula(index: number, overrides?: Partial<UserFormula>): 
   };
 }
 
+export function createSavedRanking(index: number, overrides?: Partial<SavedRanking>): SavedRanking {
+  return {
+    id: createUuid(1000 + index),
+    name: `Ranking ${index}`,
+    params: { by: 'iron' },
+    createdAt: createTimestamp(index),
+    ...overrides,
+  };
+}
+
+export function saveFormula(store: UserStore, record: UserFormula): Promise<void> {
+  return store.apply([{ type: 'put', kind: 'formulas', record }]);
+}
+
 export function createUserData(lists: Partial<UserData>): UserData {
   return { ...EMPTY_USER_DATA, ...lists };
 }
@@ -37,12 +53,22 @@ export async function openSqliteStore(bytes?: Uint8Array): Promise<UserStore> {
 }
 
 export async function restoreData(store: UserStore, incoming: UserData): Promise<void> {
-  await store.apply(planRestore(await store.load(), incoming));
+  let nextIndex = 5000;
+  const createId = () => createUuid(nextIndex++);
+  await store.apply(listPlannedChanges(planRestore(await store.load(), incoming, createId)));
 }
 
-/** Returns the file content of the version 1 fixture database after `sql` has run on it. */
-export async function createFixtureBytes(sql = ''): Promise<Uint8Array> {
+/** Returns the file content of a fixture database after `sql` has run on it. */
+export async function createFixtureBytes(sql = '', version = 1): Promise<Uint8Array> {
   const database = await openSqlJsDatabase();
-  await database.execAsync(readFixture('userDatabaseV1.sql') + sql);
+  await database.execAsync(readFixture(`userDatabaseV${version}.sql`) + sql);
   return database.serializeAsync();
+}
+
+/** Returns a copy of the database `bytes` with the root page of a table or index zeroed. */
+export async function zeroRootPage(bytes: Uint8Array, name: string): Promise<Uint8Array> {
+  const database = await openSqlJsDatabase(bytes);
+  const sql = 'SELECT rootpage, page_size FROM sqlite_master, pragma_page_size WHERE name = ?';
+  const { rootpage, page_size } = await database.getFirstAsync(sql, name);
+  return bytes.slice().fill(0, (rootpage - 1) * page_size, rootpage * page_size);
 }

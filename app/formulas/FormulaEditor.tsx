@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { useDependentRankings } from '@/hooks/useDependentRankings';
 import { useFormulaForm } from '@/hooks/useFormulaForm';
 import { useFormulaPreview } from '@/hooks/useFormulaPreview';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { Notice } from '@/lib/components/common/Notice';
 import { TopFive } from '@/lib/components/formulas/TopFive';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
+import { useKeyboardHeight } from '@/lib/components/ui/keyboard/useKeyboardHeight';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { TextField } from '@/lib/components/ui/TextField';
 import { TitleBar } from '@/lib/components/ui/TitleBar';
 import { useLayout } from '@/lib/theme/useLayout';
-import type { UserFormula } from '@/lib/user/userData';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
 
 import { SavedFormulaActions } from './SavedFormulaActions';
 import { TermsField } from './TermsField';
@@ -33,10 +36,12 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
   const { goBack } = useAppNavigation();
   const applyFormula = useApplyFormula();
   const { height, fontScale } = useLayout();
-  const { name, terms, isDirty, saveError, submitForm } = useFormulaForm(id, saved);
+  const { name, terms, isDirty, saveError, removeTerm, submitForm } = useFormulaForm(id, saved);
+  const dependents = useDependentRankings(id);
   const leaveRequest = useLeaveGuard(isDirty);
-  const preview = <TopFive {...useFormulaPreview(terms.field.value, id)} />;
-  const isPreviewPinned = height / fontScale >= PINNED_PREVIEW_MIN_HEIGHT;
+  const preview = <TopFive isDense {...useFormulaPreview(terms.field.value, id)} />;
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isPreviewPinned = !isKeyboardOpen && height / fontScale >= PINNED_PREVIEW_MIN_HEIGHT;
   const isSaved = saved !== undefined && !isDirty;
   const { ref: nameInputRef, value: nameText, onChange: changeName } = name.field;
 
@@ -53,10 +58,12 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
           error={name.fieldState.error?.message}
           onChangeText={changeName}
         />
+        {dependents && <Notice text={`Changing the weights also changes ${dependents}.`} />}
         <TermsField
           terms={terms.field.value}
           error={terms.fieldState.error?.message}
           onChange={terms.field.onChange}
+          onRemove={removeTerm}
         />
         {!isPreviewPinned && preview}
         {saved && <SavedFormulaActions formula={saved} hasUnsavedChanges={isDirty} />}

@@ -1,8 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { findPreset } from '@/lib/nutrition/scores/presets';
+import { showLinkNotice } from '@/lib/state/showLinkNotice';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { FormulaEditor } from './FormulaEditor';
@@ -27,9 +28,15 @@ export function FormulaScreen({
   }, [isNew, saved, navigation]);
 
   // The formula was just deleted, or a link names one that does not exist.
+  const lastFoundId = useRef<string>(undefined);
   useEffect(() => {
-    if (isMissing) openTab('Formulas');
-  }, [isMissing, openTab]);
+    if (!isMissing) {
+      lastFoundId.current = id;
+      return;
+    }
+    if (lastFoundId.current !== id) showLinkNotice([`formulas/${id}`]);
+    openTab('Formulas');
+  }, [isMissing, id, openTab]);
 
   if (isMissing) return null;
   return preset ? <PresetView preset={preset} /> : <FormulaEditor key={id} id={id} saved={saved} />;

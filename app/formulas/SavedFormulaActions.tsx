@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { useScreenAction } from '@/hooks/useAsyncAction';
 import { useBackup } from '@/hooks/useBackup';
+import { useDependentRankings } from '@/hooks/useDependentRankings';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { deleteFormula } from '@/lib/state/formulaActions';
-import { WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
-import type { UserFormula } from '@/lib/user/userData';
+import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
 
 import { useDuplicateFormula } from './useDuplicateFormula';
 
@@ -19,12 +20,13 @@ interface Props {
 export function SavedFormulaActions({ formula, hasUnsavedChanges }: Props): ReactNode {
   const { shareFormula } = useBackup();
   const duplicateFormula = useDuplicateFormula();
-  const runAction = useScreenAction(WRITE_FAILURE_MESSAGE);
+  const runAction = useScreenAction(describeWriteFailure);
+  const dependents = useDependentRankings(formula.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion(): void {
     setIsConfirming(false);
-    runAction(() => deleteFormula(formula.id));
+    runAction(() => deleteFormula(formula));
   }
 
   return (
@@ -47,7 +49,11 @@ export function SavedFormulaActions({ formula, hasUnsavedChanges }: Props): Reac
       {isConfirming && (
         <ConfirmDialog
           title={`Delete “${formula.name}”?`}
-          message="This cannot be undone."
+          message={
+            dependents
+              ? `It is used by ${dependents}. The filters there are kept, and you can choose something else to rank by.`
+              : 'No saved ranking uses it.'
+          }
           confirmLabel="Delete"
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}

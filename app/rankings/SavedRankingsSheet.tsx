@@ -1,21 +1,20 @@
 import { useState, type ReactNode } from 'react';
 
-import { useFormAction } from '@/hooks/useAsyncAction';
-import { useSavedRankings, type DescribedRanking } from '@/hooks/useSavedRankings';
-import { ActionButton } from '@/lib/components/ui/ActionButton';
+import { useViewDescriber } from '@/hooks/useViewDescriber';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
-import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
-import { ErrorText } from '@/lib/components/ui/ErrorText';
-import { IconButton } from '@/lib/components/ui/IconButton';
-import { ListRow } from '@/lib/components/ui/ListRow';
-import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
-import { TextField } from '@/lib/components/ui/TextField';
-import { createCopyName, nameSchema, truncateName } from '@/lib/nutrition/scores/formula';
+import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { truncateName } from '@/lib/nutrition/recordName';
 import { applyRankingParams } from '@/lib/state/rankingStore';
 import { saveCurrentRanking } from '@/lib/state/savedRankingActions';
-import { showToast, WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
-import { commitChanges } from '@/lib/state/userDataStore';
+import { showToast } from '@/lib/state/toastStore';
+import { useUserDataStore } from '@/lib/state/userDataStore';
+import { NameAllocator } from '@/lib/user/records/NameAllocator';
+import type { SavedRanking } from '@/lib/user/records/savedRankingKind';
+
+import { RankingNameForm } from './saved/RankingNameForm';
+import { SavedRankingEditor } from './saved/SavedRankingEditor';
+import { SavedRankingRow } from './saved/SavedRankingRow';
 
 interface Props {
   defaultName: string;
@@ -23,81 +22,62 @@ interface Props {
 }
 
 export function SavedRankingsSheet({ defaultName, onClose }: Props): ReactNode {
-  const savedRankings = useSavedRankings();
-  const { runAction, error } = useFormAction(WRITE_FAILURE_MESSAGE);
-  const [nameText, setNameText] = useState('');
-  const [rankingToDelete, setRankingToDelete] = useState<DescribedRanking | null>(null);
-  const usedNames = savedRankings.map((saved) => saved.name);
-  const unusedName = usedNames.includes(defaultName)
-    ? createCopyName(defaultName, usedNames)
-    : truncateName(defaultName);
-  const name = nameSchema
-    .refine((text) => !usedNames.includes(text), 'Another saved ranking has this name.')
-    .safeParse(nameText.trim() || unusedName);
+  const rankings = useUserDataStore((data) => data.savedRankings);
+  const describeParams = useViewDescriber();
+  const [editedId, setEditedId] = useState<string | null>(null);
+  // The sheet keeps its height while it is open.
+  const [hasList] = useState(rankings.length > 0);
+  const editedRanking = rankings.find((ranking) => ranking.id === editedId);
+  const usedNames = rankings.map((ranking) => ranking.name);
 
-  async function saveRanking(): Promise<void> {
-    if (!name.success) return;
-    await saveCurrentRanking(name.data);
+  async function saveRanking(name: string): Promise<void> {
+    await saveCurrentRanking(name);
     onClose();
-    showToast(`Saved “${name.data}”.`);
+    showToast(`Saved “${name}”.`);
   }
 
-  function deleteRanking({ id }: DescribedRanking): void {
-    setRankingToDelete(null);
-    runAction(() => commitChanges([{ type: 'deleteSavedRanking', id }]));
+  function openRanking({ params }: SavedRanking): void {
+    applyRankingParams(params);
+    onClose();
   }
 
-  const renderRanking = (saved: DescribedRanking): ReactNode => (
-    <ListRow
-      key={saved.id}
-      title={saved.name}
-      detail={saved.description}
-      onPress={
-        saved.isAvailable
-          ? () => {
-              applyRankingParams(saved.params);
-              onClose();
-            }
-          : undefined
-      }
-      control={
-        <IconButton
-          icon="trash-outline"
-          tone="muted"
-          label={`Delete ${saved.name}`}
-          onPress={() => setRankingToDelete(saved)}
-        />
-      }
+  const renderRanking = (ranking: SavedRanking): ReactNode => (
+    <SavedRankingRow
+      name={ranking.name}
+      view={describeParams(ranking.params)}
+      onOpen={() => openRanking(ranking)}
+      onEdit={() => setEditedId(ranking.id)}
     />
   );
 
-  return (
-    <BottomSheet title="Saved rankings" onClose={onClose}>
-      {savedRankings.length > 0 && <RowGroup>{savedRankings.map(renderRanking)}</RowGroup>}
+  const header = (
+    <>
       <Section title="Save this ranking" footnote="Its basis, order and filters are saved with it.">
-        <TextField
-          label="Name"
-          placeholder={unusedName}
-          value={nameText}
-          error={name.error?.issues[0].message}
-          onChangeText={setNameText}
-          onSubmitEditing={() => runAction(saveRanking)}
-        />
-        <ErrorText message={error} />
-        <ActionButton
-          label="Save ranking"
-          icon="bookmark-outline"
-          onPress={() => runAction(saveRanking)}
+        <RankingNameForm
+          defaultName={new NameAllocator(usedNames).allocateName(truncateName(defaultName))}
+          usedNames={usedNames}
+          action={{ label: 'Save ranking', icon: 'bookmark-outline' }}
+          onSubmit={saveRanking}
         />
       </Section>
-      {rankingToDelete && (
-        <ConfirmDialog
-          title={`Delete “${rankingToDelete.name}”?`}
-          message="This cannot be undone."
-          confirmLabel="Delete"
-          onConfirm={() => deleteRanking(rankingToDelete)}
-          onCancel={() => setRankingToDelete(null)}
+      {hasList && rankings.length > 0 && <Section title="Your rankings" />}
+    </>
+  );
+
+  return (
+    <BottomSheet title="Saved rankings" hasOwnList={hasList} onClose={onClose}>
+      {hasList ? (
+        <VirtualList
+          header={header}
+          items={rankings}
+          renderItem={renderRanking}
+          keyExtractor={(ranking) => ranking.id}
         />
+      ) : (
+        header
+      )}
+      {editedRanking && (
+        <SavedRankingEditor ranking={editedRanking} onClose={() => setEditedId(null)} />
       )}
     </BottomSheet>
   );

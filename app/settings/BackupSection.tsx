@@ -1,28 +1,24 @@
 import type { ReactNode } from 'react';
 
 import { useBackup } from '@/hooks/useBackup';
-import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { usePickedBackup } from '@/hooks/usePickedBackup';
 import { ListRow } from '@/lib/components/ui/ListRow';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { CAN_SAVE_TO_DIRECTORY } from '@/lib/export/saveToDirectory';
-import { selectUser, useServicesStore } from '@/lib/state/services';
 
+import { StorageNotices } from './StorageNotices';
 import { RestoreSheet } from '../sheets/RestoreSheet';
 
-const FALLBACK_NOTE =
-  'Your earlier data cannot be opened and is kept untouched. New work is saved beside it, and joins it once it opens again.';
-
 export function BackupSection(): ReactNode {
-  const { isFallback } = useServicesStore(selectUser);
-  const { shareBackup, saveBackupToDirectory, pickBackup, pickedBackup, clearPickedBackup } =
-    useBackup();
+  const { shareBackup, saveBackupToDirectory } = useBackup();
+  const { pickBackup, pickedBackup, clearPickedBackup } = usePickedBackup('backup');
   return (
     <Section
       title="Your data"
       footnote="Removing the app also removes its data, so keep a backup elsewhere."
     >
-      <ErrorText message={isFallback ? FALLBACK_NOTE : null} />
+      <StorageNotices />
       <RowGroup>
         <ListRow
           testID="backup"
@@ -46,7 +42,9 @@ export function BackupSection(): ReactNode {
           onPress={pickBackup}
         />
       </RowGroup>
-      {pickedBackup && <RestoreSheet backup={pickedBackup} onClose={clearPickedBackup} />}
+      {pickedBackup && (
+        <RestoreSheet backup={pickedBackup} subject="backup" onClose={clearPickedBackup} />
+      )}
     </Section>
   );
 }

@@ -8,26 +8,10 @@ import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { BASES, getBasisLabel } from '@/lib/nutrition/basis';
 import { COUNTRIES } from '@/lib/nutrition/table';
-import { ENERGY_UNITS } from '@/lib/nutrition/units';
 import { setThemeChoice, usePreferencesStore } from '@/lib/state/preferencesStore';
 import { setDefaultBasis } from '@/lib/state/settingsActions';
 import { saveSetting } from '@/lib/state/userDataStore';
-
-const THEME_SEGMENTS = [
-  { value: 'system', text: 'System' },
-  { value: 'dark', text: 'Dark' },
-  { value: 'light', text: 'Light' },
-] as const;
-
-const CSV_SEGMENTS = [
-  { value: 'comma', text: 'Commas, 9.1' },
-  { value: 'semicolon', text: 'Semicolons, 9,1' },
-] as const;
-
-const COUNTRY_SEGMENTS = [
-  { value: 'US', text: 'United States' },
-  { value: 'KR', text: 'Korea' },
-] as const;
+import { SETTINGS } from '@/lib/user/settings';
 
 export function PreferencesSection(): ReactNode {
   const themeChoice = usePreferencesStore((state) => state.themeChoice);
@@ -37,43 +21,43 @@ export function PreferencesSection(): ReactNode {
   const { tables } = useCatalog();
   const { country } = useHomeTables();
   const hasAllCountries = COUNTRIES.every((code) => tables.some((table) => table.country === code));
+  const basisOptions = BASES.map((value) => ({ value, text: getBasisLabel(value, energyUnit) }));
   return (
     <Section title="Preferences">
       <RowGroup>
         <ChoiceField
-          label="Theme"
-          segments={THEME_SEGMENTS}
+          isInline
+          icon="contrast-outline"
+          setting={SETTINGS.theme}
           value={themeChoice}
           onChange={setThemeChoice}
         />
+        <ChoiceField
+          isInline
+          icon="flash-outline"
+          setting={SETTINGS.energyUnit}
+          value={energyUnit}
+          onChange={(unit) => saveSetting('energyUnit', unit)}
+        />
+        <ChoiceField
+          icon="scale-outline"
+          setting={{ ...SETTINGS.defaultBasis, options: basisOptions }}
+          value={defaultBasis}
+          onChange={setDefaultBasis}
+        />
         {hasAllCountries && (
           <ChoiceField
-            label="Home tables"
-            hint="Everyday foods come from this country’s tables."
-            segments={COUNTRY_SEGMENTS}
+            icon="home-outline"
+            setting={SETTINGS.homeCountry}
+            hint="Where your everyday foods come from"
             value={country}
             onChange={(code) => saveSetting('homeCountry', code)}
           />
         )}
         <ChoiceField
-          label="Default basis"
-          segments={BASES.map((basis) => ({
-            value: basis,
-            text: getBasisLabel(basis, energyUnit),
-          }))}
-          value={defaultBasis}
-          onChange={setDefaultBasis}
-        />
-        <ChoiceField
-          label="Energy unit"
-          segments={ENERGY_UNITS.map((unit) => ({ value: unit, text: unit }))}
-          value={energyUnit}
-          onChange={(unit) => saveSetting('energyUnit', unit)}
-        />
-        <ChoiceField
-          label="CSV format"
-          hint="Most European spreadsheets expect semicolons and decimal commas."
-          segments={CSV_SEGMENTS}
+          icon="grid-outline"
+          setting={SETTINGS.csvFormat}
+          hint="Most European spreadsheets expect semicolons"
           value={csvFormat}
           onChange={(format) => saveSetting('csvFormat', format)}
         />

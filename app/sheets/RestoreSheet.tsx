@@ -1,82 +1,108 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import { useFormAction } from '@/hooks/useAsyncAction';
-import type { PickedBackup } from '@/hooks/useBackup';
-import { useCatalog } from '@/hooks/useCatalog';
+import type { PickedBackup } from '@/hooks/usePickedBackup';
+import { useRestore } from '@/hooks/useRestore';
+import { ProgressLine } from '@/lib/components/restore/ProgressLine';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
-import { ListRow } from '@/lib/components/ui/ListRow';
-import { RowGroup } from '@/lib/components/ui/RowGroup';
-import { Section } from '@/lib/components/ui/Section';
 import { StatusMessage, type StatusMessageProps } from '@/lib/components/ui/StatusMessage';
-import { restoreBackup } from '@/lib/state/settingsActions';
-import { showToast, WRITE_FAILURE_MESSAGE } from '@/lib/state/toastStore';
-import { useUserDataStore } from '@/lib/state/userDataStore';
-import { planRestore } from '@/lib/user/planRestore';
-import { summarizeRestore } from '@/lib/user/summarizeRestore';
+import { showToast } from '@/lib/state/toastStore';
+import type { FileSubject } from '@/lib/user/backup/describeFileFault';
+import { EMPTY_USER_DATA } from '@/lib/user/userData';
 
-const TITLE = 'Restore from a file';
+import { isLongReview, RestoreReview } from './RestoreReview';
+
+const TEXTS = {
+  backup: {
+    title: 'Restore from a file',
+    action: 'Restore',
+    progress: 'Restoring',
+    done: 'Restored.',
+    refusal: 'This file cannot be restored',
+    unchanged: 'You already have everything in this file.',
+  },
+  formula: {
+    title: 'Import a formula',
+    action: 'Import',
+    progress: 'Importing',
+    done: 'Imported.',
+    refusal: 'This file cannot be imported',
+    unchanged: 'You already have every formula in this file.',
+  },
+} satisfies Record<FileSubject, object>;
 
 interface Props {
   backup: PickedBackup;
+  /** For `formula`, the file's other records are ignored. */
+  subject: FileSubject;
   onClose: () => void;
 }
 
-export function RestoreSheet({ backup, onClose }: Props): ReactNode {
-  const { findFood } = useCatalog();
-  const currentData = useUserDataStore();
-  const { runAction, error } = useFormAction(WRITE_FAILURE_MESSAGE);
+export function RestoreSheet({ backup, subject, onClose }: Props): ReactNode {
+  const texts = TEXTS[subject];
+  const incoming = useMemo(() => {
+    if (backup.status !== 'valid') return EMPTY_USER_DATA;
+    const { formulas } = backup.data;
+    return subject === 'formula' ? { ...EMPTY_USER_DATA, formulas } : backup.data;
+  }, [backup, subject]);
+  const restore = useRestore(incoming, finishRestore);
+  const { additions, conflicts } = restore.summary;
+  const isAllSkipped =
+    additions.length === 0 && conflicts.every(({ resolution }) => resolution === 'skip');
 
-  const renderMessage = (message: StatusMessageProps): ReactNode => (
-    <BottomSheet title={TITLE} onClose={onClose}>
-      <StatusMessage actions={[{ label: 'OK', onPress: onClose }]} {...message} />
-    </BottomSheet>
-  );
-
-  if ('errorMessage' in backup) {
-    const message = `${backup.errorMessage} Your data has not changed.`;
-    return renderMessage({
-      icon: 'alert-circle-outline',
-      title: 'This file cannot be restored',
-      message,
-    });
-  }
-
-  const changes = planRestore(currentData, backup.data);
-  if (changes.length === 0) {
-    const message = 'You already have everything in this file, or a newer version of it.';
-    return renderMessage({ icon: 'checkmark-circle-outline', title: 'Nothing to add', message });
-  }
-
-  const confirmRestore = async (): Promise<void> => {
-    await restoreBackup(backup.data);
+  function finishRestore(): void {
     onClose();
-    showToast('Restored.');
-  };
-  const lines = summarizeRestore(currentData, changes, (id) => findFood(id)?.title ?? id);
+    showToast(isAllSkipped ? 'Nothing has changed.' : texts.done);
+  }
+
+  function getStatusMessage(): StatusMessageProps | null {
+    const actions = [{ label: 'OK', onPress: onClose }];
+    const refusal = { icon: 'alert-circle-outline', title: texts.refusal, actions } as const;
+    if (backup.status === 'reading') {
+      const message = 'Nothing changes until you confirm.';
+      return { icon: 'hourglass-outline', title: 'Reading the file…', message };
+    }
+    if (backup.status === 'refused') {
+      return { ...refusal, message: `${backup.message} Your data has not changed.` };
+    }
+    if (subject === 'formula' && incoming.formulas.length === 0) {
+      return { ...refusal, message: 'It holds no formula.' };
+    }
+    if (additions.length > 0 || conflicts.length > 0) return null;
+    const message = texts.unchanged;
+    return { icon: 'checkmark-circle-outline', title: 'Nothing to add', message, actions };
+  }
+
+  const statusMessage = getStatusMessage();
+  if (statusMessage) {
+    return (
+      <BottomSheet title={texts.title} onClose={onClose}>
+        <StatusMessage {...statusMessage} />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
-      title={TITLE}
+      title={texts.title}
       onClose={onClose}
+      hasOwnList={isLongReview(restore.summary)}
       footer={
         <>
-          <ErrorText message={error} />
+          <ErrorText message={restore.error} />
+          {restore.progress !== null && (
+            <ProgressLine label={texts.progress} fraction={restore.progress} />
+          )}
           <ActionButton
-            label="Restore"
+            label={texts.action}
             testID="confirm-restore"
-            onPress={() => runAction(confirmRestore)}
+            isBusy={restore.progress !== null}
+            onPress={restore.confirmRestore}
           />
         </>
       }
     >
-      <Section title="This will add" footnote="Everything else stays, and so does your newer work.">
-        <RowGroup>
-          {lines.map((line) => (
-            <ListRow key={line.title} {...line} />
-          ))}
-        </RowGroup>
-      </Section>
+      <RestoreReview summary={restore.summary} onResolve={restore.resolveConflicts} />
     </BottomSheet>
   );
 }

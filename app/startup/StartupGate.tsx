@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { StatusScreen } from '@/lib/components/ui/StatusScreen';
+import { FaultScreen } from '@/lib/components/welcome/FaultScreen';
 import { LoadingScreen } from '@/lib/components/welcome/LoadingScreen';
 import { Welcome } from '@/lib/components/welcome/Welcome';
 import { acceptDisclaimer, usePreferencesStore } from '@/lib/state/preferencesStore';
@@ -16,7 +17,17 @@ export function StartupGate(): ReactNode {
 
   if (!isAccepted && status !== 'blocked-by-other-tab')
     return <Welcome onAccept={acceptDisclaimer} />;
-  if (status === 'opening') return <LoadingScreen />;
-  if (status === 'ready') return <AppNavigator />;
-  return <StatusScreen {...STARTUP_MESSAGES[status]} />;
+  if (status === 'opening') return <LoadingScreen label="Opening the food data" />;
+  if (status !== 'ready' && status !== 'reinstalling')
+    return <FaultScreen {...STARTUP_MESSAGES[status]} />;
+  return (
+    <>
+      <AppNavigator />
+      {status === 'reinstalling' && (
+        <View style={StyleSheet.absoluteFill}>
+          <LoadingScreen label="Reinstalling the food data" />
+        </View>
+      )}
+    </>
+  );
 }

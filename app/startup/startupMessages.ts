@@ -1,16 +1,17 @@
 import type { ActionButtonProps } from '@/lib/components/ui/ActionButton';
-import type { StatusMessageProps } from '@/lib/components/ui/StatusMessage';
+import type { FaultScreenProps } from '@/lib/components/welcome/FaultScreen';
 import { retryStartup, type StartupFault } from '@/lib/state/startupStore';
 
 const RETRY_ACTION: ActionButtonProps = { label: 'Try again', onPress: () => retryStartup() };
 
-const FALLBACK_ACTION: ActionButtonProps = {
+const CONTINUE_ACTION: ActionButtonProps = {
   label: 'Continue without it',
-  emphasis: 'outlined',
-  onPress: () => retryStartup({ canCreateFallback: true }),
+  onPress: () => retryStartup({ isLossAccepted: true }),
 };
 
-export const STARTUP_MESSAGES: Record<StartupFault | 'blocked-by-other-tab', StatusMessageProps> = {
+const RESTORE_ASSURANCE = 'If you have a backup, you can restore it in Settings.';
+
+export const STARTUP_MESSAGES: Record<StartupFault | 'blocked-by-other-tab', FaultScreenProps> = {
   'blocked-by-other-tab': {
     icon: 'browsers-outline',
     title: 'Pith is open elsewhere',
@@ -29,24 +30,49 @@ export const STARTUP_MESSAGES: Record<StartupFault | 'blocked-by-other-tab', Sta
     actions: [RETRY_ACTION],
   },
   'catalog-unreadable': {
-    icon: 'alert-circle-outline',
+    icon: 'server-outline',
     title: 'The food data cannot be opened',
-    message:
-      'It is missing or damaged, or your storage is full. Reinstalling it keeps your formulas, favourites and settings.',
+    message: 'It is missing or damaged, or your storage is full.',
+    assurances: [
+      'Pith holds a spare copy, so reinstalling takes a moment.',
+      'Your formulas, favourites and settings stay as they are.',
+    ],
     actions: [{ label: 'Reinstall data', onPress: () => retryStartup({ reinstallCatalog: true }) }],
   },
-  'user-data-unreadable': {
-    icon: 'alert-circle-outline',
+  'user-data-unwritable': {
+    icon: 'file-tray-full-outline',
+    title: 'Pith cannot write to your storage',
+    message: 'It may be full. Free some space, then try again.',
+    assurances: ['Nothing that you saved has been changed.'],
+    actions: [RETRY_ACTION],
+  },
+  'user-data-corrupt': {
+    icon: 'bandage-outline',
     title: 'Your saved data cannot be opened',
+    message: 'The file with your formulas, favourites and settings is damaged.',
+    assurances: [
+      'The damaged file is kept, untouched.',
+      'Whatever can still be read comes with you.',
+      RESTORE_ASSURANCE,
+    ],
+    actions: [CONTINUE_ACTION, { ...RETRY_ACTION, emphasis: 'outlined' }],
+  },
+  'user-data-missing': {
+    icon: 'document-outline',
+    title: 'Your saved data is missing',
     message:
-      'It may be damaged, or your storage may be full. If you continue, Pith keeps that file untouched, and you can restore a backup in Settings.',
-    actions: [RETRY_ACTION, FALLBACK_ACTION],
+      'The file with your formulas, favourites and settings has been emptied or removed since you last used Pith.',
+    assurances: [RESTORE_ASSURANCE],
+    actions: [CONTINUE_ACTION],
   },
   'user-data-newer': {
     icon: 'cloud-download-outline',
     title: 'Your saved data is from a newer version',
-    message:
-      'Update Pith to open it. If you continue, Pith keeps that file untouched and adds your new work to it after the update.',
-    actions: [FALLBACK_ACTION],
+    message: 'Update Pith to open it.',
+    assurances: [
+      'That file is kept, untouched.',
+      'What you save meanwhile is added to it after the update.',
+    ],
+    actions: [CONTINUE_ACTION],
   },
 };

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { UserData, UserFormula } from '@/lib/user/userData';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
+import type { UserData } from '@/lib/user/userData';
 
 import { openTab } from './controls';
 import { downloadFile } from './downloads';

@@ -7,7 +7,8 @@ const RELOAD_COUNT_KEY = 'pith-storage-reload-count';
 const MAX_RELOAD_COUNT = 8;
 const RELOAD_DELAY_MS = 400;
 const FILE_POOL_DIRECTORY = 'expo-sqlite';
-const FILE_POOL_SIZE = 6;
+/** Twice expo-sqlite's default, which leaves room for corrupt user databases to be kept. */
+const FILE_POOL_SIZE = 12;
 
 let tabLock: Promise<void> | undefined;
 

@@ -1,20 +1,27 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 
 import { copyCatalogAsset } from './copyCatalogAsset';
 import type { FoodRepository } from './foodRepository';
 import { getCatalogDirectory } from './getCatalogDirectory';
+import { assertIntegrity, type RunCheckStep } from './integrityCheck';
 import { readDetails } from './metadataQueries';
+import { runBackgroundCheck } from './runBackgroundCheck';
 import { createSqliteFoodRepository } from './sqliteFoodRepository';
 
 const DATABASE_NAME = 'catalog.db';
 
 export interface CatalogInstaller {
+  /** Tests whether an earlier launch installed a catalog of any version. */
+  isInstalled(): Promise<boolean>;
   /** Installs the bundled catalog if none or another version is installed. Rejects if it is corrupt. */
   open(): Promise<FoodRepository>;
   /** Replaces the installed catalog with the bundled one, and opens it. */
   reinstall(): Promise<FoodRepository>;
   /** Resolves to false if the open catalog is corrupt. */
   checkIntegrity(): Promise<boolean>;
+  /** Like `checkIntegrity`, but takes as long as it needs to delay no query. */
+  checkIntegrityInBackground(): Promise<boolean>;
 }
 
 /** Resolves to null for an empty database, which is what opening a missing file creates. */
@@ -23,20 +30,25 @@ async function readInstalledVersion(database: SQLiteDatabase): Promise<string | 
   return schemaRow === null ? null : (await readDetails(database)).version;
 }
 
-async function assertIntegrity(database: SQLiteDatabase): Promise<void> {
-  const row = await database.getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)');
-  if (row?.quick_check !== 'ok') throw new Error(`quick_check failed: ${row?.quick_check}`);
+async function openConnection(): Promise<SQLiteDatabase> {
+  const options = { useNewConnection: true };
+  const database = await openDatabaseAsync(DATABASE_NAME, options, getCatalogDirectory());
+  await database.execAsync('PRAGMA query_only = ON');
+  return database;
+}
+
+async function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
+  const [outcome] = await Promise.allSettled([promise]);
+  return outcome.status === 'fulfilled';
 }
 
 export function createCatalogInstaller(assetId: number, bundledVersion: string): CatalogInstaller {
   let connection: SQLiteDatabase | null = null;
+  // The file is never replaced while a check has it open.
+  const enqueueTask = pLimit(1);
 
   async function getConnection(): Promise<SQLiteDatabase> {
-    if (!connection) {
-      const options = { useNewConnection: true };
-      connection = await openDatabaseAsync(DATABASE_NAME, options, getCatalogDirectory());
-      await connection.execAsync('PRAGMA query_only = ON');
-    }
+    connection ??= await openConnection();
     return connection;
   }
 
@@ -61,14 +73,21 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
     return isCurrent ? createSqliteFoodRepository(database) : reinstall();
   }
 
-  async function checkIntegrity(): Promise<boolean> {
-    try {
-      await assertIntegrity(await getConnection());
-      return true;
-    } catch {
-      return false;
-    }
-  }
+  const runCheckStep: RunCheckStep = (task) =>
+    enqueueTask(async () => {
+      const database = await openConnection();
+      try {
+        return await task(database);
+      } finally {
+        await database.closeAsync();
+      }
+    });
 
-  return { open, reinstall, checkIntegrity };
+  return {
+    isInstalled: () => isFulfilled(getConnection().then(readDetails)),
+    open,
+    reinstall: () => enqueueTask(reinstall),
+    checkIntegrity: () => isFulfilled(runCheckStep(assertIntegrity)),
+    checkIntegrityInBackground: () => isFulfilled(runBackgroundCheck(runCheckStep)),
+  };
 }

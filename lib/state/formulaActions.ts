@@ -1,35 +1,47 @@
 import { randomUUID } from 'expo-crypto';
 
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
-import { createCopyName, type FormulaDraft } from '@/lib/nutrition/scores/formula';
+import { createCopyName } from '@/lib/nutrition/recordName';
+import { areTermsEqual, type FormulaDraft } from '@/lib/nutrition/scores/formula';
+import { PRESETS } from '@/lib/nutrition/scores/presets';
+import type { UserFormula } from '@/lib/user/records/formulaKind';
+import { describeDependentRankings } from '@/lib/user/records/savedRankingKind';
 
-import { updateRankingView, useRankingStore } from './rankingStore';
+import { deleteNamedRecord } from './deleteNamedRecord';
+import { selectRankingTarget, useRankingStore } from './rankingStore';
+import { showToast } from './toastStore';
 import { commitChanges, createTimestamp, useUserDataStore } from './userDataStore';
 
-/** Returns a time after `previous` even if the clock is behind, so that a merge keeps this edit. */
-function createLaterTimestamp(previous: string): string {
-  return new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
+/** Lists the names that the formula `id` may not take. */
+export function listOtherFormulaNames(id: string): string[] {
+  const formulas = [...PRESETS, ...useUserDataStore.getState().formulas];
+  return formulas.filter((formula) => formula.id !== id).map((formula) => formula.name);
 }
 
 /** Creates or replaces the formula `id`, so that a repeated call makes no second formula. */
-export function saveFormula(id: string, { name, terms }: FormulaDraft): Promise<void> {
-  const existing = useUserDataStore.getState().formulas.find((formula) => formula.id === id);
-  const updatedAt = existing ? createLaterTimestamp(existing.updatedAt) : createTimestamp();
-  const formula = { id, name, terms, createdAt: existing?.createdAt ?? updatedAt, updatedAt };
-  return commitChanges([{ type: 'putFormula', formula }]);
+export async function saveFormula(id: string, { name, terms }: FormulaDraft): Promise<void> {
+  const { formulas, savedRankings } = useUserDataStore.getState();
+  const existing = formulas.find((formula) => formula.id === id);
+  const updatedAt = createTimestamp();
+  const record = { id, name, terms, createdAt: existing?.createdAt ?? updatedAt, updatedAt };
+  await commitChanges([{ type: 'put', kind: 'formulas', record }]);
+
+  const dependents = describeDependentRankings(savedRankings, id);
+  if (dependents && !areTermsEqual(terms, existing?.terms ?? [])) {
+    showToast(`Saved. This also changed ${dependents}.`);
+  }
 }
 
 /** Resolves to the id of the copy. */
 export async function duplicateFormula({ name, terms }: FormulaDraft): Promise<string> {
-  const existingNames = useUserDataStore.getState().formulas.map((formula) => formula.name);
   const id = randomUUID();
-  await saveFormula(id, { name: createCopyName(name, existingNames), terms });
+  await saveFormula(id, { name: createCopyName(name, listOtherFormulaNames(id)), terms });
   return id;
 }
 
-export async function deleteFormula(id: string): Promise<void> {
-  await commitChanges([{ type: 'deleteFormula', id }]);
-  if (useRankingStore.getState().view.target.id === id) {
-    updateRankingView({ target: DEFAULT_VIEW.target });
+export async function deleteFormula(formula: UserFormula): Promise<void> {
+  await deleteNamedRecord('formulas', formula);
+  if (useRankingStore.getState().view.target.id === formula.id) {
+    selectRankingTarget(DEFAULT_VIEW.target);
   }
 }

@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { parseOption } from '@/lib/nutrition/linkParams';
+import { SETTINGS, type SettingValues } from '@/lib/user/settings';
 
 import { showWriteFailure } from './toastStore';
 
 const THEME_KEY = 'pith.theme';
 const DISCLAIMER_KEY = 'pith.disclaimerAcceptedAt';
-const THEME_CHOICES = ['system', 'dark', 'light'] as const;
 
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
+export type ThemeChoice = SettingValues['theme'];
 
 /** What the first frame needs, kept in AsyncStorage so that it does not wait for SQLite. */
 interface PreferencesState {
@@ -20,7 +19,7 @@ interface PreferencesState {
 
 export const usePreferencesStore = create<PreferencesState>(() => ({
   isLoaded: false,
-  themeChoice: 'system',
+  themeChoice: SETTINGS.theme.defaultValue,
   disclaimerAcceptedAt: null,
 }));
 
@@ -29,7 +28,7 @@ export async function loadPreferences(): Promise<void> {
   const [theme, disclaimerAcceptedAt] = await Promise.all(
     [THEME_KEY, DISCLAIMER_KEY].map((key) => AsyncStorage.getItem(key).catch(() => null))
   );
-  const themeChoice = parseOption(theme ?? '', THEME_CHOICES) ?? 'system';
+  const themeChoice = SETTINGS.theme.schema.safeParse(theme).data ?? SETTINGS.theme.defaultValue;
   usePreferencesStore.setState({ isLoaded: true, themeChoice, disclaimerAcceptedAt });
 }
 

@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 
-import { NewerDatabaseError } from '@/lib/user/userStore';
+import type { CatalogInstaller } from '@/lib/catalog/catalogInstaller';
+import { describeInvalidRecords } from '@/lib/user/describeInvalidRecords';
+import { UserDatabaseError, type DatabaseFault, type OpenedUserStore } from '@/lib/user/userStore';
 
 import { restoreCompareView } from './compareStore';
 import { restoreRankingView } from './rankingStore';
-import { createCatalog, useServicesStore, type ServiceProviders } from './services';
+import { createCatalog, selectUser, useServicesStore, type ServiceProviders } from './services';
 import { showToast } from './toastStore';
 import { useUserDataStore } from './userDataStore';
 
@@ -12,14 +14,20 @@ export type StartupFault =
   | 'insecure-context'
   | 'storage-unavailable'
   | 'catalog-unreadable'
-  | 'user-data-unreadable'
-  | 'user-data-newer';
+  | 'user-data-unwritable'
+  | `user-data-${DatabaseFault}`;
 
-export type StartupStatus = 'opening' | 'blocked-by-other-tab' | 'ready' | StartupFault;
+export type StartupStatus =
+  | 'opening'
+  | 'blocked-by-other-tab'
+  | 'ready'
+  /** The screens stay mounted, covered, while the catalog is replaced. */
+  | 'reinstalling'
+  | StartupFault;
 
 export interface StartupOptions {
   reinstallCatalog?: boolean;
-  canCreateFallback?: boolean;
+  isLossAccepted?: boolean;
 }
 
 interface StartupState {
@@ -33,19 +41,45 @@ function setStatus(status: StartupStatus): void {
   useStartupStore.setState({ status });
 }
 
-async function openUserData(
-  providers: ServiceProviders,
-  canCreateFallback: boolean
-): Promise<void> {
-  const user = await providers.openUserStore(canCreateFallback);
+function describeRecovery({
+  salvage,
+  invalidRecords,
+  bypassedFault,
+}: OpenedUserStore): string | null {
+  if (salvage === 'partial')
+    return 'The damaged file is kept. You can restore a backup in Settings.';
+  const invalidText = describeInvalidRecords(invalidRecords);
+  if (invalidText) return `${invalidText}. Everything else is here. See Settings.`;
+  if (salvage === 'complete')
+    return 'The file with your data was damaged. Pith recovered all of it.';
+  return bypassedFault === 'newer' ? 'Update Pith to open your earlier data.' : null;
+}
+
+async function openUserData(providers: ServiceProviders, isLossAccepted: boolean): Promise<void> {
+  const hasEarlierInstall = providers.catalogInstaller.isInstalled;
+  const user = await providers.openUserStore({ isLossAccepted, hasEarlierInstall });
   useUserDataStore.setState(user.initialData);
   useServicesStore.setState({ user });
-  if (user.isFallback) showToast('Your earlier data cannot be opened. It is kept untouched.');
+}
+
+/** Resolves to false if the catalog cannot be opened. */
+async function openCatalog(
+  providers: ServiceProviders,
+  shouldReinstall: boolean
+): Promise<boolean> {
+  const installer = providers.catalogInstaller;
+  try {
+    const repository = await (shouldReinstall ? installer.reinstall() : installer.open());
+    useServicesStore.setState({ catalog: createCatalog(repository) });
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 async function openServices(
   providers: ServiceProviders,
-  { reinstallCatalog = false, canCreateFallback = false }: StartupOptions
+  { reinstallCatalog = false, isLossAccepted = false }: StartupOptions
 ): Promise<StartupStatus> {
   const access = await providers.acquireStorage(() => setStatus('blocked-by-other-tab'));
   if (access === 'insecure-context') return access;
@@ -54,20 +88,16 @@ async function openServices(
 
   // The two databases open in sequence, because parallel opens fail in the browser.
   try {
-    if (!useServicesStore.getState().user) await openUserData(providers, canCreateFallback);
+    if (!useServicesStore.getState().user) await openUserData(providers, isLossAccepted);
   } catch (error) {
-    return error instanceof NewerDatabaseError ? 'user-data-newer' : 'user-data-unreadable';
+    return error instanceof UserDatabaseError ? `user-data-${error.fault}` : 'user-data-unwritable';
   }
-  try {
-    const installer = providers.catalogInstaller;
-    const repository = await (reinstallCatalog ? installer.reinstall() : installer.open());
-    useServicesStore.setState({ catalog: createCatalog(repository) });
-  } catch {
-    return 'catalog-unreadable';
-  }
+  if (!(await openCatalog(providers, reinstallCatalog))) return 'catalog-unreadable';
 
   restoreRankingView();
   restoreCompareView();
+  const recoveryMessage = describeRecovery(selectUser(useServicesStore.getState()));
+  if (recoveryMessage) showToast(recoveryMessage);
   return 'ready';
 }
 
@@ -84,11 +114,31 @@ export async function retryStartup(options: StartupOptions = {}): Promise<void> 
   setStatus(await openServices(providers, options));
 }
 
-/** Switches to the error screen, and resolves to false, if the catalog is corrupt. */
-export async function verifyCatalog(): Promise<boolean> {
+/** Replaces the catalog of the running app with the bundled one. */
+export async function reinstallOpenCatalog(): Promise<void> {
+  const { providers, status } = useStartupStore.getState();
+  if (!providers || status !== 'ready') return;
+  setStatus('reinstalling');
+  const isOpen = await openCatalog(providers, true);
+  setStatus(isOpen ? 'ready' : 'catalog-unreadable');
+  if (isOpen) showToast('The food data is reinstalled.');
+}
+
+async function checkCatalog(
+  runCheck: (installer: CatalogInstaller) => Promise<boolean>
+): Promise<boolean> {
   const { providers, status } = useStartupStore.getState();
   if (!providers || status !== 'ready') return false;
-  const isIntact = await providers.catalogInstaller.checkIntegrity();
+  const isIntact = await runCheck(providers.catalogInstaller);
   if (!isIntact) setStatus('catalog-unreadable');
   return isIntact;
+}
+
+/** Switches to the error screen, and resolves to false, if the catalog is corrupt. */
+export function verifyCatalog(): Promise<boolean> {
+  return checkCatalog((installer) => installer.checkIntegrity());
+}
+
+export function verifyCatalogInBackground(): Promise<boolean> {
+  return checkCatalog((installer) => installer.checkIntegrityInBackground());
 }

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
+
 export interface Toast {
   id: number;
   message: string;
@@ -18,9 +20,16 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export const WRITE_FAILURE_MESSAGE =
-  'That could not be saved. Your storage may be full. What you saved before is safe.';
+export function showWriteFailure(error: unknown): void {
+  showToast(describeWriteFailure(error));
+}
 
-export function showWriteFailure(): void {
-  showToast(WRITE_FAILURE_MESSAGE);
+/** Offers to undo what `message` reports. Returns a function that withdraws the offer. */
+export function showUndoToast(message: string, undoAction: () => void | Promise<void>): () => void {
+  const onPress = (): void => void Promise.resolve(undoAction()).catch(showWriteFailure);
+  const action = { label: 'Undo', onPress };
+  showToast(message, action);
+  return () => {
+    if (useToastStore.getState().toast?.action === action) dismissToast();
+  };
 }

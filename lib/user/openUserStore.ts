@@ -1,70 +1,89 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import { applyChanges } from './applyChanges';
-import { readSchemaVersion } from './migrations';
-import { planRestore } from './planRestore';
-import { createSqliteUserStore } from './sqliteUserStore';
-import type { UserData } from './userData';
-import type { OpenedUserStore } from './userStore';
+import { listDatabaseFiles, salvageFiles, type DatabaseFile } from './database/databaseFiles';
+import { mergeFallback } from './database/mergeFallback';
+import { readRecords, type RecordRow } from './database/recordRows';
+import { createSqliteUserStore } from './database/sqliteUserStore';
+import { diffUserData } from './diffRecords';
+import { repairUserData } from './userData';
+import {
+  UserDatabaseError,
+  type OpenedUserStore,
+  type OpenOptions,
+  type OpenUserStore,
+} from './userStore';
 
-const PRIMARY_NAME = 'user.db';
-/** Used while the primary database cannot be opened, so that the primary is never written to. */
-const FALLBACK_NAME = 'user-fallback.db';
+/** Names the file in use. A truncated database cannot itself show that it ever held data. */
+const LAST_FILE_KEY = 'pith.userDatabase';
 
-/** Rejects, with the database closed, unless all its data can be read. */
-async function openReadableStore(databaseName: string): Promise<OpenedUserStore> {
-  const database = await openDatabaseAsync(databaseName);
+/** Returns the fault of the last unusable file. */
+function findFault(files: readonly DatabaseFile[]): OpenedUserStore['bypassedFault'] {
+  const conditions = files.map((file) => file.condition).reverse();
+  return conditions.find((condition) => condition === 'corrupt' || condition === 'newer') ?? null;
+}
+
+/** Opens `files[index]`, with the files before it as the ones that it stands in for. */
+async function openFile(
+  files: readonly DatabaseFile[],
+  index: number,
+  initialRows?: readonly RecordRow[]
+): Promise<OpenedUserStore> {
+  const { name } = files[index];
+  const database = await openDatabaseAsync(name);
   try {
-    const store = await createSqliteUserStore(database);
-    return { store, initialData: await store.load(), isFallback: databaseName === FALLBACK_NAME };
+    const store = await createSqliteUserStore(database, initialRows);
+    const { data, invalidRecords } = await readRecords(database);
+    const initialData = repairUserData(data);
+    const repairs = diffUserData(data, initialData);
+    if (repairs.length > 0) await store.apply(repairs);
+    // The store works without this key, and the next launch writes it again.
+    AsyncStorage.setItem(LAST_FILE_KEY, name).catch(() => {});
+    const bypassedFault = findFault(files.slice(0, index));
+    return { store, initialData, invalidRecords, bypassedFault, salvage: null };
   } catch (error) {
     await database.closeAsync();
     throw error;
   }
 }
 
-async function queryFallback<T>(runQuery: (database: SQLiteDatabase) => Promise<T>): Promise<T> {
-  const database = await openDatabaseAsync(FALLBACK_NAME);
-  try {
-    return await runQuery(database);
-  } finally {
-    await database.closeAsync();
-  }
+async function isLastFileEmpty(
+  files: readonly DatabaseFile[],
+  { hasEarlierInstall }: OpenOptions
+): Promise<boolean> {
+  const lastName = await AsyncStorage.getItem(LAST_FILE_KEY).catch(() => null);
+  // Version 1.0 did not write the key.
+  if (lastName === null) return files[0].condition === 'empty' && hasEarlierInstall();
+  return files.every((file) => file.name !== lastName || file.condition === 'empty');
 }
 
-async function hasFallback(): Promise<boolean> {
-  return (await queryFallback(readSchemaVersion)) > 0;
+/** Creates a database in the first empty file, from what can be read of the corrupt ones. */
+async function createFile(
+  files: readonly DatabaseFile[],
+  options: OpenOptions
+): Promise<OpenedUserStore> {
+  const isMissing = await isLastFileEmpty(files, options);
+  const fault = isMissing ? 'missing' : findFault(files);
+  const salvage = await salvageFiles(files.filter((file) => file.condition === 'corrupt'));
+  const isLossless = fault === 'corrupt' && salvage?.isComplete;
+  if (fault && !isLossless && !options.isLossAccepted) throw new UserDatabaseError(fault);
+
+  const index = files.findIndex((file) => file.condition === 'empty');
+  const opened = await openFile(files, index, salvage?.rows);
+  return { ...opened, salvage: salvage && (isLossless ? 'complete' : 'partial') };
 }
 
-/** Resolves to the primary's data after the merge. The next launch repeats a step that fails. */
-async function mergeFallbackInto({ store, initialData }: OpenedUserStore): Promise<UserData> {
-  let data = initialData;
-  try {
-    if (!(await hasFallback())) return data;
-    const fallbackData = await queryFallback(async (database) =>
-      (await createSqliteUserStore(database)).load()
-    );
-    const changes = planRestore(data, fallbackData);
-    await store.apply(changes);
-    data = applyChanges(data, changes);
-    await deleteDatabaseAsync(FALLBACK_NAME);
-  } catch {
-    // The fallback database is kept, and the primary is usable without it.
-  }
-  return data;
-}
+/** Opens the first intact file, and moves the work of any intact fallback after it back into it. */
+export const openUserStore: OpenUserStore = async (options) => {
+  const files = await listDatabaseFiles();
+  const [file, ...fallbacks] = files.filter(({ condition }) => condition === 'intact');
+  if (!file) return createFile(files, options);
 
-/**
- * Opens the user database. If that fails, opens the fallback database when it already exists or
- * `canCreateFallback` is true, and otherwise rejects.
- */
-export async function openUserStore(canCreateFallback: boolean): Promise<OpenedUserStore> {
-  let primary: OpenedUserStore;
-  try {
-    primary = await openReadableStore(PRIMARY_NAME);
-  } catch (error) {
-    if (!canCreateFallback && !(await hasFallback())) throw error;
-    return openReadableStore(FALLBACK_NAME);
+  const opened = await openFile(files, files.indexOf(file));
+  if (fallbacks.length === 0) return opened;
+  for (const { name } of fallbacks) {
+    // The store is usable without the merge, and the next launch repeats it.
+    await mergeFallback(opened.store, name).catch(() => {});
   }
-  return { ...primary, initialData: await mergeFallbackInto(primary) };
-}
+  return { ...opened, initialData: await opened.store.load() };
+};

@@ -1,87 +1,63 @@
-import { z } from 'zod';
+import { favouriteKind } from './records/favouriteKind';
+import { formulaKind } from './records/formulaKind';
+import { recentViewKind } from './records/recentViewKind';
+import type { RecordKind } from './records/recordKind';
+import { savedRankingKind } from './records/savedRankingKind';
+import { settingKind } from './records/settingKind';
+import { SETTINGS, type SettingKey, type SettingValues } from './settings';
 
-import { BASES } from '@/lib/nutrition/basis';
-import { formulaDraftSchema, nameSchema } from '@/lib/nutrition/scores/formula';
-import { COUNTRIES } from '@/lib/nutrition/table';
-import { ENERGY_UNITS } from '@/lib/nutrition/units';
+/**
+ * Storage, backup and restore follow from this table. A name is stored, so it never changes, and a
+ * kind comes after the kinds that it refers to.
+ */
+const KINDS = {
+  formulas: formulaKind,
+  savedRankings: savedRankingKind,
+  favourites: favouriteKind,
+  recentViews: recentViewKind,
+  settings: settingKind,
+};
 
-export const MAX_RECENT_VIEW_COUNT = 20;
+export type KindName = keyof typeof KINDS;
 
-/** Normalised to UTC with milliseconds, so that timestamps compare correctly as strings. */
-const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString())
-  // An offset can move the year outside 0000 to 9999.
-  .pipe(z.iso.datetime());
+type RecordTypes = {
+  [Name in KindName]: (typeof KINDS)[Name] extends RecordKind<infer T> ? T : never;
+};
 
-const foodIdSchema = z.string().regex(/^[a-z0-9]+-[\w-]+$/, 'Not a food id.');
-const linkParamsSchema = z.record(z.string(), z.string());
-
-const userFormulaSchema = formulaDraftSchema.extend({
-  id: z.guid(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
-
-const savedRankingSchema = z.object({
-  id: z.guid(),
-  name: nameSchema,
-  params: linkParamsSchema,
-  createdAt: timestampSchema,
-});
-
-const favouriteSchema = z.object({ foodId: foodIdSchema, addedAt: timestampSchema });
-const recentViewSchema = z.object({ foodId: foodIdSchema, viewedAt: timestampSchema });
-
-const timestampedSchema = z.object({ updatedAt: timestampSchema });
-const settingSchema = z.discriminatedUnion('key', [
-  timestampedSchema.extend({ key: z.literal('defaultBasis'), value: z.enum(BASES) }),
-  timestampedSchema.extend({ key: z.literal('energyUnit'), value: z.enum(ENERGY_UNITS) }),
-  timestampedSchema.extend({ key: z.literal('csvFormat'), value: z.enum(['comma', 'semicolon']) }),
-  timestampedSchema.extend({ key: z.literal('homeCountry'), value: z.enum(COUNTRIES).nullable() }),
-  timestampedSchema.extend({ key: z.literal('rankingView'), value: linkParamsSchema }),
-  timestampedSchema.extend({ key: z.literal('compareView'), value: linkParamsSchema }),
-]);
-
-export const userDataSchema = z.object({
-  formulas: z.array(userFormulaSchema),
-  savedRankings: z.array(savedRankingSchema),
-  favourites: z.array(favouriteSchema),
-  recentViews: z.array(recentViewSchema),
-  /** Only the settings that the user has changed. */
-  settings: z.array(settingSchema),
-});
+export type UserRecord<Name extends KindName> = RecordTypes[Name];
 
 /** The whole content of the user database. */
-export type UserData = z.infer<typeof userDataSchema>;
-export type UserFormula = z.infer<typeof userFormulaSchema>;
-export type SavedRanking = z.infer<typeof savedRankingSchema>;
-export type Favourite = z.infer<typeof favouriteSchema>;
-export type RecentView = z.infer<typeof recentViewSchema>;
-export type Setting = z.infer<typeof settingSchema>;
-export type SettingValues = { [Entry in Setting as Entry['key']]: Entry['value'] };
+export type UserData = { [Name in KindName]: UserRecord<Name>[] };
 
-export const EMPTY_USER_DATA: UserData = {
-  formulas: [],
-  savedRankings: [],
-  favourites: [],
-  recentViews: [],
-  settings: [],
-};
+export const RECORD_KINDS: { [Name in KindName]: RecordKind<UserRecord<Name>> } = KINDS;
 
-const DEFAULT_SETTINGS: SettingValues = {
-  defaultBasis: 'eaten',
-  energyUnit: 'kcal',
-  csvFormat: 'comma',
-  homeCountry: null,
-  rankingView: {},
-  compareView: {},
-};
+export const KIND_NAMES = Object.keys(KINDS) as KindName[];
 
-export function getSetting<Key extends Setting['key']>(
-  data: UserData,
-  key: Key
-): SettingValues[Key] {
+export function buildUserData(
+  listRecords: <Name extends KindName>(kind: Name) => UserRecord<Name>[]
+): UserData {
+  return Object.fromEntries(KIND_NAMES.map((kind) => [kind, listRecords(kind)])) as UserData;
+}
+
+export const EMPTY_USER_DATA = buildUserData(() => []);
+
+/** Returns `records` in their kind's order. */
+export function sortRecords<Name extends KindName>(
+  kind: Name,
+  records: Iterable<UserRecord<Name>>
+): UserRecord<Name>[] {
+  const { getKey, getSortKey } = RECORD_KINDS[kind];
+  return Array.from(records, (record) => ({ record, order: getSortKey(record) + getKey(record) }))
+    .sort((first, second) => (first.order < second.order ? 1 : -1))
+    .map(({ record }) => record);
+}
+
+/** Applies each kind's `repairRecords`. */
+export function repairUserData(data: UserData): UserData {
+  return buildUserData((kind) => RECORD_KINDS[kind].repairRecords?.(data[kind]) ?? data[kind]);
+}
+
+export function getSetting<Key extends SettingKey>(data: UserData, key: Key): SettingValues[Key] {
   const stored = data.settings.find((setting) => setting.key === key);
-  return stored ? (stored.value as SettingValues[Key]) : DEFAULT_SETTINGS[key];
+  return (stored ? stored.value : SETTINGS[key].defaultValue) as SettingValues[Key];
 }

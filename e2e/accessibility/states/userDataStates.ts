@@ -39,7 +39,7 @@ export const USER_DATA_STATES: Record<string, StateVisitor> = {
     await checkState('Choose a nutrient');
     await pressButton(page, 'Close');
     await pressButton(page, 'Delete');
-    await checkState('This cannot be undone');
+    await checkState('No saved ranking uses it');
   },
 
   async Settings(page, checkState) {

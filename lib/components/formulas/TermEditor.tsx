@@ -1,15 +1,14 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWeight, snapWeight, stepWeight, WEIGHT_STEP } from '@/lib/nutrition/scores/formula';
+import { formatWeight, stepWeight } from '@/lib/nutrition/scores/formula';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { useTheme } from '@/lib/theme/themeContext';
-import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 
+import { getWeightTone } from './WeightBar';
+import { WeightSlider } from './WeightSlider';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { Panel } from '../ui/Panel';
 import { playHaptic } from '../ui/playHaptic';
 import { Tag } from '../ui/Tag';
 
@@ -22,16 +21,13 @@ interface Props {
 }
 
 export function TermEditor({ name, weight, isAvailable, onChange, onRemove }: Props): ReactNode {
-  const theme = useTheme();
-  const tone = weight > 0 ? 'good' : 'bad';
-
   function changeWeight(nextWeight: number): void {
     if (nextWeight === weight) return;
     playHaptic('step');
     onChange(nextWeight);
   }
 
-  const renderStepButton = (direction: 1 | -1): ReactNode => (
+  const renderStepper = (direction: 1 | -1): ReactNode => (
     <IconButton
       isOutlined
       icon={direction > 0 ? 'add' : 'remove'}
@@ -42,44 +38,29 @@ export function TermEditor({ name, weight, isAvailable, onChange, onRemove }: Pr
   );
 
   return (
-    <Panel style={styles.card}>
+    <View style={styles.term}>
       <View style={layoutStyles.row}>
         <View style={[layoutStyles.fill, layoutStyles.spread, styles.heading]}>
           <AppText variant="name" tone="strong" style={layoutStyles.shrink}>
             {name}
           </AppText>
           {!isAvailable && <Tag text="Unavailable" tone="caution" />}
-          <AppText variant="value" tone={tone} aria-live="polite">
+          <AppText variant="value" tone={getWeightTone(weight)} aria-live="polite">
             {formatWeight(weight)}
           </AppText>
         </View>
-        <IconButton icon="trash-outline" label={`Remove ${name}`} tone="muted" onPress={onRemove} />
+        <IconButton icon="close" label={`Remove ${name}`} tone="muted" onPress={onRemove} />
       </View>
       <View style={layoutStyles.row}>
-        {renderStepButton(-1)}
-        {/* Keyboards and screen readers use the two buttons. */}
-        <View aria-hidden style={layoutStyles.fill}>
-          <Slider
-            testID="weight-slider"
-            minimumValue={-1}
-            maximumValue={1}
-            step={WEIGHT_STEP}
-            value={weight}
-            onValueChange={(value) => changeWeight(snapWeight(value, weight))}
-            minimumTrackTintColor={theme.outline}
-            maximumTrackTintColor={theme.outline}
-            thumbTintColor={theme.text[tone]}
-            style={styles.slider}
-          />
-        </View>
-        {renderStepButton(1)}
+        {renderStepper(-1)}
+        <WeightSlider weight={weight} onChange={changeWeight} />
+        {renderStepper(1)}
       </View>
-    </Panel>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.sm, paddingTop: 0 },
+  term: { padding: DENSE_PADDING, paddingTop: 2 },
   heading: { paddingLeft: spacing.xs },
-  slider: { height: TOUCH_TARGET },
 });

@@ -7,9 +7,9 @@ import { formatWeight, type FormulaTerm } from '@/lib/nutrition/scores/formula';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
 
+import { getWeightTone, WeightBar } from './WeightBar';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
-import { ValueBar } from '../ui/ValueBar';
 
 interface Props {
   terms: readonly FormulaTerm[];
@@ -26,15 +26,15 @@ export function TermList({ terms, nutrients }: Props): ReactNode {
             <AppText variant="name" tone="strong" style={layoutStyles.shrink}>
               {getNutrientName(nutrients, nutrientId)}
             </AppText>
-            <AppText variant="value" tone={weight > 0 ? 'good' : 'bad'}>
+            <AppText variant="value" tone={getWeightTone(weight)}>
               {formatWeight(weight)}
             </AppText>
           </View>
-          <ValueBar isDiverging fraction={weight} />
+          <WeightBar weight={weight} />
         </View>
       ))}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ term: { gap: spacing.xs } });
+const styles = StyleSheet.create({ term: { gap: spacing.sm } });

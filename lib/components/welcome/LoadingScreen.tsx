@@ -7,12 +7,12 @@ import { spacing } from '@/lib/theme/tokens';
 import { BrandMark } from '../ui/BrandMark';
 import { ScreenFrame } from '../ui/ScreenFrame';
 
-export function LoadingScreen(): ReactNode {
+export function LoadingScreen({ label }: { label: string }): ReactNode {
   return (
     <ScreenFrame hasBottomInset>
       <View style={styles.content}>
         <BrandMark />
-        <ActivityIndicator aria-label="Opening the food data" color={useTheme().accentFill} />
+        <ActivityIndicator aria-label={label} color={useTheme().accentFill} />
       </View>
     </ScreenFrame>
   );

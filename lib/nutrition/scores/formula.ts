@@ -1,34 +1,21 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 40;
-export const WEIGHT_STEP = 0.1;
+import { storedNameSchema } from '../recordName';
 
-/** The name of a formula or a saved ranking. Its length is counted in code points. */
-export const nameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Give it a name.')
-  .refine(
-    (name) => [...name].length <= MAX_NAME_LENGTH,
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`
-  )
-  .refine(
-    (name) => !/[\0\uD800-\uDFFF]/u.test(name),
-    'Remove the invisible character from the name.'
-  );
+export const WEIGHT_STEP = 0.1;
 
 const termSchema = z.object({
   nutrientId: z.string().min(1),
   weight: z
     .number()
-    .min(-1)
-    .max(1)
+    .min(-1, 'A weight is at least −1.')
+    .max(1, 'A weight is at most +1.')
     .refine((weight) => weight === roundWeight(weight), 'A weight moves in steps of 0.1.')
     .refine((weight) => weight !== 0, 'A weight cannot be 0.'),
 });
 
 export const formulaDraftSchema = z.object({
-  name: nameSchema,
+  name: storedNameSchema,
   terms: z
     .array(termSchema)
     .min(1, 'Add at least one nutrient.')
@@ -43,6 +30,13 @@ export type FormulaDraft = z.infer<typeof formulaDraftSchema>;
 
 export interface Formula extends FormulaDraft {
   id: string;
+}
+
+export function areTermsEqual(
+  first: readonly FormulaTerm[],
+  second: readonly FormulaTerm[]
+): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 function roundWeight(weight: number): number {
@@ -61,18 +55,4 @@ export function stepWeight(weight: number, direction: 1 | -1): number {
 
 export function formatWeight(weight: number): string {
   return (weight < 0 ? '−' : '+') + Math.abs(weight).toFixed(1);
-}
-
-export function truncateName(name: string, maxLength = MAX_NAME_LENGTH): string {
-  return [...name].slice(0, maxLength).join('').trimEnd();
-}
-
-/** Returns "<name> copy" or "<name> copy <n>": unused, and within the length limit. */
-export function createCopyName(name: string, existingNames: readonly string[]): string {
-  const baseName = name.replace(/ copy( \d+)?$/, '');
-  for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
-    const copyName = truncateName(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
-    if (!existingNames.includes(copyName)) return copyName;
-  }
 }

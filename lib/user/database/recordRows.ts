@@ -1,0 +1,69 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { splitIntoBatches } from '../splitIntoBatches';
+import {
+  buildUserData,
+  RECORD_KINDS,
+  sortRecords,
+  type KindName,
+  type UserData,
+  type UserRecord,
+} from '../userData';
+import type { PutChange, RecordAddress } from '../userStore';
+
+export interface RecordRow {
+  kind: string;
+  key: string;
+  /** The record as JSON. */
+  content: string;
+}
+
+export interface StoredRecords {
+  data: UserData;
+  invalidRecords: RecordAddress[];
+}
+
+/** Throws for a record that could not be read back. */
+export function formatRow<Name extends KindName>({ kind, record }: PutChange<Name>): RecordRow {
+  const { schema, getKey } = RECORD_KINDS[kind];
+  return { kind, key: getKey(record), content: JSON.stringify(schema.parse(record)) };
+}
+
+/** Returns null for an invalid row. */
+function parseRow<Name extends KindName>(kind: Name, row: RecordRow): UserRecord<Name> | null {
+  const { schema, getKey } = RECORD_KINDS[kind];
+  try {
+    const record = schema.parse(JSON.parse(row.content));
+    return getKey(record) === row.key ? record : null;
+  } catch {
+    return null;
+  }
+}
+
+export async function readRecords(database: SQLiteDatabase): Promise<StoredRecords> {
+  const rows = await database.getAllAsync<RecordRow>('SELECT kind, key, content FROM record');
+  const invalidRecords: RecordAddress[] = [];
+  const data = buildUserData((kind) => {
+    const records = [];
+    for (const row of rows.filter((other) => other.kind === kind)) {
+      const record = parseRow(kind, row);
+      if (record) records.push(record);
+      else invalidRecords.push({ kind, key: row.key });
+    }
+    return sortRecords(kind, records);
+  });
+  return { data, invalidRecords };
+}
+
+/** Inserts or replaces `rows`. The caller holds the transaction. */
+export async function writeRows(
+  database: SQLiteDatabase,
+  rows: readonly RecordRow[]
+): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) {
+    await database.runAsync(
+      `REPLACE INTO record VALUES ${batch.map(() => '(?, ?, ?)').join(', ')}`,
+      ...batch.flatMap(({ kind, key, content }) => [kind, key, content])
+    );
+  }
+}

@@ -121,6 +121,7 @@ describe('a ranking link', () => {
       groups: fc.subarray(['fruit', 'meat', 'other']),
       everydayOnly: fc.boolean(),
       groupVariants: fc.boolean(),
+      basicOnly: fc.boolean(),
       plantOnly: fc.boolean(),
       hideFortified: fc.boolean(),
       favouritesOnly: fc.boolean(),

@@ -32,7 +32,7 @@ function getAdvice(filter: BlockingFilter | null): Advice {
   const update = filter.removal;
   return filter.control === 'scope'
     ? {
-        message: `No everyday food is left, but All foods has ${countText}.`,
+        message: `Look beyond everyday foods to see ${countText}.`,
         actionLabel: 'Show all foods',
         update,
       }

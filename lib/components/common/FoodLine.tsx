@@ -7,12 +7,16 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
+import { abbreviateDetails } from './abbreviateDetails';
 import { describeFood, joinDetails } from './describeFood';
 import { FoodIcon } from './FoodIcon';
 import { Caption } from '../ui/Caption';
 import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
+
+/** The mean width of a character in the details' font. */
+const CAPTION_CHARACTER_WIDTH = 5.9;
 
 function createPlainSegments(text: string): TextSegment[] {
   return [{ text, isMatch: false }];
@@ -29,6 +33,8 @@ interface Props {
   showsLocalName?: boolean;
   /** The details are truncated after this many lines, except with large text. */
   maxDetailLines?: number;
+  /** Abbreviates the details to this width, for a list that has one form of each food. */
+  maxDetailsWidth?: number;
   /** Splits a name for highlighting. */
   splitText?: (text: string) => TextSegment[];
   detailsStyle?: StyleProp<ViewStyle>;
@@ -45,14 +51,22 @@ export function FoodLine({
   note,
   showsLocalName,
   maxDetailLines,
+  maxDetailsWidth,
   splitText = createPlainSegments,
   detailsStyle,
   children,
 }: Props): ReactNode {
-  const { isSingleColumn } = useLayout();
+  const { isSingleColumn, fontScale } = useLayout();
   const lineStyle = isSingleColumn ? styles.stacked : styles.line;
   const textStyle = isSingleColumn ? styles.stackedText : layoutStyles.fill;
-  const details = [note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]];
+  const details =
+    maxDetailsWidth === undefined || isSingleColumn
+      ? joinDetails([note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]])
+      : abbreviateDetails(
+          food,
+          joinDetails([showsLocalName && food.localTitle, note]),
+          maxDetailsWidth / (CAPTION_CHARACTER_WIDTH * fontScale)
+        );
   return (
     <View style={styles.container}>
       {!isSingleColumn && <FoodIcon food={food} />}
@@ -71,7 +85,7 @@ export function FoodLine({
             variant="caption"
             tone="muted"
             numberOfLines={isSingleColumn ? undefined : maxDetailLines}
-            segments={splitText(joinDetails(details))}
+            segments={splitText(details)}
             style={textStyle}
           />
           {badge ? <Tag text={badge} tone="muted" /> : null}

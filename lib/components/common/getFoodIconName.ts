@@ -1,3 +1,4 @@
+import type { Family } from '@/lib/nutrition/families';
 import type { Food, FoodGroup } from '@/lib/nutrition/food';
 
 import type { TileIconName } from './IconTile';
@@ -13,7 +14,7 @@ const GROUP_ICONS: Record<FoodGroup, TileIconName> = {
   other: 'silverware-fork-knife',
 };
 
-const FAMILY_ICONS: Partial<Record<string, TileIconName>> = {
+const FAMILY_ICONS: Partial<Record<Family, TileIconName>> = {
   'Alcoholic drinks': 'glass-wine',
   'Baby food': 'baby-face',
   'Baking ingredients': 'bowl-mix',
@@ -43,6 +44,7 @@ const FAMILY_ICONS: Partial<Record<string, TileIconName>> = {
   'Infant formula': 'baby-bottle',
   'Jams and sweet spreads': 'spoon-sugar',
   Juice: 'cup-water',
+  'Kimchi and side dishes': 'bowl-mix',
   'Leafy greens': 'leaf',
   'Milk and milk alternatives': 'cup',
   Mushrooms: 'mushroom',
@@ -61,7 +63,9 @@ const FAMILY_ICONS: Partial<Record<string, TileIconName>> = {
   'Puddings and desserts': 'cake-variant',
   'Red meat': 'food-steak',
   'Rice and grains': 'barley',
+  'Rice cakes': 'rice',
   'Root vegetables': 'carrot',
+  Salads: 'bowl-mix',
   'Sandwiches and burgers': 'hamburger',
   'Sauces and gravies': 'soy-sauce',
   'Sausages and bacon': 'sausage',
@@ -80,6 +84,36 @@ const FAMILY_ICONS: Partial<Record<string, TileIconName>> = {
   Yogurt: 'bowl',
 };
 
-export function getFoodIconName({ family, group }: Food): TileIconName {
-  return FAMILY_ICONS[family] ?? GROUP_ICONS[group];
+/** The generic foods that an icon shows better than their family's does. */
+const GENERIC_FOOD_ICONS: readonly [TileIconName, ...genericIds: string[]][] = [
+  ['baguette', 'french-bread'],
+  ['bee', 'honey'],
+  ['corn', 'sweet-corn'],
+  ['food-croissant', 'croissants'],
+  ['food-hot-dog', 'hot-dogs'],
+  ['food-turkey', 'turkey', 'turkey-breast', 'duck'],
+  ['french-fries', 'french-fries'],
+  ['fruit-cherries', 'cherries', 'sour-cherries'],
+  ['fruit-citrus', 'oranges', 'lemons', 'limes', 'grapefruit', 'clementines', 'tangerines'],
+  ['fruit-grapes', 'grapes', 'blackberries', 'blueberries', 'raspberries'],
+  ['fruit-pear', 'pears', 'asian-pears', 'avocados'],
+  ['fruit-pineapple', 'pineapple'],
+  ['fruit-watermelon', 'watermelon', 'cantaloupe', 'honeydew-melon'],
+  ['glass-mug-variant', 'beer', 'light-beer'],
+  ['grain', 'chia-seeds', 'flaxseed', 'hemp-seeds', 'sesame-seeds', 'mixed-seeds'],
+  ['jellyfish', 'octopus', 'squid'],
+  ['muffin', 'muffins'],
+  ['pig-variant', 'pork-rinds'],
+  ['pretzel', 'pretzels', 'soft-pretzels'],
+  ['rice', 'white-rice', 'brown-rice', 'wild-rice'],
+  ['seed', 'pumpkin-seeds', 'sunflower-seeds', 'almonds'],
+  ['tea', 'black-tea', 'green-tea', 'herbal-tea'],
+];
+
+const ICONS_BY_GENERIC_ID = new Map(
+  GENERIC_FOOD_ICONS.flatMap(([name, ...ids]) => ids.map((id) => [id, name] as const))
+);
+
+export function getFoodIconName({ genericId, family, group }: Food): TileIconName {
+  return ICONS_BY_GENERIC_ID.get(genericId) ?? FAMILY_ICONS[family] ?? GROUP_ICONS[group];
 }

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xs },
   // The touch targets reach into the gaps above and below the line.
   line: { minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -6 },
-  text: { paddingVertical: 10 },
+  text: { paddingVertical: 13 },
   omissions: { ...layoutStyles.spreadText, flexBasis: 150 },
   omissionText: { textAlign: 'right' },
 });

@@ -11,6 +11,11 @@ const SWITCHES = [
     label: 'One row for each food',
     detail: 'In its usual form, with the other forms a tap away',
   },
+  {
+    field: 'basicOnly',
+    label: 'No dishes or snacks',
+    detail: 'Nor sweets, sauces, oils or soft drinks',
+  },
   { field: 'plantOnly', label: 'Plant foods', detail: 'Nothing with meat, fish, dairy or egg' },
   {
     field: 'hideFortified',

@@ -12,7 +12,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { AppText } from '../ui/AppText';
 import { useTransitionMs } from '../ui/useTransitionMs';
 
-const BADGE_SIZE = 24;
+const MEDAL_SIZE = 24;
 const ZOOM_IN = { from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ scale: 1 }] } };
 
 /** Sits on the corner of a row's icon or, with large text, above its title. */
@@ -20,38 +20,40 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
   const styles = useStyles();
   const animationDuration = useTransitionMs();
   const style = [styles.badge, useLayout().isSingleColumn ? styles.inFlow : styles.onCorner];
-  const text = (
-    <AppText variant="captionStrong" tone="strong" style={medal && styles.medalText}>
-      {formatInteger(rank)}
-    </AppText>
-  );
-  if (medal === null) return <View style={style}>{text}</View>;
+  if (medal === null) {
+    return (
+      <View style={style}>
+        <AppText variant="captionStrong">{formatInteger(rank)}</AppText>
+      </View>
+    );
+  }
   return (
     <Animated.View
       testID={`medal-${medal}`}
       style={[
         style,
+        styles.medal,
         { backgroundColor: medalColors[medal], animationName: ZOOM_IN, animationDuration },
       ]}
     >
-      {text}
+      <AppText variant="captionStrong" style={styles.medalText}>
+        {rank}
+      </AppText>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
   badge: {
-    minWidth: BADGE_SIZE,
-    minHeight: BADGE_SIZE,
+    minWidth: 20,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderWidth: 2,
-    borderColor: theme.card,
     borderRadius: radius.pill,
-    backgroundColor: theme.isDark ? theme.outline : theme.raised,
+    backgroundColor: theme.card,
   },
-  onCorner: { position: 'absolute', top: 3, left: spacing.xs, zIndex: 1 },
+  medal: { minWidth: MEDAL_SIZE, minHeight: MEDAL_SIZE, borderWidth: 2, borderColor: theme.card },
+  onCorner: { position: 'absolute', top: 2, left: spacing.xs, zIndex: 1 },
   inFlow: { alignSelf: 'flex-start' },
   medalText: { color: medalColors.text },
 }));

@@ -6,7 +6,7 @@ import type { Food } from '@/lib/nutrition/food';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { createThemedStyles } from '@/lib/theme/themeContext';
-import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
+import { CONTENT_WIDTH, DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { describeRow, describeRowServing } from './describeRow';
@@ -19,6 +19,9 @@ import { LongPressTouchable } from '../ui/LongPressTouchable';
 import { Panel } from '../ui/Panel';
 import { pendingStyles } from '../ui/PendingContent';
 import { ValueBar } from '../ui/ValueBar';
+
+/** The width of the screen's and the card's padding, with the icon. */
+const TEXT_INSET = 110;
 
 export interface RankingRowActions {
   onOpen: (food: Food) => void;
@@ -44,9 +47,10 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
   const { food, formCount } = row;
   const { view, subject, context } = result;
   const isFocused = food.index === context.focusedFoodIndex;
-  const { isSingleColumn, fontScale } = useLayout();
-  const lastLineStyle = formCount > 1 &&
-    !isSingleColumn && { marginRight: FORMS_BUTTON_WIDTH * fontScale };
+  const { isSingleColumn, fontScale, width } = useLayout();
+  const formsButtonWidth = formCount > 1 && !isSingleColumn ? FORMS_BUTTON_WIDTH * fontScale : 0;
+  const detailsMargin = hasFacts(row) ? 0 : formsButtonWidth;
+  const detailsWidth = Math.min(width, CONTENT_WIDTH) - TEXT_INSET - detailsMargin;
   return (
     <Panel
       isFlush
@@ -73,9 +77,10 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
             showsLocalName={props.showsLocalName}
             // In an ungrouped list, only the details tell a food's forms apart.
             maxDetailLines={view.groupVariants ? 1 : 2}
-            detailsStyle={!hasFacts(row) && lastLineStyle}
+            maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
+            detailsStyle={{ marginRight: detailsMargin }}
           >
-            <RowFacts row={row} subject={subject} style={lastLineStyle} />
+            <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
           </FoodLine>
           <ValueBar fraction={row.barFraction} isAnimated={props.isAnimated} />
         </View>
@@ -95,5 +100,4 @@ const useStyles = createThemedStyles((theme) => ({
   card: { marginBottom: 6 },
   focused: { borderColor: theme.accentFill },
   content: { gap: spacing.sm, paddingHorizontal: DENSE_PADDING, paddingTop: 9, paddingBottom: 10 },
-  besideFormsButton: { marginRight: FORMS_BUTTON_WIDTH - DENSE_PADDING },
 }));

@@ -1,33 +1,38 @@
 import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { describeAmount } from './describeRow';
-import { joinDetails } from '../common/describeFood';
-import type { AppTextProps } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 
 export function hasFacts({ amounts, isPartial, warnings }: ValueRow): boolean {
   return amounts.length > 0 || isPartial || warnings.length > 0;
 }
 
-interface Props extends Pick<AppTextProps, 'style'> {
+interface Props extends Pick<ViewProps, 'style'> {
   row: ValueRow;
   subject: RankingSubject;
 }
 
-/** A row's further amounts and its marks, on one line. Renders nothing if it has none. */
+/** A row's further amounts and its marks. Renders nothing if it has none. */
 export function RowFacts({ row, subject, style }: Props): ReactNode {
   if (!hasFacts(row)) return null;
-  const amountsText = joinDetails(row.amounts.map((amount) => describeAmount(amount, subject)));
-  const marksText = joinDetails([row.isPartial && 'Partial data', ...row.warnings]);
+  const marks = row.isPartial ? ['Partial data', ...row.warnings] : row.warnings;
   return (
-    <Caption tone="body" style={style}>
-      {amountsText && marksText ? `${amountsText} · ` : amountsText}
-      <Caption variant="captionStrong" tone="caution">
-        {marksText}
-      </Caption>
-    </Caption>
+    <View style={[layoutStyles.wrap, style]}>
+      {row.amounts.map((amount, index) => (
+        <Caption key={index} tone="body" style={layoutStyles.shrink}>
+          {describeAmount(amount, subject)}
+        </Caption>
+      ))}
+      {marks.map((mark) => (
+        <Caption key={mark} variant="captionStrong" tone="caution" style={layoutStyles.shrink}>
+          {mark}
+        </Caption>
+      ))}
+    </View>
   );
 }

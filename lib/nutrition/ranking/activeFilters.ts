@@ -81,6 +81,7 @@ function listFieldFilters(view: RankingView, { tables }: FilterLabelContext): Ac
   const excludedWords = view.excludedWords.trim();
   const labels: [field: keyof RankingFilters, label: string | false][] = [
     ['groups', view.groups.map((group) => FOOD_GROUP_LABELS[group]).join(', ')],
+    ['basicOnly', view.basicOnly && 'No dishes or snacks'],
     ['plantOnly', view.plantOnly && 'Plant foods'],
     ['hideFortified', view.hideFortified && 'Not fortified'],
     ['favouritesOnly', view.favouritesOnly && 'Favourites'],

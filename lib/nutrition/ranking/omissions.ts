@@ -22,10 +22,15 @@ export function describeOmission({ foods, summary }: Omission): string {
   return `${formatInteger(foods.length)} ${summary}`;
 }
 
+/** Names the inputs that any of `foods` lacks, the most often missing first. */
 function listMissingNames(inputs: readonly RequiredInput[], foods: readonly Food[]): string[] {
-  const missingInputs = inputs.filter(({ amounts }) =>
-    foods.some((food) => Number.isNaN(amounts[food.index]))
-  );
+  const missingInputs = inputs
+    .map(({ name, amounts }) => ({
+      name,
+      count: foods.filter((food) => Number.isNaN(amounts[food.index])).length,
+    }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
   return [...new Set(missingInputs.map((input) => input.name))];
 }
 

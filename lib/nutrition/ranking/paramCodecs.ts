@@ -116,6 +116,7 @@ export const PARAM_CODECS: {
   order: createEnumCodec('order', { desc: 'desc', asc: 'asc' }),
   everydayOnly: createFlagCodec('everyday'),
   groupVariants: createEnumCodec('variants', { grouped: true, all: false }),
+  basicOnly: createFlagCodec('basic'),
   plantOnly: createFlagCodec('plant'),
   hideFortified: createFlagCodec('unfortified'),
   favouritesOnly: createFlagCodec('favourites'),

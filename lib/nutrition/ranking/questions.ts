@@ -1,4 +1,3 @@
-import type { Basis } from '../basis';
 import type { TargetDefaults } from './rankingTarget';
 import type { RankingTarget } from './rankingView';
 
@@ -10,8 +9,16 @@ export interface Question {
   defaults?: TargetDefaults;
 }
 
-function createNutrientQuestion(title: string, id: string, basis: Basis = 'serving'): Question {
-  const defaults = { basis, order: 'desc', isEveryday: true } as const;
+/** Per serving, a sandwich or a ready meal would outrank every food that it is made from. */
+const SHOPPING_DEFAULTS: TargetDefaults = {
+  basis: 'serving',
+  order: 'desc',
+  isEveryday: true,
+  basicOnly: true,
+};
+
+function createNutrientQuestion(title: string, id: string, overrides?: TargetDefaults): Question {
+  const defaults = { ...SHOPPING_DEFAULTS, ...overrides };
   return { title, target: { kind: 'nutrient', id }, defaults };
 }
 
@@ -21,8 +28,10 @@ export const QUESTIONS = {
     target: { kind: 'score', id: 'nrf' },
     defaults: { order: 'desc', isEveryday: true },
   },
-  'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', 'kcal'),
-  iron: createNutrientQuestion('More iron', 'iron'),
+  'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', {
+    basis: 'kcal',
+  }),
+  iron: createNutrientQuestion('More iron', 'iron', { hideFortified: true }),
   bones: createNutrientQuestion('Strong bones', 'calcium'),
   fiber: createNutrientQuestion('More fiber', 'fiber'),
   heart: { title: 'A healthy heart', target: { kind: 'formula', id: 'heart-health' } },

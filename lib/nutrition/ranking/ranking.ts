@@ -1,4 +1,5 @@
 import type { Food } from '../food';
+import { getShortName } from '../nutrientNames';
 import type { AmountColumn } from './amountColumn';
 import type { Metric } from './metric';
 import { listOmissions, type Omission } from './omissions';
@@ -18,7 +19,7 @@ export interface Ranking extends RankOrder {
   selectedCount: number;
   /** The forms that pass the filters and have a value, by `Food.variantGroup`. Empty if ungrouped. */
   formsByGroup: ReadonlyMap<number, readonly number[]>;
-  /** The amounts that each row shows: a ratio's two nutrients, then the limited ones. */
+  /** The amounts that each row shows: a ratio's two nutrients, then those that the user limited. */
   amountColumns: readonly AmountColumn[];
   omissions: readonly Omission[];
   /** A caution about the list as a whole. */
@@ -72,7 +73,7 @@ export function createRanking(
 
   const omittedFoods = omittedIndexes.map((index) => foods[index]);
   const limitInputs = limitColumns.map(({ nutrient, amounts }) => ({
-    name: nutrient.name,
+    name: getShortName(nutrient),
     amounts,
   }));
   const inputs = [...metric.requiredInputs, ...limitInputs];
@@ -83,7 +84,7 @@ export function createRanking(
     order: view.order,
     selectedCount: foodIndexes.length,
     formsByGroup,
-    amountColumns: listAmountColumns(metric, limitColumns),
+    amountColumns: listAmountColumns(metric, limitColumns.slice(0, view.limits.length)),
     omissions: listOmissions(omittedFoods, inputs, metric.exclusion),
     caution: metric.getCaution?.(rowIndexes) ?? null,
   };

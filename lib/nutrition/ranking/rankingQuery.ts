@@ -26,7 +26,7 @@ export interface RankingQuery {
   view: RankingView;
   context: RankingContext;
   subject: RankingSubject;
-  /** The view's filters, with a preset's own limits. */
+  /** The view's filters, with a preset's own limits after the user's. */
   filters: RankingFilters;
   /** The same filters, one by one. */
   activeFilters: readonly ActiveFilter[];

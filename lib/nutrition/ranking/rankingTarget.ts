@@ -19,6 +19,8 @@ export interface TargetDefaults {
   basis?: Basis;
   order?: SortOrder;
   isEveryday?: true;
+  basicOnly?: true;
+  hideFortified?: true;
 }
 
 /** Returns undefined for a target that is absent, such as a deleted formula. */

@@ -23,6 +23,8 @@ export interface WordFilters {
 export interface RankingFilters extends WordFilters {
   groups: readonly FoodGroup[];
   everydayOnly: boolean;
+  /** Leaves out the Other group: dishes, snacks, sweets and drinks. */
+  basicOnly: boolean;
   plantOnly: boolean;
   hideFortified: boolean;
   favouritesOnly: boolean;
@@ -38,6 +40,8 @@ export const OVERRIDABLE_FIELDS = [
   'everydayOnly',
   'groupVariants',
   'tableIds',
+  'basicOnly',
+  'hideFortified',
 ] as const;
 
 /** Every control of the Rankings screen except the target. */
@@ -65,6 +69,7 @@ export interface RankingView extends RankingControls {
 export const NO_FILTERS: RankingFilters = {
   groups: [],
   everydayOnly: false,
+  basicOnly: false,
   plantOnly: false,
   hideFortified: false,
   favouritesOnly: false,

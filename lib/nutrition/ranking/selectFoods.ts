@@ -30,6 +30,7 @@ function filterByAttributes(
   const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
   let foods = allFoods;
   if (filters.everydayOnly) foods = foods.filter((food) => food.isEveryday);
+  if (filters.basicOnly) foods = foods.filter((food) => food.group !== 'other');
   if (filters.plantOnly) foods = foods.filter((food) => food.isPlant);
   if (filters.hideFortified) foods = foods.filter((food) => !food.isFortified);
   if (filters.favouritesOnly) foods = foods.filter((food) => favouriteIds.has(food.id));

@@ -33,7 +33,7 @@ export const PRESETS: readonly Preset[] = [
     name: 'Lean Diet',
     summary: 'Rewards protein. Penalises fat and energy.',
     terms: createTerms({ protein: 1, fat: -0.8, energy: -0.6 }),
-    basis: 'serving',
+    basis: 'eaten',
     limits: [PROTEIN_SOURCE, MODERATE_SODIUM],
   },
   {
@@ -41,7 +41,7 @@ export const PRESETS: readonly Preset[] = [
     name: 'Blood Sugar Care',
     summary: 'Rewards fiber. Penalises sugars and carbohydrate.',
     terms: createTerms({ fiber: 1, sugars: -1, carbohydrate: -0.6 }),
-    basis: 'serving',
+    basis: 'eaten',
     limits: [FIBER_DENSE],
   },
   {

@@ -11,7 +11,7 @@ import type { ColumnSource } from '../../column';
 import type { DailyShare } from '../../dailyShare';
 import { isAtLeast } from '../../numbers';
 import type { Nutrient } from '../../nutrient';
-import { uncapitalizeName } from '../../nutrientNames';
+import { getShortName, uncapitalizeName } from '../../nutrientNames';
 import { NUTRIENT_ROLES } from '../../nutrientRoles';
 import { getDisplayUnit } from '../../quantity';
 import { loadAmountColumn } from '../amountColumn';
@@ -50,7 +50,7 @@ async function loadNutrientMetric(
   const metric: Metric = {
     values: column.values,
     valueColumn: column,
-    requiredInputs: [{ name: nutrient.name, amounts: column.amounts }],
+    requiredInputs: [{ name: getShortName(nutrient), amounts: column.amounts }],
     // An unmeasured food is counted as such on every basis.
     exclusion: basisExclusion && {
       ...basisExclusion,

@@ -42,7 +42,10 @@ async function loadRatioMetric(
   const [numerators, denominators] = columns.map((column) => column.amounts);
   const positiveAmounts = denominators.filter((amount) => amount > 0);
   const threshold = computeQuantile(positiveAmounts, MIN_DENOMINATOR_QUANTILE);
-  const thresholdText = formatQuantity(createQuantity(threshold, denominator, 'eaten', energyUnit));
+  const thresholdText = formatQuantity({
+    ...createQuantity(threshold, denominator, 'eaten', energyUnit),
+    significantDigits: DERIVED_DIGITS,
+  });
   const unit = getRatioUnit(numerator, denominator, energyUnit);
   const factor =
     getDisplayFactor(numerator, energyUnit) / getDisplayFactor(denominator, energyUnit);
@@ -53,7 +56,10 @@ async function loadRatioMetric(
   const metric: Metric = {
     values,
     inputColumns: columns,
-    requiredInputs: columns.map(({ nutrient, amounts }) => ({ name: nutrient.name, amounts })),
+    requiredInputs: columns.map(({ nutrient, amounts }) => ({
+      name: getShortName(nutrient),
+      amounts,
+    })),
     exclusion: {
       summary: `left out: under ${thresholdText} of ${uncapitalizeName(getShortName(denominator))}`,
       explanation: describeThresholdRule(denominator),

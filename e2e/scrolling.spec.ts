@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { getButton, getHeading, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, openRanking, readVisibleRows, waitForRows } from './support/rankings';
+import { swipeVertically } from './support/swipeVertically';
 
 async function scrollRanking(page: Page, distance: number): Promise<void> {
   await page.getByTestId('ranking-list').hover();
@@ -23,17 +24,12 @@ test('scrolls to the last food of the whole ranking', async ({ page }) => {
   }).toPass();
 });
 
-test('a swipe that starts on a row scrolls the ranking', async ({ page, context }) => {
+test('a swipe that starts on a row scrolls the ranking', async ({ page }) => {
   await openRanking(page);
-  const session = await context.newCDPSession(page);
 
-  for (const [index, y] of [600, 560, 480, 400, 320].entries()) {
-    const type = index === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 200, y }] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await swipeVertically(page, 600, 320);
 
-  await expect(getHeading(page, 'Rankings')).not.toBeInViewport();
+  await expect(getButton(page, /^Rank 1,/).first()).not.toBeInViewport();
   await expect(page).toHaveURL(/\/rankings/);
 });
 

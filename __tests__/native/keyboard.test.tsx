@@ -91,6 +91,7 @@ describe('a scroll', () => {
     fireEvent(screen.getByText('Amount'), 'scrollBeginDrag', {
       nativeEvent: { contentOffset: { y: 0 } },
     });
+    await advanceTime(0);
 
     expect(dismissSpy).toHaveBeenCalledTimes(1);
   });

@@ -1,11 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
+import { SearchScreen } from '@/app/search/SearchScreen';
 import { createStandInProviders } from '@/dev/createStandInProviders';
 import { createMemoryFoodRepository } from '@/dev/memoryFoodRepository';
 import { SAMPLE_TABLE } from '@/dev/sampleTable';
 
-import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
+import { launchAndAcceptDisclaimer, launchApp, pressControl } from './launchApp';
+import { openLink } from './openLink';
+import { createTapEvent } from '../native/createTapEvent';
+import { advanceTime, sendCloseRequest, sendSystemBack } from '../native/systemEvents';
+
+/** Both presses arrive before the next render. */
+async function pressTwice(control: ReturnType<typeof screen.getByText>): Promise<void> {
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
 
 describe('deep links', () => {
   it('follows the launch link after the disclaimer', async () => {
@@ -17,11 +29,108 @@ describe('deep links', () => {
   it('follows a link that arrives while the app is running', async () => {
     await launchAndAcceptDisclaimer({ url: 'pith://settings' });
     await screen.findByText('Preferences');
-    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
 
-    await act(async () => handleUrl({ url: 'pith://food/sample-999' }));
+    await openLink('pith://food/sample-999');
 
     expect(await screen.findByText('Food not found')).toBeOnTheScreen();
+  });
+
+  it('opens a linked food above the open one', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://food/sample-3?grams=200' });
+    await screen.findByLabelText('Compare with…');
+    await openLink('pith://food/sample-5');
+
+    await sendSystemBack();
+
+    expect(await screen.findByDisplayValue('200')).toBeOnTheScreen();
+  });
+
+  it('applies the same link again after the view has changed', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://search?q=kale' });
+    await userEvent.paste(await screen.findByTestId('search-input'), 'tuna');
+
+    await openLink('pith://search?q=kale');
+
+    expect(screen.getByTestId('search-input')).toHaveDisplayValue('kale');
+  });
+
+  it('does not write typed text back to the route', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://search' });
+
+    await userEvent.type(await screen.findByTestId('search-input'), 'kale');
+    await advanceTime(1000);
+
+    expect(screen.UNSAFE_getByType(SearchScreen).props.route.params).toBeUndefined();
+  });
+
+  it("closes a tab's sheet when a link opens another tab", async () => {
+    await launchAndAcceptDisclaimer();
+    await pressControl(/^Filters/);
+
+    await openLink('pith://settings');
+
+    expect(await screen.findByTestId('backup')).toBeOnTheScreen();
+  });
+
+  it('opens the privacy policy', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://privacy' });
+
+    expect(await screen.findByText(/^Pith collects no data about you\./)).toBeOnTheScreen();
+  });
+});
+
+describe("the system's Back", () => {
+  it('closes a sheet and leaves its screen open', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://food/sample-3' });
+    await pressControl('Compare with…');
+
+    await sendCloseRequest('Compare with…');
+
+    expect(screen.getByTestId('favourite')).toBeOnTheScreen();
+  });
+
+  it('asks about an unsaved formula without a native modal', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://formulas/new' });
+    const nameInput = await screen.findByLabelText('Name');
+    await userEvent.paste(nameInput, 'Test');
+
+    if (Platform.OS === 'android') await sendSystemBack();
+    else fireEvent(nameInput, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+
+    expect(await screen.findByLabelText('Keep editing')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+});
+
+describe('a double tap', () => {
+  it('on "I understand" opens no food', async () => {
+    const tapEvent = createTapEvent();
+    await launchApp();
+
+    fireEvent.press(await screen.findByLabelText('I understand'), tapEvent);
+    fireEvent.press(await screen.findByTestId('ranking-row-sample-8'), tapEvent);
+
+    await advanceTime(500);
+    expect(screen.queryByLabelText('Back')).toBeNull();
+  });
+
+  it('on a row opens one screen', async () => {
+    await launchAndAcceptDisclaimer();
+    await pressTwice(await screen.findByTestId('ranking-row-sample-8'));
+
+    await pressControl('Back');
+
+    expect(screen.getByTestId('ranked-count')).toBeOnTheScreen();
+  });
+
+  it('on Back closes one screen', async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://food/sample-3' });
+    await screen.findByTestId('favourite');
+    await openLink('pith://privacy');
+
+    await pressTwice(screen.getByLabelText('Back'));
+
+    expect(screen.getByTestId('favourite')).toBeOnTheScreen();
   });
 });
 

@@ -27,7 +27,7 @@ test('scrolls to the last food of the whole ranking', async ({ page }) => {
 test('a swipe that starts on a row scrolls the ranking', async ({ page }) => {
   await openRanking(page);
 
-  await swipeVertically(page, 600, 320);
+  await swipeVertically(page, 700, 100);
 
   await expect(getButton(page, /^Rank 1,/).first()).not.toBeInViewport();
   await expect(page).toHaveURL(/\/rankings/);

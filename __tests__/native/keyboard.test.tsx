@@ -45,7 +45,7 @@ describe('a sheet with a field and a footer', () => {
   beforeEach(async () => {
     await renderOnPhone(<AmountSheet />);
     await reportHeights(screen.getByText('Limit'), [48]);
-    fireEvent(screen.getByLabelText('Amount').parent!, 'contentSizeChange', 390, 100);
+    await reportHeights(screen.getByLabelText('Amount'), [100]);
     await reportHeights(screen.getByLabelText('Save'), [110]);
     await layOutSheet();
     fireEvent(screen.getByLabelText('Amount'), 'focus', { nativeEvent: { target: 1 } });

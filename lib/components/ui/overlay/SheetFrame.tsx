@@ -10,7 +10,9 @@ import { CONTENT_WIDTH, radius, spacing } from '@/lib/theme/tokens';
 import { IsClosingContext } from './overlayContext';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetPhaseContext } from './sheetContext';
+import { useMeasuredHeight } from './useMeasuredHeight';
 
+export const SHEET_HANDLE_HEIGHT = 12;
 export const SHEET_EXIT_MS = 300;
 const ENTER_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = { duration: SHEET_EXIT_MS, easing: Easing.inOut(Easing.quad) };
@@ -26,7 +28,10 @@ function SheetHandle(): ReactNode {
   return <View testID="sheet-handle" style={useStyles().handle} />;
 }
 
-export const SHEET_HANDLE_HEIGHT = 12;
+/** After a window resize the library ignores a move to y = 0, so a fitted sheet stops 1 short. */
+function getSnapPoint(height: number | '100%', availableHeight: number): number | '100%' {
+  return height === '100%' || availableHeight <= 1 ? height : Math.min(height, availableHeight - 1);
+}
 
 interface Props {
   /** Includes the handle. A height beyond the available space fills it. */
@@ -38,11 +43,13 @@ interface Props {
 /** A sheet's surface, backdrop, gestures and animations. */
 export function SheetFrame({ height, onClose, children }: Props): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + spacing.lg;
   const isClosing = useContext(IsClosingContext);
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const sheetIndex = useSharedValue(-1);
-  const snapPoints = useMemo(() => [height], [height]);
+  const [columnHeight, columnProps] = useMeasuredHeight();
+  const snapPoint = getSnapPoint(height, columnHeight - topInset);
+  const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
   const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const [dismissCount, setDismissCount] = useState(0);
 
@@ -63,11 +70,11 @@ export function SheetFrame({ height, onClose, children }: Props): ReactNode {
   return (
     <>
       <SheetBackdrop sheetIndex={sheetIndex} onPress={isClosing ? undefined : onClose} />
-      <View style={styles.column}>
+      <View style={styles.column} {...columnProps}>
         <GorhomBottomSheet
           ref={sheetRef}
           snapPoints={snapPoints}
-          topInset={insets.top + spacing.lg}
+          topInset={topInset}
           animatedIndex={sheetIndex}
           animationConfigs={ENTER_ANIMATION}
           enableDynamicSizing={false}

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useContext, useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { IsClosingContext } from './overlayContext';
 import { OverlayTitle } from './OverlayTitle';
 import { SheetPhaseContext } from './sheetContext';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
+import { useMeasuredHeight } from './useMeasuredHeight';
 import { FooterBar } from '../FooterBar';
 import { IconButton } from '../IconButton';
 import { revealFocusedInput } from '../keyboard/revealFocusedInput';
@@ -47,9 +48,9 @@ export function SheetLayout({
   const windowHeight = useLayout().height;
   const isClosing = useContext(IsClosingContext);
   const scrollRef = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [headerHeight, headerProps] = useMeasuredHeight();
+  const [contentHeight, contentProps] = useMeasuredHeight();
+  const [footerHeight, footerProps] = useMeasuredHeight();
   const fittedHeight = Math.ceil(SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight);
 
   return (
@@ -59,7 +60,7 @@ export function SheetLayout({
         style={[layoutStyles.fill, { maxHeight: windowHeight }]}
         {...getCoveredProps(isClosing)}
       >
-        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+        <View {...headerProps}>
           <SheetHeader title={title} onClose={onClose} />
         </View>
         {hasOwnList ? (
@@ -69,17 +70,14 @@ export function SheetLayout({
             ref={scrollRef}
             tabIndex={0}
             onLayout={() => revealFocusedInput(scrollRef.current)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-            contentContainerStyle={styles.content}
             {...SCROLL_KEYBOARD_PROPS}
           >
-            {children}
+            <View style={styles.content} {...contentProps}>
+              {children}
+            </View>
           </BottomSheetScrollView>
         )}
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={{ paddingBottom: insets.bottom }}
-        >
+        <View {...footerProps} style={{ paddingBottom: insets.bottom }}>
           {footer && <FooterBar>{footer}</FooterBar>}
         </View>
       </View>

@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useUnloadWarning } from './useUnloadWarning';
@@ -12,7 +18,14 @@ interface LeaveRequest {
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveRequest | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  const routeKey = useRoute().key;
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    // The question appears in this screen, so any screens above it close.
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === routeKey);
+    if (coveringCount > 0) navigation.dispatch(StackActions.pop(coveringCount));
+  });
   useUnloadWarning(hasUnsavedChanges);
 
   if (!blockedAction) return null;

@@ -1,5 +1,5 @@
 import { CHEDDAR, EGG, SPINACH } from './support/catalog';
-import { getButton, getDialog, getHeading, getTextbox } from './support/controls';
+import { getButton, getDialog, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, parseDisplayedNumber } from './support/rankings';
 
@@ -16,15 +16,15 @@ test('a household measure sets the portion', async ({ page }) => {
 
   await page.getByRole('radio', { name: '1 extra large (56 g)' }).click();
 
-  await expect(getTextbox(page, 'Portion in grams')).toHaveValue('56');
+  await expect(page.getByTestId('portion-input')).toHaveValue('56');
   await expect(page.getByTestId('nutrient-row-protein')).toHaveAccessibleName(
-    /12\.56 g per 100 g, .*7\.03 g in the portion, 14% of the Daily Value/
+    /12\.56 g per 100 g, .*7\.03 g in the portion, 14% of your day/
   );
 });
 
 test('typed grams set the portion', async ({ page }) => {
   await page.goto('/food/usda-11821');
-  const gramsField = getTextbox(page, 'Portion in grams');
+  const gramsField = page.getByTestId('portion-input');
 
   await gramsField.clear();
   await gramsField.pressSequentially('74,5');
@@ -34,6 +34,16 @@ test('typed grams set the portion', async ({ page }) => {
     /95\.1 mg in the portion/
   );
   await expect(page).toHaveURL(/grams=74\.5$/);
+});
+
+test('a category heading stays in view above its rows', async ({ page }) => {
+  await page.goto(`/food/${EGG.id}?nutrients=all`);
+
+  await page.getByTestId('nutrient-row-stearic-acid').scrollIntoViewIfNeeded();
+  await page.getByTestId('nutrient-row-dha').scrollIntoViewIfNeeded();
+
+  await expect(getHeading(page, 'Fatty acids')).toBeInViewport();
+  await expect(page.getByTestId('nutrient-row-saturated-fat')).not.toBeInViewport();
 });
 
 test('a value leads to the ranking by its nutrient', async ({ page }) => {

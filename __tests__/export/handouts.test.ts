@@ -6,8 +6,8 @@ import {
   type HandoutText,
 } from '@/lib/export/handouts/handout';
 import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
-import { createNutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
 
+import { loadNutrientTable } from '../support/loadNutrientTable';
 import { compareFoods, loadFormulaRanking, loadRanking } from '../support/loadViews';
 import { createTestCatalog, type TestFood } from '../support/testCatalog';
 
@@ -41,11 +41,7 @@ async function loadComparisonContent() {
 }
 
 async function loadFoodContent() {
-  const food = (await catalog.get('test-kale'))!;
-  const rows = catalog
-    .nutrients()
-    .map((nutrient) => createNutrientTableRow(food, nutrient, food.serving.grams, 'kcal'));
-  return createFoodHandoutContent(food, food.serving, rows);
+  return createFoodHandoutContent(await loadNutrientTable(catalog, 'test-kale', 100));
 }
 
 describe.each([

@@ -1,109 +1,105 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { useFoodDetail } from '@/hooks/useFoodDetail';
-import { useSetting } from '@/hooks/useSetting';
+import { useLinkedView } from '@/hooks/useLinkedView';
+import { useNutrientTable } from '@/hooks/useNutrientTable';
+import { usePortionField } from '@/hooks/usePortionField';
 import { CompositionPanel } from '@/lib/components/food/CompositionPanel';
+import { FoodActions } from '@/lib/components/food/FoodActions';
 import { FoodHeading } from '@/lib/components/food/FoodHeading';
-import { NutrientTable } from '@/lib/components/food/NutrientTable';
+import { HighlightsPanel } from '@/lib/components/food/HighlightsPanel';
 import { PortionPicker } from '@/lib/components/food/PortionPicker';
-import { StandoutList } from '@/lib/components/food/StandoutList';
-import { ActionButton } from '@/lib/components/ui/ActionButton';
-import { ButtonRow } from '@/lib/components/ui/ButtonRow';
-import { IconButton } from '@/lib/components/ui/IconButton';
-import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
+import { FooterBar } from '@/lib/components/ui/FooterBar';
+import { useKeyboardHeight } from '@/lib/components/ui/keyboard/useKeyboardHeight';
 import { createFoodHandoutContent } from '@/lib/export/handouts/foodHandout';
-import type { NutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
-import type { FoodProfile, Serving } from '@/lib/nutrition/food';
-import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
+import { formatFoodParams, parseFoodLink, type FoodView } from '@/lib/nutrition/detail/foodView';
+import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
+import type { FoodProfile } from '@/lib/nutrition/food';
 import { createCompareView } from '@/lib/state/compareStore';
-import { updateRankingView, useRankingStore } from '@/lib/state/rankingStore';
-import { showToast } from '@/lib/state/toastStore';
+import { DENSE_PADDING } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
+import { FoodTitleBar } from './FoodTitleBar';
+import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FoodPicker } from '../search/FoodPicker';
 import { HandoutSheet } from '../sheets/HandoutSheet';
 
-interface Props {
-  food: FoodProfile;
-  onChangePortion: (portion: Serving) => void;
-}
+/** The scroll offset at which the heading has left the screen. */
+const HEADING_HEIGHT = 48;
 
-export function FoodDetail({ food, onChangePortion }: Props): ReactNode {
+export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
   const { tables } = useCatalog();
-  const { openRanking, pushComparison } = useAppNavigation();
-  const energyUnit = useSetting('energyUnit');
-  const { portion, rows, standouts } = useFoodDetail(food);
-  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'handout' | null>(null);
-  const [selectedRow, setSelectedRow] = useState<NutrientTableRow | null>(null);
+  const { pushComparison } = useAppNavigation();
+  const { isSingleColumn } = useLayout();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const [view, setView] = useLinkedView(
+    (params) => parseFoodLink(food, params),
+    (currentView) => formatFoodParams(food, currentView)
+  );
+  const updateView = (changes: Partial<FoodView>): void =>
+    setView((current) => ({ ...current, ...changes }));
+  const portionField = usePortionField(food, view.portion, (portion) => updateView({ portion }));
+  const table = useNutrientTable(food, portionField.portion);
 
-  function openEverydayRanking(id: string): void {
-    const previousView = useRankingStore.getState().view;
-    openRanking({ ...DEFAULT_VIEW, target: { kind: 'nutrient', id }, everydayOnly: true });
-    showToast('Showing all everyday foods.', {
-      label: 'Previous ranking',
-      onPress: () => updateRankingView(previousView),
-    });
-  }
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'handout' | null>(null);
+  const [selectedNutrientId, setSelectedNutrientId] = useState<string | null>(null);
+  const selectedRow = findTableRow(table, selectedNutrientId);
+  const closeSheet = (): void => setSheet(null);
+
+  const actions = (
+    <FoodActions
+      onCompare={() => setSheet('compare')}
+      onFindSwaps={() => setSheet('swaps')}
+      onSharePdf={() => setSheet('handout')}
+    />
+  );
+  const overview = (
+    <View style={styles.overview}>
+      <FoodHeading food={food} tables={tables} />
+      <PortionPicker food={food} {...portionField} />
+      <CompositionPanel table={table} />
+      <HighlightsPanel table={table} onSelect={setSelectedNutrientId} />
+      {/* With large text, a footer would cover too much of the screen. */}
+      {isSingleColumn && actions}
+    </View>
+  );
 
   return (
     <>
-      <ScrollColumn>
-        <FoodHeading food={food} tables={tables} />
-        <CompositionPanel food={food} energyUnit={energyUnit} />
-        <ButtonRow>
-          <ActionButton label="Compare with…" onPress={() => setSheet('compare')} />
-          <ActionButton
-            emphasis="outlined"
-            label="Better swaps"
-            onPress={() => setSheet('swaps')}
-          />
-          <IconButton
-            isOutlined
-            icon="document-text-outline"
-            caption="PDF"
-            label="Share as PDF"
-            onPress={() => setSheet('handout')}
-          />
-        </ButtonRow>
-        {/* What follows waits for the standouts, whose height would otherwise shift it. */}
-        {standouts && (
-          <>
-            <StandoutList
-              standouts={standouts}
-              isEveryday={food.isEveryday}
-              onOpenRanking={openEverydayRanking}
-            />
-            <PortionPicker food={food} portion={portion} onChange={onChangePortion} />
-            <NutrientTable
-              food={food}
-              rows={rows}
-              portionGrams={portion.grams}
-              onSelect={setSelectedRow}
-            />
-          </>
-        )}
-      </ScrollColumn>
+      <FoodTitleBar food={food} showsFoodTitle={isScrolled} />
+      <NutrientList
+        table={table}
+        overview={overview}
+        showsAllNutrients={view.showsAllNutrients}
+        onChangeShowsAllNutrients={(showsAllNutrients) => updateView({ showsAllNutrients })}
+        onSelect={setSelectedNutrientId}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
+      />
+      {!isSingleColumn && !isKeyboardOpen && <FooterBar>{actions}</FooterBar>}
       {sheet === 'compare' && (
         <FoodPicker
           title="Compare with…"
           disabledFoodId={food.id}
           onSelect={(otherId) => pushComparison(createCompareView(food.id, otherId))}
-          onClose={() => setSheet(null)}
+          onClose={closeSheet}
         />
       )}
       {sheet === 'handout' && (
-        <HandoutSheet
-          content={createFoodHandoutContent(food, portion, rows)}
-          onClose={() => setSheet(null)}
-        />
+        <HandoutSheet content={createFoodHandoutContent(table)} onClose={closeSheet} />
       )}
-      {sheet === 'swaps' && <SwapsSheet food={food} onClose={() => setSheet(null)} />}
+      {sheet === 'swaps' && <SwapsSheet table={table} onClose={closeSheet} />}
       {selectedRow && (
-        <ValueSheet food={food} row={selectedRow} onClose={() => setSelectedRow(null)} />
+        <ValueSheet table={table} row={selectedRow} onClose={() => setSelectedNutrientId(null)} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: DENSE_PADDING, paddingBottom: DENSE_PADDING },
+});

@@ -5,88 +5,99 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useSetting } from '@/hooks/useSetting';
 import { useSwaps } from '@/hooks/useSwaps';
 import { SwapCard } from '@/lib/components/food/SwapCard';
-import { SwapShortcuts } from '@/lib/components/food/SwapShortcuts';
 import { AppText } from '@/lib/components/ui/AppText';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
+import { Caption } from '@/lib/components/ui/Caption';
 import { Section } from '@/lib/components/ui/Section';
-import { SegmentedControl } from '@/lib/components/ui/SegmentedControl';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
-import type { Swap, SwapGoal } from '@/lib/nutrition/detail/swaps';
-import type { FoodProfile } from '@/lib/nutrition/food';
-import { getNutrient } from '@/lib/nutrition/nutrientNames';
-import { formatQuantity, getFoodQuantity } from '@/lib/nutrition/quantity';
+import { findTableRow, type NutrientTable } from '@/lib/nutrition/detail/nutrientTable';
+import { suggestSwapGoal } from '@/lib/nutrition/detail/swapGoals';
+import type { Swap } from '@/lib/nutrition/detail/swaps';
+import { getNutrient, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { formatQuantity } from '@/lib/nutrition/quantity';
 import { createCompareView } from '@/lib/state/compareStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
+import { SwapGoalPicker } from './SwapGoalPicker';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { NutrientSelect } from '../sheets/NutrientSelect';
-
-const DIRECTION_SEGMENTS = [
-  { value: 'less', text: 'Less' },
-  { value: 'more', text: 'More' },
-] as const;
 
 const LIST_NOTE =
   'Each shows its largest rise in sodium, potassium, phosphorus, saturated fat or sugars. Tap one to compare.';
 
+type SwapItem = Swap | { heading: string };
+
+function listSwapItems(swaps: readonly Swap[], family: string): SwapItem[] {
+  const sections = [
+    { heading: 'Closest matches', items: swaps.filter((swap) => swap.isClose) },
+    { heading: family, items: swaps.filter((swap) => !swap.isClose) },
+  ];
+  return sections.flatMap(({ heading, items }) =>
+    items.length > 0 ? [{ heading }, ...items] : []
+  );
+}
+
 interface Props {
-  food: FoodProfile;
+  table: NutrientTable;
   onClose: () => void;
 }
 
-export function SwapsSheet({ food, onClose }: Props): ReactNode {
-  const { nutrients, getSourceLabel } = useCatalog();
+export function SwapsSheet({ table, onClose }: Props): ReactNode {
+  const { food } = table;
+  const { nutrients, getSourceLabel, hasMixedCountries } = useCatalog();
   const { pushComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
-  const [goal, setGoal] = useState<SwapGoal>({ nutrientId: 'sodium', direction: 'less' });
+  const [goal, setGoal] = useState(() => suggestSwapGoal(table));
   const swaps = useSwaps(food, goal);
   const nutrient = getNutrient(nutrients, goal.nutrientId);
-  const quantity = getFoodQuantity(food, nutrient, 'eaten', energyUnit);
+  const ownQuantity = findTableRow(table, nutrient.id)?.per100g;
+  const showsSources = hasMixedCountries([food, ...(swaps ?? []).map((swap) => swap.food)]);
 
-  const renderSwap = (swap: Swap): ReactNode => (
-    <SwapCard
-      swap={swap}
-      nutrient={nutrient}
-      sourceLabel={getSourceLabel(swap.food)}
-      energyUnit={energyUnit}
-      onPress={() => pushComparison(createCompareView(food.id, swap.food.id))}
-    />
-  );
+  function renderItem(item: SwapItem): ReactNode {
+    if ('heading' in item) return <Section title={item.heading} />;
+    return (
+      <SwapCard
+        swap={item}
+        nutrient={nutrient}
+        sourceLabel={showsSources ? getSourceLabel(item.food) : null}
+        energyUnit={energyUnit}
+        onPress={() =>
+          pushComparison({ ...createCompareView(food.id, item.food.id), basis: 'eaten' })
+        }
+      />
+    );
+  }
 
   const header = (
     <View style={layoutStyles.tightStack}>
-      <SwapShortcuts goal={goal} onSelect={setGoal} />
-      <SegmentedControl
-        label="Direction"
-        segments={DIRECTION_SEGMENTS}
-        value={goal.direction}
-        onChange={(direction) => setGoal({ ...goal, direction })}
-      />
-      <NutrientSelect
-        nutrient={nutrient}
-        onChange={(nutrientId) => setGoal({ ...goal, nutrientId })}
-      />
-      {quantity && <AppText>{`${food.title} has ${formatQuantity(quantity)} per 100 g.`}</AppText>}
-      {swaps?.length === 0 ? (
+      <SwapGoalPicker goal={goal} onChange={setGoal} />
+      {ownQuantity && (
+        <AppText>{`${food.title}: ${formatQuantity(ownQuantity)} of ${uncapitalizeName(nutrient.name)} per 100 g`}</AppText>
+      )}
+      {swaps?.length === 0 && (
         <StatusMessage
           icon="swap-horizontal-outline"
-          title={quantity ? 'No better swap' : 'Not measured'}
+          title={ownQuantity ? 'No better swap' : 'Not measured'}
           message={
-            quantity
-              ? 'No similar everyday food does at least 10% better. Try another nutrient.'
+            ownQuantity
+              ? 'No similar food does clearly better. Try another nutrient.'
               : 'This food has no value to compare with. Try another nutrient.'
           }
         />
-      ) : (
-        <Section title={food.family} footnote={LIST_NOTE} />
       )}
     </View>
   );
 
+  const items = listSwapItems(swaps ?? [], food.family);
   return (
     <BottomSheet title="Better swaps" hasOwnList onClose={onClose}>
-      <VirtualList items={swaps ?? []} renderItem={renderSwap} header={header} />
+      <VirtualList
+        items={items}
+        renderItem={renderItem}
+        getItemType={(item) => ('heading' in item ? 'heading' : 'swap')}
+        header={header}
+        footer={items.length > 0 && <Caption>{LIST_NOTE}</Caption>}
+      />
     </BottomSheet>
   );
 }

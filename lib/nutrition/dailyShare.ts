@@ -65,3 +65,7 @@ export function formatDailyShare({ percent, isLowerBound }: DailyShare): string 
 export function describeDailyShare(share: DailyShare): string {
   return `${formatDailyShare(share)} of your ${share.isCeiling ? 'daily limit' : 'day'}`;
 }
+
+export function describeTargets({ description }: DailyTargets): string {
+  return `A day is measured by ${description}.`;
+}

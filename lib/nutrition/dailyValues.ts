@@ -1,5 +1,4 @@
 import type { DailyTargets } from './dailyShare';
-import { formatInteger } from './numbers';
 
 /** FDA Daily Values for adults and children from 4 years (21 CFR 101.9), in the catalog's units. */
 const DAILY_VALUES = new Map<string, number>(
@@ -41,7 +40,7 @@ const DAILY_VALUES = new Map<string, number>(
   })
 );
 
-const CEILING_IDS = ['fat', 'saturated-fat', 'cholesterol', 'added-sugars', 'sodium'];
+const CEILING_IDS = ['saturated-fat', 'cholesterol', 'added-sugars', 'sodium'];
 
 export const DAILY_VALUE_TARGETS: DailyTargets = {
   description: 'the US Daily Values for adults',
@@ -53,19 +52,6 @@ export const DAILY_VALUE_TARGETS: DailyTargets = {
   ),
 };
 
-/** A serving is "high" in a nutrient from this percentage of its Daily Value (21 CFR 101.54). */
-export const HIGH_DAILY_VALUE_PERCENT = 20;
-
-/** Returns null for a nutrient that has no Daily Value. */
-export function getDailyValuePercent(nutrientId: string, amount: number): number | null {
-  const dailyValue = DAILY_VALUES.get(nutrientId);
-  return dailyValue === undefined ? null : (amount / dailyValue) * 100;
-}
-
-export function formatDailyValuePercent(percent: number): string {
-  return percent > 0 && percent < 1 ? '<1%' : `${formatInteger(Math.round(percent))}%`;
-}
-
 /** Typical daily intakes of two nutrients that have no Daily Value. They are never displayed. */
 const OTHER_DAILY_INTAKES = new Map([
   ['energy', 2000],
@@ -74,6 +60,6 @@ const OTHER_DAILY_INTAKES = new Map([
 
 /** Puts amounts of different nutrients on one scale, to decide which difference matters most. */
 export function getDailyIntakePercent(nutrientId: string, amount: number): number | null {
-  const intake = OTHER_DAILY_INTAKES.get(nutrientId);
-  return intake === undefined ? getDailyValuePercent(nutrientId, amount) : (amount / intake) * 100;
+  const intake = OTHER_DAILY_INTAKES.get(nutrientId) ?? DAILY_VALUES.get(nutrientId);
+  return intake === undefined ? null : (amount / intake) * 100;
 }

@@ -84,6 +84,13 @@ function convertToReadableUnit(quantity: Quantity): Quantity {
   return convertToReadableUnit({ ...quantity, value: value * 1000, unit: smallerUnit });
 }
 
+/** Converts `quantity` to the smaller unit that `other` needs, unless it is 1 or more in its own. */
+export function alignUnit(quantity: Quantity, other: Quantity): Quantity {
+  const smallerUnit = SMALLER_UNITS.get(quantity.unit);
+  if (quantity.value >= 1 || convertToReadableUnit(other).unit !== smallerUnit) return quantity;
+  return { ...quantity, value: quantity.value * 1000, unit: smallerUnit };
+}
+
 /** Returns the number in the unit that `formatQuantityUnit` names, which may not be `unit`. */
 export function formatQuantityValue(quantity: Quantity): string {
   const { value, significantDigits, isTrace } = convertToReadableUnit(quantity);

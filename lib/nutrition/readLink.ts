@@ -5,6 +5,7 @@ import {
   parseOption,
   parseOptionList,
   type LinkParams,
+  type ParsedLink,
 } from './linkParams';
 
 const FLAG_TEXTS = ['1', 'true', '0', 'false'];
@@ -24,7 +25,7 @@ export interface LinkReader {
 export function readLink<View>(
   params: LinkParams,
   readView: (reader: LinkReader) => View
-): { view: View; ignoredParams: string[] } {
+): ParsedLink<View> {
   const ignoredTexts = new Map(
     Object.entries(omitEmptyParams(params)).filter(([name]) => !TRACKING_PARAM_NAME.test(name))
   );

@@ -2,60 +2,100 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasBasis } from '@/lib/nutrition/basis';
-import { getComposition } from '@/lib/nutrition/detail/composition';
-import type { FoodProfile } from '@/lib/nutrition/food';
-import { SOURCE_DIGITS } from '@/lib/nutrition/numbers';
-import { createEnergyQuantity, type Quantity } from '@/lib/nutrition/quantity';
-import type { EnergyUnit } from '@/lib/nutrition/units';
-import { spacing } from '@/lib/theme/tokens';
+import {
+  COMPONENT_LABELS,
+  getComposition,
+  MACRO_IDS,
+  type ComponentId,
+} from '@/lib/nutrition/detail/composition';
+import {
+  findTableRow,
+  type NutrientTable,
+  type NutrientTableRow,
+} from '@/lib/nutrition/detail/nutrientTable';
+import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
+import { formatQuantity, formatQuantityValue, MISSING_VALUE_TEXT } from '@/lib/nutrition/quantity';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { compositionColors } from '@/lib/theme/themes';
+import { radius, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
-import { CompositionBar } from '../common/CompositionBar';
+import { CompositionRing } from './CompositionRing';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';
 import { QuantityText } from '../ui/QuantityText';
 
-function Statistic({ label, quantity }: { label: string; quantity: Quantity | null }): ReactNode {
+const RING_SIZE = 116;
+const COMPACT_RING_SIZE = 96;
+
+function describeMissingValue(row: NutrientTableRow | undefined): string {
+  return row?.withheld ? 'Withheld' : 'Not measured';
+}
+
+function EnergyValue({ table }: { table: NutrientTable }): ReactNode {
+  const row = findTableRow(table, 'energy');
+  const energy = row?.portion;
+  const valueText = energy ? formatQuantityValue(energy) : MISSING_VALUE_TEXT;
+  const description = energy
+    ? `${formatQuantity(energy)} in ${formatPortionWeight(table.portion)}`
+    : describeMissingValue(row);
   return (
-    <View accessible style={styles.statistic}>
-      <Caption>{label}</Caption>
+    <View accessible role="group" aria-label={`Energy, ${description}`} style={styles.energy}>
+      <AppText variant={valueText.length > 4 ? 'value' : 'largeValue'} tone="strong">
+        {valueText}
+      </AppText>
+      <Caption>{energy?.unit ?? 'Energy'}</Caption>
+    </View>
+  );
+}
+
+function ComponentValue({ id, table }: { id: ComponentId; table: NutrientTable }): ReactNode {
+  const { isSingleColumn } = useLayout();
+  const row = findTableRow(table, id);
+  const isMoisture = id === 'water';
+  const quantity = isMoisture ? row?.per100g && { ...row.per100g, unit: '%' } : row?.portion;
+  return (
+    <View accessible style={{ width: isSingleColumn ? '100%' : '50%' }}>
+      <View style={styles.label}>
+        <View style={[styles.dot, { backgroundColor: compositionColors[id] }]} />
+        <Caption>{isMoisture ? 'Moisture' : COMPONENT_LABELS[id]}</Caption>
+      </View>
       {quantity ? (
-        <QuantityText quantity={quantity} variant="largeValue" />
+        <QuantityText quantity={quantity} />
       ) : (
-        <AppText variant="name">Not measured</AppText>
+        <AppText variant="small">{describeMissingValue(row)}</AppText>
       )}
     </View>
   );
 }
 
-interface Props {
-  food: FoodProfile;
-  energyUnit: EnergyUnit;
-}
-
-export function CompositionPanel({ food, energyUnit }: Props): ReactNode {
-  const { energyKcal, moistureG } = food;
-  const energy = energyKcal === null ? null : createEnergyQuantity(energyKcal, energyUnit);
-  const moisture =
-    moistureG === null
-      ? null
-      : { value: moistureG, unit: '%', significantDigits: SOURCE_DIGITS, isTrace: false };
+/** The portion's energy and macros, and the food's moisture, beside a ring of its parts by weight. */
+export function CompositionPanel({ table }: { table: NutrientTable }): ReactNode {
+  const { food } = table;
+  const { isSingleColumn, isCompact, fontScale } = useLayout();
+  const ringSize = (isCompact ? COMPACT_RING_SIZE : RING_SIZE) * fontScale;
   return (
     <Panel>
-      <View style={styles.statistics}>
-        <Statistic label="Energy per 100 g" quantity={energy} />
-        <Statistic label="Moisture" quantity={moisture} />
+      <View style={isSingleColumn ? styles.stacked : styles.line}>
+        <CompositionRing parts={getComposition(food)} size={ringSize}>
+          <EnergyValue table={table} />
+        </CompositionRing>
+        <View style={[styles.grid, isSingleColumn ? styles.stackedGrid : layoutStyles.fill]}>
+          {([...MACRO_IDS, 'water'] as const).map((id) => (
+            <ComponentValue key={id} id={id} table={table} />
+          ))}
+        </View>
       </View>
-      <CompositionBar parts={getComposition(food)} totalGrams={100} height={12} />
       {!hasBasis(food, 'dry') && (
         <View>
           <AppText variant="bodyStrong" tone="caution">
             DMB unavailable
           </AppText>
           <Caption>
-            {moistureG === null
-              ? 'Without a moisture value, there is no dry matter basis.'
-              : 'This is almost pure water, so dry-matter values would mislead.'}
+            {food.moistureG === null
+              ? 'Without a moisture value, there is no dry matter basis (DMB).'
+              : 'This is almost pure water, so a dry matter basis (DMB) would mislead.'}
           </Caption>
         </View>
       )}
@@ -64,6 +104,11 @@ export function CompositionPanel({ food, energyUnit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  statistic: { flexGrow: 1, maxWidth: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stacked: { alignItems: 'center', gap: spacing.md },
+  energy: { alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  stackedGrid: { alignSelf: 'stretch' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

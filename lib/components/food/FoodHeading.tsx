@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 import type { TableDetails } from '@/lib/nutrition/table';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { DENSE_PADDING } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { joinDetails } from '../common/describeFood';
+import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
-import { Tag } from '../ui/Tag';
+
+/** A longer title is set smaller, so that it leaves the first view to the values. */
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 interface Props {
   food: Food;
@@ -16,24 +21,31 @@ interface Props {
 }
 
 export function FoodHeading({ food, tables }: Props): ReactNode {
+  const { isSingleColumn } = useLayout();
   const table = tables.find(({ id }) => id === food.tableId);
+  const titleVariant = food.title.length > MAX_LARGE_TITLE_LENGTH ? 'value' : 'title';
+  const source = `${table?.shortName} no. ${food.sourceCode}`;
   return (
     <View style={layoutStyles.tightStack}>
-      <View>
-        <AppText variant="title" tone="strong" headingLevel={2}>
-          {food.title}
-        </AppText>
-        {food.name !== food.title && <AppText selectable>{food.name}</AppText>}
-        {food.localName !== null && <AppText selectable>{food.localName}</AppText>}
-        <Caption>
-          {joinDetails([`${table?.shortName} no. ${food.sourceCode}`, food.category])}
-        </Caption>
+      <View style={styles.titleRow}>
+        {!isSingleColumn && <FoodIcon food={food} size={56} />}
+        <View style={layoutStyles.fill}>
+          <AppText variant={titleVariant} tone="strong" headingLevel={2} style={styles.title}>
+            {food.title}
+          </AppText>
+          <Caption>
+            {joinDetails([FOOD_GROUP_LABELS[food.group], food.isFortified && 'Fortified', source])}
+          </Caption>
+        </View>
       </View>
-      <View style={layoutStyles.tags}>
-        <Tag text={FOOD_GROUP_LABELS[food.group]} />
-        {food.isEveryday && <Tag text="Everyday food" tone="good" />}
-        {food.isFortified && <Tag text="Fortified" tone="caution" />}
-      </View>
+      <AppText variant="small" selectable>
+        {joinDetails([food.name, food.localName !== food.name && food.localName])}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: DENSE_PADDING },
+  title: { fontVariant: ['proportional-nums'] },
+});

@@ -1,93 +1,68 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDailyValuePercent } from '@/lib/nutrition/dailyValues';
+import { formatDailyShare, HIGH_SHARE_PERCENT, type DailyShare } from '@/lib/nutrition/dailyShare';
+import { describeTableRow, describeWithheldValue } from '@/lib/nutrition/detail/describeTable';
 import type { NutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
+import { isAtLeast } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
-import { createThemedStyles } from '@/lib/theme/themeContext';
-import { radius } from '@/lib/theme/tokens';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { useLayout } from '@/lib/theme/useLayout';
 
-import { TableCell } from '../ui/TableCell';
-import { TableRow, type TableColumn } from '../ui/TableRow';
+import { useTableStyles } from './useTableStyles';
+import { ValueColumns } from './ValueColumns';
+import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
 import { Touchable } from '../ui/Touchable';
 
-function describeRow(row: NutrientTableRow): string {
-  const { nutrient, per100g, dryMatter, portion, dailyValuePercent } = row;
-  if (!per100g) return `${nutrient.name}: not measured`;
-  const values = [
-    `${formatQuantity(per100g)} per 100 g`,
-    dryMatter && `${formatQuantity(dryMatter)} on dry matter`,
-    `${formatQuantity(portion)} in the portion`,
-    dailyValuePercent !== null &&
-      `${formatDailyValuePercent(dailyValuePercent)} of the Daily Value`,
-  ];
-  return `${nutrient.name}: ${values.filter(Boolean).join(', ')}`;
-}
-
-function DailyValue({ percent }: { percent: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <>
-      <TableCell variant="caption" tone="accent">
-        {formatDailyValuePercent(percent)} DV
-      </TableCell>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${Math.min(100, percent)}%` }]} />
-      </View>
-    </>
-  );
-}
-
-function renderCells({
-  per100g,
-  dryMatter,
-  portion,
-  dailyValuePercent,
-}: NutrientTableRow): ReactNode[] {
-  return [
-    <TableCell key="eaten" variant="cellStrong" tone="strong">
-      {formatQuantity(per100g)}
-    </TableCell>,
-    <TableCell key="dry" tone="muted">
-      {formatQuantity(dryMatter)}
-    </TableCell>,
-    <View key="portion">
-      <TableCell>{formatQuantity(portion)}</TableCell>
-      {dailyValuePercent !== null && <DailyValue percent={dailyValuePercent} />}
-    </View>,
-  ];
+function getShareTone(share: DailyShare | null): 'muted' | 'accent' | 'caution' {
+  if (!share || !isAtLeast(share.percent, HIGH_SHARE_PERCENT)) return 'muted';
+  return share.isCeiling ? 'caution' : 'accent';
 }
 
 interface Props {
   row: NutrientTableRow;
-  columns: readonly TableColumn[];
-  onSelect: (row: NutrientTableRow) => void;
+  isMinor: boolean;
+  onSelect: (nutrientId: string) => void;
 }
 
-export function NutrientLine({ row, columns, onSelect }: Props): ReactNode {
+export const NutrientLine = memo(function NutrientLine({
+  row,
+  isMinor,
+  onSelect,
+}: Props): ReactNode {
+  const styles = useTableStyles();
+  const { isSingleColumn } = useLayout();
+  const { nutrient, dailyShare, withheld } = row;
   return (
     <Touchable
-      label={describeRow(row)}
-      testID={`nutrient-row-${row.nutrient.id}`}
-      onPress={() => onSelect(row)}
+      label={describeTableRow(row)}
+      testID={`nutrient-row-${nutrient.id}`}
+      style={[layoutStyles.fill, styles.content, isMinor && styles.minorContent]}
+      onPress={() => onSelect(nutrient.id)}
     >
-      <TableRow
-        columns={columns}
-        name={row.nutrient.name}
-        cells={row.per100g ? renderCells(row) : 'Not measured'}
-      />
+      <View style={!isSingleColumn && styles.firstLine}>
+        <AppText
+          variant={isMinor ? 'body' : 'bodyStrong'}
+          tone={isMinor ? 'body' : 'strong'}
+          style={layoutStyles.shrink}
+        >
+          {nutrient.name}
+        </AppText>
+        <AppText variant="bodyStrong" tone={withheld ? 'caution' : 'strong'} style={styles.amount}>
+          {withheld ? 'Withheld' : formatQuantity(row.portion)}
+        </AppText>
+      </View>
+      {withheld ? (
+        <Caption>{describeWithheldValue(row)}</Caption>
+      ) : (
+        <ValueColumns
+          per100g={formatQuantity(row.per100g)}
+          dryMatter={formatQuantity(row.dryMatter)}
+          dailyShare={dailyShare && formatDailyShare(dailyShare)}
+          shareTone={getShareTone(dailyShare)}
+        />
+      )}
     </Touchable>
   );
-}
-
-const useStyles = createThemedStyles((theme) => ({
-  track: {
-    width: 48,
-    height: 3,
-    alignSelf: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: theme.outline,
-  },
-  fill: { height: '100%', backgroundColor: theme.accentFill },
-}));
+});

@@ -1,56 +1,87 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { describePortion } from '@/lib/nutrition/basis';
-import { listPortions, parsePortionGrams } from '@/lib/nutrition/detail/portion';
+import { formatPortionWeight, isSamePortion, listPortions } from '@/lib/nutrition/detail/portion';
 import type { FoodProfile, Serving } from '@/lib/nutrition/food';
+import { splitAmount } from '@/lib/nutrition/parseAmount';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { ChipRow } from '../ui/ChipRow';
-import { Section } from '../ui/Section';
+import { ErrorText } from '../ui/ErrorText';
 import { TextField } from '../ui/TextField';
 import { ToggleChip } from '../ui/ToggleChip';
+
+const FIELD_WIDTH = 108;
+const MAX_TEXT_LENGTH = 40;
 
 interface Props {
   food: FoodProfile;
   portion: Serving;
-  onChange: (portion: Serving) => void;
+  text: string;
+  error: string | null;
+  onChangeText: (text: string) => void;
+  onEndEditing: () => void;
+  onSelect: (portion: Serving) => void;
 }
 
-export function PortionPicker({ food, portion, onChange }: Props): ReactNode {
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const text = typedText ?? String(portion.grams);
-
-  function changeText(nextText: string): void {
-    setTypedText(nextText);
-    const grams = parsePortionGrams(nextText).value;
-    if (grams !== undefined) onChange({ label: null, grams });
-  }
-
-  function selectPortion(nextPortion: Serving): void {
-    setTypedText(null);
-    onChange(nextPortion);
-  }
+export function PortionPicker({
+  food,
+  portion,
+  text,
+  error,
+  onChangeText,
+  onEndEditing,
+  onSelect,
+}: Props): ReactNode {
+  const { isSingleColumn, isWide, fontScale } = useLayout();
+  const isInline = !isSingleColumn && !isWide;
+  const listedPortions = listPortions(food);
+  const isTypedMeasure =
+    portion.label !== null && !listedPortions.some((option) => isSamePortion(option, portion));
+  const options = isTypedMeasure ? [portion, ...listedPortions] : listedPortions;
 
   return (
-    <Section title="Portion">
-      <ChipRow>
-        {listPortions(food).map((option, index) => (
-          <ToggleChip
-            key={index}
-            role="radio"
-            text={describePortion(option)}
-            isSelected={option.grams === portion.grams && option.label === portion.label}
-            onPress={() => selectPortion(option)}
+    <View style={layoutStyles.tightStack}>
+      <View style={[layoutStyles.tightStack, isInline && styles.line]}>
+        <View style={!isSingleColumn && { width: FIELD_WIDTH * fontScale }}>
+          <TextField
+            isAmount
+            selectTextOnFocus
+            label="Portion"
+            placeholder="4 oz, 150"
+            testID="portion-input"
+            unit={splitAmount(text).unitText === '' ? 'g' : undefined}
+            maxLength={MAX_TEXT_LENGTH}
+            value={text}
+            onChangeText={onChangeText}
+            onBlur={onEndEditing}
           />
-        ))}
-      </ChipRow>
-      <TextField
-        label="Portion in grams"
-        unit="g"
-        inputMode="decimal"
-        value={text}
-        error={parsePortionGrams(text).error}
-        onChangeText={changeText}
-      />
-    </Section>
+        </View>
+        <View style={isInline && styles.inlineChips}>
+          <ChipRow>
+            {options.map((option) => (
+              <ToggleChip
+                key={describePortion(option)}
+                role="radio"
+                text={option.label ?? formatPortionWeight(option)}
+                label={describePortion(option)}
+                isSelected={isSamePortion(option, portion)}
+                onPress={() => onSelect(option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      </View>
+      <ErrorText message={error} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  // The chips are clipped at the field, and scroll to the screen's right edge.
+  inlineChips: { flex: 1, overflow: 'hidden', marginRight: -spacing.md, paddingRight: spacing.md },
+});

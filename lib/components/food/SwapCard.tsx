@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { joinWithAnd } from '@/lib/nutrition/compare/biggestDifferences';
 import { describeIncrease } from '@/lib/nutrition/compare/difference';
-import type { NutrientRise, Swap } from '@/lib/nutrition/detail/swaps';
+import type { Swap } from '@/lib/nutrition/detail/swaps';
+import type { NutrientRise } from '@/lib/nutrition/detail/swapTradeOff';
+import { formatNumber } from '@/lib/nutrition/numbers';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
-import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { joinNames, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { createQuantity, formatQuantity, formatQuantityPair } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
@@ -24,8 +25,16 @@ function describeRise({ nutrient, fromAmount, toAmount, isSlight }: NutrientRise
 
 function describeTradeOff({ largestRise, unmeasuredNutrients }: Swap): string {
   const rise = largestRise ? describeRise(largestRise) : 'No rise in the nutrients checked.';
-  const names = unmeasuredNutrients.map((nutrient) => uncapitalizeName(nutrient.name));
-  return names.length === 0 ? rise : `${rise} Not measured: ${joinWithAnd(names)}.`;
+  const names = unmeasuredNutrients.map((nutrient) => nutrient.name);
+  return names.length === 0 ? rise : `${rise} Not measured: ${joinNames(names, 'and')}.`;
+}
+
+function describeChange(fromAmount: number, toAmount: number): string | null {
+  if (fromAmount === 0 || toAmount === 0) return null;
+  const ratio = toAmount / fromAmount;
+  if (ratio >= 2) return `${formatNumber(ratio, 2)}× as much`;
+  const percent = Math.min(99, Math.round(Math.abs(ratio - 1) * 100));
+  return `${percent}% ${ratio > 1 ? 'more' : 'less'}`;
 }
 
 interface Props {
@@ -45,7 +54,12 @@ export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: P
       testID={`swap-row-${swap.food.id}`}
       onPress={onPress}
     >
-      <FoodLine food={swap.food} quantity={quantity} badge={sourceLabel} />
+      <FoodLine
+        food={swap.food}
+        quantity={quantity}
+        quantityNote={describeChange(swap.originalAmount, swap.amount)}
+        badge={sourceLabel}
+      />
       <Caption tone={swap.largestRise?.isSlight === false ? 'caution' : 'muted'}>
         {tradeOff}
       </Caption>

@@ -1,78 +1,137 @@
 import { describePortion, hasBasis } from '@/lib/nutrition/basis';
-import { formatDailyValuePercent } from '@/lib/nutrition/dailyValues';
+import { describeDailyShare, formatDailyShare } from '@/lib/nutrition/dailyShare';
+import { describeColumns, describeWithheldValue } from '@/lib/nutrition/detail/describeTable';
+import { listHighLimitedRows, listRichestRows } from '@/lib/nutrition/detail/highlights';
 import {
   exceedsDryMatter,
+  isMainRow,
+  isUnmeasured,
   OVER_100_PERCENT_NOTE,
+  type NutrientTable,
   type NutrientTableRow,
 } from '@/lib/nutrition/detail/nutrientTable';
-import { FOOD_GROUP_LABELS, type Food, type Serving } from '@/lib/nutrition/food';
+import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import { groupByCategory, type CategorySection } from '@/lib/nutrition/groupByCategory';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 
-import type { HandoutContent } from './handout';
+import type { HandoutContent, IsRowIncluded } from './handout';
 import { html, type Markup } from './markup';
+import { renderBar } from './renderBar';
+import { renderNotes } from './renderNotes';
+
+const TILE_NUTRIENT_IDS = ['energy', 'protein', 'carbohydrate', 'fat', 'fiber'];
+const MAX_RICHEST_COUNT = 5;
+
+function renderTile({ nutrient, portion }: NutrientTableRow): Markup {
+  return html`<div class="tile">
+    <div class="muted small">${nutrient.name}</div>
+    <div class="figure">${formatQuantity(portion)}</div>
+  </div>`;
+}
+
+function renderHighlight({ nutrient, portion, dailyShare }: NutrientTableRow): Markup {
+  const bar = dailyShare && renderBar(Math.min(1, dailyShare.percent / 100), dailyShare.isCeiling);
+  return html`<div class="highlight">
+      <span>${nutrient.name}</span>
+      <span class="number"
+        ><span class="muted">${formatQuantity(portion)}</span>
+        <span class="strong">${dailyShare && describeDailyShare(dailyShare)}</span></span
+      >
+    </div>
+    ${bar}`;
+}
+
+function renderHighlights(title: string, rows: readonly NutrientTableRow[]): Markup | false {
+  return (
+    rows.length > 0 &&
+    html`<section>
+      <h2>${title}</h2>
+      ${rows.map(renderHighlight)}
+    </section>`
+  );
+}
 
 function renderRow(row: NutrientTableRow): Markup {
-  const { nutrient, per100g, dryMatter, portion, dailyValuePercent } = row;
+  const { nutrient, per100g, dryMatter, portion, dailyShare } = row;
+  const cells = row.withheld
+    ? html`<td class="number strong">Withheld</td>
+        <td class="muted small" colspan="3">${describeWithheldValue(row)}</td>`
+    : html`<td class="number strong">${formatQuantity(portion)}</td>
+        <td class="number">${dailyShare && formatDailyShare(dailyShare)}</td>
+        <td class="number muted">${formatQuantity(per100g)}</td>
+        <td class="number muted">${formatQuantity(dryMatter)}</td>`;
   return html`<tr>
     <td>${nutrient.name}</td>
-    <td class="number">${formatQuantity(per100g)}</td>
-    <td class="number">${formatQuantity(dryMatter)}</td>
-    <td class="number strong">${formatQuantity(portion)}</td>
-    <td class="number">
-      ${dailyValuePercent !== null && formatDailyValuePercent(dailyValuePercent)}
-    </td>
+    ${cells}
   </tr>`;
 }
 
-function renderSection({ title, items }: CategorySection<NutrientTableRow>): Markup {
-  const measuredRows = items.filter((row) => row.per100g !== null);
-  const unmeasuredNames = items.filter((row) => !row.per100g).map((row) => row.nutrient.name);
-  const headings = ['Per 100 g', 'Dry matter', 'Portion', '%DV in portion'];
+function renderSection(
+  { title, items }: CategorySection<NutrientTableRow>,
+  portionWeight: string
+): Markup {
+  const headings = [`In ${portionWeight}`, 'Of your day', 'Per 100 g', 'Dry matter'];
   return html`<table>
-      <thead>
-        <tr>
-          <th>${title}</th>
-          ${headings.map((heading) => html`<th class="value-column">${heading}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${measuredRows.map(renderRow)}
-      </tbody>
-    </table>
-    ${
-      unmeasuredNames.length > 0 &&
-      html`<p class="muted small">Not measured: ${unmeasuredNames.join('; ')}.</p>`
-    }`;
+    <thead>
+      <tr>
+        <th class="category">${title}</th>
+        ${headings.map((heading) => html`<th class="value-column">${heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${items.map(renderRow)}
+    </tbody>
+  </table>`;
+}
+
+function listNotes(
+  table: NutrientTable,
+  includedRows: readonly NutrientTableRow[]
+): (string | false)[] {
+  const unmeasuredNames = table.rows
+    .filter((row) => isMainRow(row) && isUnmeasured(row))
+    .map((row) => row.nutrient.name);
+  return [
+    unmeasuredNames.length > 0 && `Not measured: ${unmeasuredNames.join('; ')}.`,
+    describeColumns(table),
+    !hasBasis(table.food, 'dry') && 'DMB unavailable: this food has no dry matter basis.',
+    includedRows.some(exceedsDryMatter) && OVER_100_PERCENT_NOTE,
+  ];
 }
 
 /** Leaves out single sugars, amino acids, fatty acids and rare vitamin forms. */
-function isMainNutrient({ nutrient, dailyValuePercent }: NutrientTableRow): boolean {
-  const { id, isCompareCore, derivation } = nutrient;
-  return isCompareCore || derivation !== null || dailyValuePercent !== null || id === 'water';
+function listHandoutRows({ rows }: NutrientTable): NutrientTableRow[] {
+  return rows.filter((row) => isMainRow(row) && !isUnmeasured(row));
 }
 
-export function createFoodHandoutContent(
-  food: Food,
-  portion: Serving,
-  rows: readonly NutrientTableRow[]
-): HandoutContent {
-  const facts = [
-    food.localName,
-    FOOD_GROUP_LABELS[food.group],
-    `Portion: ${describePortion(portion)}`,
-    'Main nutrients',
-    !hasBasis(food, 'dry') && 'DMB unavailable',
-  ].filter(Boolean);
-  const body = html`
-    <p class="strong">${facts.join(' · ')}</p>
-    ${rows.some(exceedsDryMatter) && html`<p class="muted small">${OVER_100_PERCENT_NOTE}</p>`}
-    ${groupByCategory(rows.filter(isMainNutrient), (row) => row.nutrient).map(renderSection)}
+function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
+  const { food, portion } = table;
+  const isRowIncluded = (row: NutrientTableRow): boolean => isIncluded(row.nutrient.id);
+  const rows = listHandoutRows(table).filter(isRowIncluded);
+  const tileRows = rows.filter((row) => row.portion && TILE_NUTRIENT_IDS.includes(row.nutrient.id));
+  const sections = groupByCategory(rows, (row) => row.nutrient);
+  return html`
+    <p>${[food.name, food.localName].filter(Boolean).join(' · ')}</p>
+    <div class="columns">${tileRows.map(renderTile)}</div>
+    <div class="columns wide-gap">
+      ${renderHighlights('Richest in', listRichestRows(rows, MAX_RICHEST_COUNT))}
+      ${renderHighlights('High in', listHighLimitedRows(table).filter(isRowIncluded))}
+    </div>
+    ${sections.map((section) => renderSection(section, formatPortionWeight(portion)))}
+    ${renderNotes(listNotes(table, rows))}
   `;
+}
+
+export function createFoodHandoutContent(table: NutrientTable): HandoutContent {
   return {
-    defaultTitle: food.name,
-    basisText: 'per 100 g, dry matter and portion',
-    foods: [food],
-    body,
+    defaultTitle: table.food.title,
+    basisText: `per ${describePortion(table.portion)}`,
+    foods: [table.food],
+    rows: listHandoutRows(table).map(({ nutrient, portion }) => ({
+      id: nutrient.id,
+      title: nutrient.name,
+      value: portion ? formatQuantity(portion) : 'Withheld',
+    })),
+    renderBody: (isIncluded) => renderBody(table, isIncluded),
   };
 }

@@ -21,6 +21,8 @@ export type IsRowIncluded = (rowId: string) => boolean;
 export interface HandoutContent {
   defaultTitle: string;
   basisText: string;
+  /** Name the file unless the user types a title. They default to the title and the basis. */
+  fileNameParts?: readonly string[];
   /** The foods shown, whose tables are credited. */
   foods: readonly Food[];
   rows?: readonly HandoutRow[];
@@ -36,7 +38,14 @@ export interface HandoutText {
 }
 
 export function createHandout(
-  { defaultTitle, basisText, foods, body: fixedBody, renderBody }: HandoutContent,
+  {
+    defaultTitle,
+    basisText,
+    fileNameParts = [defaultTitle, basisText],
+    foods,
+    body: fixedBody,
+    renderBody,
+  }: HandoutContent,
   text: HandoutText,
   tables: readonly TableDetails[],
   date: Date
@@ -44,7 +53,7 @@ export function createHandout(
   const customTitle = text.title.trim();
   const note = text.note.trim();
   const title = customTitle || defaultTitle;
-  const baseName = createBaseName([title, basisText], date);
+  const baseName = createBaseName(customTitle ? [customTitle, basisText] : fileNameParts, date);
   const dateText = date.toLocaleDateString('en-GB', {
     day: 'numeric',
     month: 'long',

@@ -13,13 +13,13 @@ export const HANDOUT_STYLES = html`<style>
     margin: 0;
     color: #0f1419;
     font:
-      9pt/1.35 Inter,
+      10pt/1.35 Inter,
       -apple-system,
       Roboto,
       'Segoe UI',
       Arial,
       sans-serif;
-    overflow-wrap: anywhere;
+    overflow-wrap: break-word;
   }
   header {
     display: flex;
@@ -57,7 +57,11 @@ export const HANDOUT_STYLES = html`<style>
   th {
     border-bottom-color: #5b6472;
     color: #5b6472;
-    font-size: 8pt;
+    font-size: 8.5pt;
+    vertical-align: bottom;
+  }
+  thead {
+    break-after: avoid;
   }
   tr,
   footer,
@@ -79,7 +83,7 @@ export const HANDOUT_STYLES = html`<style>
     color: #5b6472;
   }
   .small {
-    font-size: 8pt;
+    font-size: 8.5pt;
   }
   .warning {
     color: #b91c1c;
@@ -99,12 +103,51 @@ export const HANDOUT_STYLES = html`<style>
     text-align: right;
     white-space: nowrap;
   }
+  th.number {
+    white-space: normal;
+  }
+  .subheading {
+    font-weight: 400;
+  }
   .value-column {
     width: 16%;
     text-align: right;
   }
   .bar-column {
-    width: 20%;
+    width: 12%;
+  }
+  .columns {
+    display: flex;
+    margin: 8pt -4pt;
+    break-inside: avoid;
+  }
+  .columns > * {
+    flex: 1;
+    margin: 0 4pt;
+  }
+  .tile {
+    padding: 6pt 9pt;
+    border-radius: 6pt;
+    background: #f6f7fb;
+  }
+  .figure {
+    font-size: 13pt;
+    font-weight: 700;
+  }
+  .wide-gap > * + * {
+    margin-left: 16pt;
+  }
+  .highlight {
+    display: flex;
+    justify-content: space-between;
+    margin: 5pt 0 1pt;
+  }
+  .notes {
+    margin-top: 8pt;
+  }
+  .category {
+    color: #0f1419;
+    font-size: 11pt;
   }
   .track {
     height: 5pt;
@@ -118,6 +161,9 @@ export const HANDOUT_STYLES = html`<style>
   }
   .negative {
     background: #b91c1c;
+  }
+  .limited {
+    background: #d97706;
   }
   .summary {
     display: flex;

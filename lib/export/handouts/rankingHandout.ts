@@ -1,69 +1,117 @@
-import { getBarExtent } from '@/lib/nutrition/barExtent';
-import { describeServing } from '@/lib/nutrition/basis';
+import { describeTargets } from '@/lib/nutrition/dailyShare';
+import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
+import { describeLeadingTie } from '@/lib/nutrition/ranking/describeLeadingTie';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import type { HandoutContent } from './handout';
 import { html, type Markup } from './markup';
+import { listRankingColumns, type RankingColumn } from './rankingColumns';
+import { renderNotes } from './renderNotes';
 
 const MAX_ROW_COUNT = 25;
+/** The rank and the food, which every table repeats. */
+const KEY_COLUMN_COUNT = 2;
+/** Further columns continue in another table. */
+const MAX_DATA_COLUMN_COUNT = 6;
 
-function renderBar(fraction: number): Markup {
-  const { startPercent, widthPercent } = getBarExtent(fraction);
-  const style = `margin-left: ${startPercent.toFixed(1)}%; width: ${widthPercent.toFixed(1)}%`;
-  return html`<div class="track">
-    <div class="bar ${fraction < 0 && 'negative'}" style="${style}"></div>
-  </div>`;
+function renderTable(columns: readonly RankingColumn[], rows: readonly RankedRow[]): Markup {
+  const headings = columns.map(
+    ({ title, subtitle = '', className = '' }) =>
+      html`<th class="${className}">
+        ${title}
+        <div class="subheading">${subtitle}</div>
+      </th>`
+  );
+  const renderRow = (row: RankedRow): Markup =>
+    html`<tr>
+      ${columns.map(({ className = '', renderCell }) => html`<td class="${className}">${renderCell(row)}</td>`)}
+    </tr>`;
+  return html`<table>
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(renderRow)}
+    </tbody>
+  </table>`;
 }
 
-function renderRow(row: RankedRow, { subject }: RankingResult): Markup {
-  const notes = [
-    row.food.localName,
-    subject.basis === 'serving' && describeServing(row.food.serving),
-    row.isPartial && 'Partial data',
-  ].filter(Boolean);
-  return html`<tr>
-    <td class="number">${row.rank}</td>
-    <td>
-      ${row.food.name} <span class="muted small">${notes.join(' · ')}</span>
-      <span class="warning small">${row.warnings.join(' · ')}</span>
-    </td>
-    <td class="number strong">${formatQuantity(row.quantity)}</td>
-    <td>${renderBar(row.barFraction)}</td>
-  </tr>`;
+function renderTables(columns: readonly RankingColumn[], rows: readonly RankedRow[]): Markup[] {
+  const keyColumns = columns.slice(0, KEY_COLUMN_COUNT);
+  const tables: Markup[] = [];
+  for (let start = KEY_COLUMN_COUNT; start < columns.length; start += MAX_DATA_COLUMN_COUNT) {
+    tables.push(
+      renderTable([...keyColumns, ...columns.slice(start, start + MAX_DATA_COLUMN_COUNT)], rows)
+    );
+  }
+  return tables;
+}
+
+function describeTie({ ranking }: RankingResult): string | null {
+  if (ranking.firstPosition > 0)
+    return `${describeLeadingTie(ranking)}. They rank first and are not listed.`;
+  if (ranking.leadingTieCount > MAX_ROW_COUNT)
+    return `${describeLeadingTie(ranking)}, so those listed are only some of them.`;
+  return null;
+}
+
+function describeSelection({ ranking }: RankingResult, rowCount: number, topCount: number): string {
+  const countText = `Showing ${rowCount} of ${formatCount(ranking.foodIndexes.length, 'food')}`;
+  return rowCount < topCount
+    ? `${countText}, chosen from ${topCount} at the top.`
+    : `${countText}.`;
+}
+
+function listNotes(
+  { subject, ranking, context }: RankingResult,
+  rows: readonly RankedRow[]
+): (string | false)[] {
+  const hasShares = rows.some((row) => ranking.metric.getServingShare?.(row.food.index));
+  return [
+    hasShares && describeTargets(context.dailyTargets),
+    subject.basis === 'dry' && DRY_MATTER_NOTE,
+    rows.some((row) => row.isPartial) &&
+      'Partial data: a value that the score needs is not measured.',
+    subject.method.join(' '),
+  ];
+}
+
+function renderBody(result: RankingResult, rows: readonly RankedRow[], topCount: number): Markup {
+  const { subject, ranking, activeFilters } = result;
+  const filterText = activeFilters.map((filter) => filter.label).join(' · ') || 'none';
+  const cautions = [describeTie(result), ranking.caution];
+  return html`
+    <p>${subject.summary}</p>
+    <p class="muted small">
+      Filters: ${filterText}. ${describeSelection(result, rows.length, topCount)}
+    </p>
+    ${cautions.map((text) => text && html`<p class="strong">${text}</p>`)}
+    ${renderTables(listRankingColumns(result), rows)} ${renderNotes(listNotes(result, rows))}
+  `;
 }
 
 /** `result` has at least one row. */
 export function createRankingHandoutContent(result: RankingResult): HandoutContent {
-  const { ranking, subject, view, activeFilters } = result;
-  const filterLabels = activeFilters.map((filter) => filter.label);
-  const rows = listTopRows(ranking, MAX_ROW_COUNT);
-  const body = html`
-    <p>
-      <span class="strong">Filters:</span> ${filterLabels.join(' · ') || 'none'}.
-      ${`Showing ${rows.length} of ${formatCount(ranking.foodIndexes.length, 'food')}.`}
-    </p>
-    <p class="muted small">${subject.method.join(' ')}</p>
-    <table>
-      <thead>
-        <tr>
-          <th class="number">Rank</th>
-          <th>Food</th>
-          <th class="number">${subject.valueName}</th>
-          <th class="bar-column"></th>
-        </tr>
-      </thead>
-      <tbody>
-        ${rows.map((row) => renderRow(row, result))}
-      </tbody>
-    </table>
-  `;
+  const { ranking, subject, view } = result;
+  const topRows = listTopRows(ranking, MAX_ROW_COUNT);
   return {
     defaultTitle: `${subject.name}, ${view.order === 'desc' ? 'highest' : 'lowest'} first`,
     basisText: subject.basisText,
-    foods: rows.map((row) => row.food),
-    body,
+    foods: topRows.map((row) => row.food),
+    rows: topRows.map(({ food, quantity }) => ({
+      id: food.id,
+      title: food.title,
+      detail: food.subtitle,
+      value: formatQuantity(quantity),
+    })),
+    renderBody(isIncluded) {
+      const rows = topRows.filter((row) => isIncluded(row.food.id));
+      return renderBody(result, rows, topRows.length);
+    },
   };
 }

@@ -1,9 +1,16 @@
-import { isBasisAllowed } from '../basis';
-import { getDailyValuePercent } from '../dailyValues';
-import type { FoodProfile } from '../food';
+import { getParentId } from './nutrientParents';
+import { isBasisAllowed, scaleToPortion } from '../basis';
+import { getDailyShare, type DailyShare, type DailyTargets } from '../dailyShare';
+import { getAmount, type FoodProfile, type Serving } from '../food';
 import { isAtLeast } from '../numbers';
 import type { Nutrient } from '../nutrient';
-import { getFoodQuantity, scaleQuantity, type Quantity } from '../quantity';
+import {
+  alignUnit,
+  createQuantity,
+  getFoodQuantity,
+  scaleQuantity,
+  type Quantity,
+} from '../quantity';
 import type { EnergyUnit } from '../units';
 
 export const OVER_100_PERCENT_NOTE =
@@ -12,31 +19,77 @@ export const OVER_100_PERCENT_NOTE =
 
 export interface NutrientTableRow {
   nutrient: Nutrient;
-  /** Null if the nutrient is not measured. */
+  /** Null if the nutrient is not measured or its value is withheld. */
   per100g: Quantity | null;
   dryMatter: Quantity | null;
   portion: Quantity | null;
-  /** The portion's percentage of the Daily Value, if the nutrient has one. */
-  dailyValuePercent: number | null;
+  /** In the nutrient's own unit, where `per100g` and `portion` can share a smaller one. */
+  portionAmount: number | null;
+  /** The portion's share of the day, if the nutrient has a target. */
+  dailyShare: DailyShare | null;
+  withheld: { sourcePer100g: Quantity; reason: string } | null;
 }
 
-export function createNutrientTableRow(
+/** One food's values with the portion and targets that they were computed for. */
+export interface NutrientTable {
+  food: FoodProfile;
+  portion: Serving;
+  targets: DailyTargets;
+  rows: readonly NutrientTableRow[];
+}
+
+interface TableOptions {
+  nutrients: readonly Nutrient[];
+  targets: DailyTargets;
+  energyUnit: EnergyUnit;
+}
+
+export function createNutrientTable(
   food: FoodProfile,
-  nutrient: Nutrient,
-  portionGrams: number,
-  energyUnit: EnergyUnit
-): NutrientTableRow {
-  const per100g = getFoodQuantity(food, nutrient, 'eaten', energyUnit);
-  const portion = per100g && scaleQuantity(per100g, portionGrams);
-  return {
-    nutrient,
-    per100g,
-    dryMatter: isBasisAllowed(nutrient.id, 'dry')
-      ? getFoodQuantity(food, nutrient, 'dry', energyUnit)
-      : null,
-    portion,
-    dailyValuePercent: portion && getDailyValuePercent(nutrient.id, portion.value),
-  };
+  portion: Serving,
+  { nutrients, targets, energyUnit }: TableOptions
+): NutrientTable {
+  function readPortionAmount(nutrientId: string): number | null {
+    const amount = getAmount(food, nutrientId);
+    return amount === null ? null : scaleToPortion(amount, portion.grams);
+  }
+
+  function createRow(nutrient: Nutrient): NutrientTableRow {
+    const per100g = getFoodQuantity(food, nutrient, 'eaten', energyUnit);
+    const inPortion = per100g && scaleQuantity(per100g, portion.grams);
+    const withheld = food.withheldValues.get(nutrient.id) ?? null;
+    return {
+      nutrient,
+      per100g: inPortion && alignUnit(per100g, inPortion),
+      dryMatter: isBasisAllowed(nutrient.id, 'dry')
+        ? getFoodQuantity(food, nutrient, 'dry', energyUnit)
+        : null,
+      portion: inPortion && alignUnit(inPortion, per100g),
+      portionAmount: readPortionAmount(nutrient.id),
+      dailyShare: per100g && getDailyShare(targets, nutrient.id, readPortionAmount),
+      withheld: withheld && {
+        sourcePer100g: createQuantity(withheld.amount, nutrient, 'eaten', energyUnit),
+        reason: withheld.reason,
+      },
+    };
+  }
+
+  return { food, portion, targets, rows: nutrients.map(createRow) };
+}
+
+export function findTableRow(
+  { rows }: NutrientTable,
+  nutrientId: string | null
+): NutrientTableRow | undefined {
+  return rows.find((row) => row.nutrient.id === nutrientId);
+}
+
+export function isMainRow(row: NutrientTableRow): boolean {
+  return getParentId(row.nutrient.id) === undefined;
+}
+
+export function isUnmeasured(row: NutrientTableRow): boolean {
+  return row.per100g === null && row.withheld === null;
 }
 
 export function exceedsDryMatter({ dryMatter }: NutrientTableRow): boolean {

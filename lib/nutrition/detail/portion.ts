@@ -1,31 +1,22 @@
 import type { FoodProfile, Serving } from '../food';
-import { formatInteger } from '../numbers';
-import { parseAmount, type ParsedAmount } from '../parseAmount';
+import { formatNumber, SOURCE_DIGITS } from '../numbers';
 
-const MAX_PORTION_G = 10_000;
+export const MAX_PORTION_G = 10_000;
 
-export function parsePortionGrams(text: string): ParsedAmount {
-  const parsed = parseAmount(text, 'g');
-  if (parsed.error !== undefined || (parsed.value > 0 && parsed.value <= MAX_PORTION_G)) {
-    return parsed;
-  }
-  return { error: `A portion is more than 0 g and at most ${formatInteger(MAX_PORTION_G)} g.` };
+const REFERENCE_PORTION: Serving = { label: null, grams: 100 };
+
+export function isSamePortion(first: Serving, second: Serving): boolean {
+  return first.grams === second.grams && first.label === second.label;
 }
 
-/** Returns the food's serving, then its other household measures. */
+/** Returns the food's serving, then 100 g, then its other household measures. */
 export function listPortions({ serving, measures }: FoodProfile): Serving[] {
-  const otherMeasures = measures.filter(
+  const otherPortions = [REFERENCE_PORTION, ...measures].filter(
     ({ grams }) => grams !== serving.grams && grams <= MAX_PORTION_G
   );
-  return [serving, ...otherMeasures];
+  return [serving, ...otherPortions];
 }
 
-/** Resolves a link's `grams` and `measure` parameters. Invalid grams give the food's serving. */
-export function resolvePortion(food: FoodProfile, gramsText = '', measureLabel = ''): Serving {
-  const grams = parsePortionGrams(gramsText).value;
-  if (grams === undefined) return food.serving;
-  const measure = listPortions(food).find(
-    (portion) => portion.grams === grams && portion.label === measureLabel
-  );
-  return measure ?? { label: null, grams };
+export function formatPortionWeight({ grams }: Serving): string {
+  return `${formatNumber(grams, SOURCE_DIGITS)} g`;
 }

@@ -1,118 +1,77 @@
-import { readValue, type ColumnSource } from '../column';
+import { findCloseRelatives, findSimilarFoods } from './similarFoods';
+import type { SwapGoal } from './swapGoals';
+import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swapTradeOff';
+import type { ColumnSource } from '../column';
 import { computeDifferencePercent, isSignificant } from '../compare/difference';
 import { getDailyIntakePercent } from '../dailyValues';
 import type { Food } from '../food';
-import type { Nutrient } from '../nutrient';
 
 const MAX_SWAP_COUNT = 12;
-const MAX_OWN_FORM_COUNT = 4;
-/** Keeps dry foods from being offered for wet ones, which are not eaten in the same amounts. */
-const MAX_MOISTURE_GAP_G = 25;
-const SLIGHT_RISE_PERCENT = 2;
-const MONITORED_IDS = ['sodium', 'potassium', 'phosphorus', 'saturated-fat', 'sugars'];
+const MAX_OWN_FORM_COUNT = 3;
+/** In percent of a day's intake per 100 g. It keeps 0 mg of sodium from beating 1 mg. */
+const MIN_GAIN_PERCENT = 0.5;
 
-export interface SwapGoal {
-  nutrientId: string;
-  direction: 'more' | 'less';
-}
-
-/** Amounts are per 100 g. */
-export interface NutrientRise {
-  nutrient: Nutrient;
-  fromAmount: number;
-  toAmount: number;
-  /** Too small a share of a day's intake to matter. */
-  isSlight: boolean;
-}
-
-export interface Swap {
+export interface Swap extends SwapTradeOff {
   food: Food;
   /** The goal nutrient per 100 g. */
   amount: number;
+  /** The same, in the food that it replaces. */
+  originalAmount: number;
   isTrace: boolean;
-  /** The monitored nutrient that rises by the largest share of a day's intake. */
-  largestRise: NutrientRise | null;
-  /** Monitored nutrients that cannot be compared, because either food lacks a value. */
-  unmeasuredNutrients: Nutrient[];
+  /** Another form of the food, or a close relative. */
+  isClose: boolean;
 }
 
-interface MonitoredColumn {
-  nutrient: Nutrient;
-  amounts: Float64Array;
-}
-
-function isSimilarFood(food: Food, other: Food): boolean {
-  if (!other.isEveryday || other.family !== food.family) return false;
-  if (food.moistureG === null || other.moistureG === null) return true;
-  return Math.abs(food.moistureG - other.moistureG) <= MAX_MOISTURE_GAP_G;
-}
-
-/** Keeps the first form of each other food, and a few forms of `food` itself. */
-function limitForms(food: Food, candidates: readonly Food[]): Food[] {
-  const formCounts = new Map<number, number>();
-  return candidates.filter(({ variantGroup }) => {
-    const formCount = (formCounts.get(variantGroup) ?? 0) + 1;
-    formCounts.set(variantGroup, formCount);
-    return formCount <= (variantGroup === food.variantGroup ? MAX_OWN_FORM_COUNT : 1);
-  });
-}
-
-function compareMonitoredNutrients(
+/** Returns similar foods that are at least 10% better for `goal`: the close ones, then the rest. */
+export async function loadSwaps(
+  source: ColumnSource,
   food: Food,
-  other: Food,
-  columns: readonly MonitoredColumn[]
-): Pick<Swap, 'largestRise' | 'unmeasuredNutrients'> {
-  const unmeasuredNutrients: Nutrient[] = [];
-  let largestRise: NutrientRise | null = null;
-  let largestRisePercent = 0;
-  for (const { nutrient, amounts } of columns) {
-    const fromAmount = readValue(amounts, food.index);
-    const toAmount = readValue(amounts, other.index);
-    if (fromAmount === null || toAmount === null) {
-      unmeasuredNutrients.push(nutrient);
-      continue;
-    }
-    const risePercent = getDailyIntakePercent(nutrient.id, toAmount - fromAmount);
-    if (risePercent !== null && risePercent > largestRisePercent) {
-      largestRisePercent = risePercent;
-      largestRise = { nutrient, fromAmount, toAmount, isSlight: risePercent < SLIGHT_RISE_PERCENT };
-    }
-  }
-  return { largestRise, unmeasuredNutrients };
-}
-
-/** Returns similar everyday foods that are at least 10% better for `goal`, best first. */
-export async function loadSwaps(source: ColumnSource, food: Food, goal: SwapGoal): Promise<Swap[]> {
-  const monitoredNutrients = source
-    .nutrients()
-    .filter(({ id }) => MONITORED_IDS.includes(id) && id !== goal.nutrientId);
+  goal: SwapGoal,
+  canOffer: (other: Food) => boolean = () => true
+): Promise<Swap[]> {
   const [{ amounts, traceIndexes }, monitoredColumns] = await Promise.all([
     source.loadColumn(goal.nutrientId),
-    Promise.all(
-      monitoredNutrients.map(async (nutrient) => ({
-        nutrient,
-        amounts: (await source.loadColumn(nutrient.id)).amounts,
-      }))
-    ),
+    loadMonitoredColumns(source, goal.nutrientId),
   ]);
 
   const sign = goal.direction === 'more' ? 1 : -1;
-  const getImprovement = (other: Food): number =>
-    sign * (amounts[other.index] - amounts[food.index]);
-  const candidates = source
-    .listFoods()
-    .filter((other) => isSimilarFood(food, other) && getImprovement(other) > 0)
-    .filter(({ index }) =>
-      isSignificant(computeDifferencePercent(amounts[index], amounts[food.index]))
-    )
-    .sort((first, second) => getImprovement(second) - getImprovement(first));
+  const getGain = (other: Food): number => sign * (amounts[other.index] - amounts[food.index]);
+  const compareByGain = (first: Food, second: Food): number => getGain(second) - getGain(first);
 
-  return limitForms(food, candidates)
-    .slice(0, MAX_SWAP_COUNT)
-    .map((other) => ({
-      food: other,
-      amount: amounts[other.index],
-      isTrace: traceIndexes.has(other.index),
-      ...compareMonitoredNutrients(food, other, monitoredColumns),
-    }));
+  function isBetter(other: Food): boolean {
+    const gain = getGain(other);
+    const gainPercent = getDailyIntakePercent(goal.nutrientId, gain);
+    const isNotable = gainPercent === null ? gain > 0 : gainPercent >= MIN_GAIN_PERCENT;
+    return (
+      isNotable &&
+      isSignificant(computeDifferencePercent(amounts[other.index], amounts[food.index]))
+    );
+  }
+
+  const familyFoods = source
+    .listFoods()
+    .filter((other) => other.family === food.family && canOffer(other));
+  const { ownForms, otherFoods } = findSimilarFoods(food, familyFoods);
+  // Forms with one amount, such as the salted and the unsalted, are one swap.
+  const isFirstWithAmount = (form: Food): boolean =>
+    ownForms.find((other) => getGain(other) === getGain(form)) === form;
+  const betterForms = ownForms
+    .filter(isBetter)
+    .filter(isFirstWithAmount)
+    .slice(0, MAX_OWN_FORM_COUNT)
+    .sort(compareByGain);
+  const betterFoods = otherFoods.filter(isBetter).sort(compareByGain);
+  const relatives = findCloseRelatives(food, betterFoods);
+  // Makers sell a food with less of something, whereas more of it usually takes another food.
+  const closeFoods =
+    goal.direction === 'less' ? [...betterForms, ...relatives] : [...relatives, ...betterForms];
+
+  return [...new Set([...closeFoods, ...betterFoods])].slice(0, MAX_SWAP_COUNT).map((other) => ({
+    food: other,
+    amount: amounts[other.index],
+    originalAmount: amounts[food.index],
+    isTrace: traceIndexes.has(other.index),
+    isClose: closeFoods.includes(other),
+    ...computeTradeOff(food, other, monitoredColumns),
+  }));
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/lib/theme/tokens';
+
+import { ActionButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/IconButton';
+
+interface Props {
+  onCompare: () => void;
+  onFindSwaps: () => void;
+  onSharePdf: () => void;
+}
+
+export function FoodActions({ onCompare, onFindSwaps, onSharePdf }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.mainAction}>
+        <ActionButton label="Compare with…" onPress={onCompare} />
+      </View>
+      <IconButton
+        isOutlined
+        icon="swap-horizontal"
+        caption="Swaps"
+        label="Better swaps"
+        onPress={onFindSwaps}
+      />
+      <IconButton
+        isOutlined
+        icon="document-text-outline"
+        caption="PDF"
+        label="Share as PDF"
+        onPress={onSharePdf}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainAction: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,45 @@
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
+
+/** The table is a list, so its heading, rows and footer each draw a slice of the category's card. */
+export const useTableStyles = createThemedStyles((theme) => {
+  const borderColor = theme.isDark ? theme.raised : theme.hairline;
+  return {
+    headingBackdrop: { backgroundColor: theme.screen },
+    heading: {
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+      backgroundColor: theme.raised,
+    },
+    row: { flexDirection: 'row', borderTopWidth: 1, borderColor, backgroundColor: theme.card },
+    lastRow: {
+      overflow: 'hidden',
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+    minorRow: { backgroundColor: theme.isDark ? theme.field : theme.screen },
+    /** Leaves the gutter in which a row has its fold button. */
+    content: {
+      paddingLeft: DENSE_PADDING,
+      paddingRight: TOUCH_TARGET,
+      paddingVertical: spacing.sm,
+    },
+    minorContent: {
+      paddingLeft: DENSE_PADDING - 3,
+      borderLeftWidth: 3,
+      borderLeftColor: theme.accentFill,
+    },
+    gutter: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      width: TOUCH_TARGET,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    firstLine: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
+    amount: { flexShrink: 0 },
+    note: { paddingVertical: DENSE_PADDING },
+  };
+});

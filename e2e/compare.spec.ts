@@ -3,11 +3,12 @@ import type { Locator } from '@playwright/test';
 import { waitForStoredSetting } from './support/backups';
 import { KALE, SPINACH } from './support/catalog';
 import { getButton, getHeading, getTextbox, openTab, selectFood } from './support/controls';
-import { exportCsv } from './support/downloads';
+import { downloadFile, exportCsv } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, openRanking } from './support/rankings';
 
 const COMPARISON_LINK = `/compare?a=${SPINACH.id}&b=${KALE.id}`;
+const SIX_FOODS_LINK = `/compare?foods=${SPINACH.id},${KALE.id},usda-05062,usda-05747,usda-01123,usda-09316`;
 
 /** Holds a touch on `target` until a toast shows `expectedText`. */
 async function holdTouch(target: Locator, expectedText: string): Promise<void> {
@@ -32,14 +33,14 @@ test('a long press on a ranking row fills slot A, then slot B', async ({ page })
   await expect(getButton(page, `Food B: ${rows[2].name}`)).toBeVisible();
 });
 
-test('the C key fills both slots, then replaces slot B', async ({ page }) => {
+test('the C key fills a third slot', async ({ page }) => {
   const rows = await openRanking(page);
 
   for (const row of rows.slice(0, 3)) await getRankingRow(page, row.foodId).press('c');
   await openTab(page, 'Compare');
 
   await expect(getButton(page, `Food A: ${rows[0].name}`)).toBeVisible();
-  await expect(getButton(page, `Food B: ${rows[2].name}`)).toBeVisible();
+  await expect(getButton(page, `Food C: ${rows[2].name}`)).toBeVisible();
 });
 
 test('the picker disables the food in the other slot', async ({ page }) => {
@@ -55,9 +56,7 @@ test('the picker disables the food in the other slot', async ({ page }) => {
 });
 
 test('a comparison survives a restart', async ({ page }) => {
-  await page.goto(`/food/${SPINACH.id}`);
-  await getButton(page, 'Compare with…').click();
-  await selectFood(page, KALE);
+  await page.goto(COMPARISON_LINK);
   await getButton(page, 'Swap foods').click();
   await page.getByRole('radio', { name: 'Dry matter' }).click();
   await waitForStoredSetting(page, 'compareView', { a: KALE.id, b: SPINACH.id, basis: 'dry' });
@@ -100,12 +99,35 @@ test('the radar has six axes, and a tap on one shows its raw values', async ({ p
 
 test('exports the table, with a dash for a missing value', async ({ page }) => {
   await page.goto(`/compare?a=${SPINACH.id}&b=usda-08370`);
+  await page.getByTestId('radar').waitFor();
 
   const { fileName, header, records } = await exportCsv(page);
 
-  expect(fileName).toMatch(/spinach-raw-vs-.*rice-crunchins-per-100-g-\d{4}-\d\d-\d\d\.csv$/);
+  expect(fileName).toMatch(/spinach-vs-.+-per-100-g-\d{4}-\d\d-\d\d\.csv$/);
   expect(header).toEqual(['nutrient', 'unit', 'foodA', 'foodB', 'diffPct']);
   const rows = records.map(Object.values);
   expect(rows).toContainEqual(['Sodium', 'mg', '79', '238', '66.8067']);
   expect(rows).toContainEqual(['Potassium', 'mg', '558', '—', '—']);
+});
+
+test('the full-data file keeps its byte order mark and has a row for each food', async ({
+  page,
+}) => {
+  await page.goto(SIX_FOODS_LINK);
+  await page.getByTestId('export-menu').click();
+
+  const { text } = await downloadFile(page.getByTestId('export-data'));
+
+  expect(text).toMatch(/^\uFEFFid,table,.*\r\n("usda-.*\r\n){6}$/);
+});
+
+test('at 320 wide, six headings and the nutrient names stay in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto(SIX_FOODS_LINK);
+  const row = page.getByTestId('nutrient-row-thiamin');
+
+  await row.scrollIntoViewIfNeeded();
+
+  await expect(row.getByText('Thiamin')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('food-headings').last()).toBeInViewport({ ratio: 1 });
 });

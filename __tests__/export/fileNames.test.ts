@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
 import { createBaseName } from '@/lib/export/createBaseName';
-import { createComparisonCsv } from '@/lib/export/createComparisonCsv';
 import { createRankingCsv } from '@/lib/export/createRankingCsv';
 import { getFileName } from '@/lib/export/exportFile';
 
-import { compareAmounts, loadRanking } from '../support/loadViews';
+import { loadRanking } from '../support/loadViews';
 import { createTestCatalog } from '../support/testCatalog';
 
 const DATE = new Date(2027, 0, 8, 12);
@@ -14,13 +13,6 @@ test("a ranking's name has what was ranked, the basis and the date", async () =>
   const result = await loadRanking(createTestCatalog(['Kale', { protein: 4 }]));
   expect(getFileName(createRankingCsv(result, 'comma', DATE))).toBe(
     'pith-protein-per-100-g-2027-01-08.csv'
-  );
-});
-
-test("a comparison's name has both foods, the basis and the date", async () => {
-  const comparison = await compareAmounts({ protein: 4 }, { protein: 2 }, 'dry');
-  expect(getFileName(createComparisonCsv(comparison, false, 'comma', DATE))).toBe(
-    'pith-kale-vs-chard-dry-matter-2027-01-08.csv'
   );
 });
 

@@ -1,19 +1,14 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import type { CompareBasis } from '@/lib/nutrition/compare/compareView';
-import { loadComparison } from '@/lib/nutrition/compare/comparison';
 import { listTopRows } from '@/lib/nutrition/ranking/rankedRow';
 import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
-import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import {
   createDefaultContext,
   createRankingQuery,
   type RankingContext,
 } from '@/lib/nutrition/ranking/rankingQuery';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { DEFAULT_VIEW, type RankingView } from '@/lib/nutrition/ranking/rankingView';
 import type { Formula } from '@/lib/nutrition/scores/formula';
-import type { EnergyUnit } from '@/lib/nutrition/units';
-
-import { createTestCatalog, type TestAmounts } from './testCatalog';
 
 export type ViewChanges = Partial<RankingView & RankingContext>;
 
@@ -51,25 +46,4 @@ export function listRows({ ranking }: Pick<RankingResult, 'ranking'>) {
 
 export function listNames(result: Pick<RankingResult, 'ranking'>): string[] {
   return listRows(result).map((row) => row.food.name);
-}
-
-export async function compareFoods(
-  catalog: FoodRepository,
-  [foodAId, foodBId]: [string, string],
-  basis: CompareBasis = 'eaten',
-  energyUnit: EnergyUnit = 'kcal'
-) {
-  const foods = { A: (await catalog.get(foodAId))!, B: (await catalog.get(foodBId))! };
-  return loadComparison(catalog, foods, basis, energyUnit);
-}
-
-/** Compares "Kale" in slot A with "Chard" in slot B. */
-export function compareAmounts(
-  amountsA: TestAmounts,
-  amountsB: TestAmounts,
-  basis?: CompareBasis,
-  energyUnit?: EnergyUnit
-) {
-  const catalog = createTestCatalog(['Kale', amountsA], ['Chard', amountsB]);
-  return compareFoods(catalog, ['test-kale', 'test-chard'], basis, energyUnit);
 }

@@ -1,117 +1,150 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { useComparison } from '@/hooks/useComparison';
-import { useSetting } from '@/hooks/useSetting';
-import { BasisToggle } from '@/lib/components/common/BasisToggle';
-import { ComparisonBody } from '@/lib/components/compare/ComparisonBody';
-import type { SlotContent } from '@/lib/components/compare/SlotCard';
-import { SlotPair } from '@/lib/components/compare/SlotPair';
-import { PendingContent } from '@/lib/components/ui/PendingContent';
-import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
+import { useComparisonTable } from '@/hooks/useComparisonTable';
+import { AddFoodButton } from '@/lib/components/compare/slots/AddFoodButton';
+import { ComparisonList } from '@/lib/components/compare/table/ComparisonList';
+import { TableControls } from '@/lib/components/compare/table/TableControls';
+import { IconButton } from '@/lib/components/ui/IconButton';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import {
-  COMPARE_BASES,
-  getOtherSlot,
-  SLOTS,
+  cycleSort,
+  findFreeSlot,
+  listFoodIds,
+  MIN_SLOT_COUNT,
+  swapSlots,
   type CompareView,
+  type CompareViewUpdate,
   type Slot,
 } from '@/lib/nutrition/compare/compareView';
+import { CONTENT_WIDTH, DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { ComparisonExports } from './ComparisonExports';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { FoodPicker } from '../search/FoodPicker';
+import { CompareOverview } from './CompareOverview';
+import { CompareSheet, type CompareSheetState } from './CompareSheet';
+import { CompareSlots } from './CompareSlots';
+import { useRemoveFood } from './useRemoveFood';
 
-const SIDE_BY_SIDE_WIDTH = 1000;
-
-export const COMPARE_SUBTITLE = 'Two foods, nutrient by nutrient';
+const TWO_COLUMN_MIN_WIDTH = 744;
+const TWO_COLUMN_MAX_WIDTH = 1000;
+const COUNT_WORDS = ['Two', 'Three', 'Four', 'Five', 'Six'];
 
 interface Props {
   view: CompareView;
-  onChange: (changes: Partial<CompareView>) => void;
-  renderHeader: (exportButtons: ReactNode) => ReactNode;
+  /** Must keep its identity between renders. */
+  onChange: (update: CompareViewUpdate) => void;
+  renderTitle: (subtitle: string, buttons: ReactNode) => ReactNode;
 }
 
-export function CompareContent({ view, onChange, renderHeader }: Props): ReactNode {
-  const { findFood, getSourceLabel } = useCatalog();
-  const { openFood } = useAppNavigation();
-  const { data: comparison = null, isPending } = useComparison(view);
-  const energyUnit = useSetting('energyUnit');
+export function CompareContent({ view, onChange, renderTitle }: Props): ReactNode {
+  const { findFood } = useCatalog();
   const { width, fontScale } = useLayout();
-  const [pickedSlot, setPickedSlot] = useState<Slot | null>(null);
-  const isSideBySide = comparison !== null && width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  const {
+    table: loadedTable,
+    isPending,
+    query,
+    setQuery,
+    toggleCategory,
+  } = useComparisonTable(view);
+  const [sheet, setSheet] = useState<CompareSheetState | null>(null);
+  const removeFood = useRemoveFood(view, onChange);
+  const sortByNutrient = useCallback(
+    (nutrientId: string) => onChange((current) => cycleSort(current, nutrientId)),
+    [onChange]
+  );
 
-  function getSlotContent(foodId: string | null): SlotContent {
-    const food = foodId === null ? undefined : findFood(foodId);
-    return {
-      food,
-      sourceLabel: food ? getSourceLabel(food) : null,
-      isUnavailable: foodId !== null && !food,
-    };
-  }
+  const hasFood = (foodId: string): boolean => findFood(foodId) !== undefined;
+  const foodCount = listFoodIds(view).filter(hasFood).length;
+  const freeSlot = findFreeSlot(view, hasFood);
+  const canCompare = foodCount >= MIN_SLOT_COUNT;
+  const table = canCompare ? loadedTable : null;
+  const comparison = table?.comparison ?? null;
+  const hasTwoColumns = canCompare && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const openPicker = (slot: Slot): void => setSheet({ name: 'picker', slot });
 
-  const slots = { A: getSlotContent(view.foodIds.A), B: getSlotContent(view.foodIds.B) };
-  const emptySlots = SLOTS.filter((slot) => !slots[slot].food);
+  const buttons = canCompare && (
+    <>
+      {freeSlot && <AddFoodButton onPress={() => openPicker(freeSlot)} />}
+      <IconButton
+        icon="share-outline"
+        label="Export"
+        testID="export-menu"
+        onPress={() => setSheet({ name: 'export' })}
+      />
+    </>
+  );
+  const slots = (
+    <CompareSlots
+      view={view}
+      comparison={comparison}
+      onPick={openPicker}
+      onEditPortion={(food) => setSheet({ name: 'portion', food })}
+      onSwap={() => onChange(swapSlots)}
+      onRemove={removeFood}
+    />
+  );
+  const countWord = COUNT_WORDS[Math.max(0, foodCount - MIN_SLOT_COUNT)];
+  const header = (
+    <View style={styles.header}>
+      {renderTitle(`${countWord} foods, nutrient by nutrient`, buttons)}
+      {canCompare ? (
+        <CompareOverview
+          basis={view.basis}
+          comparison={comparison}
+          isPending={isPending}
+          hasTwoColumns={hasTwoColumns}
+          slots={slots}
+          onChangeBasis={(basis) => onChange((current) => ({ ...current, basis }))}
+        />
+      ) : (
+        slots
+      )}
+      {!canCompare && freeSlot && (
+        <StatusMessage
+          icon="git-compare-outline"
+          title={foodCount === 1 ? 'Pick a second food' : 'Pick two foods'}
+          message="Search for one here, or press and hold any row in Rankings."
+          actions={[{ label: `Choose food ${freeSlot}`, onPress: () => openPicker(freeSlot) }]}
+        />
+      )}
+    </View>
+  );
+
   return (
     <>
-      <ScrollColumn maxWidth={isSideBySide ? SIDE_BY_SIDE_WIDTH : undefined}>
-        {renderHeader(
-          <ComparisonExports
-            comparison={comparison}
+      <ComparisonList
+        table={table}
+        isPending={isPending}
+        header={header}
+        controls={
+          <TableControls
+            query={query}
             significantOnly={view.significantOnly}
-            isPending={isPending}
+            canSort={foodCount > MIN_SLOT_COUNT}
+            onChangeQuery={setQuery}
+            onChangeSignificantOnly={(significantOnly) =>
+              onChange((current) => ({ ...current, significantOnly }))
+            }
           />
-        )}
-        <SlotPair
-          slots={slots}
-          basis={view.basis}
-          onPick={setPickedSlot}
-          onSwap={() => onChange({ foodIds: { A: view.foodIds.B, B: view.foodIds.A } })}
-        />
-        {emptySlots.length > 0 ? (
-          <StatusMessage
-            icon="git-compare-outline"
-            title={emptySlots.length === 1 ? 'Pick a second food' : 'Pick two foods'}
-            message="Search for one here, or press and hold any row in Rankings."
-            actions={[
-              {
-                label: `Choose food ${emptySlots[0]}`,
-                onPress: () => setPickedSlot(emptySlots[0]),
-              },
-            ]}
-          />
-        ) : (
-          <BasisToggle
-            bases={COMPARE_BASES}
-            value={view.basis}
-            energyUnit={energyUnit}
-            onChange={(basis) => onChange({ basis })}
-          />
-        )}
-        {comparison && (
-          <PendingContent isPending={isPending}>
-            <ComparisonBody
-              comparison={comparison}
-              significantOnly={view.significantOnly}
-              isSideBySide={isSideBySide}
-              onOpenFood={openFood}
-              onChangeSignificantOnly={(significantOnly) => onChange({ significantOnly })}
-            />
-          </PendingContent>
-        )}
-      </ScrollColumn>
-      {pickedSlot && (
-        <FoodPicker
-          title={`Food ${pickedSlot}`}
-          disabledFoodId={view.foodIds[getOtherSlot(pickedSlot)]}
-          onSelect={(foodId) => {
-            setPickedSlot(null);
-            onChange({ foodIds: { ...view.foodIds, [pickedSlot]: foodId } });
-          }}
-          onClose={() => setPickedSlot(null)}
+        }
+        maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : CONTENT_WIDTH}
+        scrollResetKey={listFoodIds(view).join()}
+        onSort={sortByNutrient}
+        onToggleCategory={toggleCategory}
+      />
+      {sheet && (
+        <CompareSheet
+          sheet={sheet}
+          view={view}
+          table={isPending ? null : table}
+          onChange={onChange}
+          onRemove={removeFood}
+          onClose={() => setSheet(null)}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: DENSE_PADDING } });

@@ -4,10 +4,10 @@ import { useAddressParams } from '@/hooks/useAddressParams';
 import { useIncomingLink } from '@/hooks/useLinkParams';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
-import { formatCompareParams } from '@/lib/nutrition/compare/compareView';
+import { formatCompareParams } from '@/lib/nutrition/compare/compareParams';
 import { applyCompareParams, updateCompareView, useCompareStore } from '@/lib/state/compareStore';
 
-import { COMPARE_SUBTITLE, CompareContent } from './CompareContent';
+import { CompareContent } from './CompareContent';
 
 /** The tab, whose view is stored. */
 export function CompareScreen(): ReactNode {
@@ -20,9 +20,9 @@ export function CompareScreen(): ReactNode {
       <CompareContent
         view={view}
         onChange={updateCompareView}
-        renderHeader={(exportButtons) => (
-          <TabTitle title="Compare" subtitle={COMPARE_SUBTITLE}>
-            {exportButtons}
+        renderTitle={(subtitle, buttons) => (
+          <TabTitle title="Compare" subtitle={subtitle}>
+            {buttons}
           </TabTitle>
         )}
       />

@@ -5,12 +5,12 @@ import { useLinkedView } from '@/hooks/useLinkedView';
 import { AppText } from '@/lib/components/ui/AppText';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { TitleBar } from '@/lib/components/ui/TitleBar';
-import { formatCompareParams } from '@/lib/nutrition/compare/compareView';
+import { formatCompareParams } from '@/lib/nutrition/compare/compareParams';
 import { readCompareLink } from '@/lib/state/compareStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
-import { COMPARE_SUBTITLE, CompareContent } from './CompareContent';
+import { CompareContent } from './CompareContent';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** A comparison above another screen. Its view is independent of the tab's. */
@@ -23,13 +23,13 @@ export function PushedCompareScreen(): ReactNode {
       <TitleBar title="Compare" onBack={goBack} />
       <CompareContent
         view={view}
-        onChange={(changes) => setView((current) => ({ ...current, ...changes }))}
-        renderHeader={(exportButtons) => (
+        onChange={setView}
+        renderTitle={(subtitle, buttons) => (
           <View style={styles.header}>
             <AppText tone="muted" style={layoutStyles.fill}>
-              {COMPARE_SUBTITLE}
+              {subtitle}
             </AppText>
-            {exportButtons}
+            {buttons}
           </View>
         )}
       />

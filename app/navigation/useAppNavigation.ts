@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { formatCompareParams, type CompareView } from '@/lib/nutrition/compare/compareView';
+import { formatCompareParams } from '@/lib/nutrition/compare/compareParams';
+import type { CompareView } from '@/lib/nutrition/compare/compareView';
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { formatViewParams } from '@/lib/nutrition/ranking/viewParams';

@@ -105,7 +105,6 @@ export const RankingPane = memo(function RankingPane({
           sheet={sheet}
           state={state}
           onChange={onChange}
-          onOpenSheet={openSheet}
           onClose={() => setSheet(null)}
         />
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import type { RankingState } from '@/hooks/useRanking';
-import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
 import type { Food } from '@/lib/nutrition/food';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { getTargetKey } from '@/lib/nutrition/ranking/rankingTarget';
@@ -15,9 +14,8 @@ import { FormsSheet } from './FormsSheet';
 import { OmittedSheet } from './OmittedSheet';
 import { SavedRankingsSheet } from './SavedRankingsSheet';
 import { TargetPicker } from './TargetPicker';
-import { HandoutSheet } from '../sheets/HandoutSheet';
 
-export type SheetName = 'target' | 'filters' | 'saved' | 'about' | 'omitted' | 'export' | 'handout';
+export type SheetName = 'target' | 'filters' | 'saved' | 'about' | 'omitted' | 'export';
 
 /** A row's sheet keeps the result that the row came from, which a link could otherwise replace. */
 export type RankingSheetState =
@@ -27,12 +25,11 @@ interface Props {
   sheet: RankingSheetState;
   state: RankingState;
   onChange: (update: ViewUpdate) => void;
-  onOpenSheet: (name: SheetName) => void;
   onClose: () => void;
 }
 
 /** The one sheet that is open over a ranking. */
-export function RankingSheet({ sheet, state, onChange, onOpenSheet, onClose }: Props): ReactNode {
+export function RankingSheet({ sheet, state, onChange, onClose }: Props): ReactNode {
   const { query, result } = state;
   switch (sheet.name) {
     case 'target':
@@ -51,13 +48,7 @@ export function RankingSheet({ sheet, state, onChange, onOpenSheet, onClose }: P
     case 'about':
       return <AboutSheet query={query} onClose={onClose} />;
     case 'export':
-      return (
-        <ExportSheet state={state} onOpenHandout={() => onOpenSheet('handout')} onClose={onClose} />
-      );
-    case 'handout':
-      return (
-        result && <HandoutSheet content={createRankingHandoutContent(result)} onClose={onClose} />
-      );
+      return <ExportSheet state={state} onClose={onClose} />;
     case 'omitted':
       return result && <OmittedSheet omissions={result.ranking.omissions} onClose={onClose} />;
     case 'forms':

@@ -1,15 +1,18 @@
-const MAX_PART_BYTES = 60;
+export const MAX_PART_BYTES = 60;
 
-/** Reduces `text` to lower-case letters, digits and hyphens, within `MAX_PART_BYTES` of UTF-8. */
-function createSlug(text: string): string {
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Reduces `text` to lower-case letters, digits and hyphens, within `maxBytes` of UTF-8. */
+export function createSlug(text: string, maxBytes = MAX_PART_BYTES): string {
   const slug = text
     .normalize('NFC')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, '-')
     .replace(/^-/, '');
-  const characters = [...slug].slice(0, MAX_PART_BYTES);
-  const encoder = new TextEncoder();
-  while (encoder.encode(characters.join('')).length > MAX_PART_BYTES) characters.pop();
+  const characters = [...slug].slice(0, maxBytes);
+  while (countBytes(characters.join('')) > maxBytes) characters.pop();
   return characters.join('').replace(/-$/, '');
 }
 
@@ -21,6 +24,6 @@ function formatLocalDate(date: Date): string {
 
 /** Returns a name such as "pith-protein-per-100-g-2027-01-08", safe on every file system. */
 export function createBaseName(parts: readonly string[], date: Date): string {
-  const slugs = parts.map(createSlug).filter((slug) => slug !== '');
+  const slugs = parts.map((part) => createSlug(part)).filter((slug) => slug !== '');
   return ['pith', ...slugs, formatLocalDate(date)].join('-');
 }

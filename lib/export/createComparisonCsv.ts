@@ -1,29 +1,27 @@
-import { listVisibleRows, type Comparison } from '@/lib/nutrition/compare/comparison';
+import type { ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
 import { MISSING_VALUE_TEXT } from '@/lib/nutrition/quantity';
 
+import { listComparisonNameParts } from './comparisonFileName';
 import { createBaseName } from './createBaseName';
 import type { ExportFile } from './exportFile';
 import { formatCsv, getQuantityCell, type CsvFormat } from './formatCsv';
 
-const HEADER = ['nutrient', 'unit', 'foodA', 'foodB', 'diffPct'];
-
+/** Columns are in slot order, like the foods in the file's name, whatever the table's sort. */
 export function createComparisonCsv(
-  comparison: Comparison,
-  significantOnly: boolean,
+  { comparison, rows }: ComparisonTable,
   format: CsvFormat,
   date: Date
 ): ExportFile {
-  const { foods, basisText } = comparison;
-  const rows = listVisibleRows(comparison, significantOnly).map((row) => [
+  const foodColumns = comparison.foods.map(({ slot }) => `food${slot}`);
+  const records = rows.map((row) => [
     row.nutrient.name,
     row.unit,
-    getQuantityCell(row.quantities.A),
-    getQuantityCell(row.quantities.B),
+    ...row.cells.map((cell) => getQuantityCell(cell.quantity)),
     row.differencePercent ?? MISSING_VALUE_TEXT,
   ]);
   return {
-    baseName: createBaseName([foods.A.name, 'vs', foods.B.name, basisText], date),
+    baseName: createBaseName(listComparisonNameParts(comparison), date),
     type: 'csv',
-    content: formatCsv(HEADER, rows, format),
+    content: formatCsv(['nutrient', 'unit', ...foodColumns, 'diffPct'], records, format),
   };
 }

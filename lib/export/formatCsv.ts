@@ -14,27 +14,37 @@ const CSV_FORMATS = {
 };
 
 export type CsvFormat = keyof typeof CSV_FORMATS;
-export type CsvCell = string | number;
+/** Null is an empty, unquoted cell. */
+export type CsvCell = string | number | null;
 
 export function getQuantityCell(quantity: Quantity | null): CsvCell {
   if (quantity === null) return MISSING_VALUE_TEXT;
   return quantity.isTrace ? 'Trace' : quantity.value;
 }
 
-/** Returns a number as an object, so that the `quotes` option can distinguish it from text. */
-function formatCell(cell: CsvCell, decimalMark: string): string | { toString(): string } {
-  // Papa Parse's `escapeFormulae` option would also escape negative numbers.
-  if (typeof cell === 'string') return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
-  return { toString: () => formatPlainNumber(cell, SOURCE_DIGITS).replace('.', decimalMark) };
+function formatCsvNumber(value: number, decimalMark: string): string {
+  // Most values are short already, and rounding each one is most of a large export's time.
+  const text = String(value);
+  const isPlain = text.length <= SOURCE_DIGITS && !text.includes('e');
+  return (isPlain ? text : formatPlainNumber(value, SOURCE_DIGITS)).replace('.', decimalMark);
 }
 
-export function formatCsv(
-  header: readonly string[],
-  rows: readonly CsvCell[][],
-  format: CsvFormat
-): string {
+/** Returns a number as an object, so that the `quotes` option can distinguish it from text. */
+function formatCell(cell: CsvCell, decimalMark: string): string | { toString(): string } | null {
+  if (cell === null) return null;
+  // Papa Parse's `escapeFormulae` option would also escape negative numbers.
+  if (typeof cell === 'string') return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+  return { toString: () => formatCsvNumber(cell, decimalMark) };
+}
+
+/** Returns the start of a file. The names are not quoted, so none may be a user's text. */
+export function formatCsvHeader(header: readonly string[], format: CsvFormat): string {
+  return BYTE_ORDER_MARK + header.join(CSV_FORMATS[format].delimiter) + LINE_END;
+}
+
+export function formatCsvRows(rows: readonly CsvCell[][], format: CsvFormat): string {
   const { delimiter, decimalMark } = CSV_FORMATS[format];
-  const body = Papa.unparse(
+  const lines = Papa.unparse(
     rows.map((row) => row.map((cell) => formatCell(cell, decimalMark))),
     {
       delimiter,
@@ -42,5 +52,13 @@ export function formatCsv(
       quotes: (cell: unknown) => typeof cell === 'string',
     }
   );
-  return BYTE_ORDER_MARK + header.join(delimiter) + LINE_END + (body && body + LINE_END);
+  return lines && lines + LINE_END;
+}
+
+export function formatCsv(
+  header: readonly string[],
+  rows: readonly CsvCell[][],
+  format: CsvFormat
+): string {
+  return formatCsvHeader(header, format) + formatCsvRows(rows, format);
 }

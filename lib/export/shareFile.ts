@@ -2,7 +2,13 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { FILE_TYPES, getFileName, type ExportFile } from './exportFile';
+import {
+  FILE_TYPES,
+  getFileName,
+  type ExportFile,
+  type FileIdentity,
+  type FileWriter,
+} from './exportFile';
 
 const PRINT_OPTIONS: FilePrintOptions = {
   // A4's width and Letter's height, in points, so that the page prints unscaled on both.
@@ -22,10 +28,25 @@ async function writePdf(destination: File, html: string): Promise<void> {
   destination.write(base64, { encoding: 'base64' });
 }
 
-/** Writes the file to the cache and opens the share sheet. Also resolves if the user cancels. */
-export async function shareFile(file: ExportFile): Promise<void> {
+function createCacheFile(file: FileIdentity): File {
   const cacheFile = new File(Paths.cache, getFileName(file));
   cacheFile.create({ overwrite: true });
+  return cacheFile;
+}
+
+/** Appends each part to a cache file, so that the whole text is never in memory. */
+export function createFileWriter(file: FileIdentity): FileWriter {
+  const cacheFile = createCacheFile(file);
+  return {
+    appendText: (text) => cacheFile.write(text, { append: true }),
+    shareFile: () => shareAsync(cacheFile.uri, FILE_TYPES[file.type]),
+    discardFile: () => cacheFile.delete(),
+  };
+}
+
+/** Writes the file to the cache and opens the share sheet. Also resolves if the user cancels. */
+export async function shareFile(file: ExportFile): Promise<void> {
+  const cacheFile = createCacheFile(file);
   if (file.type === 'pdf') await writePdf(cacheFile, file.content);
   else cacheFile.write(file.content);
   await shareAsync(cacheFile.uri, FILE_TYPES[file.type]);

@@ -1,10 +1,16 @@
-import { FILE_TYPES, getFileName, type ExportFile } from './exportFile';
+import {
+  FILE_TYPES,
+  getFileName,
+  type ExportFile,
+  type FileIdentity,
+  type FileWriter,
+} from './exportFile';
 
 const PRINT_FRAME_ID = 'pith-print-frame';
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-function downloadFile(file: ExportFile): void {
-  const blob = new Blob([file.content], { type: FILE_TYPES[file.type].mimeType });
+function downloadFile(file: FileIdentity, parts: BlobPart[]): void {
+  const blob = new Blob(parts, { type: FILE_TYPES[file.type].mimeType });
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = getFileName(file);
@@ -27,8 +33,18 @@ async function printHtml(html: string): Promise<void> {
   frame.contentWindow?.print();
 }
 
+/** Keeps each part as a Blob, which the browser stores outside the JavaScript heap. */
+export function createFileWriter(file: FileIdentity): FileWriter {
+  const parts: Blob[] = [];
+  return {
+    appendText: (text) => parts.push(new Blob([text])),
+    shareFile: async () => downloadFile(file, parts),
+    discardFile: () => parts.splice(0),
+  };
+}
+
 /** Downloads the file or, for a PDF, opens the browser's print dialog. */
 export async function shareFile(file: ExportFile): Promise<void> {
   if (file.type === 'pdf') await printHtml(file.content);
-  else downloadFile(file);
+  else downloadFile(file, [file.content]);
 }

@@ -1,52 +1,57 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { Basis } from '@/lib/nutrition/basis';
+import { formatCompareParams, parseCompareLink } from '@/lib/nutrition/compare/compareParams';
 import {
-  formatCompareParams,
-  parseCompareLink,
-  parseCompareParams,
+  fillSlot,
+  findFreeSlot,
   SLOTS,
   type CompareView,
-  type Slot,
+  type CompareViewUpdate,
 } from '@/lib/nutrition/compare/compareView';
+import type { Food } from '@/lib/nutrition/food';
 import type { LinkParams } from '@/lib/nutrition/linkParams';
+import { findNutrient } from '@/lib/nutrition/nutrientNames';
 import { getSetting } from '@/lib/user/userData';
 
 import { selectCatalog, useServicesStore } from './services';
+import { showToast } from './toastStore';
 import { saveSetting, useUserDataStore } from './userDataStore';
 
-function getDefaultBasis(): Basis {
-  return getSetting(useUserDataStore.getState(), 'defaultBasis');
+function hasFood(foodId: string): boolean {
+  return selectCatalog(useServicesStore.getState()).findFood(foodId) !== undefined;
 }
 
-function parseView(params: LinkParams): CompareView {
-  return parseCompareParams(params, getDefaultBasis());
+function hasNutrient(nutrientId: string): boolean {
+  const { nutrients } = selectCatalog(useServicesStore.getState());
+  return findNutrient(nutrients, nutrientId) !== undefined;
 }
 
 export function readCompareLink(params: LinkParams): ReturnType<typeof parseCompareLink> {
-  return parseCompareLink(params, getDefaultBasis());
+  const defaultBasis = getSetting(useUserDataStore.getState(), 'defaultBasis');
+  return parseCompareLink(params, { defaultBasis, hasFood, hasNutrient });
 }
 
 /** Returns a new view of two foods on the default basis. The store is unchanged. */
 export function createCompareView(foodAId: string, foodBId: string): CompareView {
-  return parseView({ a: foodAId, b: foodBId });
+  return readCompareLink({ a: foodAId, b: foodBId }).view;
 }
 
-export const useCompareStore = create<CompareView>(() => parseView({}));
+export const useCompareStore = create<CompareView>(() => readCompareLink({}).view);
 
 function getCompareParams(): Record<string, string> {
   return formatCompareParams(useCompareStore.getState());
 }
 
 export function restoreCompareView(): void {
-  useCompareStore.setState(parseView(getSetting(useUserDataStore.getState(), 'compareView')));
+  const params = getSetting(useUserDataStore.getState(), 'compareView');
+  useCompareStore.setState(readCompareLink(params).view);
 }
 
-/** Applies `changes` at once, and stores the view in the background. */
-export function updateCompareView(changes: Partial<CompareView>): void {
+/** Applies `update` at once, and stores the view in the background. */
+export function updateCompareView(update: Partial<CompareView> | CompareViewUpdate): void {
   const previousParams = getCompareParams();
-  useCompareStore.setState(changes);
+  useCompareStore.setState(update);
   const params = getCompareParams();
   if (!shallow(params, previousParams)) saveSetting('compareView', params);
 }
@@ -58,14 +63,18 @@ export function applyCompareParams(params: LinkParams): string[] {
   return ignoredParams;
 }
 
-/** Fills slot A, else fills or replaces slot B. A food that is already in a slot stays there. */
-export function addToComparison(foodId: string): { slot: Slot; wasPresent: boolean } {
-  const { foodIds } = useCompareStore.getState();
-  const currentSlot = SLOTS.find((slot) => foodIds[slot] === foodId);
-  if (currentSlot) return { slot: currentSlot, wasPresent: true };
-
-  const { findFood } = selectCatalog(useServicesStore.getState());
-  const slot = foodIds.A !== null && findFood(foodIds.A) ? 'B' : 'A';
-  updateCompareView({ foodIds: { ...foodIds, [slot]: foodId } });
-  return { slot, wasPresent: false };
+/** Puts `food` in the first free slot, replacing none, and reports the outcome in a toast. */
+export function addToComparison(food: Food, onOpenCompare: () => void): void {
+  const view = useCompareStore.getState();
+  const currentSlot = SLOTS.find((_, index) => view.entries[index]?.foodId === food.id);
+  const freeSlot = findFreeSlot(view, hasFood);
+  const action = { label: 'Open Compare', onPress: onOpenCompare };
+  if (currentSlot) {
+    showToast(`${food.title} is already food ${currentSlot}.`, action);
+  } else if (freeSlot) {
+    updateCompareView(fillSlot(view, freeSlot, food.id));
+    showToast(`${food.title} is now food ${freeSlot}.`, action);
+  } else {
+    showToast('Compare is full with six foods. Remove one first.', action);
+  }
 }

@@ -1,5 +1,4 @@
 import type { Basis } from '@/lib/nutrition/basis';
-import { getCompareBasis } from '@/lib/nutrition/compare/compareView';
 
 import { updateCompareView } from './compareStore';
 import { updateRankingView } from './rankingStore';
@@ -9,5 +8,5 @@ import { saveSetting } from './userDataStore';
 export function setDefaultBasis(basis: Basis): void {
   saveSetting('defaultBasis', basis);
   updateRankingView({ basis });
-  updateCompareView({ basis: getCompareBasis(basis) });
+  updateCompareView({ basis });
 }

@@ -2,18 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Slot } from '@/lib/nutrition/compare/compareView';
+import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
 
 import { SLOT_COLORS } from './slotColors';
 import { AppText } from '../ui/AppText';
-import { GradientFill } from '../ui/GradientFill';
+import { getGradientStyle } from '../ui/getGradientStyle';
 
-const SIZE = 22;
+const SIZE = 20;
 
-/** A circle for A and a square for B, like their markers on the radar. */
+/** The slot's letter, on the shape of its markers on the radar. */
 export function SlotBadge({ slot }: { slot: Slot }): ReactNode {
   return (
-    <View style={styles.badge}>
-      <GradientFill gradient={SLOT_COLORS[slot].fill} borderRadius={slot === 'A' ? SIZE / 2 : 5} />
+    <View
+      style={[
+        styles.badge,
+        hasRoundMarker(slot) && styles.round,
+        getGradientStyle(SLOT_COLORS[slot].fill),
+      ]}
+    >
       <AppText variant="tiny" tone="onAccent">
         {slot}
       </AppText>
@@ -22,5 +28,12 @@ export function SlotBadge({ slot }: { slot: Slot }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 5,
+  },
+  round: { borderRadius: SIZE / 2 },
 });

@@ -9,6 +9,8 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const MAX_REGULAR_SEGMENT_COUNT = 4;
+
 export interface Segment<T> {
   value: T;
   text: string;
@@ -31,6 +33,7 @@ export function SegmentedControl<T extends string>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const { isCompact, isSingleColumn } = useLayout();
+  const isDense = segments.length > MAX_REGULAR_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"
@@ -46,10 +49,14 @@ export function SegmentedControl<T extends string>({
           disabled={segment.disabled}
           testID={segment.testID}
           onPress={() => onChange(segment.value)}
-          style={[styles.segment, segment.value === value && styles.selected]}
+          style={[
+            styles.segment,
+            isDense && !isSingleColumn && styles.denseSegment,
+            segment.value === value && styles.selected,
+          ]}
         >
           <AppText
-            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+            variant={isCompact || isDense ? 'captionStrong' : 'bodyStrong'}
             tone={segment.value === value ? 'strong' : 'muted'}
             style={styles.text}
           >
@@ -77,6 +84,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: 'transparent',
     borderRadius: radius.control,
   },
+  denseSegment: { flexBasis: 0, paddingHorizontal: 1 },
   selected: {
     borderColor: theme.accentFill,
     backgroundColor: theme.isDark ? getTint(theme.accentFill) : theme.card,

@@ -39,6 +39,8 @@ interface Props<T> {
   stickyHeaderIndices?: number[];
   /** The width of the centred column. */
   maxWidth?: number;
+  /** How far beyond the viewport rows are mounted. */
+  drawDistance?: number;
   header?: ReactNode;
   footer?: ReactNode;
   onScroll?: FlashListProps<T>['onScroll'];

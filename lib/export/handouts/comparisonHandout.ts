@@ -1,109 +1,158 @@
-import { listBiggestDifferences } from '@/lib/nutrition/compare/biggestDifferences';
-import { SLOTS, type Slot } from '@/lib/nutrition/compare/compareView';
+import { BASIS_EXPLANATIONS } from '@/lib/nutrition/compare/compareBasis';
 import {
-  getBasisNote,
-  listVisibleRows,
-  type Comparison,
-  type ComparisonRow,
-} from '@/lib/nutrition/compare/comparison';
+  describeAmount,
+  explainExclusion,
+  type ComparedFood,
+} from '@/lib/nutrition/compare/comparedFood';
+import { MIN_SLOT_COUNT } from '@/lib/nutrition/compare/compareView';
+import { getSummaryCaveat, isPair, type Comparison } from '@/lib/nutrition/compare/comparison';
+import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
+import {
+  listShownRows,
+  TABLE_NOTE,
+  type ComparisonTable,
+} from '@/lib/nutrition/compare/comparisonTable';
 import { formatDifference } from '@/lib/nutrition/compare/difference';
-import { RADAR_SCALE_NOTE, type RadarAxis } from '@/lib/nutrition/compare/radar';
-import {
-  createGridPath,
-  createSeriesPaths,
-  getAxisPoint,
-} from '@/lib/nutrition/compare/radarGeometry';
-import { formatQuantity } from '@/lib/nutrition/quantity';
+import { formatRow } from '@/lib/nutrition/compare/formatRow';
+import { RADAR_SCALE_NOTE } from '@/lib/nutrition/compare/radar';
+import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
+import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 
-import type { HandoutContent } from './handout';
+import { listComparisonNameParts } from '../comparisonFileName';
+import type { HandoutContent, IsRowIncluded } from './handout';
 import { html, type Markup } from './markup';
+import { renderRadar } from './renderRadar';
 
-const RADAR_RADIUS = 80;
-const SLOT_MARKERS: Record<Slot, string> = { A: '●', B: '■' };
+const STYLES = html`<style>
+  .slot-A {
+    color: #a21caf;
+  }
+  .slot-B {
+    color: #0369a1;
+  }
+  .slot-C {
+    color: #946a00;
+  }
+  .slot-D {
+    color: #15803d;
+  }
+  .slot-E {
+    color: #c2330c;
+  }
+  .slot-F {
+    color: #475569;
+  }
+  .comparison {
+    overflow-wrap: normal;
+  }
+  .comparison thead th {
+    vertical-align: bottom;
+  }
+  .comparison .food-heading {
+    text-align: right;
+  }
+  .comparison .category-row {
+    break-after: avoid;
+  }
+  .comparison .category-row th {
+    padding-top: 8pt;
+    color: #0f1419;
+  }
+</style>`;
 
-function renderSeries(axes: readonly RadarAxis[], slot: Slot): Markup {
-  const { area, outline, markers, capMarkers } = createSeriesPaths(axes, slot, RADAR_RADIUS);
-  return html`<g class="slot-${slot}" fill="currentColor">
-    <path d="${area}" fill-opacity="0.15" />
-    <path
-      d="${outline}"
-      stroke="currentColor"
-      stroke-width="2"
-      stroke-dasharray="${slot === 'B' ? '5 3' : 'none'}"
-    />
-    <path d="${markers + capMarkers}" />
-  </g>`;
-}
-
-function renderAxisLabel(axis: RadarAxis, index: number, axes: readonly RadarAxis[]): Markup {
-  const { x, y } = getAxisPoint(index, axes.length, RADAR_RADIUS + 28);
-  const missingSlots = SLOTS.filter((slot) => axis.values[slot] === null);
-  return html`<g
-    transform="translate(${(x * 1.25).toFixed(1)} ${y.toFixed(1)})"
-    text-anchor="middle"
-  >
-    <text>${axis.nutrient.name}</text>
-    ${
-      missingSlots.length > 0 &&
-      html`<text y="11" font-size="9">${missingSlots.join(', ')}: no data</text>`
-    }
-  </g>`;
-}
-
-function renderLegend({ foods, basis }: Comparison, slot: Slot): Markup {
+function renderLegend({ basis }: Comparison, food: ComparedFood): Markup {
+  const { slot, profile } = food;
+  const amountText = basis !== 'eaten' && food.grams !== null && describeAmount(food, basis);
   return html`<p>
-    <span class="slot-${slot} strong">${SLOT_MARKERS[slot]} ${slot}</span> ${foods[slot].name}
-    <span class="muted">${getBasisNote(foods[slot], basis)}</span>
+    <span class="slot-${slot} strong">${hasRoundMarker(slot) ? '●' : '■'} ${slot}</span>
+    <span class="strong">${profile.title}</span>
+    <span class="muted">${[profile.subtitle, amountText].filter(Boolean).join(' · ')}</span>
   </p>`;
 }
 
-function renderRow(row: ComparisonRow): Markup {
-  const cells = SLOTS.map(
-    (slot) =>
-      html`<td class="number ${row.largerSlot === slot && `strong slot-${slot}`}">
-        ${formatQuantity(row.quantities[slot])}
+function renderOverview(comparison: Comparison): Markup {
+  const { foods, basis, summary } = comparison;
+  const notes = [
+    BASIS_EXPLANATIONS[basis],
+    ...foods.map((food) => explainExclusion(food, basis)),
+    RADAR_SCALE_NOTE,
+  ];
+  return html`<div class="summary">
+      ${renderRadar(comparison)}
+      <div>
+        ${foods.map((food) => renderLegend(comparison, food))}
+        <p class="muted small">${notes.filter(Boolean).join(' ')}</p>
+      </div>
+    </div>
+    ${summary.length > 0 && html`<h2>Biggest differences</h2>`}
+    ${summary.map(({ food, text }) => html`<p>${food.label}: ${text}.</p>`)}
+    <p class="muted small">${getSummaryCaveat(comparison)}</p>`;
+}
+
+function renderRow(row: ComparisonRow, columns: readonly FoodColumn[]): Markup {
+  const { amounts, numbers, unit } = formatRow(row);
+  const hasUnitsInCells = columns.length === MIN_SLOT_COUNT;
+  const texts = hasUnitsInCells ? amounts : numbers;
+  const cells = columns.map(
+    ({ food, index }) =>
+      html`<td class="number ${row.cells[index].isHighest && `strong slot-${food.slot}`}">
+        ${texts[index]}
       </td>`
   );
   return html`<tr>
-    <td>${row.nutrient.name}</td>
+    <td>${row.nutrient.name} ${!hasUnitsInCells && html`<span class="muted">${unit}</span>`}</td>
     ${cells}
     <td class="number">${formatDifference(row.differencePercent)}</td>
   </tr>`;
 }
 
-export function createComparisonHandoutContent(
-  comparison: Comparison,
-  significantOnly: boolean
-): HandoutContent {
-  const { foods, labels, radarAxes, basisText } = comparison;
-  const differences = listBiggestDifferences(comparison).map(({ text }) => html`<p>${text}</p>`);
-  const body = html`
-    <div class="summary">
-      <svg viewBox="-155 -122 310 246" role="img" aria-label="Radar chart">
-        <path d="${createGridPath(radarAxes, RADAR_RADIUS)}" fill="none" stroke="#cbd0da" />
-        ${SLOTS.map((slot) => renderSeries(radarAxes, slot))} ${radarAxes.map(renderAxisLabel)}
-      </svg>
-      <div>
-        ${SLOTS.map((slot) => renderLegend(comparison, slot))}
-        ${differences.length > 0 && html`<h2>Biggest differences</h2>`} ${differences}
-        <p class="muted small">${RADAR_SCALE_NOTE}</p>
-      </div>
-    </div>
-    <table>
+function renderTable(
+  { columns, categories, options }: ComparisonTable,
+  isIncluded: IsRowIncluded
+): Markup {
+  const headings = columns.map(
+    ({ food }) => html`<th class="food-heading slot-${food.slot}">${food.slot}: ${food.label}</th>`
+  );
+  const sections = categories.map((category) => {
+    const rows = listShownRows(category).filter((row) => isIncluded(row.nutrient.id));
+    return (
+      rows.length > 0 &&
+      html`<tr class="category-row">
+          <th colspan="${columns.length + 2}">${category.title}</th>
+        </tr>
+        ${rows.map((row) => renderRow(row, columns))}`
+    );
+  });
+  return html`<table class="comparison">
       <thead>
         <tr>
-          <th>Nutrient${significantOnly && ' (only differences of 10% or more)'}</th>
-          ${SLOTS.map((slot) => html`<th class="value-column">${slot}: ${labels[slot]}</th>`)}
-          <th class="value-column">Difference</th>
+          <th>Nutrient${options.significantOnly && ' (only differences of 10% or more)'}</th>
+          ${headings}
+          <th class="number">Difference</th>
         </tr>
       </thead>
       <tbody>
-        ${listVisibleRows(comparison, significantOnly).map(renderRow)}
+        ${sections}
       </tbody>
     </table>
-    <p class="muted small">
-      The larger value is bold, and the difference is a share of it. A dash means no data, not zero.
-    </p>
-  `;
-  return { defaultTitle: `${labels.A} vs ${labels.B}`, basisText, foods: [foods.A, foods.B], body };
+    <p class="muted small">${TABLE_NOTE}</p>`;
+}
+
+/** The handout has the rows that are open on screen, with the foods in the table's order. */
+export function createComparisonHandoutContent(table: ComparisonTable): HandoutContent {
+  const { comparison, categories } = table;
+  const { foods, basisText } = comparison;
+  return {
+    defaultTitle: isPair(comparison)
+      ? foods.map((food) => food.label).join(' vs ')
+      : `${foods.length} foods compared`,
+    fileNameParts: listComparisonNameParts(comparison),
+    basisText,
+    foods: foods.map((food) => food.profile),
+    rows: categories
+      .flatMap(listShownRows)
+      .map(({ nutrient }) => ({ id: nutrient.id, title: nutrient.name })),
+    renderBody: (isIncluded) =>
+      html`${STYLES} ${renderOverview(comparison)} ${renderTable(table, isIncluded)}`,
+  };
 }

@@ -1,55 +1,93 @@
-import type { Basis } from '../basis';
-import { formatFlag, omitEmptyParams, parseId, type LinkParams } from '../linkParams';
-import { readLink } from '../readLink';
+import type { Serving } from '../food';
+import type { CompareBasis } from './compareBasis';
 
-export const COMPARE_BASES = ['eaten', 'dry', 'serving'] as const;
-export type CompareBasis = (typeof COMPARE_BASES)[number];
-
-export const SLOTS = ['A', 'B'] as const;
+export const SLOTS = ['A', 'B', 'C', 'D', 'E', 'F'] as const;
 export type Slot = (typeof SLOTS)[number];
 
+export const MIN_SLOT_COUNT = 2;
+
+export interface SlotEntry {
+  foodId: string;
+  /** Null selects the food's own serving. */
+  portion: Serving | null;
+}
+
+export interface FoodSort {
+  nutrientId: string;
+  order: 'desc' | 'asc';
+}
+
 export interface CompareView {
-  foodIds: Record<Slot, string | null>;
+  /** Two to six entries, in the order of `SLOTS`. Only a list of two can have an empty one. */
+  entries: readonly (SlotEntry | null)[];
   basis: CompareBasis;
   significantOnly: boolean;
+  /** Orders the table's columns if there are more than two. The foods keep their slots. */
+  sort: FoodSort | null;
 }
 
-export function getOtherSlot(slot: Slot): Slot {
-  return slot === 'A' ? 'B' : 'A';
+export type CompareViewUpdate = (view: CompareView) => CompareView;
+
+export function listFoodIds({ entries }: CompareView): string[] {
+  return entries.flatMap((entry) => entry?.foodId ?? []);
 }
 
-export function getCompareBasis(basis: Basis): CompareBasis {
-  return basis === 'kcal' ? 'eaten' : basis;
+/** Pads `entries` to two slots, and closes the gaps in a longer list. */
+export function normalizeEntries(entries: CompareView['entries']): CompareView['entries'] {
+  const kept = entries.length > MIN_SLOT_COUNT ? entries.filter(Boolean) : entries;
+  return kept.length >= MIN_SLOT_COUNT ? kept : [kept[0] ?? null, null];
 }
 
-export function formatCompareParams(view: CompareView): Record<string, string> {
-  return omitEmptyParams({
-    a: view.foodIds.A ?? '',
-    b: view.foodIds.B ?? '',
-    basis: view.basis,
-    significant: formatFlag(view.significantOnly),
+function setEntry(view: CompareView, slot: Slot, entry: SlotEntry | null): CompareView {
+  const changedEntries = [...view.entries];
+  changedEntries[SLOTS.indexOf(slot)] = entry;
+  const entries = normalizeEntries(changedEntries);
+  return { ...view, entries, sort: entries.length > MIN_SLOT_COUNT ? view.sort : null };
+}
+
+/** Returns `view` itself if the food is already in a slot. */
+export function fillSlot(view: CompareView, slot: Slot, foodId: string): CompareView {
+  if (listFoodIds(view).includes(foodId)) return view;
+  return setEntry(view, slot, { foodId, portion: null });
+}
+
+export function clearSlot(view: CompareView, slot: Slot): CompareView {
+  return setEntry(view, slot, null);
+}
+
+/** Reverses `clearSlot`, unless the food has been added again or the slots are full. */
+export function restoreEntry(view: CompareView, slot: Slot, entry: SlotEntry): CompareView {
+  const foodIds = listFoodIds(view);
+  if (foodIds.includes(entry.foodId) || foodIds.length === SLOTS.length) return view;
+  const entries = [...view.entries];
+  entries.splice(SLOTS.indexOf(slot), 0, entry);
+  return { ...view, entries: normalizeEntries(entries) };
+}
+
+export function setPortion(view: CompareView, foodId: string, portion: Serving): CompareView {
+  const entries = view.entries.map((entry) =>
+    entry?.foodId === foodId ? { foodId, portion } : entry
+  );
+  return { ...view, entries };
+}
+
+export function swapSlots(view: CompareView): CompareView {
+  return { ...view, entries: [...view.entries].reverse() };
+}
+
+/** Steps through highest first, lowest first and slot order. */
+export function cycleSort(view: CompareView, nutrientId: string): CompareView {
+  if (view.sort?.nutrientId !== nutrientId) return { ...view, sort: { nutrientId, order: 'desc' } };
+  return { ...view, sort: view.sort.order === 'desc' ? { nutrientId, order: 'asc' } : null };
+}
+
+/** Returns the first slot without an available food, or undefined if all six have one. */
+export function findFreeSlot(
+  { entries }: CompareView,
+  hasFood: (foodId: string) => boolean
+): Slot | undefined {
+  return SLOTS.find((_, index) => {
+    const entry = entries[index];
+    return !entry || !hasFood(entry.foodId);
   });
-}
-
-/** Builds a whole view. A missing or invalid parameter takes its default. */
-export function parseCompareLink(
-  params: LinkParams,
-  defaultBasis: Basis
-): { view: CompareView; ignoredParams: string[] } {
-  return readLink(params, (link) => {
-    const foodAId = link.readValue('a', parseId);
-    const foodBId = link.readValue('b', (text) =>
-      parseId(text) === foodAId ? undefined : parseId(text)
-    );
-    return {
-      foodIds: { A: foodAId || null, B: foodBId || null },
-      basis: link.readOption('basis', COMPARE_BASES) ?? getCompareBasis(defaultBasis),
-      significantOnly: link.readFlag('significant'),
-    };
-  });
-}
-
-/** Parses a stored view, whose invalid values need no notice. */
-export function parseCompareParams(params: LinkParams, defaultBasis: Basis): CompareView {
-  return parseCompareLink(params, defaultBasis).view;
 }

@@ -1,94 +1,61 @@
-import { describeBasis, describeServing, hasBasis, isBasisAllowed } from '../basis';
+import { isBasisAllowed } from '../basis';
 import type { ColumnSource } from '../column';
-import type { Food, FoodProfile } from '../food';
-import { isTie } from '../numbers';
-import type { Nutrient } from '../nutrient';
-import { getDisplayUnit, getFoodQuantity, type Quantity } from '../quantity';
+import { getShortName, joinNames } from '../nutrientNames';
 import type { EnergyUnit } from '../units';
-import type { CompareBasis, Slot } from './compareView';
-import { computeDifferencePercent, isSignificant } from './difference';
+import { describeCompareBasis, getConversionBasis, type CompareBasis } from './compareBasis';
+import { listComparedFoods, type ComparedFood, type FilledSlot } from './comparedFood';
+import { MIN_SLOT_COUNT } from './compareView';
+import { createComparisonRow, type ComparisonRow } from './comparisonRow';
 import { loadRadarAxes, type RadarAxis } from './radar';
-
-export interface ComparisonRow {
-  nutrient: Nutrient;
-  unit: string;
-  quantities: Record<Slot, Quantity | null>;
-  /** Null if either value is missing. */
-  differencePercent: number | null;
-  /** Null if the values are equal or either is missing. */
-  largerSlot: Slot | null;
-}
+import { summarizeDifferences, type DifferenceStatement } from './summarizeDifferences';
 
 export interface Comparison {
-  foods: Record<Slot, FoodProfile>;
-  /** The shortest names that tell the two foods apart. */
-  labels: Record<Slot, string>;
+  /** Two to six foods, in slot order. */
+  foods: readonly ComparedFood[];
   basis: CompareBasis;
   /** Such as "per 100 g". */
   basisText: string;
-  rows: ComparisonRow[];
-  radarAxes: RadarAxis[];
+  /** The core nutrients, and every other one that any of the foods has. */
+  rows: readonly ComparisonRow[];
+  radarAxes: readonly RadarAxis[];
+  /** What each food leads in, the most important statement first. */
+  summary: readonly DifferenceStatement[];
 }
 
-function compareNutrient(
-  foods: Comparison['foods'],
-  nutrient: Nutrient,
-  basis: CompareBasis,
-  energyUnit: EnergyUnit
-): ComparisonRow {
-  const quantityA = getFoodQuantity(foods.A, nutrient, basis, energyUnit);
-  const quantityB = getFoodQuantity(foods.B, nutrient, basis, energyUnit);
-  const row = {
-    nutrient,
-    unit: getDisplayUnit(nutrient.unit, basis, energyUnit),
-    quantities: { A: quantityA, B: quantityB },
-  };
-  if (!quantityA || !quantityB) return { ...row, differencePercent: null, largerSlot: null };
-  if (isTie(quantityA.value, quantityB.value)) {
-    return { ...row, differencePercent: 0, largerSlot: null };
-  }
-  return {
-    ...row,
-    differencePercent: computeDifferencePercent(quantityA.value, quantityB.value),
-    largerSlot: quantityA.value > quantityB.value ? 'A' : 'B',
-  };
+export function isPair({ foods }: Pick<Comparison, 'foods'>): boolean {
+  return foods.length === MIN_SLOT_COUNT;
 }
 
-function getDistinctLabel(food: FoodProfile, other: FoodProfile, slot: Slot): string {
-  if (food.title !== other.title) return food.title;
-  const hasDistinctSubtitle = food.subtitle !== '' && food.subtitle !== other.subtitle;
-  return `${food.title} (${hasDistinctSubtitle ? food.subtitle : slot})`;
+/** Returns a caveat if a food that lacks a value could have more than the summary's leader. */
+export function getSummaryCaveat({ foods, summary, rows }: Comparison): string | null {
+  const summarizedIds = summary.flatMap((statement) => statement.nutrientIds);
+  const names = rows
+    .filter((row) => summarizedIds.includes(row.nutrient.id))
+    .filter((row) => foods.some((food, index) => food.grams !== null && !row.cells[index].quantity))
+    .map((row) => getShortName(row.nutrient));
+  return names.length === 0 ? null : `Not every food has a value for ${joinNames(names, 'or')}.`;
 }
 
 export async function loadComparison(
   source: ColumnSource,
-  foods: Comparison['foods'],
+  slots: readonly FilledSlot[],
   basis: CompareBasis,
   energyUnit: EnergyUnit
 ): Promise<Comparison> {
+  const foods = listComparedFoods(slots, basis);
   const rows = source
     .nutrients()
-    .filter((nutrient) => nutrient.isCompareCore && isBasisAllowed(nutrient.id, basis))
-    .map((nutrient) => compareNutrient(foods, nutrient, basis, energyUnit));
+    .filter(({ id }) => isBasisAllowed(id, getConversionBasis(basis)))
+    .filter(
+      ({ id, isCompareCore }) => isCompareCore || foods.some((food) => food.profile.values.has(id))
+    )
+    .map((nutrient) => createComparisonRow(foods, nutrient, basis, energyUnit));
   return {
     foods,
-    labels: {
-      A: getDistinctLabel(foods.A, foods.B, 'A'),
-      B: getDistinctLabel(foods.B, foods.A, 'B'),
-    },
     basis,
-    basisText: describeBasis(basis, energyUnit),
+    basisText: describeCompareBasis(basis, energyUnit),
     rows,
-    radarAxes: await loadRadarAxes(source, foods, basis, energyUnit),
+    radarAxes: await loadRadarAxes(source, rows, basis),
+    summary: summarizeDifferences(foods, rows),
   };
-}
-
-export function listVisibleRows({ rows }: Comparison, significantOnly: boolean): ComparisonRow[] {
-  return significantOnly ? rows.filter((row) => isSignificant(row.differencePercent)) : rows;
-}
-
-/** Returns what a reader must know about one food's values on `basis`, if anything. */
-export function getBasisNote(food: Food, basis: CompareBasis): string | null {
-  if (basis === 'serving') return describeServing(food.serving);
-  return hasBasis(food, basis) ? null : 'DMB unavailable';
 }

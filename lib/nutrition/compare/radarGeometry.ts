@@ -1,8 +1,9 @@
-import type { Slot } from './compareView';
+import { SLOTS, type Slot } from './compareView';
 import type { RadarAxis } from './radar';
 
 const RING_FRACTIONS = [0.25, 0.5, 0.75, 1];
 const MARKER_RADIUS = 4;
+const CAP_MARKER_SPACING = 9;
 
 export interface Point {
   x: number;
@@ -14,10 +15,15 @@ export interface RadarSeriesPaths {
   area: string;
   /** Omits the edges beside a missing value, so that it cannot be read as zero. */
   outline: string;
-  /** Circles for food A and squares for food B. */
+  /** A circle or a square at each value. */
   markers: string;
   /** An arrowhead outside the rim for each capped value. */
   capMarkers: string;
+}
+
+/** Slots alternate between circles with solid lines and squares with dashed ones. */
+export function hasRoundMarker(slot: Slot): boolean {
+  return SLOTS.indexOf(slot) % 2 === 0;
 }
 
 /** Returns the point at `distance` along an axis and `offset` across it. Axis 0 points up. */
@@ -48,17 +54,28 @@ function formatMarker({ x, y }: Point, slot: Slot): string {
   const radius = MARKER_RADIUS;
   const diameter = radius * 2;
   const arc = `a${radius} ${radius} 0 1 0`;
-  return slot === 'A'
+  return hasRoundMarker(slot)
     ? `${formatPath([{ x: x - radius, y }])}${arc} ${diameter} 0${arc} ${-diameter} 0Z`
     : `${formatPath([{ x: x - radius, y: y - radius }])}h${diameter}v${diameter}h${-diameter}Z`;
 }
 
-function formatCapMarker(axisIndex: number, axisCount: number, radius: number, slot: Slot): string {
-  const offset = slot === 'A' ? -6 : 6;
+/** Centres the arrows of an axis's capped foods on it, side by side. */
+function getCapMarkerOffset({ values }: RadarAxis, foodIndex: number): number {
+  const cappedIndexes = values.flatMap((value, index) => (value?.isCapped ? [index] : []));
+  return (cappedIndexes.indexOf(foodIndex) - (cappedIndexes.length - 1) / 2) * CAP_MARKER_SPACING;
+}
+
+function formatCapMarker(
+  axisIndex: number,
+  axisCount: number,
+  radius: number,
+  offset: number
+): string {
   return formatPolygon([
     getAxisPoint(axisIndex, axisCount, radius + 7, offset - MARKER_RADIUS),
+    getAxisPoint(axisIndex, axisCount, radius + 10, offset),
     getAxisPoint(axisIndex, axisCount, radius + 7, offset + MARKER_RADIUS),
-    getAxisPoint(axisIndex, axisCount, radius + 14, offset),
+    getAxisPoint(axisIndex, axisCount, radius + 17, offset),
   ]);
 }
 
@@ -72,10 +89,11 @@ export function createGridPath(axes: readonly RadarAxis[], radius: number): stri
 
 export function createSeriesPaths(
   axes: readonly RadarAxis[],
+  foodIndex: number,
   slot: Slot,
   radius: number
 ): RadarSeriesPaths {
-  const values = axes.map((axis) => axis.values[slot]);
+  const values = axes.map((axis) => axis.values[foodIndex]);
   const points = values.map(
     (value, index) => value && getAxisPoint(index, axes.length, radius * value.fraction)
   );
@@ -85,7 +103,9 @@ export function createSeriesPaths(
     return point && nextPoint ? formatPath([point, nextPoint]) : '';
   });
   const capMarkers = values.map((value, index) =>
-    value?.isCapped ? formatCapMarker(index, axes.length, radius, slot) : ''
+    value?.isCapped
+      ? formatCapMarker(index, axes.length, radius, getCapMarkerOffset(axes[index], foodIndex))
+      : ''
   );
   return {
     area: formatPolygon(measuredPoints),

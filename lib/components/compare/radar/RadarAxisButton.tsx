@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Comparison } from '@/lib/nutrition/compare/comparison';
+import { getAxisPoint } from '@/lib/nutrition/compare/radarGeometry';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { radius, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { describeRadarValue } from './describeRadarValue';
+import { AppText } from '../../ui/AppText';
+import { Touchable } from '../../ui/Touchable';
+
+const LABEL_WIDTH = 80;
+const LABEL_GAP = 30;
+/** Labels are wider than high, so those at the sides move further out. */
+const SIDE_LABEL_SHIFT = { x: 14, y: 12 };
+
+interface Props {
+  comparison: Comparison;
+  axisIndex: number;
+  chartRadius: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** An axis's label, positioned from the centre of its parent. */
+export function RadarAxisButton({
+  comparison,
+  axisIndex,
+  chartRadius,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useLayout();
+  const { radarAxes, foods } = comparison;
+  const axis = radarAxes[axisIndex];
+  const { name } = axis.row.nutrient;
+  const values = foods.map(
+    (food, index) => `${food.label} ${describeRadarValue(comparison, axis, index)}`
+  );
+  const missingSlots = foods.filter((_, index) => !axis.values[index]).map((food) => food.slot);
+
+  const { x, y } = getAxisPoint(axisIndex, radarAxes.length, chartRadius + LABEL_GAP);
+  const side = Math.sign(Math.round(x));
+  const translateX = x + side * SIDE_LABEL_SHIFT.x;
+  const translateY = y + Math.abs(side) * Math.sign(y) * SIDE_LABEL_SHIFT.y;
+  return (
+    <View style={[styles.anchor, { transform: [{ translateX }, { translateY }] }]}>
+      <Touchable
+        label={`${name} axis: ${values.join('; ')}`}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <View style={[styles.face, isSelected && styles.selectedFace]}>
+          <AppText
+            variant={fontScale > 1 ? 'tiny' : 'captionStrong'}
+            tone={isSelected ? 'strong' : 'muted'}
+          >
+            {name}
+          </AppText>
+        </View>
+        {missingSlots.length > 0 && (
+          <AppText variant="tiny" tone="caution" style={styles.missingText}>
+            {missingSlots.join(', ')} missing
+          </AppText>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  anchor: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    width: LABEL_WIDTH,
+    marginTop: -TOUCH_TARGET / 2,
+    marginLeft: -LABEL_WIDTH / 2,
+  },
+  button: { alignItems: 'center', borderRadius: radius.badge },
+  face: {
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.badge,
+  },
+  selectedFace: { borderColor: theme.outline, backgroundColor: theme.raised },
+  missingText: { textAlign: 'center' },
+}));

@@ -1,0 +1,111 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
+import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { listTableItems, type TableItem } from './listTableItems';
+import { TableFooter } from './TableFooter';
+import { TableItemView } from './TableItemView';
+import { computeTableLayout } from './tableLayout';
+import { PendingContent } from '../../ui/PendingContent';
+import { VirtualList } from '../../ui/VirtualList';
+
+const HEADING_INDICES = [0];
+/** One fling covers about this distance, and the rows within it are mounted ahead of it. */
+const DRAW_DISTANCE = 1500;
+
+interface Props {
+  table: ComparisonTable | null;
+  isPending: boolean;
+  header: ReactNode;
+  /** The filters, which are shown directly above the table. */
+  controls: ReactNode;
+  maxWidth: number;
+  /** The list returns to its top whenever this value changes. */
+  scrollResetKey: string;
+  onSort: (nutrientId: string) => void;
+  onToggleCategory: (title: string) => void;
+}
+
+/** The screen's one scrolling list: `header`, then the table under its pinned food headings. */
+export function ComparisonList({
+  table: latestTable,
+  isPending,
+  header,
+  controls,
+  onSort,
+  onToggleCategory,
+  ...listProps
+}: Props): ReactNode {
+  // The rows start below the first screen, so they render after the header has been painted.
+  const deferredTable = useDeferredValue<ComparisonTable | null>(latestTable, null);
+  const table = latestTable && deferredTable;
+  const comparison = table?.comparison;
+  const isStale = isPending || comparison !== latestTable?.comparison;
+
+  const { width, fontScale } = useLayout();
+  const insets = useSafeAreaInsets();
+  const tableWidth =
+    Math.min(width - insets.left - insets.right, listProps.maxWidth) - 2 * spacing.md;
+  const layout = useMemo(
+    () => comparison && computeTableLayout(comparison, tableWidth, fontScale),
+    [comparison, tableWidth, fontScale]
+  );
+  const items = useMemo(() => (table ? listTableItems(table) : []), [table]);
+
+  const listRef = useRef<FlashListRef<TableItem>>(null);
+  const headerHeight = useRef(0);
+  const isFiltering = Boolean(table?.options.matchingIds);
+  useEffect(() => {
+    // Moves the filter field to the top, so that its matches are above the keyboard.
+    if (isFiltering)
+      listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: true });
+  }, [isFiltering]);
+
+  const renderItem = useCallback(
+    (item: TableItem) =>
+      table &&
+      layout && (
+        <PendingContent isPending={isStale} style={{ marginHorizontal: -layout.overhang }}>
+          <TableItemView
+            item={item}
+            table={table}
+            layout={layout}
+            onSort={onSort}
+            onToggleCategory={onToggleCategory}
+          />
+        </PendingContent>
+      ),
+    [table, layout, isStale, onSort, onToggleCategory]
+  );
+
+  return (
+    <VirtualList
+      listRef={listRef}
+      header={
+        <>
+          <View
+            onLayout={(event) => {
+              headerHeight.current = event.nativeEvent.layout.height;
+            }}
+          >
+            {header}
+          </View>
+          {latestTable && controls}
+        </>
+      }
+      items={items}
+      renderItem={renderItem}
+      getItemType={(item) => item.kind}
+      keyExtractor={(item) => item.key}
+      stickyHeaderIndices={HEADING_INDICES}
+      drawDistance={DRAW_DISTANCE}
+      footer={table && <TableFooter table={table} />}
+      {...listProps}
+    />
+  );
+}

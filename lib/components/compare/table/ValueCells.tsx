@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
+import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
+import { spacing } from '@/lib/theme/tokens';
+
+import { CELL_GAP, estimateFigureWidth, type TableLayout } from './tableLayout';
+import { ValueCell } from './ValueCell';
+import { SlotBadge } from '../SlotBadge';
+
+/** The width of a figure in the `tiny` text style, relative to `cellStrong`. */
+const SMALL_TEXT_SCALE = 0.86;
+/** From this font scale, a labelled value takes a whole line. */
+const FULL_LINE_FONT_SCALE = 1.4;
+
+interface Props {
+  row: ComparisonRow;
+  /** The text of each cell, in slot order. */
+  texts: readonly string[];
+  columns: readonly FoodColumn[];
+  layout: TableLayout;
+}
+
+/** A row's values under the food headings or, if they do not fit there, each beside its letter. */
+export function ValueCells({ row, texts, columns, layout }: Props): ReactNode {
+  const figureWidth = estimateFigureWidth(texts) * layout.fontScale;
+  const maxFigureWidth = layout.cellWidth - CELL_GAP;
+  const canShrink = layout.fontScale <= 1 && figureWidth * SMALL_TEXT_SCALE <= maxFigureWidth;
+  const isSmall = figureWidth > maxFigureWidth && canShrink;
+  const fitsColumns = figureWidth <= maxFigureWidth || isSmall;
+
+  const renderCell = ({ food, index }: FoodColumn): ReactNode => (
+    <ValueCell
+      key={food.slot}
+      slot={food.slot}
+      cell={row.cells[index]}
+      text={texts[index]}
+      isSmall={isSmall}
+      isAmongMany={!layout.hasUnitsInCells}
+    />
+  );
+  if (fitsColumns) return columns.map(renderCell);
+
+  const takesFullLines = layout.fontScale >= FULL_LINE_FONT_SCALE || layout.hasUnitsInCells;
+  return (
+    <View style={styles.grid}>
+      {columns.map((column) => (
+        <View key={column.food.slot} style={[styles.gridCell, takesFullLines && styles.fullLine]}>
+          <SlotBadge slot={column.food.slot} />
+          {renderCell(column)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  gridCell: {
+    width: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: spacing.xs,
+  },
+  fullLine: { width: '100%' },
+});

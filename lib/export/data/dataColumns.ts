@@ -1,0 +1,78 @@
+import { convertToBasis, scaleToPortion } from '@/lib/nutrition/basis';
+import {
+  describeUnitOnBasis,
+  getConversionBasis,
+  getEqualProteinGrams,
+  type CompareBasis,
+} from '@/lib/nutrition/compare/compareBasis';
+import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import type { Nutrient, NutrientUnit } from '@/lib/nutrition/nutrient';
+import { getDisplayUnit } from '@/lib/nutrition/quantity';
+import { convertEnergy, type EnergyUnit } from '@/lib/nutrition/units';
+
+import type { DataColumn } from './dataRequest';
+import type { AmountReader } from './loadAmounts';
+
+export const FOOD_COLUMNS: readonly DataColumn[] = [
+  { name: 'id', getCell: ({ food }) => food.id },
+  { name: 'table', getCell: ({ food }) => food.tableId },
+  { name: 'name', getCell: ({ food }) => food.name },
+  { name: 'title', getCell: ({ food }) => food.title },
+  { name: 'group', getCell: ({ food }) => FOOD_GROUP_LABELS[food.group] },
+  { name: 'serving', getCell: ({ food }) => food.serving.label },
+  { name: 'serving_g', getCell: ({ food }) => food.serving.grams },
+  { name: 'rank', getCell: ({ rank }) => rank },
+];
+
+const WEIGHT_COLUMN_NAMES: Partial<Record<CompareBasis, string>> = {
+  dry: 'dry_basis_g',
+  kcal: 'kcal_basis_g',
+  protein: 'protein_basis_g',
+};
+
+function convertAmount(
+  amountPer100g: number,
+  unit: NutrientUnit,
+  food: Food,
+  basis: CompareBasis,
+  readAmount: AmountReader
+): number | null {
+  const value =
+    basis === 'protein'
+      ? scaleToPortion(amountPer100g, getEqualProteinGrams(readAmount(food, 'protein')))
+      : convertToBasis(amountPer100g, unit, food, basis);
+  return Number.isNaN(value) ? null : value;
+}
+
+/** The column is named "<nutrient id> (<unit> <basis>)", such as "vitamin-c (mg per 100 g)". */
+export function createNutrientColumn(
+  { id, unit }: Nutrient,
+  basis: CompareBasis,
+  energyUnit: EnergyUnit,
+  readAmount: AmountReader
+): DataColumn {
+  const displayUnit = getDisplayUnit(unit, getConversionBasis(basis), energyUnit);
+  return {
+    name: `${id} (${describeUnitOnBasis(displayUnit, basis)})`,
+    getCell({ food }) {
+      const amount = readAmount(food, id);
+      const value = amount === null ? null : convertAmount(amount, unit, food, basis, readAmount);
+      return value !== null && unit === 'kcal' ? convertEnergy(value, energyUnit) : value;
+    },
+  };
+}
+
+/**
+ * For each of `bases` whose weight no other column gives, returns a column of the grams of food
+ * that its values describe. With it, any value converts back to an amount per 100 g.
+ */
+export function listWeightColumns(
+  bases: readonly CompareBasis[],
+  readAmount: AmountReader
+): DataColumn[] {
+  return [...new Set(bases)].flatMap((basis): DataColumn[] => {
+    const name = WEIGHT_COLUMN_NAMES[basis];
+    if (name === undefined) return [];
+    return [{ name, getCell: ({ food }) => convertAmount(100, 'g', food, basis, readAmount) }];
+  });
+}

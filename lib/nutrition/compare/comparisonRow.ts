@@ -1,0 +1,54 @@
+import { isTie } from '../numbers';
+import type { Nutrient } from '../nutrient';
+import { getDisplayUnit, getFoodQuantity, type Quantity } from '../quantity';
+import type { EnergyUnit } from '../units';
+import { getConversionBasis, type CompareBasis } from './compareBasis';
+import type { ComparedFood } from './comparedFood';
+import { computeDifferencePercent } from './difference';
+
+export interface ComparisonCell {
+  /** Null if the nutrient is not measured or the basis excludes the food. */
+  quantity: Quantity | null;
+  /** The value ÷ the row's highest, or null without a value. */
+  fraction: number | null;
+  /** True if no value in the row is higher and at least one is lower. */
+  isHighest: boolean;
+}
+
+export interface ComparisonRow {
+  nutrient: Nutrient;
+  /** The unit in which the values are exported. */
+  unit: string;
+  /** One for each food, in slot order. */
+  cells: ComparisonCell[];
+  /** (max − min) ÷ max over the foods that have a value. Null if fewer than two have. */
+  differencePercent: number | null;
+}
+
+function computeSpreadPercent(values: readonly number[]): number | null {
+  if (values.length < 2) return null;
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return isTie(min, max) ? 0 : computeDifferencePercent(min, max);
+}
+
+export function createComparisonRow(
+  foods: readonly ComparedFood[],
+  nutrient: Nutrient,
+  basis: CompareBasis,
+  energyUnit: EnergyUnit
+): ComparisonRow {
+  const conversionBasis = getConversionBasis(basis);
+  const quantities = foods.map((food) =>
+    getFoodQuantity(food.portionedProfile, nutrient, conversionBasis, energyUnit)
+  );
+  const values = quantities.flatMap((quantity) => quantity?.value ?? []);
+  const maxValue = Math.max(...values);
+  const differencePercent = computeSpreadPercent(values);
+  const cells = quantities.map((quantity) => ({
+    quantity,
+    fraction: quantity && (maxValue === 0 ? 0 : quantity.value / maxValue),
+    isHighest: Boolean(quantity && differencePercent && isTie(quantity.value, maxValue)),
+  }));
+  const unit = getDisplayUnit(nutrient.unit, conversionBasis, energyUnit);
+  return { nutrient, unit, cells, differencePercent };
+}

@@ -1,0 +1,29 @@
+import type { Food } from '../food';
+import { uncapitalizeName } from '../nutrientNames';
+
+function listDetails({ subtitle }: Food): string[] {
+  return subtitle.split(', ').filter(Boolean).map(uncapitalizeName);
+}
+
+/** Returns the fewest leading details of each of `namesakes` that tell the most of them apart. */
+function listDistinctDetails(namesakes: readonly Food[]): string[] {
+  const detailLists = namesakes.map(listDetails);
+  const ownLists = detailLists.map((details) =>
+    details.filter((detail) => !detailLists.every((list) => list.includes(detail)))
+  );
+  const takeDetails = (count: number): string[] =>
+    ownLists.map((details) => details.slice(0, count).join(', '));
+  const distinctCount = new Set(takeDetails(Infinity)).size;
+  let count = 1;
+  while (new Set(takeDetails(count)).size < distinctCount) count++;
+  return takeDetails(count);
+}
+
+/** Returns the words that tell `food` from the others of `foods` with its title, or ''. */
+export function getQualifier(food: Food, foods: readonly Food[]): string {
+  const namesakes = foods.filter((other) => other.title === food.title);
+  const qualifiers = listDistinctDetails(namesakes);
+  const qualifier = qualifiers[namesakes.indexOf(food)];
+  const isUnique = qualifiers.indexOf(qualifier) === qualifiers.lastIndexOf(qualifier);
+  return isUnique ? qualifier : `${food.tableId.toUpperCase()} ${food.sourceCode}`;
+}

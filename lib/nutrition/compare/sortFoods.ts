@@ -1,0 +1,37 @@
+import { isTie } from '../numbers';
+import type { ComparedFood } from './comparedFood';
+import type { FoodSort } from './compareView';
+import { isPair, type Comparison } from './comparison';
+
+export interface FoodColumn {
+  food: ComparedFood;
+  /** The food's index in `Comparison.foods` and in each row's cells. */
+  index: number;
+  /** The shared rank by the sorted nutrient. Null without a sort or a value. */
+  rank: number | null;
+}
+
+/** Returns the table's columns from left to right. Foods without a value go last. */
+export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodColumn[] {
+  const { foods, rows } = comparison;
+  const sortedRow = rows.find((row) => row.nutrient.id === sort?.nutrientId);
+  if (!sort || !sortedRow || isPair(comparison)) {
+    return foods.map((food, index) => ({ food, index, rank: null }));
+  }
+
+  const values = sortedRow.cells.flatMap((cell) => cell.quantity?.value ?? []);
+  const countPreceding = (value: number): number =>
+    values
+      .filter((other) => !isTie(other, value))
+      .filter((other) => (sort.order === 'desc' ? other > value : other < value)).length;
+  const lastRank = foods.length + 1;
+  return foods
+    .map((food, index) => {
+      const { quantity } = sortedRow.cells[index];
+      return { food, index, rank: quantity && countPreceding(quantity.value) + 1 };
+    })
+    .sort(
+      (first, second) =>
+        (first.rank ?? lastRank) - (second.rank ?? lastRank) || first.index - second.index
+    );
+}

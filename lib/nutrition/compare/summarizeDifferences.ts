@@ -1,0 +1,88 @@
+import { scaleToPortion } from '../basis';
+import { getParentId } from '../detail/nutrientParents';
+import { getAmount } from '../food';
+import type { Nutrient } from '../nutrient';
+import { getShortName, joinNames, uncapitalizeName } from '../nutrientNames';
+import type { ComparedFood } from './comparedFood';
+import { MIN_SLOT_COUNT } from './compareView';
+import type { ComparisonRow } from './comparisonRow';
+import { computeDifferencePercent, describeIncrease, isSignificant } from './difference';
+import { computeGapImportance } from './nutrientImportance';
+
+const MAX_LEADS_PER_FOOD = 3;
+/** A lead below this fraction of the most important one is omitted. */
+const MIN_RELATIVE_IMPORTANCE = 0.01;
+
+export interface DifferenceStatement {
+  food: ComparedFood;
+  nutrientIds: string[];
+  /** "4.3× the vitamin C and 1.5× the iron" for two foods, else "the most vitamin C and iron". */
+  text: string;
+}
+
+/** A nutrient of which one food has significantly more than every other. */
+interface Lead {
+  food: ComparedFood;
+  nutrient: Nutrient;
+  amount: number;
+  secondAmount: number;
+  importance: number;
+}
+
+function findLead(foods: readonly ComparedFood[], nutrient: Nutrient): Lead | null {
+  const [first, second] = foods
+    .flatMap((food) => {
+      const amountPer100g = getAmount(food.profile, nutrient.id);
+      if (amountPer100g === null || food.grams === null) return [];
+      return [{ food, amount: scaleToPortion(amountPer100g, food.grams) }];
+    })
+    .sort((left, right) => right.amount - left.amount);
+  if (!second) return null;
+  const differencePercent = computeDifferencePercent(first.amount, second.amount);
+  const importance =
+    computeGapImportance(nutrient, first.amount - second.amount) * differencePercent;
+  if (!isSignificant(differencePercent) || importance === 0) return null;
+  return { ...first, nutrient, secondAmount: second.amount, importance };
+}
+
+/** Nutrients with the same topic, such as sodium and salt, would repeat each other. */
+function getTopicId({ id, category }: Nutrient): string {
+  if (category === 'amino-acid') return 'protein';
+  return id === 'epa-dha' ? 'omega-3' : (getParentId(id) ?? id);
+}
+
+function keepFirstOfEachTopic(leads: readonly Lead[]): Lead[] {
+  const topicIds = leads.map((lead) => getTopicId(lead.nutrient));
+  return leads.filter((_, index) => topicIds.indexOf(topicIds[index]) === index);
+}
+
+function describeLeads(leads: readonly Lead[], foodCount: number): string {
+  const names = leads.map((lead) => uncapitalizeName(getShortName(lead.nutrient)));
+  if (foodCount > MIN_SLOT_COUNT) return `the most ${joinNames(names, 'and')}`;
+  const phrases = leads.map((lead, index) =>
+    describeIncrease(lead.amount, lead.secondAmount, names[index])
+  );
+  return joinNames(phrases, 'and');
+}
+
+/** Returns a statement for each food that leads in something, the most important first. */
+export function summarizeDifferences(
+  foods: readonly ComparedFood[],
+  rows: readonly ComparisonRow[]
+): DifferenceStatement[] {
+  const allLeads = rows
+    .flatMap((row) => findLead(foods, row.nutrient) ?? [])
+    .sort((first, second) => second.importance - first.importance);
+  const leads = allLeads.filter(
+    (lead) => lead.importance >= allLeads[0].importance * MIN_RELATIVE_IMPORTANCE
+  );
+  return Array.from(new Set(leads.map((lead) => lead.food)), (food) => {
+    const distinctLeads = keepFirstOfEachTopic(leads.filter((lead) => lead.food === food));
+    const statedLeads = distinctLeads.slice(0, MAX_LEADS_PER_FOOD);
+    return {
+      food,
+      nutrientIds: statedLeads.map((lead) => lead.nutrient.id),
+      text: describeLeads(statedLeads, foods.length),
+    };
+  });
+}

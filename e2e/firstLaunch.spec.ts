@@ -1,7 +1,7 @@
 import { EGG } from './support/catalog';
-import { getButton, getTextbox } from './support/controls';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getRankingRow, waitForRows } from './support/rankings';
+import { applyFilters, getRankingRow, waitForRows } from './support/rankings';
 
 test.use({ isDisclaimerAccepted: false });
 
@@ -19,11 +19,13 @@ test('shows the disclaimer once', async ({ page }) => {
   await expect(page.getByTestId('accept-disclaimer')).toBeHidden();
 });
 
-test('ranks protein, highest first, with three medals and a full first bar', async ({ page }) => {
+test('"All foods" ranks protein, highest first, with three medals and a full first bar', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByTestId('accept-disclaimer').click();
 
-  const rows = await waitForRows(page);
+  const rows = await applyFilters(page, () => page.getByTestId('all-foods').click());
   const values = rows.map((row) => row.value);
   await expect(getButton(page, 'Rank by Protein')).toBeVisible();
   await expect(page.getByTestId('basis-eaten')).toBeChecked();
@@ -43,5 +45,5 @@ test('follows a link after the disclaimer is accepted', async ({ page }) => {
   await page.getByTestId('accept-disclaimer').click();
 
   await expect(page.getByText(EGG.name)).toBeVisible();
-  await expect(getTextbox(page, 'Portion in grams')).toHaveValue('75');
+  await expect(page.getByTestId('portion-input')).toHaveValue('75');
 });

@@ -20,6 +20,8 @@ test('a name with quotes, emoji, Hangul and a leading = comes back unchanged', a
 });
 
 test.describe('with an unsaved formula', () => {
+  test.use({ hasTouch: true });
+
   test.beforeEach(async ({ page }) => {
     await page.goto('/formulas');
     await draftFormula(page, 'Draft');
@@ -51,11 +53,36 @@ test.describe('with an unsaved formula', () => {
   });
 
   test('the top five follows the weights', async ({ page }) => {
-    await expect(page.getByTestId('top-five')).toContainText('Soy protein isolate');
+    const firstScore = page.getByTestId('top-five').getByText(/^100$/).first();
+    await expect(firstScore).toBeVisible();
 
     await setWeight(page, 'Protein', -0.1);
 
-    await expect(page.getByTestId('top-five')).not.toContainText('Soy protein isolate');
+    await expect(firstScore).toBeHidden();
+  });
+
+  test('a scroll that starts on the slider keeps its weight', async ({ page }) => {
+    const slider = page.getByTestId('weight-slider');
+    await slider.hover();
+    const box = (await slider.boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', offset: number) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x: box.x + 5, y: box.y + 20 - offset }],
+      });
+
+    await sendTouch('touchStart', 0);
+    for (const offset of [4, 20, 60]) await sendTouch('touchMove', offset);
+    await sendTouch('touchEnd', 60);
+    await getButton(page, /^Increase Protein weight/).click();
+    await expect(getButton(page, 'Increase Protein weight, now +0.6')).toBeVisible();
+  });
+
+  test('a tap on the slider sets its weight', async ({ page }) => {
+    await page.getByTestId('weight-slider').tap({ position: { x: 5, y: 20 } });
+
+    await expect(getButton(page, 'Increase Protein weight, now −1.0')).toBeVisible();
   });
 
   for (const [actionName, goBack] of Object.entries(BACK_ACTIONS)) {

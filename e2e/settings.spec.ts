@@ -1,7 +1,7 @@
 import { CATALOG_TABLES, CATALOG_VERSION, EGG } from './support/catalog';
-import { openTab } from './support/controls';
 import { exportCsv } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { openRanking } from './support/rankings';
 
 test.beforeEach(({ page }) => page.goto('/settings'));
 
@@ -28,7 +28,7 @@ test('the European CSV format has semicolons and decimal commas', async ({ page 
   await semicolonOption.click();
   await expect(semicolonOption).toBeChecked();
 
-  await openTab(page, 'Rankings');
+  await openRanking(page);
   const { records } = await exportCsv(page, ';');
 
   expect(records[0]).toMatchObject({ food: 'Soy protein isolate', value: '88,32' });

@@ -29,7 +29,6 @@ import { RestoreSheet } from '../sheets/RestoreSheet';
 type Item = Formula | string;
 
 const getItemType = (item: Item): string => typeof item;
-const getItemKey = (item: Item): string => (typeof item === 'string' ? item : item.id);
 
 function listItems(formulas: readonly Formula[]): Item[] {
   const ownItems = formulas.length > 0 ? ['Your formulas', ...formulas] : [];
@@ -90,7 +89,6 @@ export function FormulasScreen(): ReactNode {
         items={items}
         renderItem={renderItem}
         getItemType={getItemType}
-        keyExtractor={getItemKey}
       />
       {pickedBackup && (
         <RestoreSheet backup={pickedBackup} subject="formula" onClose={clearPickedBackup} />

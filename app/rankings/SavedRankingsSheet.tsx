@@ -67,12 +67,7 @@ export function SavedRankingsSheet({ defaultName, onClose }: Props): ReactNode {
   return (
     <BottomSheet title="Saved rankings" hasOwnList={hasList} onClose={onClose}>
       {hasList ? (
-        <VirtualList
-          header={header}
-          items={rankings}
-          renderItem={renderRanking}
-          keyExtractor={(ranking) => ranking.id}
-        />
+        <VirtualList header={header} items={rankings} renderItem={renderRanking} />
       ) : (
         header
       )}

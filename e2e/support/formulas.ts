@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getTextbox, selectNutrient } from './controls';
+import { getButton, getTextbox } from './controls';
 import { parseDisplayedNumber } from './rankings';
 
 /** Presses a term's plus or minus button until it has `weight`. */
@@ -21,7 +21,8 @@ export async function setWeight(page: Page, nutrientName: string, weight: number
 /** Adds a term to the open editor. Without `weight`, it keeps its initial weight. */
 export async function addTerm(page: Page, nutrientName: string, weight?: number): Promise<void> {
   await getButton(page, 'Add a nutrient').click();
-  await selectNutrient(page, nutrientName);
+  await getTextbox(page, 'Search nutrients').fill(nutrientName);
+  await page.getByTestId(`target-${nutrientName.toLowerCase()}`).click();
   if (weight !== undefined) await setWeight(page, nutrientName, weight);
 }
 

@@ -1,4 +1,5 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
+import { resolveHomeTables } from '@/lib/nutrition/homeTables';
 import { NUTRIENT_ROLES } from '@/lib/nutrition/nutrientRoles';
 import { QUESTIONS, type Question } from '@/lib/nutrition/ranking/questions';
 import { createDefaultContext } from '@/lib/nutrition/ranking/rankingQuery';
@@ -21,12 +22,21 @@ const getContext = (source: FoodRepository) => createDefaultContext(source.nutri
 const getAnswerView = ({ target, defaults }: Question) =>
   selectTarget(DEFAULT_VIEW, target, defaults);
 
-test('every question that is offered has at least 20 foods', async () => {
-  for (const id of listQuestionIds(getContext(catalog))) {
-    const { ranking } = await loadRanking(catalog, getAnswerView(QUESTIONS[id]));
-    expect(ranking.foodIndexes.length).toBeGreaterThanOrEqual(20);
+test.each(['US', 'KR'] as const)(
+  'every question that is offered in %s has at least 20 foods',
+  async (country) => {
+    const homeTables = resolveHomeTables(catalog.getDetails().tables, country, null);
+    const questionIds = listQuestionIds({ ...getContext(catalog), homeTables });
+    expect(questionIds.length).toBeGreaterThanOrEqual(8);
+    for (const id of questionIds) {
+      const { ranking } = await loadRanking(catalog, {
+        ...getAnswerView(QUESTIONS[id]),
+        homeTables,
+      });
+      expect(ranking.foodIndexes.length).toBeGreaterThanOrEqual(20);
+    }
   }
-});
+);
 
 test('"Strong bones" has mostly dairy foods in its top ten', async () => {
   const topRows = listRows(await loadRanking(catalog, getAnswerView(QUESTIONS.bones))).slice(0, 10);

@@ -66,7 +66,7 @@ describe('the standing of a food', () => {
   }
 
   test('is its own rank although it is not the typical form', async () => {
-    expect((await loadStanding('Tofu, fried', 'calcium')).text).toBe('No. 1 of 2, with 961 mg');
+    expect((await loadStanding('Tofu, fried', 'calcium')).text).toBe('No. 1 of 2 · 961 mg');
   });
 
   test('names only the filters that hide it', async () => {

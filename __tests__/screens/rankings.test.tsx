@@ -90,7 +90,7 @@ describe('a pushed ranking', () => {
   it("gives the food's rank once that filter is removed", async () => {
     await pressControl('Show it');
 
-    expect(await screen.findByText('No. 6 of 20, with 2 mg')).toBeOnTheScreen();
+    expect(await screen.findByText('No. 6 of 20 · 2 mg')).toBeOnTheScreen();
   });
 
   it("leaves the tab's view unchanged", async () => {

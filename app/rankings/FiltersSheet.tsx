@@ -16,7 +16,7 @@ import { formatCount } from '@/lib/nutrition/numbers';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { expandTableIds } from '@/lib/nutrition/ranking/selectFoods';
 import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
-import { showToast } from '@/lib/state/toastStore';
+import { showUndoToast } from '@/lib/state/toastStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { LimitsSection } from './LimitsSection';
@@ -41,7 +41,7 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
     const previousView = { ...view, ...draft.words };
     draft.discardWords();
     onChange(getClearingChanges);
-    showToast('Cleared the filters.', { label: 'Undo', onPress: () => onChange(previousView) });
+    showUndoToast('Cleared the filters.', () => onChange(previousView));
   }
 
   const footer = (

@@ -5,7 +5,7 @@ import { GroupChips } from '@/lib/components/common/GroupChips';
 import { BasisControl } from '@/lib/components/rankings/BasisControl';
 import { CountLine } from '@/lib/components/rankings/CountLine';
 import { FilterChips } from '@/lib/components/rankings/FilterChips';
-import { ListNote } from '@/lib/components/rankings/ListNote';
+import { ListNotes } from '@/lib/components/rankings/ListNotes';
 import { RankingTitle } from '@/lib/components/rankings/RankingTitle';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
@@ -15,8 +15,6 @@ import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { EmptyRanking } from './EmptyRanking';
 import type { SheetName } from './RankingSheet';
 import { removeFilter } from './removeFilter';
-
-const DRY_BASIS_NOTE = 'Dry matter is the food once its water is gone.';
 
 interface Props {
   state: RankingState;
@@ -57,8 +55,7 @@ export function RankingHeader({
       {result && (
         <PendingContent isPending={isPending}>
           <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
-          {result.subject.basis === 'dry' && <ListNote tone="accent" text={DRY_BASIS_NOTE} />}
-          {result.ranking.caution && <ListNote tone="caution" text={result.ranking.caution} />}
+          <ListNotes result={result} />
           {result.ranking.foodIndexes.length === 0 && (
             <EmptyRanking result={result} onChange={onChange} />
           )}

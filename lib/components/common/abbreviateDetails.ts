@@ -5,6 +5,11 @@ import { joinDetails } from './describeFood';
 /** A comma inside parentheses does not end a clause. */
 const CLAUSE_SEPARATOR = /, (?![^(]*\))/;
 
+/** A Hangul syllable is twice as wide as a Latin character. */
+function measureLength(text: string): number {
+  return text.length + (text.match(/[\uac00-\ud7a3]/g)?.length ?? 0);
+}
+
 /**
  * Joins `note`, the food's subtitle and its group within `maxLength` characters if it can. It drops
  * the subtitle's later clauses first, and then the group, which the icon's colour also shows.
@@ -17,7 +22,7 @@ export function abbreviateDetails(
   const clauses = subtitle.split(CLAUSE_SEPARATOR);
   for (let count = clauses.length; count > 0; count--) {
     const text = joinDetails([note, clauses.slice(0, count).join(', '), FOOD_GROUP_LABELS[group]]);
-    if (text.length <= maxLength) return text;
+    if (measureLength(text) <= maxLength) return text;
   }
   return joinDetails([note, clauses[0]]);
 }

@@ -9,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 /** The width that a row's last line of text leaves free for the button, in unscaled text. */
-export const FORMS_BUTTON_WIDTH = 72;
+export const FORMS_BUTTON_WIDTH = 70;
 /** The height of a row's bar with the gaps above and below it. */
 const BAR_AREA_HEIGHT = 24;
 

@@ -42,7 +42,7 @@ export function QuestionGrid({ questionIds, onSelect }: Props): ReactNode {
           style={[styles.cell, isSingleColumn && styles.fullWidth]}
         >
           <Panel isFlush style={[layoutStyles.row, styles.card]}>
-            <IconTile {...ICONS[id]} size={isCompact ? 32 : 40} />
+            <IconTile {...ICONS[id]} size={isCompact ? 28 : 40} />
             <AppText
               variant={isCompact ? 'captionStrong' : 'bodyStrong'}
               tone="strong"
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: '45%', borderRadius: radius.card },
   fullWidth: { flexBasis: '100%' },
-  card: { flexGrow: 1, padding: spacing.sm },
+  card: { flexGrow: 1, padding: spacing.sm, paddingRight: spacing.xs },
 });

@@ -19,7 +19,9 @@ const ZOOM_IN = { from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ sca
 export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
   const styles = useStyles();
   const animationDuration = useTransitionMs();
-  const style = [styles.badge, useLayout().isSingleColumn ? styles.inFlow : styles.onCorner];
+  const { isSingleColumn, fontScale } = useLayout();
+  const medalSize = MEDAL_SIZE * Math.max(1, fontScale * 0.8);
+  const style = [styles.badge, isSingleColumn ? styles.inFlow : styles.onCorner];
   if (medal === null) {
     return (
       <View style={style}>
@@ -33,6 +35,7 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
       style={[
         style,
         styles.medal,
+        { minWidth: medalSize, minHeight: medalSize },
         { backgroundColor: medalColors[medal], animationName: ZOOM_IN, animationDuration },
       ]}
     >
@@ -49,11 +52,13 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: theme.outline,
     borderRadius: radius.pill,
     backgroundColor: theme.card,
   },
-  medal: { minWidth: MEDAL_SIZE, minHeight: MEDAL_SIZE, borderWidth: 2, borderColor: theme.card },
-  onCorner: { position: 'absolute', top: 2, left: spacing.xs, zIndex: 1 },
+  medal: { borderWidth: 2, borderColor: theme.card },
+  onCorner: { position: 'absolute', top: 3, left: spacing.xs, zIndex: 1 },
   inFlow: { alignSelf: 'flex-start' },
   medalText: { color: medalColors.text },
 }));

@@ -46,41 +46,46 @@ export function RankingBar({
     >
       {onBack && <IconButton icon="chevron-back" label="Back" tone="strong" onPress={onBack} />}
       <ScopeSwitch isEveryday={isEveryday} onChange={onChangeScope} />
-      {showsSubject ? (
-        <Touchable
-          label={describeSubject(subject)}
-          onPress={() => onOpenSheet('target')}
-          style={styles.subject}
-        >
-          <AppText variant="bodyStrong" tone="strong" numberOfLines={1} style={styles.subjectText}>
-            {subject.name}
-          </AppText>
-          <Caption numberOfLines={1} style={styles.subjectText}>
-            {subject.basisText}
-          </Caption>
-        </Touchable>
-      ) : (
-        <View style={styles.buttons}>
+      <View style={showsSubject ? [styles.end, layoutStyles.fill] : styles.end}>
+        {showsSubject ? (
+          <Touchable
+            label={describeSubject(subject)}
+            onPress={() => onOpenSheet('target')}
+            style={styles.subject}
+          >
+            <AppText
+              variant="bodyStrong"
+              tone="strong"
+              numberOfLines={1}
+              style={styles.subjectText}
+            >
+              {subject.name}
+            </AppText>
+            <Caption numberOfLines={1} style={styles.subjectText}>
+              {subject.basisText}
+            </Caption>
+          </Touchable>
+        ) : (
           <IconButton
             icon="information-circle-outline"
             label={`About ${subject.name}`}
             onPress={() => onOpenSheet('about')}
           />
-          {!onBack && (
-            <IconButton
-              icon="bookmark-outline"
-              label="Saved rankings"
-              onPress={() => onOpenSheet('saved')}
-            />
-          )}
-        </View>
-      )}
-      <IconButton
-        icon="share-outline"
-        label="Export"
-        testID="export-menu"
-        onPress={() => onOpenSheet('export')}
-      />
+        )}
+        {!showsSubject && !onBack && (
+          <IconButton
+            icon="bookmark-outline"
+            label="Saved rankings"
+            onPress={() => onOpenSheet('saved')}
+          />
+        )}
+        <IconButton
+          icon="share-outline"
+          label="Export"
+          testID="export-menu"
+          onPress={() => onOpenSheet('export')}
+        />
+      </View>
     </View>
   );
 }
@@ -96,7 +101,7 @@ const useStyles = createThemedStyles((theme) => ({
   },
   withBack: { paddingLeft: spacing.xs },
   collapsed: { borderBottomColor: theme.hairline },
-  buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  end: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   subject: { ...layoutStyles.fill, paddingLeft: spacing.sm, paddingRight: spacing.xs },
   subjectText: { textAlign: 'right' },
 }));

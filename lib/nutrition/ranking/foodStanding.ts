@@ -19,7 +19,7 @@ export interface FoodStanding {
 function getRankedStanding({ ranking, view }: RankingResult, position: number): FoodStanding {
   const { foodIndexes, ranks, firstPosition, metric } = ranking;
   const valueText = formatQuantity(metric.getQuantity(foodIndexes[position]));
-  const text = `No. ${formatInteger(ranks[position])} of ${formatInteger(foodIndexes.length)}, with ${valueText}`;
+  const text = `No. ${formatInteger(ranks[position])} of ${formatInteger(foodIndexes.length)} · ${valueText}`;
   if (position >= firstPosition) return { text, isListed: true };
   return { text, isListed: false, revealingView: { ...view, skipLeadingTie: false } };
 }

@@ -1,3 +1,4 @@
+import type { Country } from '../table';
 import type { TargetDefaults } from './rankingTarget';
 import type { RankingTarget } from './rankingView';
 
@@ -7,6 +8,8 @@ export interface Question {
   target: RankingTarget;
   /** Undefined where the target's own defaults answer the question. */
   defaults?: TargetDefaults;
+  /** Set if only this country's tables have the values that the answer needs. */
+  country?: Country;
 }
 
 /** Per serving, a sandwich or a ready meal would outrank every food that it is made from. */
@@ -27,6 +30,7 @@ export const QUESTIONS = {
     title: 'Best all-round',
     target: { kind: 'score', id: 'nrf' },
     defaults: { order: 'desc', isEveryday: true },
+    country: 'US',
   },
   'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', {
     basis: 'kcal',

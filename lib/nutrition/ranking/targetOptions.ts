@@ -3,7 +3,8 @@ import { formatCount } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { NUTRIENT_ROLES } from '../nutrientRoles';
 import { NAMED_RATIOS } from './namedRatios';
-import { QUESTIONS, type QuestionId } from './questions';
+import { QUESTIONS, type Question, type QuestionId } from './questions';
+import type { RankingContext } from './rankingQuery';
 import type { SubjectContext } from './rankingSubject';
 import { getTargetKey, resolveTarget } from './rankingTarget';
 import type { RankingTarget } from './rankingView';
@@ -87,8 +88,10 @@ export function listTargetSections(context: SubjectContext): CategorySection<Tar
   ];
 }
 
-/** Lists the questions that this catalog can answer. */
-export function listQuestionIds(context: SubjectContext): QuestionId[] {
-  const ids = Object.keys(QUESTIONS) as QuestionId[];
-  return ids.filter((id) => resolveTarget(QUESTIONS[id].target, 'eaten', context));
+/** Lists the questions that the user's home tables can answer. */
+export function listQuestionIds(context: RankingContext): QuestionId[] {
+  const canAnswer = ({ target, country }: Question): boolean =>
+    (country === undefined || country === context.homeTables.country) &&
+    resolveTarget(target, 'eaten', context) !== undefined;
+  return (Object.keys(QUESTIONS) as QuestionId[]).filter((id) => canAnswer(QUESTIONS[id]));
 }

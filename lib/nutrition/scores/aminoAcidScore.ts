@@ -53,6 +53,7 @@ export const AMINO_ACID_SCORE: PublishedScore = {
   id: 'amino-acid-score',
   name: 'Amino acid score',
   synonyms: ['protein quality', 'complete protein', 'FAO'],
+  measure: 'Protein quality',
   summary: 'How complete a food’s protein is. 100 or more meets the FAO pattern.',
   explanation:
     'Each essential amino acid per gram of protein, as a percentage of the FAO pattern for people ' +

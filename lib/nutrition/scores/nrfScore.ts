@@ -36,6 +36,7 @@ export const NRF_SCORE: PublishedScore = {
   id: 'nrf',
   name: 'NRF9.3',
   synonyms: ['nutrient rich foods index', 'nutrient density', 'score'],
+  measure: 'All-round nutrition',
   summary: 'All-round nutrition for the calories: nine nutrients to get, less three to limit.',
   explanation:
     'The Nutrient Rich Foods index. Per 100 kcal, it adds the daily percentages of nine nutrients, ' +

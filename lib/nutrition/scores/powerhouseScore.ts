@@ -28,6 +28,7 @@ export const POWERHOUSE_SCORE: PublishedScore = {
   id: 'powerhouse',
   name: 'Powerhouse score',
   synonyms: ['nutrient density', 'Di Noia', 'CDC'],
+  measure: 'Nutrient density',
   summary: 'USDA’s fruits and vegetables, by 17 nutrients.',
   explanation:
     'The average share of a day’s need that 100 kcal supplies, over 17 nutrients, allowing for how ' +

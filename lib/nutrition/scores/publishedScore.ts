@@ -16,6 +16,8 @@ export interface PublishedScore {
   id: string;
   name: string;
   synonyms: readonly string[];
+  /** What it measures, in two or three plain words. */
+  measure: string;
   summary: string;
   explanation: string;
   citation: string;

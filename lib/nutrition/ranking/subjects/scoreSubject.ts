@@ -96,7 +96,7 @@ export function createScoreSubject(score: PublishedScore, context: SubjectContex
     bases: [],
     basis: null,
     basisText: describeScoreBasis(score, context),
-    basisNote: `Always ${describeScoreBasis(score, context)}`,
+    basisNote: `${score.measure}, ${describeScoreBasis(score, context)}`,
     inputIds: [score.baseNutrientId, ...score.terms.flatMap((term) => term.nutrientIds)],
     summary: score.summary,
     method: [score.explanation, `Source: ${score.citation}.`],

@@ -10,7 +10,7 @@ test('a ranking link sets every control', async ({ page }) => {
   await expect(getButton(page, 'Rank by Iron')).toBeVisible();
   await expect(getButton(page, 'Sort order: lowest first')).toBeVisible();
   await expect(page.getByTestId('basis-dry')).toBeChecked();
-  await expect(page.getByRole('checkbox', { checked: true })).toContainText(['Meats', 'Seafood']);
+  await expect(page.getByRole('checkbox', { checked: true })).toContainText(['Seafood', 'Meats']);
 });
 
 test('invalid values in a link take their defaults', async ({ page }) => {

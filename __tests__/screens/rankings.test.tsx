@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
+import { launchWithUserData } from './launchWithUserData';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -68,6 +69,15 @@ describe('the picker', () => {
       await screen.findByLabelText(/^Rank 1, Almonds, plain, 2.38,.*Fat 50 g, Protein 21 g/)
     ).toBeOnTheScreen();
   });
+});
+
+it('keeps a stored view that names no filter unfiltered', async () => {
+  const value = { by: 'iron', basis: 'eaten' };
+  await launchWithUserData('pith://rankings', {
+    settings: [{ key: 'rankingView', value, updatedAt: '2026-01-01T00:00:00.000Z' }],
+  });
+
+  expect(await screen.findByText('20 foods ranked')).toBeOnTheScreen();
 });
 
 describe('a link', () => {

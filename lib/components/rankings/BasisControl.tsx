@@ -54,8 +54,8 @@ export function BasisControl({ subject, energyUnit, onChange, onOpenSheet }: Pro
 
 const useStyles = createThemedStyles((theme) => ({
   container: {
-    marginTop: -3,
-    marginBottom: 4,
+    marginTop: -4,
+    marginBottom: 3,
     borderBottomWidth: 1,
     borderBottomColor: theme.hairline,
   },

@@ -55,10 +55,11 @@ export function createRanking(
   { view, context }: RankingQuery
 ): Ranking {
   const { values, partialFlags } = metric;
-  let rowIndexes = foodIndexes.filter((index) => !Number.isNaN(values[index]));
-  let omittedIndexes = foodIndexes
-    .filter((index) => Number.isNaN(values[index]))
-    .concat(unmeasuredIndexes);
+  let rowIndexes: number[] = [];
+  let omittedIndexes = unmeasuredIndexes.slice();
+  foodIndexes.forEach((index) =>
+    (Number.isNaN(values[index]) ? omittedIndexes : rowIndexes).push(index)
+  );
 
   const formsByGroup = groupForms(foods, view.groupVariants ? rowIndexes : []);
   if (view.groupVariants) {

@@ -6,7 +6,7 @@ import { SURVEY_ARCHIVE } from '@/scripts/catalog/fndds/fnddsSource';
 import { type CatalogOptions, updateCatalog } from '@/scripts/catalog/updateCatalog';
 
 import { queryDatabase } from './queryDatabase';
-import { createSourceFood, createSourceTable } from './sourceFixtures';
+import { createSourceFood, createSourceTable, createValues } from './sourceFixtures';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 const FULL_TABLE = createSourceTable(
@@ -104,6 +104,26 @@ test('rejects an up-to-date core edition when the full edition is required', asy
 test('counts the food codes that have no mapping', async () => {
   await updateCatalog(options);
   expect(options.logMessage).toHaveBeenCalledWith(expect.stringContaining('without a mapping: 1'));
+});
+
+describe('with an impossible value', () => {
+  beforeEach(() => {
+    const values = createValues({ water: 90, protein: 30 });
+    const food = createSourceFood('kelp', { categoryGroup: 'other', values });
+    readTable.mockResolvedValue(createSourceTable([food], 'usda'));
+  });
+
+  test('counts it', async () => {
+    await updateCatalog(options);
+    expect(options.logMessage).toHaveBeenCalledWith(expect.stringContaining('1 impossible'));
+  });
+
+  test('writes it to the report', async () => {
+    await updateCatalog(options);
+    expect(readFileSync(resolvePath('suspect-values.csv'), 'utf8')).toContain(
+      'usda-kelp,water,90,70,mass balance'
+    );
+  });
 });
 
 test('names a missing file and how to get it', () => {

@@ -8,6 +8,7 @@ import { computeSha256 } from './computeSha256';
 import { buildDatabase } from './database/buildDatabase';
 import { readTables } from './readTables';
 import type { Source } from './source';
+import { createValueReport } from './valueReport/createValueReport';
 import { writeFileAtomically } from './writeFileAtomically';
 
 export interface CatalogOptions {
@@ -20,11 +21,12 @@ export interface CatalogOptions {
   logMessage: (message: string) => void;
 }
 
-/** Writes catalog.db and manifest.json to `outputDirectory`, unless they are up to date. */
+/** Writes the database, its manifest and the value report, unless they are up to date. */
 export async function updateCatalog(options: CatalogOptions): Promise<CatalogDetails> {
   const { sources, dataDirectory, outputDirectory, isFullEditionRequired, logMessage } = options;
   const databasePath = path.join(outputDirectory, 'catalog.db');
   const manifestPath = path.join(outputDirectory, 'manifest.json');
+  const reportPath = path.join(outputDirectory, 'suspect-values.csv');
   const stampPath = path.join(outputDirectory, 'build.stamp');
 
   const inputFiles = sources.flatMap((source) => source.listInputFiles(dataDirectory));
@@ -32,7 +34,7 @@ export async function updateCatalog(options: CatalogOptions): Promise<CatalogDet
   // The stamp covers the outputs too, so a modified output or an interrupted build is stale.
   const computeStamp = (): string => `${inputHash} ${hashFiles([databasePath, manifestPath])}\n`;
 
-  const hasOutputs = [databasePath, manifestPath, stampPath].every(existsSync);
+  const hasOutputs = [databasePath, manifestPath, reportPath, stampPath].every(existsSync);
   if (hasOutputs && readFileSync(stampPath, 'utf8') === computeStamp()) {
     const details: CatalogDetails = JSON.parse(readFileSync(manifestPath, 'utf8'));
     if (isFullEditionRequired) assertFullEditions(details.tables);
@@ -47,6 +49,11 @@ export async function updateCatalog(options: CatalogOptions): Promise<CatalogDet
     .flatMap((table) => table.foods)
     .filter((food) => food.family === UNMAPPED_FAMILY).length;
   logMessage(`      Food codes without a mapping: ${unmappedCount}`);
+  const { impossibleCount, outlierCount, csv } = createValueReport(tables);
+  writeFileAtomically(reportPath, csv);
+  logMessage(
+    `      Suspect values: ${impossibleCount} impossible, ${outlierCount} outliers (${reportPath})`
+  );
 
   logMessage('[2/3] Building the database and search index');
   const { bytes, details } = await buildDatabase(tables);

@@ -12,6 +12,7 @@ test.each([
   ['puts a size before its noun', '1 slice, thin', 25, 'ingredientFruit', '2 thin slices', 50],
   ['reads the unit inside a serving', '1 serving 1/2 cup', 126, 'pastaSauce', '1/2 cup', 126],
   ['keeps a listed half', '1/2 breast, bone removed', 86, 'appetizer', '1/2 breast', 86],
+  ['does not count holes as doughnuts', '1 doughnut hole', 14, 'pastry', '4 pieces', 56],
   ['keeps a bar whole', '1 bar 2 oz', 57, 'candy', '1 bar', 57],
   ['keeps a large sandwich whole', '1 sandwich', 350, 'sandwichOrPizza', '1 sandwich', 350],
   ['does not read a length as a count', '6 inch sub', 200, 'sandwichOrPizza', '1 sub', 200],
@@ -53,9 +54,43 @@ test('fitServing keeps a reference volume for a food of low density', () => {
   expect(serving).toEqual({ label: '1 cup', grams: 120 });
 });
 
-test('fitServing rejects a piece above maxRatio', () => {
-  const serving = fitMeasures([{ label: '1 fillet', grams: 120 }], 'cookedMeat');
-  expect(serving).toEqual({ label: null, grams: 85 });
+test.each([
+  ['a piece above maxRatio', '1 fillet', 120],
+  ['a piece below minRatio', '1 drumstick', 60],
+  ['a volume', '1 cup', 135],
+])('fitServing states cooked meat in ounces instead of %s', (_description, label, grams) => {
+  expect(fitMeasures([{ label, grams }], 'cookedMeat')).toEqual({ label: '3 oz', grams: 85.05 });
+});
+
+test('fitServing states meat in grams for a table without measures', () => {
+  expect(fitMeasures([], 'cookedMeat')).toEqual({ label: null, grams: 85 });
+});
+
+test('fitServing chooses a slice of pie over a closer volume', () => {
+  const measures = [
+    { label: '1 cup', grams: 250 },
+    { label: '1 slice', grams: 150 },
+  ];
+  expect(fitMeasures(measures, 'pie').label).toBe('1 slice');
+});
+
+test('fitServing chooses a regular sandwich over a closer large one', () => {
+  const measures = [
+    { label: '1 regular', grams: 100 },
+    { label: '1 large', grams: 150 },
+  ];
+  expect(fitMeasures(measures, 'sandwichOrPizza').grams).toBe(100);
+});
+
+test.each([
+  ['1 item, any size', 'Egg burrito, with sausage', '1 burrito'],
+  ['1 item, any size', 'Burrito bowl, chicken', '1 bowl'],
+  ['1 regular', 'Egg sandwich on bagel', '1 sandwich'],
+  ['1 large', 'Taco, beef', '1 large taco'],
+  ['1 large or thick slice', 'Meatloaf', '1 large slice'],
+  ['1 double cheeseburger', 'Double cheeseburger', '1 cheeseburger'],
+])('fitServing labels %p of %p as %p', (label, name, expectedLabel) => {
+  expect(fitMeasures([{ label, grams: 150 }], 'sandwichOrPizza', name).label).toBe(expectedLabel);
 });
 
 test.each([

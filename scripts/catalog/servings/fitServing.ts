@@ -1,8 +1,10 @@
 import type { Serving } from '@/lib/nutrition/food';
 
+import { addFoodNoun } from './addFoodNoun';
+import { GRAMS_PER_OUNCE, TEASPOONS_PER_VOLUME_UNIT } from './householdUnits';
 import { type Candidate, type CandidateType, listCandidates } from './listCandidates';
 import { listUnits, type MeasuredFood } from './listUnits';
-import { PREFERRED_MEASURES, type PreferredMeasure } from './preferredMeasures';
+import { PREFERRED_MEASURES, type PreferredMeasure, SOLID_KINDS } from './preferredMeasures';
 import { REFERENCE_AMOUNTS, type ServingKind } from './referenceAmounts';
 
 interface Tolerance {
@@ -24,7 +26,7 @@ const TOLERANCES: Readonly<Record<CandidateType, Tolerance>> = {
   manyPieces: { minRatio: 0.75, maxRatio: 1.3, penalty: 0.25 },
   vagueUnit: { minRatio: 0.67, maxRatio: 1.5, penalty: 0.3 },
 };
-const REFERENCE_VOLUME_TOLERANCE: Tolerance = { minRatio: 0.25, maxRatio: 2, penalty: -1 };
+const REFERENCE_MEASURE_TOLERANCE: Tolerance = { minRatio: 0.25, maxRatio: 2, penalty: -1 };
 
 const PREFERRED_UNIT_PENALTY = -0.25;
 const UNCOMMON_QUANTITY_PENALTY = 0.09;
@@ -37,12 +39,13 @@ function getCost(
   preferred?: PreferredMeasure
 ): number {
   const isPreferredUnit = candidate.unitName === preferred?.unitName;
-  const isReferenceVolume = isPreferredUnit && candidate.quantityText === preferred?.quantityText;
-  const tolerance = isReferenceVolume ? REFERENCE_VOLUME_TOLERANCE : TOLERANCES[candidate.type];
+  const isReferenceMeasure = isPreferredUnit && candidate.quantityText === preferred?.quantityText;
+  const tolerance = isReferenceMeasure ? REFERENCE_MEASURE_TOLERANCE : TOLERANCES[candidate.type];
 
   const ratio = candidate.grams / referenceGrams;
+  const minRatio = Math.max(tolerance.minRatio, preferred?.minRatio ?? 0);
   const maxRatio = Math.min(tolerance.maxRatio, preferred?.maxRatio ?? Infinity);
-  if (ratio < tolerance.minRatio || ratio > maxRatio) return Infinity;
+  if (ratio < minRatio || ratio > maxRatio) return Infinity;
   return (
     Math.abs(Math.log(ratio)) +
     tolerance.penalty +
@@ -51,18 +54,30 @@ function getCost(
   );
 }
 
+/** Returns the reference amount, in whole ounces if the kind uses them and `food` has US measures. */
+function getServingByWeight(food: MeasuredFood, kind: ServingKind): Serving {
+  const grams = REFERENCE_AMOUNTS[kind];
+  const isInOunces = PREFERRED_MEASURES[kind]?.unitName === 'oz' && food.measures.length > 0;
+  if (!isInOunces) return { label: null, grams };
+  const ounces = Math.round(grams / GRAMS_PER_OUNCE);
+  return { label: `${ounces} oz`, grams: ounces * GRAMS_PER_OUNCE };
+}
+
 /** Returns the multiple of a measure that best fits the kind's reference amount, else that amount. */
 export function fitServing(food: MeasuredFood, kind: ServingKind): Serving {
   const referenceGrams = REFERENCE_AMOUNTS[kind];
   const preferred = PREFERRED_MEASURES[kind];
-  let bestServing: Serving = { label: null, grams: referenceGrams };
+  const units = listUnits(food).filter(
+    ({ name }) => !SOLID_KINDS.has(kind) || !TEASPOONS_PER_VOLUME_UNIT.has(name)
+  );
+  let bestServing = getServingByWeight(food, kind);
   let lowestCost = Infinity;
-  for (const candidate of listCandidates(listUnits(food), referenceGrams)) {
+  for (const candidate of listCandidates(units, referenceGrams)) {
     const cost = getCost(candidate, referenceGrams, preferred);
     if (cost < lowestCost) {
       lowestCost = cost;
-      bestServing = { label: candidate.label, grams: Math.round(candidate.grams * 100) / 100 };
+      bestServing = { label: addFoodNoun(candidate.label, food.name), grams: candidate.grams };
     }
   }
-  return bestServing;
+  return { ...bestServing, grams: Math.round(bestServing.grams * 100) / 100 };
 }

@@ -7,6 +7,7 @@ import {
   SINGLE_SERVING_NOUNS,
   SIZE_WORDS,
   TEASPOONS_PER_VOLUME_UNIT,
+  USUAL_SIZE_WORDS,
   VAGUE_NOUNS,
 } from './householdUnits';
 import { type HouseholdUnit, parseQuantity } from './parseMeasure';
@@ -64,7 +65,7 @@ function getWholeUnitType(unit: HouseholdUnit): CandidateType {
   if (MEAL_NOUNS.has(unit.name)) return 'meal';
   if (SINGLE_SERVING_NOUNS.has(unit.name)) return 'singleServing';
   if (VAGUE_NOUNS.has(unit.name)) return 'vagueUnit';
-  return unit.name === 'medium' || unit.modifier === 'medium' ? 'mediumPiece' : 'piece';
+  return USUAL_SIZE_WORDS.has(unit.modifier ?? unit.name) ? 'mediumPiece' : 'piece';
 }
 
 function createPieceCandidate(

@@ -1,6 +1,7 @@
 import type { Measure } from '@/lib/nutrition/food';
 
 import {
+  GRAMS_PER_OUNCE,
   MEAL_NOUNS,
   PIECE_NOUNS,
   pluralizeNoun,
@@ -21,10 +22,11 @@ export interface HouseholdUnit {
   isListedAsHalf: boolean;
 }
 
-const GRAMS_PER_OUNCE = 28.35;
 const OUNCE_TOLERANCE_GRAMS = 1;
 
-const NOUNS = [...MEAL_NOUNS, ...SINGLE_SERVING_NOUNS, ...PIECE_NOUNS, 'cup'];
+const COUNT_NOUNS = [...MEAL_NOUNS, ...SINGLE_SERVING_NOUNS, ...PIECE_NOUNS];
+const LAST_NOUN = new RegExp(` (${COUNT_NOUNS.join('|')})$`);
+const NOUNS = [...COUNT_NOUNS, 'cup'];
 const UNIT_NAMES_BY_WORD = new Map<string, string>([
   ...NOUNS.map((noun) => [noun, noun] as const),
   ...NOUNS.map((noun) => [pluralizeNoun(noun), noun] as const),
@@ -40,8 +42,19 @@ const UNIT_NAMES_BY_WORD = new Map<string, string>([
 /** Words that mark a volume of the food in another state, as in "1 cup, dry, yields". */
 const OTHER_STATE_WORDS = new Set(['yield', 'yields', 'shell', 'hulls', 'whipped']);
 
-const MINI_SIZE = /\b(miniature|(fun|snack|bite)[ -]size)\b/;
-const JUMBO_SIZE = /\b(king size|extra[ -]large)\b/;
+/** Replacements that put a known size and unit at the start of a label, applied in order. */
+const LABEL_REWRITES: readonly (readonly [RegExp, string])[] = [
+  [/^6 inch sub/, '1 sub'],
+  [/\b(miniature|(fun|snack|bite)[ -]size)\b/, 'mini'],
+  [/\b(king size|extra[ -]large)\b/, 'jumbo'],
+  [/small\/regular/, 'regular'],
+  [/^1 (double (?=\w+burger)|(hot dog|hamburger) (?=bun)|bun-size or griller )/, '1 '],
+  [/^1 [a-z' ]+ (meal|dinner) \(/, '1 meal ('],
+  [/^1 (sicle|single stick)/, '1 pop'],
+  [/doughnut hole/, 'piece'],
+  [/egg white/, 'white'],
+  [/pretzel (?=stick|chip)/, ''],
+];
 
 const QUANTITY_AND_TEXT = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) (.+)$/;
 
@@ -53,10 +66,12 @@ export function parseQuantity(text: string): number {
   }, 0);
 }
 
-function parseUnitName(words: readonly string[]): Pick<HouseholdUnit, 'name' | 'modifier'> | null {
+function parseUnitName(text: string): Pick<HouseholdUnit, 'name' | 'modifier'> | null {
+  const words = text.split(/[\s,()/]+/).filter((word) => word !== 'each');
   const [firstWord, secondWord] = words;
   if (SIZE_WORDS.has(firstWord)) {
-    const noun = UNIT_NAMES_BY_WORD.get(secondWord);
+    // Other words may precede the noun, as in "large or thick slice".
+    const noun = UNIT_NAMES_BY_WORD.get(secondWord) ?? text.match(LAST_NOUN)?.[1];
     return noun ? { name: noun, modifier: firstWord } : { name: firstWord, modifier: null };
   }
 
@@ -74,7 +89,7 @@ function parseLabel(label: string, totalGrams: number): HouseholdUnit | null {
   const [, quantityText, text] = match;
   const quantity = parseQuantity(quantityText);
   const grams = totalGrams / quantity;
-  const unit = parseUnitName(text.split(/[\s,()/]+/).filter((word) => word !== 'each'));
+  const unit = parseUnitName(text);
   if (!unit || !Number.isFinite(grams) || grams <= 0) return null;
 
   // An ounce with another weight is the edible part of an ounce with bone or shell.
@@ -84,12 +99,11 @@ function parseLabel(label: string, totalGrams: number): HouseholdUnit | null {
 
 /** Returns one unit of `measure`, or null if it cannot name a serving, as "1 roast" cannot. */
 export function parseMeasure(measure: Measure): HouseholdUnit | null {
-  // In "6 inch sub" the number is a length, and in "1 serving 1/2 cup" the unit comes second.
-  const label = measure.label
-    .toLowerCase()
-    .replace(/^6 inch sub/, '1 sub')
-    .replace(MINI_SIZE, 'mini')
-    .replace(JUMBO_SIZE, 'jumbo');
+  const label = LABEL_REWRITES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    measure.label.toLowerCase()
+  );
+  // In "1 serving 1/2 cup" the unit comes second.
   const innerLabel = label
     .replace(/^1 serving [\d.]+ oz bar/, '1 bar')
     .replace(/^1 serving,? \(?/, '');

@@ -2,22 +2,26 @@ import type { ServingKind } from './referenceAmounts';
 
 export interface PreferredMeasure {
   unitName: string;
-  /** Present where the reference amount is defined as this volume, not as a weight. */
+  /** Present where the reference amount is this quantity of the unit, whatever it weighs. */
   quantityText?: string;
-  /** Upper bound on a serving's weight divided by the reference amount, for every measure. */
+  /** Bounds on a serving's weight divided by the reference amount, for every measure. */
+  minRatio?: number;
   maxRatio?: number;
 }
 
-/** Cuts are so alike that a larger piece would lead a per-serving ranking by its weight alone. */
-const COOKED_CUT_MEASURE: PreferredMeasure = { unitName: 'oz', maxRatio: 1.25 };
+/** Cuts are so alike that a piece's weight alone would decide a per-serving ranking. */
+const COOKED_CUT_MEASURE: PreferredMeasure = { unitName: 'oz', minRatio: 0.8, maxRatio: 1.25 };
+
+const ONE_PIECE: PreferredMeasure = { unitName: 'piece', quantityText: '1', maxRatio: 1.5 };
 
 /** The unit in which people usually state a serving of each kind of food. */
 export const PREFERRED_MEASURES: Readonly<Partial<Record<ServingKind, PreferredMeasure>>> = {
   bread: { unitName: 'slice' },
-  cake: { unitName: 'piece' },
-  heavyCake: { unitName: 'piece' },
-  lightCake: { unitName: 'piece' },
-  pie: { unitName: 'piece' },
+  cake: ONE_PIECE,
+  heavyCake: ONE_PIECE,
+  lightCake: ONE_PIECE,
+  pie: ONE_PIECE,
+  sandwichOrPizza: { unitName: 'regular', quantityText: '1' },
   cookie: { unitName: 'cookie' },
   egg: { unitName: 'large' },
   fruit: { unitName: 'medium' },
@@ -36,7 +40,7 @@ export const PREFERRED_MEASURES: Readonly<Partial<Record<ServingKind, PreferredM
   mixedDish: { unitName: 'cup', quantityText: '1' },
   soup: { unitName: 'cup', quantityText: '1' },
   iceCream: { unitName: 'cup', quantityText: '2/3' },
-  pudding: { unitName: 'cup', quantityText: '1/2' },
+  pudding: { unitName: 'cup', quantityText: '1/2', maxRatio: 1.25 },
   syrup: { unitName: 'tbsp', quantityText: '2' },
   fatOrOil: { unitName: 'tbsp', quantityText: '1' },
   cream: { unitName: 'tbsp', quantityText: '1' },
@@ -45,3 +49,23 @@ export const PREFERRED_MEASURES: Readonly<Partial<Record<ServingKind, PreferredM
   honeyOrJam: { unitName: 'tbsp', quantityText: '1' },
   spice: { unitName: 'tsp', quantityText: '1/4' },
 };
+
+/** Kinds that nobody serves by the cup or spoon, although the survey gives most foods a cup. */
+export const SOLID_KINDS: ReadonlySet<ServingKind> = new Set<ServingKind>([
+  'bagelOrMuffin',
+  'biscuitOrTortilla',
+  'bread',
+  'brownie',
+  'cake',
+  'heavyCake',
+  'lightCake',
+  'pastry',
+  'pancake',
+  'waffle',
+  'pie',
+  'sandwichOrPizza',
+  'cookedMeat',
+  'cookedSeafood',
+  'luncheonMeat',
+  'smokedSeafood',
+]);

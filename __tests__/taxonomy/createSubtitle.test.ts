@@ -14,6 +14,14 @@ test.each([
   ['Broccoli, NS as to form, cooked', 'Broccoli', 'Cooked, form not specified'],
   ['Egg roll, with shrimp', 'Egg rolls', 'With shrimp'],
   ['Yogurt, Greek, nonfat, plain, CHOBANI', 'Greek yogurt', 'Nonfat, plain, Chobani'],
+  ['Egg salad sandwich on white', 'Egg salad sandwich', 'On white'],
+  ['Fish, cod, Atlantic, cooked, dry heat', 'Cod', 'Cooked, Atlantic'],
+  ['Fish, salmon, canned, drained solids with bone', 'Canned salmon', 'Drained, with bone'],
+  ['Pork meat, tenderloin, pan-broiled', 'Pork tenderloin', 'Pan-broiled'],
+  ['Nuts, brazilnuts, dried', 'Brazil nuts', 'Dried'],
+  ['Peppers, jalapeno, raw', 'Jalapeños', 'Raw'],
+  ['Cherry salmom, raw', 'Cherry salmon', 'Raw'],
+  ['PIZZA HUT, breadstick', 'Breadsticks', 'Pizza Hut'],
 ])('%p under the title %p reads %p', (name, title, expected) => {
   expect(createSubtitle(name, title)).toBe(expected);
 });

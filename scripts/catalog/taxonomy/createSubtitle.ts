@@ -1,16 +1,36 @@
 import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
 
 import { DETAIL_RANKS, NAME_REWRITES, NOISE_SEGMENT, SHELF_HEADING } from './subtitleWording';
+import { correctSpelling } from '../rda/spelling';
 import { splitSegments } from '../splitSegments';
 
-/** Removes a plural ending too, so that "Berries" and "berry" are equal. */
+/** The food's name in a segment such as "Quiche with meat". */
+const NAME_BEFORE_QUALIFIER = /^(.+?) (?=(with|without|on|in|made|from|store-bought)\b)/;
+/** Capitals mark a brand in SR28. A short word alone, such as "BBQ", is an abbreviation. */
+const BRAND_NAME = /\b([A-Z]{2,3} )*[A-Z][A-Z']{3,}( [A-Z']{2,}\b)*|(?<=Mc)[A-Z']+/g;
+
+/** Removes accents and plural endings, so that "Berries" and "berry" are equal. */
 function listWordStems(text: string): string[] {
   const words =
     text
       .toLowerCase()
-      .replace(/'/g, '')
+      .normalize('NFD')
+      .replace(/['\p{M}]/gu, '')
       .match(/[\p{L}\d%]+/gu) ?? [];
   return words.map((word) => word.replace(/(ies|es|s|ie|y|e)$/, ''));
+}
+
+/** Sources differ in spacing, as in "Brazilnuts" and "Flax seed". */
+function isInTitle(segment: string, title: string): boolean {
+  const text = segment.replace(/ \(.*\)/, '');
+  const titleStems = listWordStems(`${title} ${title.replace(/[ -]/g, '')}`);
+  return [text, text.replace(/[ -]/g, '')].some((spelling) =>
+    listWordStems(spelling).every((stem) => titleStems.includes(stem))
+  );
+}
+
+function toTitleCase(text: string): string {
+  return text.toLowerCase().split(' ').map(capitalizeFirst).join(' ');
 }
 
 function getDetailRank(detail: string): number {
@@ -19,20 +39,16 @@ function getDetailRank(detail: string): number {
 
 /** Returns the parts of a source's `name` that `title` does not say, the most telling first. */
 export function createSubtitle(name: string, title: string): string {
-  const titleStems = listWordStems(title);
-  const isInTitle = (segment: string): boolean =>
-    listWordStems(segment.replace(/ \(.*\)/, '')).every((stem) => titleStems.includes(stem));
   const shortName = NAME_REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    name.replace(SHELF_HEADING, '')
+    correctSpelling(name).replace(SHELF_HEADING, '')
   );
   // The first segment names the food, so it stays first.
-  const [subject, ...details] = splitSegments(shortName);
-  const segments = [subject, ...details.sort((a, b) => getDetailRank(a) - getDetailRank(b))].filter(
-    (segment) => !isInTitle(segment) && !NOISE_SEGMENT.test(segment)
-  );
-  const subtitle = [...new Set(segments)].join(', ');
-  return capitalizeFirst(
-    subtitle.replace(/[A-Z][A-Z']{3,}/g, (word) => capitalizeFirst(word.toLowerCase()))
-  );
+  const [subject = '', ...details] = splitSegments(shortName);
+  const segments = [subject, ...details.sort((a, b) => getDetailRank(a) - getDetailRank(b))]
+    .map((segment) =>
+      segment.replace(NAME_BEFORE_QUALIFIER, (text) => (isInTitle(text, title) ? '' : text))
+    )
+    .filter((segment) => !isInTitle(segment, title) && !NOISE_SEGMENT.test(segment));
+  return capitalizeFirst([...new Set(segments)].join(', ').replace(BRAND_NAME, toTitleCase));
 }

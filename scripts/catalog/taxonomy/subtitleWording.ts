@@ -4,15 +4,21 @@ const listAlternatives = (phrases: string): string => phrases.split(/,\s*/).join
 const COOKING_METHODS = listAlternatives(`baked, boiled, braised, broiled, fried, grilled,
   microwaved, poached, roasted, rotisserie, sauteed, scrambled, simmered, steamed, stewed, toasted`);
 
-const SHELF_HEADINGS = listAlternatives(`alcoholic beverages?, beef, beverages?, candies, candy,
-  cereals?, cereals ready-to-eat, cheese, crustaceans, fish, game meat, leavening agents, melons,
-  mollusks, nuts, pork, seaweed, seeds, side dishes, snacks?, spices, squash`);
+const SHELF_HEADINGS = listAlternatives(`alcoholic beverages?, beef, beverages?, bread,
+  breakfast cereal, cake, candies, candy, carbonated beverage, cereals?, cereals ready-to-eat, cheese,
+  cookies?, crackers?, crustaceans, desserts, fish, frozen novelties, fruit butters, game meat,
+  leavening agents, margarine-like, melons?, mollusks, nuts, peppers, pork, salad dressing, sauce,
+  seaweed, seeds, side dishes, snacks?, soft drink, soup, spices, squash, tomato products, toppings,
+  (beef|chicken|duck|lamb|pork) meat, [a-z ]+ edible offal`);
 
 const NOISE_SEGMENTS = listAlternatives(`all (grades|varieties|commercial varieties|types|areas),
-  all classes, broilers? or fryers?, broiler, commercial, common, composite of cuts, drained, fluid,
-  imported, includes from concentrate, mature seeds, mixed species, ready.to.serve, regular pack,
-  salad or cooking, single brand, sulfured, total edible, variety meats and by-products,
-  year round average`);
+  all classes, broilers? or fryers?, broiler, commercial, common, composite of cuts, domesticated,
+  (dry|moist) heat, fluid, imported, includes from concentrate, industrial and retail, lip.o(n|ff),
+  mature seeds, mixed species, ready.to.(heat|serve), regular pack, (all purpose )?salad or cooking,
+  single brand, sulfured, total edible, variety meats and by-products,
+  with ca(lcium)? prop(ionate)?, year round average`);
+
+const PROPER_ADJECTIVES = ['Chinese', 'French', 'Italian', 'Japanese', 'New England', 'Swiss'];
 
 /** A first segment that only says where a source files the food. */
 export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( fresh,)?`, 'i');
@@ -22,7 +28,9 @@ export const NOISE_SEGMENT = new RegExp(`^(${NOISE_SEGMENTS})$`, 'i');
 
 /** Replacements of the sources' jargon, applied in order. */
 export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
-  [/ ?\((includes?|may |formerly)[^)]*\)/gi, ''],
+  [/ ?\((includes?|may |formerly|approx|[^)]{26})[^)]*\)/gi, ''],
+  [/, \(([^)]*)\)/g, ', $1'],
+  [/, (and\/or|or) /g, ' or '],
   [/\bNS as to ([^,]*)/g, '$1 not specified'],
   [/\bNFS\b/g, 'any kind'],
   [new RegExp(`cooked, (?=(pan-|hard-|stir-)?(${COOKING_METHODS}))`, 'i'), ''],
@@ -31,11 +39,15 @@ export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/separable /gi, ''],
   [/trimmed to (\S+?) ?"? ?fat/i, '$1" trim'],
   [/composite of trimmed retail cuts( \(.*?\))?/i, 'mixed cuts'],
-  [/(\d+%) lean( meat)? ?\/ ?\d+% fat/i, '$1 lean'],
+  [/(\d+%) lean( meat)? ?[/,] ?\d+% fat/i, '$1 lean'],
   [/without (added salt|salt added|salt)|no salt added/i, 'unsalted'],
   [/(?<=, )(with (added salt|salt added|salt)|salt added)(?=,|$)/i, 'salted'],
   [/solids (and|&) liquids?|total can contents/i, 'with liquid'],
-  [/drained solids/i, 'without liquid'],
+  [/drained solids,?|(?<=canned, )solid$/i, 'drained,'],
+  [/on the growing medium/i, 'cultivated'],
+  [/retort pouched/i, 'in a pouch'],
+  [/\((\d\+*) grade\)/, 'grade $1'],
+  [/´/g, "'"],
   [/vitamin A and vitamin D/i, 'vitamins A and D'],
   [/without added/gi, 'no added'],
   [/ascorbic acid/i, 'vitamin C'],
@@ -48,6 +60,7 @@ export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/immature seeds/i, 'young'],
   [/with added solution/i, 'brined'],
   [/milkfat/i, 'fat'],
+  ...PROPER_ADJECTIVES.map((word) => [new RegExp(`\\b${word}\\b`, 'gi'), word] as const),
 ];
 
 /** A detail takes the rank of the first pattern that matches it, else 0. Lower ranks come first. */

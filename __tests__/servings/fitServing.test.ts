@@ -86,6 +86,7 @@ test.each([
   ['1 item, any size', 'Egg burrito, with sausage', '1 burrito'],
   ['1 item, any size', 'Burrito bowl, chicken', '1 bowl'],
   ['1 regular', 'Egg sandwich on bagel', '1 sandwich'],
+  ['1 thin', 'Pork, chop', '1 thin piece'],
   ['1 large', 'Taco, beef', '1 large taco'],
   ['1 large or thick slice', 'Meatloaf', '1 large slice'],
   ['1 double cheeseburger', 'Double cheeseburger', '1 cheeseburger'],

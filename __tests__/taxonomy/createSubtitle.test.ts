@@ -22,6 +22,10 @@ test.each([
   ['Peppers, jalapeno, raw', 'Jalapeños', 'Raw'],
   ['Cherry salmom, raw', 'Cherry salmon', 'Raw'],
   ['PIZZA HUT, breadstick', 'Breadsticks', 'Pizza Hut'],
+  ['Pork, cured, bacon, cooked, baked', 'Bacon', 'Baked'],
+  ['Pork, fresh, loin, tenderloin, cooked, roasted', 'Pork tenderloin', 'Roasted, loin'],
+  ['Cabbage, chinese (pak-choi), raw', 'Bok choy', 'Raw, cabbage, Chinese (pak-choi)'],
+  ['Pacific cod, roasted', 'Cod', 'Roasted, Pacific cod'],
 ])('%p under the title %p reads %p', (name, title, expected) => {
   expect(createSubtitle(name, title)).toBe(expected);
 });

@@ -9,5 +9,8 @@ const LABEL_WITHOUT_NOUN = new RegExp(`^1 (item|${[...SIZE_WORDS].join('|')})$`)
 /** Turns "1 item" into "1 burrito" and "1 large" into "1 large taco", if `foodName` has the noun. */
 export function addFoodNoun(label: string, foodName: string): string {
   const noun = LABEL_WITHOUT_NOUN.test(label) && FOOD_NOUN.exec(foodName)?.[1].toLowerCase();
-  return noun ? `${label.replace(/ (item|regular)$/, '')} ${noun}` : label;
+  if (noun) return `${label.replace(/ (item|regular)$/, '')} ${noun}`;
+  // "1 medium" is clear without a noun, and "2 mini" is not.
+  if (!/ (mini|thin|thick)$/.test(label)) return label;
+  return `${label} ${label.startsWith('1 ') ? 'piece' : 'pieces'}`;
 }

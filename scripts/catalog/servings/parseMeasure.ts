@@ -53,7 +53,9 @@ const LABEL_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/^1 (sicle|single stick)/, '1 pop'],
   [/doughnut hole/, 'piece'],
   [/egg white/, 'white'],
-  [/pretzel (?=stick|chip)/, ''],
+  [/pretzel (?=stick|chip)|cracker jack /, ''],
+  [/egg jumbo/, 'cookie'],
+  [/full circle/, 'item'],
 ];
 
 const QUANTITY_AND_TEXT = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) (.+)$/;

@@ -1,6 +1,12 @@
 import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
 
-import { DETAIL_RANKS, NAME_REWRITES, NOISE_SEGMENT, SHELF_HEADING } from './subtitleWording';
+import {
+  DETAIL_RANKS,
+  NAME_REWRITES,
+  NOISE_SEGMENT,
+  SHELF_HEADING,
+  SUBJECT_RANK,
+} from './subtitleWording';
 import { correctSpelling } from '../rda/spelling';
 import { splitSegments } from '../splitSegments';
 
@@ -8,6 +14,9 @@ import { splitSegments } from '../splitSegments';
 const NAME_BEFORE_QUALIFIER = /^(.+?) (?=(with|without|on|in|made|from|store-bought)\b)/;
 /** Capitals mark a brand in SR28. A short word alone, such as "BBQ", is an abbreviation. */
 const BRAND_NAME = /\b([A-Z]{2,3} )*[A-Z][A-Z']{3,}( [A-Z']{2,}\b)*|(?<=Mc)[A-Z']+/g;
+
+/** The first letter of a name, unless it starts a proper name such as "Big Mac". */
+const SENTENCE_CAPITAL = /^[A-Z](?=[a-z-]+(,|$| [^A-Z]))/;
 
 /** Removes accents and plural endings, so that "Berries" and "berry" are equal. */
 function listWordStems(text: string): string[] {
@@ -33,20 +42,23 @@ function toTitleCase(text: string): string {
   return text.toLowerCase().split(' ').map(capitalizeFirst).join(' ');
 }
 
-function getDetailRank(detail: string): number {
-  return DETAIL_RANKS.find(([pattern]) => pattern.test(detail))?.[1] ?? 0;
+function getSegmentRank(segment: string, index: number): number {
+  const rank = DETAIL_RANKS.find(([pattern]) => pattern.test(segment))?.[1] ?? 0;
+  return index === 0 ? Math.min(rank, SUBJECT_RANK) : rank;
 }
 
-/** Returns the parts of a source's `name` that `title` does not say, the most telling first. */
+/** Returns the parts of a source's `name` that `title` does not say, the preparation first. */
 export function createSubtitle(name: string, title: string): string {
   const shortName = NAME_REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    correctSpelling(name).replace(SHELF_HEADING, '')
+    correctSpelling(name)
+      .replace(SENTENCE_CAPITAL, (letter) => letter.toLowerCase())
+      .replace(SHELF_HEADING, '')
   );
-  // The first segment names the food, so it stays first.
-  const [subject = '', ...details] = splitSegments(shortName);
-  const segments = [subject, ...details.sort((a, b) => getDetailRank(a) - getDetailRank(b))]
-    .map((segment) =>
+  const segments = splitSegments(shortName)
+    .map((segment, index) => ({ segment, rank: getSegmentRank(segment, index) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ segment }) =>
       segment.replace(NAME_BEFORE_QUALIFIER, (text) => (isInTitle(text, title) ? '' : text))
     )
     .filter((segment) => !isInTitle(segment, title) && !NOISE_SEGMENT.test(segment));

@@ -13,15 +13,16 @@ const SHELF_HEADINGS = listAlternatives(`alcoholic beverages?, beef, beverages?,
 
 const NOISE_SEGMENTS = listAlternatives(`all (grades|varieties|commercial varieties|types|areas),
   all classes, broilers? or fryers?, broiler, commercial, common, composite of cuts, domesticated,
-  (dry|moist) heat, fluid, imported, includes from concentrate, industrial and retail, lip.o(n|ff),
+  (dry|moist) heat, fluid, imported, includes .*, industrial and retail, lip.o(n|ff),
   mature seeds, mixed species, ready.to.(heat|serve), regular pack, (all purpose )?salad or cooking,
   single brand, sulfured, total edible, variety meats and by-products,
   with ca(lcium)? prop(ionate)?, year round average`);
 
-const PROPER_ADJECTIVES = ['Chinese', 'French', 'Italian', 'Japanese', 'New England', 'Swiss'];
+const PROPER_ADJECTIVES = `Alaska, American, Asian, Atlantic, Boston, Chinese, Cornish, English,
+  French, Italian, Japanese, Korean, Mexican, New England, Pacific, Spanish, Swiss`.split(/,\s*/);
 
 /** A first segment that only says where a source files the food. */
-export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( fresh,)?`, 'i');
+export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( (fresh|cured),)?`, 'i');
 
 /** A segment that tells a shopper nothing. */
 export const NOISE_SEGMENT = new RegExp(`^(${NOISE_SEGMENTS})$`, 'i');
@@ -63,9 +64,18 @@ export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   ...PROPER_ADJECTIVES.map((word) => [new RegExp(`\\b${word}\\b`, 'gi'), word] as const),
 ];
 
+/** The rank of a name's first segment: after the preparation, and before the other details. */
+export const SUBJECT_RANK = -2;
+
 /** A detail takes the rank of the first pattern that matches it, else 0. Lower ranks come first. */
 export const DETAIL_RANKS: readonly (readonly [RegExp, number])[] = [
   [/^(choice|select|prime|australian|new zealand|prepared with calcium|.*" trim$)/i, 1],
-  [new RegExp(`^(pan-)?(${COOKING_METHODS}|raw|cooked|dried|dry|canned|frozen|smoked)$`, 'i'), -2],
+  [
+    new RegExp(
+      `^([a-z]+-)?(${COOKING_METHODS}|blanched|raw|cooked|dried|dry|canned|frozen|smoked)$`,
+      'i'
+    ),
+    -3,
+  ],
   [/^((un)?(salted|sweetened)|(low|reduced) (sodium|fat)|lowfat|nonfat|fat.free|lean)$/i, -1],
 ];

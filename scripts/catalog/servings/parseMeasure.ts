@@ -107,7 +107,7 @@ export function parseMeasure(measure: Measure): HouseholdUnit | null {
   );
   // In "1 serving 1/2 cup" the unit comes second.
   const innerLabel = label
-    .replace(/^1 serving [\d.]+ oz bar/, '1 bar')
+    .replace(/^1 serving,? [\d.]+ oz bar/, '1 bar')
     .replace(/^1 serving,? \(?/, '');
   return parseLabel(innerLabel, measure.grams) ?? parseLabel(label, measure.grams);
 }

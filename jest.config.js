@@ -3,9 +3,13 @@ const expoPreset = require('jest-expo/jest-preset');
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
 
+// These packages publish only ES modules, some as .mjs files.
+const ES_MODULE_PACKAGES = 'd3-|internmap|flatbush';
+const MJS_TRANSFORM = { '\\.mjs$': 'babel-jest' };
+
 // The sheet library runs unmocked, so Babel must compile its worklets.
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(@gorhom|')
+  pattern.replace('(?!(', `(?!(@gorhom|${ES_MODULE_PACKAGES}|`)
 );
 
 const createPhoneProject = (platform) => ({
@@ -15,6 +19,7 @@ const createPhoneProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/native/setUpLibraryMocks.ts'],
+  transform: MJS_TRANSFORM,
   transformIgnorePatterns,
   // Metro resolves the package's `react-native` field, which Jest ignores.
   moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
@@ -30,6 +35,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/native/', '/__tests__/screens/'],
+      transform: { '\\.[jt]sx?$': 'babel-jest', ...MJS_TRANSFORM },
+      transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
       moduleNameMapper,
       modulePathIgnorePatterns,
     },

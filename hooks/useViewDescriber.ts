@@ -1,9 +1,12 @@
 import type { LinkParams } from '@/lib/nutrition/linkParams';
+import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { createRankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import { describeSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { parseTargetParams } from '@/lib/nutrition/ranking/rankingTarget';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
 import { parseViewParams } from '@/lib/nutrition/ranking/viewParams';
+import { isChartView } from '@/lib/nutrition/scatter/chartView';
+import { resolveSecondAxis } from '@/lib/nutrition/scatter/secondAxis';
 import { getViewContext } from '@/lib/state/rankingStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
@@ -25,10 +28,13 @@ export function useViewDescriber(): (params: LinkParams) => ViewDescription {
   return (params) => {
     const viewContext = getViewContext();
     const { view, ignoredParams } = parseViewParams(params, viewContext);
-    const { subject, activeFilters } = createRankingQuery(view, { ...context, formulas });
+    const query = createRankingQuery(view, { ...context, formulas });
+    const { subject, activeFilters } = query;
     const hasTarget = parseTargetParams(params, viewContext) !== undefined;
     const parts = [
       hasTarget && describeSubject(subject),
+      isChartView(view) &&
+        `Chart against ${uncapitalizeName(resolveSecondAxis(query).nutrient.name)}`,
       view.order === 'asc' && 'Lowest first',
       ...activeFilters.map((filter) => filter.label),
     ];

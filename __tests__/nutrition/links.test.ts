@@ -129,6 +129,9 @@ describe('a ranking link', () => {
       tableIds: fc.subarray(['home', ...CONTEXT.tableIds]),
       usesPresetLimits: fc.boolean(),
       unlimitedPresetIds: fc.subarray(['lean-diet', 'heart-health']),
+      againstId: fc.constantFrom('', 'auto', 'protein'),
+      againstOrder: fc.constantFrom(null, 'asc', 'desc'),
+      hidesChart: fc.boolean(),
       ownChoices: fc.record(
         {
           basis: fc.constantFrom(...ALL_BASES),

@@ -19,11 +19,12 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 interface Props {
+  title?: string;
   omissions: readonly Omission[];
   onClose: () => void;
 }
 
-export function OmittedSheet({ omissions, onClose }: Props): ReactNode {
+export function OmittedSheet({ title = 'Not ranked', omissions, onClose }: Props): ReactNode {
   const { openFood } = useAppNavigation();
   const [query, setQuery] = useState('');
   const items = useOmittedFoods(omissions, query);
@@ -74,7 +75,7 @@ export function OmittedSheet({ omissions, onClose }: Props): ReactNode {
   );
 
   return (
-    <BottomSheet title="Not ranked" hasOwnList onClose={onClose}>
+    <BottomSheet title={title} hasOwnList onClose={onClose}>
       <VirtualList items={items} renderItem={renderItem} header={header} />
     </BottomSheet>
   );

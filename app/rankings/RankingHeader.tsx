@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { RankingState } from '@/hooks/useRanking';
 import { GroupChips } from '@/lib/components/common/GroupChips';
@@ -7,10 +8,12 @@ import { CountLine } from '@/lib/components/rankings/CountLine';
 import { FilterChips } from '@/lib/components/rankings/FilterChips';
 import { ListNotes } from '@/lib/components/rankings/ListNotes';
 import { RankingTitle } from '@/lib/components/rankings/RankingTitle';
+import { ChartSwitch } from '@/lib/components/scatter/ChartSwitch';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { getChartChanges, isChartView } from '@/lib/nutrition/scatter/chartView';
 
 import { EmptyRanking } from './EmptyRanking';
 import type { SheetName } from './RankingSheet';
@@ -53,13 +56,19 @@ export function RankingHeader({
       </ChipRow>
       <FilterChips filters={sheetFilters} onRemove={(filter) => removeFilter(filter, onChange)} />
       {result && (
-        <PendingContent isPending={isPending}>
-          <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
-          <ListNotes result={result} />
-          {result.ranking.foodIndexes.length === 0 && (
-            <EmptyRanking result={result} onChange={onChange} />
-          )}
-        </PendingContent>
+        <View>
+          <PendingContent isPending={isPending}>
+            <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
+            <ListNotes result={result} />
+            {result.ranking.foodIndexes.length === 0 && (
+              <EmptyRanking result={result} onChange={onChange} />
+            )}
+          </PendingContent>
+          <ChartSwitch
+            isChart={isChartView(view)}
+            onChange={(isChart) => onChange(getChartChanges(view, isChart))}
+          />
+        </View>
       )}
     </>
   );

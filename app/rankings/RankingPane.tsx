@@ -9,9 +9,11 @@ import { useIsSlow } from '@/lib/components/ui/useIsSlow';
 import type { Food } from '@/lib/nutrition/food';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { getScopeChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { isChartView } from '@/lib/nutrition/scatter/chartView';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
+import { ChartPane } from './chart/ChartPane';
 import { RankingHeader } from './RankingHeader';
 import { RankingSheet, type RankingSheetState, type SheetName } from './RankingSheet';
 import { StandingBar } from './StandingBar';
@@ -44,6 +46,14 @@ export const RankingPane = memo(function RankingPane({
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const listRef = useRef<RankingListHandle>(null);
 
+  // The list and the chart each start at their top.
+  const isChart = isChartView(view);
+  const [wasChart, setWasChart] = useState(isChart);
+  if (isChart !== wasChart) {
+    setWasChart(isChart);
+    setIsTitleHidden(false);
+  }
+
   // The title changes together with the rows: when they arrive, or when they are shown as stale.
   const isStale = useIsSlow(isPending);
   const { subject } = isStale || !result ? query : result;
@@ -61,6 +71,14 @@ export const RankingPane = memo(function RankingPane({
     [result, openFood]
   );
 
+  const scrollProps = {
+    ref: listRef,
+    header: (
+      <RankingHeader state={state} subject={subject} onChange={onChange} onOpenSheet={openSheet} />
+    ),
+    onScroll: (offset: number) => setIsTitleHidden(offset > TITLE_HEIGHT),
+  };
+
   return (
     <>
       <RankingBar
@@ -72,24 +90,25 @@ export const RankingPane = memo(function RankingPane({
         onBack={onBack}
       />
       <View aria-busy={isPending} style={layoutStyles.fill}>
-        <RankingList
-          ref={listRef}
-          result={result}
-          isStale={isStale}
-          header={
-            <RankingHeader
-              state={state}
-              subject={subject}
-              onChange={onChange}
-              onOpenSheet={openSheet}
-            />
-          }
-          onOpen={openRow}
-          onOpenForms={openForms}
-          onAddToCompare={addToCompare}
-          onScroll={(offset) => setIsTitleHidden(offset > TITLE_HEIGHT)}
-          {...foodLabels}
-        />
+        {isChart ? (
+          <ChartPane
+            state={state}
+            foodLabels={foodLabels}
+            focusedFood={focusedFood}
+            onChange={onChange}
+            {...scrollProps}
+          />
+        ) : (
+          <RankingList
+            result={result}
+            isStale={isStale}
+            onOpen={openRow}
+            onOpenForms={openForms}
+            onAddToCompare={addToCompare}
+            {...foodLabels}
+            {...scrollProps}
+          />
+        )}
       </View>
       {focusedFood && result && (
         <StandingBar

@@ -1,10 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import { CHART_STATES } from './states/chartStates';
 import { FOOD_STATES } from './states/foodStates';
 import { RANKING_STATES } from './states/rankingStates';
 import { USER_DATA_STATES } from './states/userDataStates';
 
-export const STATE_VISITORS = { ...RANKING_STATES, ...FOOD_STATES, ...USER_DATA_STATES };
+export const STATE_VISITORS = {
+  ...RANKING_STATES,
+  ...CHART_STATES,
+  ...FOOD_STATES,
+  ...USER_DATA_STATES,
+};
 
 export async function waitForState(page: Page, text: string | RegExp) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();

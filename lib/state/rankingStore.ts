@@ -10,6 +10,7 @@ import {
 } from '@/lib/nutrition/ranking/rankingView';
 import { changeView, selectTarget, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { formatViewParams, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
+import { getChartChanges } from '@/lib/nutrition/scatter/chartView';
 import { getSetting } from '@/lib/user/userData';
 
 import { selectCatalog, useServicesStore } from './services';
@@ -63,7 +64,8 @@ export function applyRankingParams(params: LinkParams): string[] {
   return ignoredParams;
 }
 
-/** Returns the view that selecting a nutrient in the tab would open. The tab does not change. */
+/** Returns the list that selecting a nutrient in the tab would open. The tab does not change. */
 export function createNutrientView(nutrientId: string): RankingView {
-  return selectTarget(useRankingStore.getState().view, { kind: 'nutrient', id: nutrientId });
+  const view = selectTarget(useRankingStore.getState().view, { kind: 'nutrient', id: nutrientId });
+  return { ...view, ...getChartChanges(view, false) };
 }

@@ -10,6 +10,7 @@ import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 
+import { useChartSwitchWidth } from '../scatter/ChartSwitch';
 import { Caption } from '../ui/Caption';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextButton } from '../ui/TextButton';
@@ -19,11 +20,10 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 /** A shorter tie fits on the screen, so there is nothing to skip. */
 const MIN_SKIPPABLE_TIE_COUNT = 5;
 
-function describeCount({ foodIndexes, partialCount }: Ranking): string {
-  const count = `${formatCount(foodIndexes.length, 'food')} ranked`;
-  if (partialCount === 0) return count;
+function describePartialCount({ foodIndexes, partialCount }: Ranking): string | null {
+  if (partialCount === 0) return null;
   const completeCount = formatInteger(foodIndexes.length - partialCount);
-  return `${count}\n${completeCount} complete, ${formatInteger(partialCount)} partial`;
+  return `${completeCount} complete, ${formatInteger(partialCount)} partial`;
 }
 
 interface Props {
@@ -38,37 +38,42 @@ export const CountLine = memo(function CountLine({
   onOpenSheet,
 }: Props): ReactNode {
   const rowCount = ranking.foodIndexes.length;
-  const countText = describeCount(ranking);
+  const switchWidth = useChartSwitchWidth();
+  const countText = `${formatCount(rowCount, 'food')} ranked`;
+  const partialText = describePartialCount(ranking);
   const omissionTexts = ranking.omissions.map(describeOmission);
   const isTieSkipped = ranking.firstPosition > 0;
-  useAnnouncement(countText);
+  useAnnouncement(partialText ? `${countText}, ${partialText}` : countText);
 
   return (
     <View testID="ranked-count" style={styles.container}>
-      <View style={[layoutStyles.spread, styles.line]}>
-        <Caption aria-live="polite" style={[layoutStyles.shrink, styles.text]}>
+      <View style={[styles.line, styles.countLine, { marginRight: switchWidth }]}>
+        <Caption aria-live="polite" style={styles.count}>
           {countText}
         </Caption>
-        {ranking.partialCount > 0 && ranking.partialCount < rowCount && (
-          <SwitchRow
-            inlineText="Rank together"
-            label="Rank together foods with complete and partial data"
-            value={view.mergePartial}
-            onChange={(mergePartial) => onChange({ mergePartial })}
-          />
-        )}
         {omissionTexts.length > 0 && (
           <Touchable
             label={omissionTexts.join(', ')}
             onPress={() => onOpenSheet('omitted')}
             style={styles.omissions}
           >
-            <Caption tone="accent" style={[styles.text, styles.omissionText]}>
-              {omissionTexts.join('\n')}
-            </Caption>
+            <Caption tone="accent">{omissionTexts.join('\n')}</Caption>
           </Touchable>
         )}
       </View>
+      {partialText && (
+        <View style={[layoutStyles.spread, styles.line]}>
+          <Caption style={[layoutStyles.shrink, styles.text]}>{partialText}</Caption>
+          {ranking.partialCount < rowCount && (
+            <SwitchRow
+              inlineText="Rank together"
+              label="Rank together foods with complete and partial data"
+              value={view.mergePartial}
+              onChange={(mergePartial) => onChange({ mergePartial })}
+            />
+          )}
+        </View>
+      )}
       {(isTieSkipped || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT) && (
         <View style={[layoutStyles.spread, styles.line]}>
           <Caption style={[layoutStyles.shrink, styles.text]}>
@@ -93,6 +98,8 @@ const styles = StyleSheet.create({
   // The touch targets reach into the gaps above and below the line.
   line: { minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -6 },
   text: { paddingVertical: 13 },
-  omissions: { ...layoutStyles.spreadText, flexBasis: 150 },
-  omissionText: { textAlign: 'right' },
+  countLine: { justifyContent: 'center' },
+  count: { paddingVertical: 5 },
+  // The touch target also covers the count above it.
+  omissions: { marginTop: -27, paddingTop: 20, paddingBottom: 7 },
 });

@@ -6,7 +6,12 @@ import { parseLinkAmount } from '../parseAmount';
 import { getDisplayUnit } from '../quantity';
 import { LIMIT_BOUNDS, MAX_LIMIT_AMOUNT, type Limit } from './limit';
 import type { SubjectContext } from './rankingSubject';
-import { HOME_TABLES_ID, MAX_WORDS_LENGTH, type RankingControls } from './rankingView';
+import {
+  HOME_TABLES_ID,
+  MAX_WORDS_LENGTH,
+  SUGGESTED_AXIS_ID,
+  type RankingControls,
+} from './rankingView';
 import { PRESETS } from '../scores/presets';
 
 /** What a link may refer to in this installation. */
@@ -108,6 +113,15 @@ const LIMITS_CODEC: ParamCodec<readonly Limit[]> = {
     parseItems(text.split(LIMIT_SEPARATOR), (item) => parseLimit(item, context)),
 };
 
+const AGAINST_CODEC: ParamCodec<string> = {
+  name: 'against',
+  format: (id) => id,
+  parse(text, { nutrients }) {
+    const id = parseOption(text, [SUGGESTED_AXIS_ID, ...nutrients.map((nutrient) => nutrient.id)]);
+    return { value: id, ignoredTexts: id ? [] : [text] };
+  },
+};
+
 export const PARAM_CODECS: {
   [Field in keyof RankingControls]: ParamCodec<RankingControls[Field]>;
 } = {
@@ -130,4 +144,7 @@ export const PARAM_CODECS: {
   skipLeadingTie: createEnumCodec('tie', { skipped: true, shown: false }),
   usesPresetLimits: createFlagCodec('preset-limits'),
   unlimitedPresetIds: createListCodec('unlimited', () => PRESETS.map((preset) => preset.id)),
+  againstId: AGAINST_CODEC,
+  againstOrder: createEnumCodec('against-order', { desc: 'desc', asc: 'asc' }),
+  hidesChart: createEnumCodec('chart', { hidden: true, shown: false }),
 };

@@ -11,6 +11,8 @@ export type RankingTarget =
 
 /** Stands in `tableIds` for the user's home tables, so that a view follows that setting. */
 export const HOME_TABLES_ID = 'home';
+/** Stands in `againstId` for a nutrient that suits the target, so that a chart follows that. */
+export const SUGGESTED_AXIS_ID = 'auto';
 export const MAX_WORDS_LENGTH = 100;
 
 /** Each is a comma-separated list of words and phrases. */
@@ -58,6 +60,12 @@ export interface RankingControls extends RankingFilters {
   usesPresetLimits: boolean;
   /** The presets whose limits the user has switched off. */
   unlimitedPresetIds: readonly string[];
+  /** The chart's second nutrient. Empty if the view has no chart. */
+  againstId: string;
+  /** "desc" if more of the second nutrient is better. Null takes its usual direction. */
+  againstOrder: SortOrder | null;
+  /** Shows the list although `againstId` is set. */
+  hidesChart: boolean;
 }
 
 export interface RankingView extends RankingControls {
@@ -91,6 +99,9 @@ export const DEFAULT_VIEW: RankingView = {
   skipLeadingTie: false,
   usesPresetLimits: false,
   unlimitedPresetIds: [],
+  againstId: '',
+  againstOrder: null,
+  hidesChart: false,
   ownChoices: {},
 };
 

@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+import { hasOverlap } from '@/lib/components/scatter/geometry/placeLabels';
+
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { swipeVertically } from './support/swipeVertically';
+
+async function readPlotTop(page: Page): Promise<number> {
+  return (await page.getByTestId('plot-area').boundingBox())!.y;
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/rankings?by=protein&against=sodium');
+  await page.getByTestId('plot-label').first().waitFor();
+});
+
+test('rendered labels do not overlap', async ({ page }) => {
+  const labels = await page.getByTestId('plot-label').all();
+  const boxes = await Promise.all(labels.map(async (label) => (await label.boundingBox())!));
+
+  expect(
+    boxes.filter((box) => boxes.some((other) => other !== box && hasOverlap(box, other)))
+  ).toEqual([]);
+});
+
+test('a swipe over the unzoomed plot scrolls the screen', async ({ page }) => {
+  const top = await readPlotTop(page);
+
+  await swipeVertically(page, top + 200, top + 100);
+
+  await expect.poll(() => readPlotTop(page)).toBeLessThan(top - 50);
+});
+
+test('a swipe over the zoomed plot pans it, and not the screen', async ({ page }) => {
+  const top = await readPlotTop(page);
+  const readSelectionTop = async () => (await page.getByTestId('plot-selection').boundingBox())!.y;
+  await page.getByTestId('plot-area').tap();
+  await getButton(page, 'Zoom in').tap();
+  await expect(getButton(page, 'Zoom out')).toBeEnabled();
+  const selectionTop = await readSelectionTop();
+
+  await swipeVertically(page, top + 200, top + 100);
+
+  await expect.poll(readSelectionTop).toBeLessThan(selectionTop - 50);
+  expect(await readPlotTop(page)).toBe(top);
+});

@@ -27,6 +27,10 @@ test.each([
   }
 );
 
+test('a tiny difference is displayed as a bound', () => {
+  expect(formatDifference(0.0123)).toBe('<0.1%');
+});
+
 test('a difference just under 10% is not displayed as 10%', () => {
   expect(formatDifference(9.996)).toBe('9.99%');
 });

@@ -1,4 +1,5 @@
 import { listShownRows, type ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
+import { getDistinctSubtitle } from '@/lib/nutrition/compare/foodQualifier';
 import { formatRow } from '@/lib/nutrition/compare/formatRow';
 
 import {
@@ -131,5 +132,13 @@ describe('labels', () => {
       subtitles.map((subtitle, index) => [String(index), { iron: 1 }, { title: 'Hen', subtitle }])
     );
     expect(foods.map((food) => food.label)).toEqual(expectedLabels);
+  });
+
+  test("a slot's subtitle starts with the distinguishing detail", () => {
+    const foods = createTestCatalog(
+      ['A', { iron: 1 }, { title: 'Coffee', subtitle: 'Brewed, Italian, decaffeinated' }],
+      ['B', { iron: 1 }, { title: 'Coffee', subtitle: 'Brewed, Italian' }]
+    ).listFoods();
+    expect(getDistinctSubtitle(foods[0], foods)).toBe('Decaffeinated, brewed, Italian');
   });
 });

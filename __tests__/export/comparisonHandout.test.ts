@@ -24,7 +24,7 @@ test.each([
 
 test('has a column for each of six foods', async () => {
   expect(renderText(await compareAmounts(SIX_AMOUNTS))).toContain(
-    'A: Kale B: Chard C: Leek D: Okra E: Peas F: Yam Difference Minerals Iron mg 1 2 3 4 5 10 90%'
+    'A Kale B Chard C Leek D Okra E Peas F Yam Difference Minerals Iron mg 1 2 3 4 5 10 90%'
   );
 });
 

@@ -18,6 +18,7 @@ import {
   type CompareViewUpdate,
   type Slot,
 } from '@/lib/nutrition/compare/compareView';
+import { describeSort } from '@/lib/nutrition/compare/sortFoods';
 import { CONTENT_WIDTH, DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -121,7 +122,7 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
           <TableControls
             query={query}
             significantOnly={view.significantOnly}
-            canSort={foodCount > MIN_SLOT_COUNT}
+            sortText={comparison && describeSort(comparison, view.sort)}
             onChangeQuery={setQuery}
             onChangeSignificantOnly={(significantOnly) =>
               onChange((current) => ({ ...current, significantOnly }))

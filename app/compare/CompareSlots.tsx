@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useHomeTables } from '@/hooks/useHomeTables';
-import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
+import { joinDetails } from '@/lib/components/common/describeFood';
 import type { SlotContent, SlotProps } from '@/lib/components/compare/slots/slotContent';
 import { SlotList } from '@/lib/components/compare/slots/SlotList';
 import { SlotPair } from '@/lib/components/compare/slots/SlotPair';
@@ -13,6 +13,7 @@ import {
   type Slot,
 } from '@/lib/nutrition/compare/compareView';
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
+import { getDistinctSubtitle } from '@/lib/nutrition/compare/foodQualifier';
 
 interface Props extends Omit<SlotProps, 'basis'> {
   view: CompareView;
@@ -31,13 +32,18 @@ export function CompareSlots({
   const { findFood, getSourceLabel, hasMixedCountries } = useCatalog();
   const showsLocalNames = useHomeTables().country === 'KR';
   const foods = view.entries.map((entry) => (entry ? findFood(entry.foodId) : undefined));
-  const showsSources = hasMixedCountries(foods.filter((food) => food !== undefined));
+  const availableFoods = foods.filter((food) => food !== undefined);
+  const showsSources = hasMixedCountries(availableFoods);
 
   const slots = foods.map((food, index): SlotContent => {
     const compared = comparison?.foods.find(({ profile }) => profile.id === food?.id);
     const content = { slot: SLOTS[index], food, compared };
     if (food) {
-      const details = [showsSources && getSourceLabel(food), describeFood(food, showsLocalNames)];
+      const details = [
+        showsSources && getSourceLabel(food),
+        getDistinctSubtitle(food, availableFoods),
+        showsLocalNames && food.localName,
+      ];
       return { ...content, title: food.title, detail: joinDetails(details) };
     }
     const entry = view.entries[index];

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { CHART_STATES } from './states/chartStates';
+import { COMPARE_STATES } from './states/compareStates';
 import { FOOD_STATES } from './states/foodStates';
 import { RANKING_STATES } from './states/rankingStates';
 import { USER_DATA_STATES } from './states/userDataStates';
@@ -9,6 +10,7 @@ export const STATE_VISITORS = {
   ...RANKING_STATES,
   ...CHART_STATES,
   ...FOOD_STATES,
+  ...COMPARE_STATES,
   ...USER_DATA_STATES,
 };
 

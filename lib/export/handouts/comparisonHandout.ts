@@ -49,6 +49,7 @@ const STYLES = html`<style>
     vertical-align: bottom;
   }
   .comparison .food-heading {
+    width: 11%;
     text-align: right;
   }
   .comparison .category-row {
@@ -111,7 +112,8 @@ function renderTable(
   isIncluded: IsRowIncluded
 ): Markup {
   const headings = columns.map(
-    ({ food }) => html`<th class="food-heading slot-${food.slot}">${food.slot}: ${food.label}</th>`
+    ({ food }) =>
+      html`<th class="food-heading slot-${food.slot}">${food.slot}<br />${food.label}</th>`
   );
   const sections = categories.map((category) => {
     const rows = listShownRows(category).filter((row) => isIncluded(row.nutrient.id));

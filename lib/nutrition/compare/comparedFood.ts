@@ -4,7 +4,7 @@ import { getAmount, type FoodProfile, type Serving } from '../food';
 import { formatNumber } from '../numbers';
 import { getBasisGrams, getEqualProteinGrams, type CompareBasis } from './compareBasis';
 import type { Slot } from './compareView';
-import { getQualifier } from './getQualifier';
+import { getQualifier } from './foodQualifier';
 
 /** A portion of up to 10 kg shows whole grams. */
 const PORTION_DIGITS = 4;

@@ -2,6 +2,7 @@ import { formatNumber, isAtLeast } from '../numbers';
 import { MISSING_VALUE_TEXT } from '../quantity';
 
 const SIGNIFICANT_PERCENT = 10;
+const MIN_DISPLAYED_PERCENT = 0.1;
 
 export function computeDifferencePercent(first: number, second: number): number {
   const larger = Math.max(first, second);
@@ -14,6 +15,9 @@ export function isSignificant(differencePercent: number | null): boolean {
 
 export function formatDifference(differencePercent: number | null): string {
   if (differencePercent === null) return MISSING_VALUE_TEXT;
+  if (differencePercent > 0 && differencePercent < MIN_DISPLAYED_PERCENT) {
+    return `<${MIN_DISPLAYED_PERCENT}%`;
+  }
   // A difference that the 10% filter hides must not be rounded up to 10%.
   const maxPercent = isSignificant(differencePercent) ? 100 : SIGNIFICANT_PERCENT - 0.01;
   return `${formatNumber(Math.min(differencePercent, maxPercent))}%`;

@@ -1,4 +1,5 @@
 import { isTie } from '../numbers';
+import { getShortName, uncapitalizeName } from '../nutrientNames';
 import type { ComparedFood } from './comparedFood';
 import type { FoodSort } from './compareView';
 import { isPair, type Comparison } from './comparison';
@@ -34,4 +35,11 @@ export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodCo
       (first, second) =>
         (first.rank ?? lastRank) - (second.rank ?? lastRank) || first.index - second.index
     );
+}
+
+/** Names the sorted nutrient, whose row can be folded or filtered out, or else says how to sort. */
+export function describeSort(comparison: Comparison, sort: FoodSort | null): string | null {
+  if (isPair(comparison)) return null;
+  const row = comparison.rows.find(({ nutrient }) => nutrient.id === sort?.nutrientId);
+  return row ? `Sorted by ${uncapitalizeName(getShortName(row.nutrient))}` : 'Tap a row to sort';
 }

@@ -12,9 +12,12 @@ import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
 
 const LABEL_WIDTH = 80;
-const LABEL_GAP = 30;
+const LABEL_GAP = 31;
+const NOTE_HEIGHT = 14;
+/** More letters than this would wrap, so they are counted. */
+const MAX_LISTED_SLOTS = 2;
 /** Labels are wider than high, so those at the sides move further out. */
-const SIDE_LABEL_SHIFT = { x: 14, y: 12 };
+const SIDE_LABEL_SHIFT = { x: 14, y: 14 };
 
 interface Props {
   comparison: Comparison;
@@ -45,13 +48,15 @@ export function RadarAxisButton({
   const { x, y } = getAxisPoint(axisIndex, radarAxes.length, chartRadius + LABEL_GAP);
   const side = Math.sign(Math.round(x));
   const translateX = x + side * SIDE_LABEL_SHIFT.x;
-  const translateY = y + Math.abs(side) * Math.sign(y) * SIDE_LABEL_SHIFT.y;
+  // The note goes on the name's outer side, clear of the arrows.
+  const noteShift = missingSlots.length > 0 ? NOTE_HEIGHT / 2 : 0;
+  const translateY = y + Math.sign(y) * (Math.abs(side) * SIDE_LABEL_SHIFT.y + noteShift);
   return (
     <View style={[styles.anchor, { transform: [{ translateX }, { translateY }] }]}>
       <Touchable
         label={`${name} axis: ${values.join('; ')}`}
         onPress={onPress}
-        style={styles.button}
+        style={[styles.button, y < 0 && styles.upperButton]}
       >
         <View style={[styles.face, isSelected && styles.selectedFace]}>
           <AppText
@@ -63,7 +68,8 @@ export function RadarAxisButton({
         </View>
         {missingSlots.length > 0 && (
           <AppText variant="tiny" tone="caution" style={styles.missingText}>
-            {missingSlots.join(', ')} missing
+            {missingSlots.length > MAX_LISTED_SLOTS ? missingSlots.length : missingSlots.join(', ')}{' '}
+            missing
           </AppText>
         )}
       </Touchable>
@@ -81,6 +87,7 @@ const useStyles = createThemedStyles((theme) => ({
     marginLeft: -LABEL_WIDTH / 2,
   },
   button: { alignItems: 'center', borderRadius: radius.badge },
+  upperButton: { flexDirection: 'column-reverse' },
   face: {
     paddingHorizontal: 6,
     paddingVertical: 2,

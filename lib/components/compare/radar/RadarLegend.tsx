@@ -42,7 +42,7 @@ export function RadarLegend({ comparison, axis, focusedFood, onPressFood }: Prop
           style={[styles.button, isFocused && { borderColor: getSlotColor(food.slot, theme) }]}
         >
           <SlotBadge slot={food.slot} />
-          <View style={layoutStyles.fill}>
+          <View style={styles.texts}>
             <Caption numberOfLines={2}>{food.label}</Caption>
             <AppText variant="cellStrong" tone={axis.values[index] ? 'strong' : 'muted'}>
               {valueText}
@@ -69,6 +69,7 @@ const useStyles = createThemedStyles((theme) => ({
   legend: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  texts: { ...layoutStyles.fill, alignSelf: 'stretch', justifyContent: 'flex-end' },
   fullCell: { width: '100%' },
   button: {
     flexGrow: 1,

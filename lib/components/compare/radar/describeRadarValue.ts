@@ -11,5 +11,6 @@ export function describeRadarValue(
 ): string {
   if (axis.values[foodIndex]) return formatRow(axis.row).amounts[foodIndex];
   const food = foods[foodIndex];
-  return food.grams === null ? describeWeight(food, basis) : 'Not measured';
+  if (food.grams === null) return describeWeight(food, basis);
+  return food.profile.withheldValues.has(axis.row.nutrient.id) ? 'Withheld' : 'Not measured';
 }

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: DENSE_PADDING,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radius.card,
   },
   fullWidth: { width: '100%', paddingTop: spacing.sm },

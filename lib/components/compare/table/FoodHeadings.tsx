@@ -5,13 +5,11 @@ import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { spacing } from '@/lib/theme/tokens';
 
-import { CELL_GAP, estimateWordWidth, ROW_PADDING, type TableLayout } from './tableLayout';
+import { CELL_GAP, ROW_PADDING, type TableLayout } from './tableLayout';
+import { estimateMaxWidth, splitAtBreaks } from './textWidths';
 import { AppText } from '../../ui/AppText';
 import { SlotBadge } from '../SlotBadge';
 import { MAX_LINE_COUNT, StaggeredHeadings } from './StaggeredHeadings';
-
-/** The width of a word in the `tiny` text style, relative to `small`. */
-const HEADING_TEXT_SCALE = 0.88;
 
 interface Props {
   columns: readonly FoodColumn[];
@@ -22,8 +20,8 @@ interface Props {
 export function FoodHeadings({ columns, layout }: Props): ReactNode {
   const styles = useStyles();
   const { nameWidth, differenceWidth, cellWidth, hasUnitsInCells } = layout;
-  const wordWidth = Math.max(...columns.map(({ food }) => estimateWordWidth(food.label)));
-  const isStaggered = wordWidth * HEADING_TEXT_SCALE > cellWidth - CELL_GAP / 2;
+  const words = columns.flatMap(({ food }) => splitAtBreaks(food.label));
+  const isStaggered = estimateMaxWidth(words, 'tiny') > cellWidth - CELL_GAP / 2;
 
   const renderHeading = ({ food }: FoodColumn): ReactNode => (
     <View

@@ -9,7 +9,8 @@ import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
-import { CELL_GAP, estimateWordWidth, ROW_PADDING, type TableLayout } from './tableLayout';
+import { CELL_GAP, ROW_PADDING, type TableLayout } from './tableLayout';
+import { estimateMaxWidth, splitAtBreaks } from './textWidths';
 import { ValueCells } from './ValueCells';
 import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
@@ -44,7 +45,8 @@ export const NutrientRow = memo(function NutrientRow(props: Props): ReactNode {
   const { id, name } = row.nutrient;
   const texts = formatRow(row);
   const isNameInline =
-    nameWidth !== null && estimateWordWidth(name) * layout.fontScale <= nameWidth - CELL_GAP;
+    nameWidth !== null &&
+    estimateMaxWidth(splitAtBreaks(name), 'small') * layout.fontScale <= nameWidth - CELL_GAP;
 
   const nameText = (
     <AppText
@@ -63,7 +65,9 @@ export const NutrientRow = memo(function NutrientRow(props: Props): ReactNode {
     <AppText
       variant="cell"
       tone={isSignificant(row.differencePercent) && differenceWidth !== null ? 'strong' : 'muted'}
-      style={[styles.difference, { width: differenceWidth }]}
+      style={
+        differenceWidth === null ? styles.text : [styles.difference, { width: differenceWidth }]
+      }
     >
       {`${differenceWidth === null ? 'Diff. ' : ''}${formatDifference(row.differencePercent)}`}
     </AppText>

@@ -3,17 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { Caption } from '../../ui/Caption';
 import { SearchField } from '../../ui/SearchField';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 const SWITCH_LABEL = 'Only differences ≥10%';
+/** A fixed basis keeps the line's height when the text changes, so that no row moves. */
+const SORT_TEXT_WIDTH = 100;
 
 interface Props {
   query: string;
   significantOnly: boolean;
-  canSort: boolean;
+  /** Null if the foods cannot be sorted. */
+  sortText: string | null;
   onChangeQuery: (query: string) => void;
   onChangeSignificantOnly: (significantOnly: boolean) => void;
 }
@@ -21,10 +25,11 @@ interface Props {
 export function TableControls({
   query,
   significantOnly,
-  canSort,
+  sortText,
   onChangeQuery,
   onChangeSignificantOnly,
 }: Props): ReactNode {
+  const { isSingleColumn, fontScale } = useLayout();
   return (
     <View style={styles.controls}>
       <SearchField
@@ -40,7 +45,12 @@ export function TableControls({
           value={significantOnly}
           onChange={onChangeSignificantOnly}
         />
-        {canSort && <Caption>Tap a row to sort</Caption>}
+        <Caption
+          numberOfLines={isSingleColumn ? undefined : 1}
+          style={!isSingleColumn && [styles.sortText, { flexBasis: SORT_TEXT_WIDTH * fontScale }]}
+        >
+          {sortText}
+        </Caption>
       </View>
     </View>
   );
@@ -48,5 +58,6 @@ export function TableControls({
 
 const styles = StyleSheet.create({
   controls: { paddingTop: spacing.md },
-  line: { paddingHorizontal: spacing.xs },
+  sortText: { flexGrow: 1, textAlign: 'right' },
+  line: { paddingHorizontal: spacing.xs, columnGap: 0 },
 });

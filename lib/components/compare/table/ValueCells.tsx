@@ -5,12 +5,11 @@ import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 import { spacing } from '@/lib/theme/tokens';
 
-import { CELL_GAP, estimateFigureWidth, type TableLayout } from './tableLayout';
+import { CELL_GAP, type TableLayout } from './tableLayout';
+import { estimateMaxWidth } from './textWidths';
 import { ValueCell } from './ValueCell';
 import { SlotBadge } from '../SlotBadge';
 
-/** The width of a figure in the `tiny` text style, relative to `cellStrong`. */
-const SMALL_TEXT_SCALE = 0.86;
 /** From this font scale, a labelled value takes a whole line. */
 const FULL_LINE_FONT_SCALE = 1.4;
 
@@ -24,9 +23,9 @@ interface Props {
 
 /** A row's values under the food headings or, if they do not fit there, each beside its letter. */
 export function ValueCells({ row, texts, columns, layout }: Props): ReactNode {
-  const figureWidth = estimateFigureWidth(texts) * layout.fontScale;
+  const figureWidth = estimateMaxWidth(texts, 'cell') * layout.fontScale;
   const maxFigureWidth = layout.cellWidth - CELL_GAP;
-  const canShrink = layout.fontScale <= 1 && figureWidth * SMALL_TEXT_SCALE <= maxFigureWidth;
+  const canShrink = layout.fontScale <= 1 && estimateMaxWidth(texts, 'tiny') <= maxFigureWidth;
   const isSmall = figureWidth > maxFigureWidth && canShrink;
   const fitsColumns = figureWidth <= maxFigureWidth || isSmall;
 

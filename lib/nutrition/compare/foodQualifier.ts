@@ -1,8 +1,9 @@
+import { capitalizeFirst } from '../capitalizeFirst';
 import type { Food } from '../food';
 import { uncapitalizeName } from '../nutrientNames';
 
 function listDetails({ subtitle }: Food): string[] {
-  return subtitle.split(', ').filter(Boolean).map(uncapitalizeName);
+  return uncapitalizeName(subtitle).split(', ').filter(Boolean);
 }
 
 /** Returns the fewest leading details of each of `namesakes` that tell the most of them apart. */
@@ -26,4 +27,12 @@ export function getQualifier(food: Food, foods: readonly Food[]): string {
   const qualifier = qualifiers[namesakes.indexOf(food)];
   const isUnique = qualifiers.indexOf(qualifier) === qualifiers.lastIndexOf(qualifier);
   return isUnique ? qualifier : `${food.tableId.toUpperCase()} ${food.sourceCode}`;
+}
+
+/** Returns the subtitle with the qualifier first, where truncation cannot hide it. */
+export function getDistinctSubtitle(food: Food, foods: readonly Food[]): string {
+  const qualifier = getQualifier(food, foods);
+  if (qualifier === '') return food.subtitle;
+  const details = new Set([...qualifier.split(', '), ...listDetails(food)]);
+  return capitalizeFirst([...details].join(', '));
 }

@@ -34,6 +34,15 @@ test('foods that the basis excludes are dropped before normalising', async () =>
   expect(scores).toEqual({ Ham: 100, Beans: 0, Soup: 50 });
 });
 
+test('the highest score fills its bar although a negative score is larger', async () => {
+  const foods = createTestCatalog(
+    ['Beans', { protein: 9, fat: 0 }],
+    ['Oil', { protein: 0, fat: 99 }]
+  );
+  const rows = listRows(await loadFormulaRanking(foods, { protein: 0.2, fat: -1 }));
+  expect(rows.map((row) => row.barFraction)).toEqual([1, -1]);
+});
+
 test('a constant term gives every food 0.5', async () => {
   expect(Object.values(await loadScores(catalog, { fat: -1 }))).toEqual([-50, -50, -50, -50]);
 });

@@ -34,7 +34,7 @@ export function FormsSheet({ result, food, onClose }: Props): ReactNode {
   const summary = <FormsSummary food={food} forms={forms} subject={subject} />;
 
   function renderForm(foodIndex: number): ReactNode {
-    const row = getValueRow(ranking, foodIndex, forms.maxMagnitude);
+    const row = getValueRow(ranking, foodIndex, forms.valueRange);
     return (
       <FormRow
         row={row}

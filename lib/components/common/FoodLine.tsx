@@ -17,6 +17,8 @@ import { Tag } from '../ui/Tag';
 
 /** The mean width of a character in the details' font. */
 const CAPTION_CHARACTER_WIDTH = 5.9;
+/** The space around a badge's text, in such characters. */
+const BADGE_PADDING_LENGTH = 5;
 
 function createPlainSegments(text: string): TextSegment[] {
   return [{ text, isMatch: false }];
@@ -59,13 +61,14 @@ export function FoodLine({
   const { isSingleColumn, fontScale } = useLayout();
   const lineStyle = isSingleColumn ? styles.stacked : styles.line;
   const textStyle = isSingleColumn ? styles.stackedText : layoutStyles.fill;
+  const badgeLength = badge ? badge.length + BADGE_PADDING_LENGTH : 0;
   const details =
     maxDetailsWidth === undefined || isSingleColumn
       ? joinDetails([note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]])
       : abbreviateDetails(
           food,
           joinDetails([showsLocalName && food.localTitle, note]),
-          maxDetailsWidth / (CAPTION_CHARACTER_WIDTH * fontScale)
+          maxDetailsWidth / (CAPTION_CHARACTER_WIDTH * fontScale) - badgeLength
         );
   return (
     <View style={styles.container}>

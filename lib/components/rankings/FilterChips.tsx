@@ -30,10 +30,10 @@ export function FilterChips({ filters, onRemove }: Props): ReactNode {
             onPress={() => onRemove(filter)}
           >
             <View style={styles.face}>
+              <Icon name="close" size={14} tone="accent" />
               <AppText variant="captionStrong" tone="accent">
                 {filter.label}
               </AppText>
-              <Icon name="close" size={14} tone="accent" />
             </View>
           </Touchable>
         ))}

@@ -76,7 +76,7 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
             badge={sourceLabel}
             showsLocalName={props.showsLocalName}
             // In an ungrouped list, only the details tell a food's forms apart.
-            maxDetailLines={view.groupVariants && !isCompact ? 1 : 2}
+            maxDetailLines={view.groupVariants && !isCompact && sourceLabel === null ? 1 : 2}
             maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
             detailsStyle={{ marginRight: detailsMargin }}
           >

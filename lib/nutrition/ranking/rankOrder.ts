@@ -3,6 +3,11 @@ import type { Metric } from './metric';
 import type { RankingView } from './rankingView';
 import { sortByValue } from './sortByValue';
 
+export interface ValueRange {
+  minimum: number;
+  maximum: number;
+}
+
 /** A sorted list of foods as parallel arrays. Rows become objects only when they are displayed. */
 export interface RankOrder {
   /** The food at each position. */
@@ -16,8 +21,7 @@ export interface RankOrder {
   partialCount: number;
   /** How many rows share the first rank. */
   leadingTieCount: number;
-  /** The largest absolute value, which fills a bar. */
-  maxMagnitude: number;
+  valueRange: ValueRange;
 }
 
 function movePartialLast(foodIndexes: readonly number[], partialFlags: Uint8Array): number[] {
@@ -83,6 +87,6 @@ export function createRankOrder(
     partialPosition,
     partialCount,
     leadingTieCount,
-    maxMagnitude: Math.max(0, ...endValues.map(Math.abs)),
+    valueRange: { minimum: Math.min(...endValues), maximum: Math.max(...endValues) },
   };
 }

@@ -3,6 +3,7 @@ import type { Food } from '../food';
 import { formatQuantityRange, type Quantity } from '../quantity';
 import type { AmountColumn } from './amountColumn';
 import type { Ranking } from './ranking';
+import type { ValueRange } from './rankOrder';
 import { sortByValue } from './sortByValue';
 
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
@@ -20,7 +21,7 @@ export interface ValueRow {
   dailyShare: DailyShare | null;
   /** One for each of `Ranking.amountColumns`. */
   amounts: readonly RowAmount[];
-  /** The value ÷ the list's largest magnitude, from −1 to 1. */
+  /** From −1 to 1: the value ÷ the list's largest magnitude of the same sign. */
   barFraction: number;
   isPartial: boolean;
   warnings: readonly string[];
@@ -38,13 +39,18 @@ export interface FormList {
   foodIndexes: readonly number[];
   /** Such as "63–1,804 mg". */
   rangeText: string;
-  maxMagnitude: number;
+  valueRange: ValueRange;
+}
+
+function getBarFraction(value: number, { minimum, maximum }: ValueRange): number {
+  if (value === 0) return 0;
+  return value / (value > 0 ? maximum : -minimum);
 }
 
 export function getValueRow(
   { foods, metric, amountColumns }: Ranking,
   foodIndex: number,
-  maxMagnitude: number
+  valueRange: ValueRange
 ): ValueRow {
   return {
     food: foods[foodIndex],
@@ -56,7 +62,7 @@ export function getValueRow(
       basisText,
       quantity: getQuantity(foodIndex),
     })),
-    barFraction: maxMagnitude === 0 ? 0 : metric.values[foodIndex] / maxMagnitude,
+    barFraction: getBarFraction(metric.values[foodIndex], valueRange),
     isPartial: metric.partialFlags?.[foodIndex] === 1,
     warnings: metric.getWarnings?.(foodIndex) ?? [],
   };
@@ -71,7 +77,7 @@ function getMedal(ranking: Ranking, position: number): Medal | null {
 }
 
 export function getRankedRow(ranking: Ranking, position: number): RankedRow {
-  const row = getValueRow(ranking, ranking.foodIndexes[position], ranking.maxMagnitude);
+  const row = getValueRow(ranking, ranking.foodIndexes[position], ranking.valueRange);
   return {
     ...row,
     rank: ranking.ranks[position],
@@ -100,6 +106,6 @@ export function listForms({ formsByGroup, metric, order }: Ranking, food: Food):
   return {
     foodIndexes,
     rangeText: formatQuantityRange(getQuantity(lowestIndex), getQuantity(highestIndex)),
-    maxMagnitude: Math.max(-values[lowestIndex], values[highestIndex]),
+    valueRange: { minimum: values[lowestIndex], maximum: values[highestIndex] },
   };
 }

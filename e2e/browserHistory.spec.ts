@@ -1,7 +1,7 @@
-import { KALE, SPINACH } from './support/catalog';
-import { getButton, getTextbox, openTab, selectFood } from './support/controls';
+import { SPINACH } from './support/catalog';
+import { getButton, getTextbox, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getRankingRow, openRanking } from './support/rankings';
+import { openRanking } from './support/rankings';
 
 test('Back returns from a food to its search results', async ({ page }) => {
   await page.goto('/search');
@@ -26,14 +26,35 @@ test('Back to another tab leaves no sheet over it', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('Back after "Compare with…" returns to the ranking', async ({ page }) => {
-  const [row] = await openRanking(page, 'by=iron');
-  await getRankingRow(page, row.foodId).click();
-  await getButton(page, 'Compare with…').click();
-  await selectFood(page, KALE);
-  await expect(page).toHaveURL(/\/compare\?/);
+test.describe('a ranking opened from a food', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto(`/food/${SPINACH.id}`);
+    await page.getByTestId('portion-input').fill('200');
+    await page.getByTestId('nutrient-row-protein').click();
+    await getButton(page, 'Rank by this nutrient').click();
+    await expect(page).toHaveURL(/\/ranking\?by=protein/);
+  });
 
-  await page.goBack();
+  test('goes back to the open sheet', async ({ page }) => {
+    await page.goBack();
 
-  await expect(getButton(page, 'Rank by Iron')).toBeVisible();
+    await expect(getButton(page, 'Rank by this nutrient')).toBeInViewport({ ratio: 1 });
+  });
+
+  test("goes back to the food's portion and scroll position", async ({ page }) => {
+    await page.goBack();
+
+    await expect(page).toHaveURL(`/food/${SPINACH.id}?grams=200`);
+    await expect(page.getByTestId('nutrient-row-protein')).toBeInViewport();
+  });
+
+  test('keeps a changed view through a reload', async ({ page }) => {
+    const dryMatterRadio = page.getByRole('radio', { name: 'Dry matter' });
+    await dryMatterRadio.click();
+    await expect(page).toHaveURL(/basis=dry/);
+
+    await page.reload();
+
+    await expect(dryMatterRadio).toBeChecked();
+  });
 });

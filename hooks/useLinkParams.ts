@@ -1,6 +1,5 @@
-import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
-import { shallow } from 'zustand/shallow';
+import { useRoute } from '@react-navigation/native';
+import { useEffectEvent, useLayoutEffect, useMemo } from 'react';
 
 import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { showLinkNotice } from '@/lib/state/showLinkNotice';
@@ -33,29 +32,4 @@ export function useIncomingLink(applyParams: (params: LinkParams) => readonly st
     appliedRouteParams.add(routeParams);
     applyLink();
   }, [routeParams]);
-}
-
-/**
- * Keeps the route's parameters equal to `stateParams`. When a link brings other parameters, passes
- * them to `applyParams`. A link without parameters leaves the state as it is.
- */
-export function useMirroredParams(
-  stateParams: LinkParams,
-  applyParams: (params: LinkParams) => void
-): void {
-  const navigation = useNavigation<NavigationProp<Record<string, LinkParams>>>();
-  const routeParams = useLinkParams();
-  const handledParams = useRef<LinkParams>({});
-
-  useEffect(() => {
-    const isNewLink =
-      Object.keys(routeParams).length > 0 && !shallow(routeParams, handledParams.current);
-    if (isNewLink) {
-      handledParams.current = routeParams;
-      applyParams(routeParams);
-    } else if (!shallow(routeParams, stateParams)) {
-      handledParams.current = stateParams;
-      navigation.replaceParams(stateParams);
-    }
-  }, [navigation, routeParams, stateParams, applyParams]);
 }

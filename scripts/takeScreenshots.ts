@@ -10,7 +10,7 @@ const SCREENS = [
     link: '/rankings?by=iron&basis=serving&everyday=1&unfortified=1&variants=grouped&tables=usda',
     readyText: 'foods ranked',
   },
-  { name: 'food', theme: 'light', link: '/food/usda-11457', readyText: 'Stands out for' },
+  { name: 'food', theme: 'light', link: '/food/usda-11457', readyText: 'Richest in' },
   {
     name: 'compare',
     theme: 'dark',

@@ -158,13 +158,15 @@ describe('a screen that throws', () => {
 
   it('shows the recovery screen, whose retry renders the screen again', async () => {
     const repository = createMemoryFoodRepository(SAMPLE_TABLE);
-    const rankSpy = jest.spyOn(repository, 'rank').mockRejectedValue(new Error('rank failed'));
+    const columnSpy = jest
+      .spyOn(repository, 'getColumn')
+      .mockRejectedValue(new Error('getColumn failed'));
     const providers = createStandInProviders();
     jest.spyOn(providers.catalogInstaller, 'open').mockResolvedValue(repository);
     await launchAndAcceptDisclaimer({ providers });
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 
-    rankSpy.mockRestore();
+    columnSpy.mockRestore();
     await pressControl('Try again');
 
     expect(await screen.findByText('20 foods ranked')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ interface AppNavigation {
   openFood: (foodId: string, params?: LinkParams) => void;
   openFormula: (formulaId: string) => void;
   replaceFormula: (formulaId: string) => void;
-  /** Shows the Rankings tab, highest first, with `changes` applied to its current view. */
+  /** Shows the Rankings tab, with `changes` applied to its current view. */
   openRanking: (changes: Partial<RankingView>) => void;
   /** Opens a ranking above this screen, and locates `foodId` in it. The tab keeps its own view. */
   pushRanking: (view: RankingView, foodId?: string) => void;
@@ -56,7 +56,7 @@ export function useAppNavigation(): AppNavigation {
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
       replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),
       openRanking: (changes) => {
-        updateRankingView({ order: 'desc', ...changes });
+        updateRankingView(changes);
         openTab('Rankings');
       },
       pushRanking: (view, foodId) =>

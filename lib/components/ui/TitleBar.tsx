@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,10 +17,17 @@ interface Props {
 
 /** The top bar of a pushed screen. */
 export function TitleBar({ title, onBack, children }: Props): ReactNode {
+  const { isSingleColumn } = useLayout();
   return (
     <View style={[layoutStyles.column, layoutStyles.row, styles.bar]}>
       <IconButton icon="chevron-back" label="Back" tone="strong" onPress={onBack} />
-      <AppText variant="heading" tone="strong" headingLevel={1} style={styles.title}>
+      <AppText
+        variant="heading"
+        tone="strong"
+        headingLevel={1}
+        numberOfLines={isSingleColumn ? 2 : 1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{children}</View>

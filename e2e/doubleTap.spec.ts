@@ -1,10 +1,11 @@
-import { getButton, getDialog } from './support/controls';
+import { getButton, getDialog, getTextbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a double tap that closes a sheet opens nothing under it', async ({ page }) => {
   await page.goto('/rankings');
   await getButton(page, 'Rank by Protein').click();
-  await getButton(page, /^Fiber,/).dblclick({ delay: 30 });
+  await getTextbox(page, 'Search nutrients').fill('fiber');
+  await page.getByTestId('target-fiber').dblclick({ delay: 30 });
   await expect(getButton(page, 'Rank by Fiber')).toBeVisible();
 });
 

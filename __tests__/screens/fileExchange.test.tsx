@@ -4,11 +4,10 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { createStandInProviders } from '@/dev/createStandInProviders';
-
 import { createDeferred } from './createDeferred';
-import { createUserStoreWith, TIMESTAMP } from './createUserStoreWith';
+import { TIMESTAMP } from './createUserStoreWith';
 import { launchAndAcceptDisclaimer, launchApp, pressControl } from './launchApp';
+import { launchWithUserData } from './launchWithUserData';
 import { clearFileSystem } from '../native/clearFileSystem';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -69,10 +68,8 @@ describe('printing', () => {
 
 describe('picking a file', () => {
   it('restores the backup that another installation shared', async () => {
-    const favourite = { foodId: 'sample-3', addedAt: TIMESTAMP };
-    const userStore = await createUserStoreWith({ type: 'putFavourite', favourite });
-    const providers = createStandInProviders({ userStore });
-    await launchAndAcceptDisclaimer({ providers, url: 'pith://settings' });
+    const favourites = [{ foodId: 'sample-3', addedAt: TIMESTAMP }];
+    await launchWithUserData('pith://settings', { favourites });
     await pressTestId('backup');
     const { uri, name } = await findSharedFile();
     await screen.unmountAsync();

@@ -9,7 +9,6 @@ import type { CompareView } from '@/lib/nutrition/compare/compareView';
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { formatViewParams } from '@/lib/nutrition/ranking/viewParams';
-import { updateRankingView } from '@/lib/state/rankingStore';
 
 import type { StackParamList, TabName } from './routes';
 
@@ -19,8 +18,6 @@ interface AppNavigation {
   openFood: (foodId: string, params?: LinkParams) => void;
   openFormula: (formulaId: string) => void;
   replaceFormula: (formulaId: string) => void;
-  /** Shows the Rankings tab, with `changes` applied to its current view. */
-  openRanking: (changes: Partial<RankingView>) => void;
   /** Opens a ranking above this screen, and locates `foodId` in it. The tab keeps its own view. */
   pushRanking: (view: RankingView, foodId?: string) => void;
   /** Opens a comparison above this screen. The tab keeps its own view. */
@@ -55,10 +52,6 @@ export function useAppNavigation(): AppNavigation {
       openFood: (foodId, params) => pushScreen('Food', { ...params, foodId }),
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
       replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),
-      openRanking: (changes) => {
-        updateRankingView(changes);
-        openTab('Rankings');
-      },
       pushRanking: (view, foodId) =>
         pushScreen('Ranking', omitEmptyParams({ ...formatViewParams(view), food: foodId })),
       pushComparison: (view) => pushScreen('Comparison', formatCompareParams(view)),

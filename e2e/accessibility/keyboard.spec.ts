@@ -73,7 +73,7 @@ test('a weight is set with the step buttons', async ({ page }) => {
 });
 
 test('a ranking row is one stop that gives its rank, name, value and unit', async ({ page }) => {
-  await page.goto('/rankings');
+  await page.goto('/rankings?by=protein&tables=usda');
   await expect(page.getByTestId('ranking-row-usda-16122')).toHaveAccessibleName(
     /^Rank 1, Soy protein isolate, 88\.32 g/
   );

@@ -30,7 +30,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 /** Searches the open nutrient picker for `name` and selects it. */
 export async function selectNutrient(page: Page, name: string): Promise<void> {
   await getTextbox(page, 'Search nutrients').fill(name);
-  await getButton(page, new RegExp(`^${name}, [\\d,]+ foods$`)).click();
+  await getButton(page, new RegExp(`^${name}, (.+, )?[\\d,]+ foods$`)).click();
 }
 
 /** Searches the open food list for `food` and selects it. */

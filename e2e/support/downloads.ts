@@ -2,8 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 
-import { getButton } from './controls';
-
 export async function downloadFile(button: Locator) {
   const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
   const text = await readFile(await download.path(), 'utf8');
@@ -11,7 +9,8 @@ export async function downloadFile(button: Locator) {
 }
 
 export async function exportCsv(page: Page, delimiter = ',') {
-  const file = await downloadFile(getButton(page, 'Export CSV'));
+  await page.getByTestId('export-menu').filter({ visible: true }).click();
+  const file = await downloadFile(page.getByTestId('export-csv'));
   const options = { delimiter, header: true, skipEmptyLines: true };
   const { data, errors, meta } = Papa.parse<Record<string, string>>(file.text, options);
   expect(errors).toEqual([]);

@@ -54,6 +54,7 @@ interface Props<T> {
 export function VirtualList<T>({
   items,
   renderItem,
+  keyExtractor,
   maxWidth = CONTENT_WIDTH,
   header,
   footer,
@@ -76,6 +77,12 @@ export function VirtualList<T>({
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [ref, scrollResetKey]);
 
+  // FlashList 2.0.2 can ask for the key of an index that is past the end of shortened data.
+  const getItemKey = useCallback(
+    (item: T | undefined, index: number) =>
+      item === undefined || !keyExtractor ? String(index) : keyExtractor(item),
+    [keyExtractor]
+  );
   const columnStyle = useMemo(() => [layoutStyles.column, { maxWidth }], [maxWidth]);
   const renderColumnItem = useCallback<ListRenderItem<T>>(
     ({ item, target }) => (
@@ -95,6 +102,7 @@ export function VirtualList<T>({
       <RecyclingList
         ref={ref}
         data={data}
+        keyExtractor={keyExtractor && getItemKey}
         onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
         renderItem={renderColumnItem}
         ListHeaderComponent={<View style={columnStyle}>{header}</View>}

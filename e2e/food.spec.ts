@@ -3,7 +3,7 @@ import { getButton, getDialog, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, parseDisplayedNumber } from './support/rankings';
 
-const CHEDDAR_SODIUM_MG = 653;
+const CHEDDAR_SATURATED_FAT_G = 18.867;
 
 test('shows a tiny dry-matter value without an exponent', async ({ page }) => {
   await page.goto(`/food/${EGG.id}`);
@@ -33,6 +33,7 @@ test('typed grams set the portion', async ({ page }) => {
   await expect(page.getByTestId('nutrient-row-vitamin-c')).toHaveAccessibleName(
     /95\.1 mg in the portion/
   );
+  await gramsField.press('Enter');
   await expect(page).toHaveURL(/grams=74\.5$/);
 });
 
@@ -56,7 +57,7 @@ test('a value leads to the ranking by its nutrient', async ({ page }) => {
   await expect(getButton(page, /^Rank 1, .* mg,/)).toBeInViewport();
 });
 
-test('three taps from Rankings compare a cheese with a lower-sodium swap', async ({ page }) => {
+test('three taps from Rankings compare a cheese with a leaner swap', async ({ page }) => {
   await page.goto('/rankings?groups=dairy&with=cheddar');
 
   await getRankingRow(page, CHEDDAR.id).tap();
@@ -66,10 +67,10 @@ test('three taps from Rankings compare a cheese with a lower-sodium swap', async
     .tap();
 
   await expect(getButton(page, `Food A: ${CHEDDAR.name}`)).toBeVisible();
-  const sodiumCells = page.getByRole('group', { name: /^Sodium:/ }).getByText(/ mg$/);
-  await expect(sodiumCells.first()).toHaveText(`${CHEDDAR_SODIUM_MG} mg`);
-  expect(parseDisplayedNumber(await sodiumCells.last().innerText())).toBeLessThan(
-    CHEDDAR_SODIUM_MG
+  const fatCells = page.getByRole('group', { name: /^Saturated fat:/ }).getByText(/ g$/);
+  await expect(fatCells.first()).toHaveText(`${CHEDDAR_SATURATED_FAT_G} g`);
+  expect(parseDisplayedNumber(await fatCells.last().innerText())).toBeLessThan(
+    CHEDDAR_SATURATED_FAT_G
   );
 });
 

@@ -7,9 +7,8 @@ import {
   type TableItemSection,
 } from '@/lib/nutrition/detail/tableItems';
 import type { Serving } from '@/lib/nutrition/food';
-import { createNameSearch } from '@/lib/search/nameSearch';
 
-import { useCatalog } from './useCatalog';
+import { useNutrientMatches } from './useNutrientMatches';
 
 interface TableSections {
   sections: TableItemSection[];
@@ -24,19 +23,17 @@ export function useTableSections(
   query: string,
   showsAllNutrients: boolean
 ): TableSections {
-  const { nutrients } = useCatalog();
-  const searchNutrients = useMemo(() => createNameSearch(nutrients), [nutrients]);
+  const matchedIds = useNutrientMatches(query);
   const [toggledFolds, setToggledFolds] = useState<Record<string, boolean>>({});
 
   const listing = useMemo(() => {
     const { rows, portion } = table;
-    if (query.trim() === '') {
-      const isExpanded = (id: string): boolean => showsAllNutrients !== Boolean(toggledFolds[id]);
-      return { portion, sections: listFoldedSections(rows, isExpanded) };
-    }
-    const matches = searchNutrients(query).items.flatMap(({ id }) => findTableRow(table, id) ?? []);
-    return { portion, sections: listFlatSections(matches) };
-  }, [table, query, searchNutrients, showsAllNutrients, toggledFolds]);
+    const isExpanded = (id: string): boolean => showsAllNutrients !== Boolean(toggledFolds[id]);
+    const sections = matchedIds
+      ? listFlatSections([...matchedIds].flatMap((id) => findTableRow(table, id) ?? []))
+      : listFoldedSections(rows, isExpanded);
+    return { portion, sections };
+  }, [table, matchedIds, showsAllNutrients, toggledFolds]);
 
   return {
     ...useDeferredValue(listing),

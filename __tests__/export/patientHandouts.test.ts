@@ -42,7 +42,7 @@ describe('a ranking handout', () => {
   test.each(['eaten', 'serving'] as const)(
     'gives the amount and share in a household serving on the %s basis',
     async (basis) => {
-      expect(await renderRanking('iron', { basis })).toContain('1 cup (50 g) 1.8 mg 10%');
+      expect(await renderRanking('iron', { basis })).toContain('1 cup 50 g 1.8 mg 10%');
     }
   );
 
@@ -58,7 +58,7 @@ describe('a ranking handout', () => {
       target: { kind: 'ratio', id: 'iron', perId: 'protein' },
     });
     expect(renderText(createRankingHandoutContent(result))).toContain(
-      '0.4 mg per g 1 cup (50 g) 3.6 mg 9 g'
+      '0.4 mg per g 1 cup 50 g 3.6 mg 9 g'
     );
   });
 
@@ -83,8 +83,8 @@ describe('a ranking handout', () => {
 
 test.each([
   ['the household portion', 'per 1 cup (50 g)'],
-  ['what it is richest in', 'Richest in Protein 10 g 20% of your day'],
-  ['what it is high in', 'High in Sodium 600 mg 26% of your daily limit'],
+  ['what it is richest in', 'Richest in Protein 10 g · 20% of your day'],
+  ['what it is high in', 'High in Sodium 600 mg · 26% of your daily limit'],
 ])('a food handout states %s', async (_description, expectedText) => {
   const content = createFoodHandoutContent(await loadNutrientTable(catalog, 'test-ham'));
   expect(renderText(content)).toContain(expectedText);

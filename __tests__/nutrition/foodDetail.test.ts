@@ -99,9 +99,9 @@ describe('the richest nutrients', () => {
     expect(await loadRichestIds(foodId)).toEqual([]);
   });
 
-  test('list niacin without repeating it as equivalents', async () => {
+  test('list niacin once, as the equivalents that its share counts', async () => {
     const ids = await loadRichestIds('usda-05064');
-    expect(ids.filter((id) => id.startsWith('niacin'))).toEqual(['niacin']);
+    expect(ids.filter((id) => id.startsWith('niacin'))).toEqual(['niacin-equivalents']);
   });
 });
 

@@ -33,12 +33,16 @@ describe('a typed portion', () => {
     ['4 oz', 113.4],
     ['1.5 kg', 1500],
     ['2 medium', 236],
-    ['2 cups', 300],
+    ['2 cups, sliced', 300],
     ['1/3 cup mashed', 75],
     ['2 tablespoons', 18.75],
     ['100 ml', 63.4],
   ])('"%s" weighs %d g and keeps its label', (label, grams) => {
     expect(parsePortion(food, label, US_LOCALE)).toEqual({ portion: { label, grams } });
+  });
+
+  test('names the measure that it chose', () => {
+    expect(parsePortion(food, '2 cups', US_LOCALE).portion?.label).toBe('2 cups, sliced');
   });
 
   test.each([
@@ -63,7 +67,7 @@ describe('a food link', () => {
       { grams: '225', measure: '1 cup, mashed' },
       { label: '1 cup, mashed', grams: 225 },
     ],
-    [{ portion: '1/2 cup' }, { label: '1/2 cup', grams: 75 }],
+    [{ portion: '1/2 cup' }, { label: '1/2 cup, sliced', grams: 75 }],
   ])('%j sets the portion %j', (params, portion) => {
     expect(parseFoodLink(food, params)).toMatchObject({ view: { portion }, ignoredParams: [] });
   });

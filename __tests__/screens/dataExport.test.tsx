@@ -37,6 +37,7 @@ beforeEach(() => {
 it.each([
   [RANKING_URL, ['sample-11', 'sample-12', 'sample-10']],
   ['pith://compare?foods=sample-3,sample-1,sample-4', ['sample-3', 'sample-1', 'sample-4']],
+  ['pith://food/sample-1', ['sample-1']],
 ])('one press in the menu of %s shares the foods %j', async (url, expectedIds) => {
   await openExportMenu(url);
   await pressTestId('export-data');

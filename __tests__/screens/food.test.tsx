@@ -18,6 +18,11 @@ async function typePortion(text: string, options?: { skipBlur: boolean }): Promi
   await userEvent.type(input, '{Backspace}'.repeat(input.props.value.length) + text, options);
 }
 
+async function openHandoutSheet(): Promise<void> {
+  await pressControl('Export');
+  await pressControl(/^Share as PDF/);
+}
+
 async function createHandoutHtml(): Promise<string> {
   await pressControl('Create PDF');
   return jest.mocked(shareFile).mock.lastCall![0].content;
@@ -45,7 +50,7 @@ describe('the portion field', () => {
 
   it('keeps the previous portion in the handout after an invalid entry', async () => {
     await typePortion('25000', { skipBlur: true });
-    await pressControl('Share as PDF');
+    await openHandoutSheet();
     expect(await createHandoutHtml()).toContain('In 200 g');
   });
 
@@ -103,7 +108,7 @@ describe('the nutrient table', () => {
 describe('the handout sheet', () => {
   beforeEach(async () => {
     await launchAndAcceptDisclaimer({ url: SPINACH_URL });
-    await pressControl('Share as PDF');
+    await openHandoutSheet();
   });
 
   it('leaves out an unchecked row', async () => {

@@ -12,7 +12,6 @@ import { HighlightsPanel } from '@/lib/components/food/HighlightsPanel';
 import { PortionPicker } from '@/lib/components/food/PortionPicker';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { useKeyboardHeight } from '@/lib/components/ui/keyboard/useKeyboardHeight';
-import { createFoodHandoutContent } from '@/lib/export/handouts/foodHandout';
 import { formatFoodParams, parseFoodLink, type FoodView } from '@/lib/nutrition/detail/foodView';
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile } from '@/lib/nutrition/food';
@@ -20,13 +19,13 @@ import { createCompareView } from '@/lib/state/compareStore';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
+import { FoodExportMenu } from './FoodExportMenu';
 import { FoodTitleBar } from './FoodTitleBar';
 import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FoodPicker } from '../search/FoodPicker';
-import { HandoutSheet } from '../sheets/HandoutSheet';
 
 /** The scroll offset at which the heading has left the screen. */
 const HEADING_HEIGHT = 48;
@@ -46,7 +45,7 @@ export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
   const table = useNutrientTable(food, portionField.portion);
 
   const [isScrolled, setIsScrolled] = useState(false);
-  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'handout' | null>(null);
+  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'export' | null>(null);
   const [selectedNutrientId, setSelectedNutrientId] = useState<string | null>(null);
   const selectedRow = findTableRow(table, selectedNutrientId);
   const closeSheet = (): void => setSheet(null);
@@ -55,7 +54,7 @@ export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
     <FoodActions
       onCompare={() => setSheet('compare')}
       onFindSwaps={() => setSheet('swaps')}
-      onSharePdf={() => setSheet('handout')}
+      onExport={() => setSheet('export')}
     />
   );
   const overview = (
@@ -89,9 +88,7 @@ export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'handout' && (
-        <HandoutSheet content={createFoodHandoutContent(table)} onClose={closeSheet} />
-      )}
+      {sheet === 'export' && <FoodExportMenu table={table} onClose={closeSheet} />}
       {sheet === 'swaps' && <SwapsSheet table={table} onClose={closeSheet} />}
       {selectedRow && (
         <ValueSheet table={table} row={selectedRow} onClose={() => setSelectedNutrientId(null)} />

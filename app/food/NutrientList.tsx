@@ -2,9 +2,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { useTableSections } from '@/hooks/useTableSections';
+import { AminoAcidChart } from '@/lib/components/food/AminoAcidChart';
 import { CategoryHeading } from '@/lib/components/food/CategoryHeading';
 import { TableItemRow } from '@/lib/components/food/TableItemRow';
-import { TableNotes } from '@/lib/components/food/TableNotes';
 import { AppText } from '@/lib/components/ui/AppText';
 import { Caption } from '@/lib/components/ui/Caption';
 import { revealFocusedInput } from '@/lib/components/ui/keyboard/revealFocusedInput';
@@ -12,6 +12,7 @@ import { SCROLL_KEYBOARD_PROPS } from '@/lib/components/ui/keyboard/scrollKeyboa
 import { SearchField } from '@/lib/components/ui/SearchField';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { TextButton } from '@/lib/components/ui/TextButton';
+import { describeColumns } from '@/lib/nutrition/detail/describeTable';
 import {
   exceedsDryMatter,
   OVER_100_PERCENT_NOTE,
@@ -19,9 +20,13 @@ import {
 } from '@/lib/nutrition/detail/nutrientTable';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import type { TableItem, TableItemSection } from '@/lib/nutrition/detail/tableItems';
+import { NUTRIENT_CATEGORY_LABELS } from '@/lib/nutrition/nutrient';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
+
+/** In screen heights. It spans the expanded table, so that a screen reader reaches every heading. */
+const EXPANDED_WINDOW_SIZE = 51;
 
 interface Props {
   table: NutrientTable;
@@ -64,6 +69,7 @@ export function NutrientList({
     onChangeShowsAllNutrients(!showsAllNutrients);
   }
 
+  const footnote = `The source files this food under ${table.food.category}. ${describeColumns(table)}`;
   const header = (
     <>
       <View
@@ -103,6 +109,7 @@ export function NutrientList({
       sections={sections}
       stickySectionHeadersEnabled
       initialNumToRender={1}
+      windowSize={showsAllNutrients ? EXPANDED_WINDOW_SIZE : undefined}
       // Android's view clipping fails on sticky headers whose indexes change.
       removeClippedSubviews={false}
       contentContainerStyle={[layoutStyles.column, layoutStyles.scrollEnd]}
@@ -117,12 +124,22 @@ export function NutrientList({
       }
       // The spacer keeps the field in place when few rows match.
       ListFooterComponent={
-        isFiltered ? <View style={{ height: height * 0.65 }} /> : <TableNotes table={table} />
+        isFiltered ? <View style={{ height: height * 0.65 }} /> : <Caption>{footnote}</Caption>
       }
       renderSectionHeader={({ section }) => (
         <CategoryHeading title={section.title} portionWeight={formatPortionWeight(portion)} />
       )}
-      renderSectionFooter={() => <View style={styles.sectionGap} />}
+      renderSectionFooter={({ section }) => (
+        <View style={styles.sectionFooter}>
+          {section.title === NUTRIENT_CATEGORY_LABELS['amino-acid'] && !isFiltered && (
+            <AminoAcidChart
+              key={String(showsAllNutrients)}
+              food={table.food}
+              isInitiallyExpanded={showsAllNutrients}
+            />
+          )}
+        </View>
+      )}
       renderItem={({ item, index, section }) => (
         <TableItemRow
           item={item}
@@ -141,5 +158,5 @@ export function NutrientList({
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs, paddingBottom: DENSE_PADDING },
-  sectionGap: { height: spacing.md },
+  sectionFooter: { paddingTop: spacing.md },
 });

@@ -31,7 +31,7 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
   const [excludedRowIds, setExcludedRowIds] = useState<readonly string[]>([]);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasUnsharedText = text !== sharedText && text.title + text.note !== '';
-  const { rows = [] } = content;
+  const { rows } = content;
   const includedCount = rows.filter((row) => !excludedRowIds.includes(row.id)).length;
   const includesAll = includedCount === rows.length;
 

@@ -66,6 +66,14 @@ export function describeDailyShare(share: DailyShare): string {
   return `${formatDailyShare(share)} of your ${share.isCeiling ? 'daily limit' : 'day'}`;
 }
 
-export function describeTargets({ description }: DailyTargets): string {
-  return `A day is measured by ${description}.`;
+/** Returns the footnote for a list of `shares`, which is empty if they are all null. */
+export function explainDailyShares(
+  targets: DailyTargets,
+  shares: readonly (DailyShare | null)[]
+): string {
+  if (shares.every((share) => share === null)) return '';
+  const lowerBoundNote = shares.some((share) => share?.isLowerBound)
+    ? ' A share with a + is a minimum, since the body also makes that nutrient from protein.'
+    : '';
+  return `A day is measured by ${targets.description}.${lowerBoundNote}`;
 }

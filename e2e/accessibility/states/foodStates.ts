@@ -8,7 +8,7 @@ export const FOOD_STATES: Record<string, StateVisitor> = {
     await checkState('Rank by this nutrient');
     await pressButton(page, 'Close');
     await pressButton(page, 'Better swaps');
-    await checkState('Low sodium');
+    await checkState('Closest matches');
     await page.goto('/food/usda-0');
     await checkState('Food not found');
   },

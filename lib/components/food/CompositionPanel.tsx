@@ -56,7 +56,7 @@ function ComponentValue({ id, table }: { id: ComponentId; table: NutrientTable }
   const isMoisture = id === 'water';
   const quantity = isMoisture ? row?.per100g && { ...row.per100g, unit: '%' } : row?.portion;
   return (
-    <View accessible style={{ width: isSingleColumn ? '100%' : '50%' }}>
+    <View accessible style={[styles.cell, isSingleColumn && styles.stackedCell]}>
       <View style={styles.label}>
         <View style={[styles.dot, { backgroundColor: compositionColors[id] }]} />
         <Caption>{isMoisture ? 'Moisture' : COMPONENT_LABELS[id]}</Caption>
@@ -109,6 +109,8 @@ const styles = StyleSheet.create({
   energy: { alignItems: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   stackedGrid: { alignSelf: 'stretch' },
+  cell: { minWidth: '50%', paddingRight: spacing.xs },
+  stackedCell: { width: '100%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

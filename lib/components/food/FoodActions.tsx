@@ -9,10 +9,10 @@ import { IconButton } from '../ui/IconButton';
 interface Props {
   onCompare: () => void;
   onFindSwaps: () => void;
-  onSharePdf: () => void;
+  onExport: () => void;
 }
 
-export function FoodActions({ onCompare, onFindSwaps, onSharePdf }: Props): ReactNode {
+export function FoodActions({ onCompare, onFindSwaps, onExport }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.mainAction}>
@@ -27,10 +27,11 @@ export function FoodActions({ onCompare, onFindSwaps, onSharePdf }: Props): Reac
       />
       <IconButton
         isOutlined
-        icon="document-text-outline"
-        caption="PDF"
-        label="Share as PDF"
-        onPress={onSharePdf}
+        icon="share-outline"
+        caption="Export"
+        label="Export"
+        testID="export-menu"
+        onPress={onExport}
       />
     </View>
   );

@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 
 /** A longer title is set smaller, so that it leaves the first view to the values. */
-const MAX_LARGE_TITLE_LENGTH = 18;
+const MAX_LARGE_TITLE_LENGTHS = { regular: 17, compact: 13 };
 
 interface Props {
   food: Food;
@@ -21,9 +21,11 @@ interface Props {
 }
 
 export function FoodHeading({ food, tables }: Props): ReactNode {
-  const { isSingleColumn } = useLayout();
+  const { isSingleColumn, isCompact } = useLayout();
   const table = tables.find(({ id }) => id === food.tableId);
-  const titleVariant = food.title.length > MAX_LARGE_TITLE_LENGTH ? 'value' : 'title';
+  const maxLargeLength = MAX_LARGE_TITLE_LENGTHS[isCompact ? 'compact' : 'regular'];
+  const hasEnglishName = /^[ -~]/.test(food.name);
+  const titleVariant = food.title.length > maxLargeLength ? 'value' : 'title';
   const source = `${table?.shortName} no. ${food.sourceCode}`;
   return (
     <View style={layoutStyles.tightStack}>
@@ -39,7 +41,7 @@ export function FoodHeading({ food, tables }: Props): ReactNode {
         </View>
       </View>
       <AppText variant="small" selectable>
-        {joinDetails([food.name, food.localName !== food.name && food.localName])}
+        {joinDetails([!hasEnglishName && food.subtitle, food.name, food.localName])}
       </AppText>
     </View>
   );

@@ -11,6 +11,7 @@ import type { NutrientTable, NutrientTableRow } from '@/lib/nutrition/detail/nut
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { DailyShareBar } from './DailyShareBar';
 import { AppText } from '../ui/AppText';
@@ -29,6 +30,7 @@ interface RowProps {
 }
 
 function HighlightRow({ row, isLimited, onSelect }: RowProps): ReactNode {
+  const { isSingleColumn } = useLayout();
   const { nutrient, dailyShare } = row;
   const amountText = formatQuantity(row.portion);
   const labelParts = [nutrient.name, amountText, dailyShare && describeDailyShare(dailyShare)];
@@ -39,7 +41,11 @@ function HighlightRow({ row, isLimited, onSelect }: RowProps): ReactNode {
       onPress={() => onSelect(nutrient.id)}
     >
       <View style={layoutStyles.spread}>
-        <AppText variant="bodyStrong" tone="strong" style={styles.name}>
+        <AppText
+          variant="bodyStrong"
+          tone="strong"
+          style={[styles.name, isSingleColumn && styles.stackedName]}
+        >
           {nutrient.name}
         </AppText>
         {dailyShare && (
@@ -105,8 +111,9 @@ export function HighlightsPanel({ table, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: DENSE_PADDING },
-  row: { gap: spacing.xs },
+  row: { gap: spacing.xs, paddingVertical: 6 },
   name: { flexGrow: 1, flexShrink: 1 },
+  stackedName: { width: '100%' },
   share: { minWidth: 40, textAlign: 'right' },
   emptyText: { paddingVertical: spacing.xs },
 });

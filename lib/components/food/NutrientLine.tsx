@@ -1,8 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDailyShare, HIGH_SHARE_PERCENT, type DailyShare } from '@/lib/nutrition/dailyShare';
-import { describeTableRow, describeWithheldValue } from '@/lib/nutrition/detail/describeTable';
+import { HIGH_SHARE_PERCENT, type DailyShare } from '@/lib/nutrition/dailyShare';
+import {
+  describeTableRow,
+  describeWithheldValue,
+  formatRowShare,
+} from '@/lib/nutrition/detail/describeTable';
 import type { NutrientTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import { isAtLeast } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
@@ -59,7 +63,7 @@ export const NutrientLine = memo(function NutrientLine({
         <ValueColumns
           per100g={formatQuantity(row.per100g)}
           dryMatter={formatQuantity(row.dryMatter)}
-          dailyShare={dailyShare && formatDailyShare(dailyShare)}
+          dailyShare={formatRowShare(row)}
           shareTone={getShareTone(dailyShare)}
         />
       )}

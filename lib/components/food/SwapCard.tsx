@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { describeIncrease } from '@/lib/nutrition/compare/difference';
 import type { Swap } from '@/lib/nutrition/detail/swaps';
 import type { NutrientRise } from '@/lib/nutrition/detail/swapTradeOff';
-import { formatNumber } from '@/lib/nutrition/numbers';
+import { DERIVED_DIGITS, formatNumber } from '@/lib/nutrition/numbers';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { joinNames, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { createQuantity, formatQuantity, formatQuantityPair } from '@/lib/nutrition/quantity';
@@ -18,8 +18,10 @@ function describeRise({ nutrient, fromAmount, toAmount, isSlight }: NutrientRise
   const increase = isSlight
     ? `Slightly more ${name}`
     : `But ${describeIncrease(toAmount, fromAmount, name)}`;
-  const from = createQuantity(fromAmount, nutrient, 'eaten', 'kcal');
-  const to = createQuantity(toAmount, nutrient, 'eaten', 'kcal');
+  const [from, to] = [fromAmount, toAmount].map((amount) => ({
+    ...createQuantity(amount, nutrient, 'eaten', 'kcal'),
+    significantDigits: DERIVED_DIGITS,
+  }));
   return `${increase} (${formatQuantityPair(from, to, ' → ')}).`;
 }
 

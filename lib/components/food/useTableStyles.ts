@@ -11,9 +11,16 @@ export const useTableStyles = createThemedStyles((theme) => {
       borderTopRightRadius: radius.card,
       backgroundColor: theme.raised,
     },
-    row: { flexDirection: 'row', borderTopWidth: 1, borderColor, backgroundColor: theme.card },
+    row: {
+      flexDirection: 'row',
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor,
+      backgroundColor: theme.card,
+    },
     lastRow: {
       overflow: 'hidden',
+      borderBottomWidth: 1,
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,
     },

@@ -1,7 +1,12 @@
 import { describePortion, hasBasis } from '@/lib/nutrition/basis';
-import { describeDailyShare, formatDailyShare } from '@/lib/nutrition/dailyShare';
-import { describeColumns, describeWithheldValue } from '@/lib/nutrition/detail/describeTable';
+import { describeDailyShare } from '@/lib/nutrition/dailyShare';
+import {
+  describeColumns,
+  describeWithheldValue,
+  formatRowShare,
+} from '@/lib/nutrition/detail/describeTable';
 import { listHighLimitedRows, listRichestRows } from '@/lib/nutrition/detail/highlights';
+import { getParentId } from '@/lib/nutrition/detail/nutrientParents';
 import {
   exceedsDryMatter,
   isMainRow,
@@ -35,7 +40,7 @@ function renderHighlight({ nutrient, portion, dailyShare }: NutrientTableRow): M
       <span>${nutrient.name}</span>
       <span class="number"
         ><span class="muted">${formatQuantity(portion)}</span>
-        <span class="strong">${dailyShare && describeDailyShare(dailyShare)}</span></span
+        <span class="strong">${dailyShare && `· ${describeDailyShare(dailyShare)}`}</span></span
       >
     </div>
     ${bar}`;
@@ -52,12 +57,12 @@ function renderHighlights(title: string, rows: readonly NutrientTableRow[]): Mar
 }
 
 function renderRow(row: NutrientTableRow): Markup {
-  const { nutrient, per100g, dryMatter, portion, dailyShare } = row;
+  const { nutrient, per100g, dryMatter, portion } = row;
   const cells = row.withheld
     ? html`<td class="number strong">Withheld</td>
         <td class="muted small" colspan="3">${describeWithheldValue(row)}</td>`
     : html`<td class="number strong">${formatQuantity(portion)}</td>
-        <td class="number">${dailyShare && formatDailyShare(dailyShare)}</td>
+        <td class="number">${formatRowShare(row)}</td>
         <td class="number muted">${formatQuantity(per100g)}</td>
         <td class="number muted">${formatQuantity(dryMatter)}</td>`;
   return html`<tr>
@@ -71,7 +76,7 @@ function renderSection(
   portionWeight: string
 ): Markup {
   const headings = [`In ${portionWeight}`, 'Of your day', 'Per 100 g', 'Dry matter'];
-  return html`<table>
+  return html`<table class="category-table">
     <thead>
       <tr>
         <th class="category">${title}</th>
@@ -106,7 +111,8 @@ function listHandoutRows({ rows }: NutrientTable): NutrientTableRow[] {
 
 function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
   const { food, portion } = table;
-  const isRowIncluded = (row: NutrientTableRow): boolean => isIncluded(row.nutrient.id);
+  const isRowIncluded = ({ nutrient: { id } }: NutrientTableRow): boolean =>
+    isIncluded(getParentId(id) ?? id);
   const rows = listHandoutRows(table).filter(isRowIncluded);
   const tileRows = rows.filter((row) => row.portion && TILE_NUTRIENT_IDS.includes(row.nutrient.id));
   const sections = groupByCategory(rows, (row) => row.nutrient);
@@ -114,7 +120,7 @@ function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
     <p>${[food.name, food.localName].filter(Boolean).join(' · ')}</p>
     <div class="columns">${tileRows.map(renderTile)}</div>
     <div class="columns wide-gap">
-      ${renderHighlights('Richest in', listRichestRows(rows, MAX_RICHEST_COUNT))}
+      ${renderHighlights('Richest in', listRichestRows(table.rows.filter(isRowIncluded), MAX_RICHEST_COUNT))}
       ${renderHighlights('High in', listHighLimitedRows(table).filter(isRowIncluded))}
     </div>
     ${sections.map((section) => renderSection(section, formatPortionWeight(portion)))}

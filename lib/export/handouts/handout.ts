@@ -25,12 +25,11 @@ export interface HandoutContent {
   fileNameParts?: readonly string[];
   /** The foods shown, whose tables are credited. */
   foods: readonly Food[];
-  rows?: readonly HandoutRow[];
-  body?: Markup;
-  renderBody?(isIncluded: IsRowIncluded): Markup;
+  rows: readonly HandoutRow[];
+  renderBody(isIncluded: IsRowIncluded): Markup;
 }
 
-/** The user's own text. Either may be empty. */
+/** The user's own text, which may be empty, and the rows that they unchecked. */
 export interface HandoutText {
   title: string;
   note: string;
@@ -43,7 +42,7 @@ export function createHandout(
     basisText,
     fileNameParts = [defaultTitle, basisText],
     foods,
-    body: fixedBody,
+
     renderBody,
   }: HandoutContent,
   text: HandoutText,
@@ -59,7 +58,7 @@ export function createHandout(
     month: 'long',
     year: 'numeric',
   });
-  const body = renderBody?.((rowId) => !text.excludedRowIds?.includes(rowId)) ?? fixedBody ?? null;
+  const body = renderBody((rowId) => !text.excludedRowIds?.includes(rowId));
   const credits = tables
     .filter((table) => foods.some((food) => food.tableId === table.id))
     .map((table) => html`<p>Data: ${table.shortName} ${table.edition}. ${table.credit}</p>`);

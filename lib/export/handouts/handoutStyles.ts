@@ -100,6 +100,7 @@ export const HANDOUT_STYLES = html`<style>
     white-space: pre-wrap;
   }
   .number {
+    padding-left: 7pt;
     text-align: right;
     white-space: nowrap;
   }
@@ -108,13 +109,21 @@ export const HANDOUT_STYLES = html`<style>
   }
   .subheading {
     font-weight: 400;
+    white-space: nowrap;
+  }
+  .serving-column {
+    width: 18%;
+    padding-left: 10pt;
+  }
+  .category-table {
+    break-inside: avoid;
   }
   .value-column {
     width: 16%;
     text-align: right;
   }
   .bar-column {
-    width: 12%;
+    width: 9%;
   }
   .columns {
     display: flex;
@@ -175,11 +184,5 @@ export const HANDOUT_STYLES = html`<style>
     width: 235pt;
     margin-right: 12pt;
     font-size: 11px;
-  }
-  .slot-A {
-    color: #6d28d9;
-  }
-  .slot-B {
-    color: #0e7490;
   }
 </style>`;

@@ -104,8 +104,13 @@ export function listRankingColumns(result: RankingResult): RankingColumn[] {
   };
   const servingColumn: RankingColumn = {
     title: 'Serving',
-    className: 'small',
-    renderCell: (row) => describeServing(row.food.serving),
+    className: 'serving-column',
+    renderCell({ food: { serving } }) {
+      const weight = describeServing({ ...serving, label: null });
+      if (serving.label === null) return weight;
+      return html`${serving.label}
+        <div class="muted small">${weight}</div>`;
+    },
   };
   // The serving stands directly before the values that are per serving.
   const mainColumns =

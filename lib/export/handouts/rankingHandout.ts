@@ -1,4 +1,4 @@
-import { describeTargets } from '@/lib/nutrition/dailyShare';
+import { explainDailyShares } from '@/lib/nutrition/dailyShare';
 import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { formatQuantity } from '@/lib/nutrition/quantity';
@@ -71,9 +71,9 @@ function listNotes(
   { subject, ranking, context }: RankingResult,
   rows: readonly RankedRow[]
 ): (string | false)[] {
-  const hasShares = rows.some((row) => ranking.metric.getServingShare?.(row.food.index));
+  const shares = rows.map((row) => ranking.metric.getServingShare?.(row.food.index) ?? null);
   return [
-    hasShares && describeTargets(context.dailyTargets),
+    explainDailyShares(context.dailyTargets, shares),
     subject.basis === 'dry' && DRY_MATTER_NOTE,
     rows.some((row) => row.isPartial) &&
       'Partial data: a value that the score needs is not measured.',

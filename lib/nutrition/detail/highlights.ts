@@ -1,11 +1,16 @@
-import { findTableRow, type NutrientTable, type NutrientTableRow } from './nutrientTable';
+import {
+  findTableRow,
+  hasShareOfEquivalents,
+  type NutrientTable,
+  type NutrientTableRow,
+} from './nutrientTable';
 import { HIGH_SHARE_PERCENT } from '../dailyShare';
 import { isAtLeast } from '../numbers';
 
 export const MIN_RICHEST_PERCENT = 5;
 
-/** These have a daily target, but are fuels or repeat another row. */
-const NEVER_RICHEST_IDS = ['energy', 'carbohydrate', 'fat', 'water', 'niacin-equivalents'];
+/** These can have a daily target, but no one seeks a food that is rich in them. */
+const NEVER_RICHEST_IDS = ['energy', 'carbohydrate', 'fat', 'water'];
 
 /** The amount in a portion from which a limited nutrient without a daily ceiling is high. */
 const HIGH_AMOUNTS = new Map([
@@ -31,6 +36,7 @@ export function listRichestRows(
 ): NutrientTableRow[] {
   return rows
     .filter(({ nutrient }) => !NEVER_RICHEST_IDS.includes(nutrient.id))
+    .filter((row) => !hasShareOfEquivalents(row))
     .filter(
       ({ dailyShare }) =>
         dailyShare && !dailyShare.isCeiling && isAtLeast(dailyShare.percent, MIN_RICHEST_PERCENT)

@@ -1,6 +1,11 @@
 import { getParentId } from './nutrientParents';
 import { isBasisAllowed, scaleToPortion } from '../basis';
-import { getDailyShare, type DailyShare, type DailyTargets } from '../dailyShare';
+import {
+  getDailyShare,
+  listDailyShareInputs,
+  type DailyShare,
+  type DailyTargets,
+} from '../dailyShare';
 import { getAmount, type FoodProfile, type Serving } from '../food';
 import { isAtLeast } from '../numbers';
 import type { Nutrient } from '../nutrient';
@@ -90,6 +95,11 @@ export function isMainRow(row: NutrientTableRow): boolean {
 
 export function isUnmeasured(row: NutrientTableRow): boolean {
   return row.per100g === null && row.withheld === null;
+}
+
+/** Tests whether the row's share counts equivalents, and so more than the row's own amount. */
+export function hasShareOfEquivalents({ nutrient, dailyShare }: NutrientTableRow): boolean {
+  return dailyShare?.isLowerBound === false && listDailyShareInputs(nutrient.id).length > 1;
 }
 
 export function exceedsDryMatter({ dryMatter }: NutrientTableRow): boolean {

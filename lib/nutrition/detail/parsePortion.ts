@@ -11,6 +11,7 @@ export type ParsedPortion =
 const CONVERTED_GRAMS_DIGITS = 4;
 /** A note such as "(8 fl oz)", which is true only of the measure's own count. */
 const MEASURE_NOTE = / ?\([^)]*\)/g;
+const WORDS_WITH_SEPARATORS = /[\s,]*[^\s,]+/g;
 const LEADING_UNIT = /^fl oz|^\w+/;
 
 /** One of a household measure's units, such as a cup for the measure "0.5 cup, chopped". */
@@ -34,22 +35,30 @@ function splitUnitWords(name: string): string[] {
     .map(normalizeUnitName);
 }
 
-/** Tries a weight, then a measure with the same words, then any measure of volume. */
-function findGramsPerUnit(food: FoodProfile, unitText: string): number | null {
-  const weightGrams = convertTypedUnit(1, unitText, 'g');
-  if (weightGrams !== null) return weightGrams;
-
-  const units = listMeasureUnits(food);
+/** Matches "cups" to the measure "cup, mashed", and names the result "cups, mashed". */
+function findNamedUnit(units: readonly MeasureUnit[], unitText: string): MeasureUnit | null {
   const typedWords = splitUnitWords(unitText);
-  const namedUnit = units.find(({ name }) => {
+  const unit = units.find(({ name }) => {
     const words = splitUnitWords(name);
     return typedWords.every((word, index) => word === words[index]);
   });
-  if (namedUnit) return namedUnit.grams;
+  if (!unit) return null;
+  const untypedWords = unit.name.match(WORDS_WITH_SEPARATORS)?.slice(typedWords.length) ?? [];
+  return { name: unitText + untypedWords.join(''), grams: unit.grams };
+}
+
+/** Tries a weight, then a measure with the same words, then any measure of volume. */
+function resolveUnit(food: FoodProfile, unitText: string): MeasureUnit | null {
+  const weightGrams = convertTypedUnit(1, unitText, 'g');
+  if (weightGrams !== null) return { name: unitText, grams: weightGrams };
+
+  const units = listMeasureUnits(food);
+  const namedUnit = findNamedUnit(units, unitText);
+  if (namedUnit) return namedUnit;
 
   for (const { name, grams } of units) {
     const unitCount = convertTypedUnit(1, unitText, LEADING_UNIT.exec(name)?.[0] ?? name);
-    if (unitCount !== null) return unitCount * grams;
+    if (unitCount !== null) return { name: unitText, grams: unitCount * grams };
   }
   return null;
 }
@@ -72,10 +81,10 @@ export function parsePortion(food: FoodProfile, text: string, locale: NumberLoca
   if (unitText === '' || convertTypedUnit(1, unitText, 'g') === 1) {
     return validatePortion({ label: null, grams: Number(count.toPrecision(SOURCE_DIGITS)) });
   }
-  const gramsPerUnit = findGramsPerUnit(food, unitText);
-  if (gramsPerUnit === null) {
+  const unit = resolveUnit(food, unitText);
+  if (!unit) {
     return { error: `This food has no weight for “${unitText}”. Type grams or ounces.` };
   }
-  const grams = Number((count * gramsPerUnit).toPrecision(CONVERTED_GRAMS_DIGITS));
-  return validatePortion({ label: `${numberText} ${unitText}`, grams });
+  const grams = Number((count * unit.grams).toPrecision(CONVERTED_GRAMS_DIGITS));
+  return validatePortion({ label: `${numberText} ${unit.name}`, grams });
 }

@@ -3,7 +3,7 @@ import type { Food } from '../food';
 /** Keeps dry foods from being offered for wet ones, which are not eaten in the same amounts. */
 const MAX_MOISTURE_GAP_G = 25;
 /** Forms that a shopper cannot simply buy in place of another food. */
-const UNSUITABLE_TAGS = ['branded', 'restaurant', 'unusual', 'vague'] as const;
+const UNSUITABLE_TAGS = ['branded', 'restaurant', 'vague'] as const;
 /** A noun that more titles than this end in, such as "soup", marks no close relative. */
 const MAX_RELATIVE_COUNT = 3;
 
@@ -16,7 +16,8 @@ export interface SimilarFoods {
 
 function isComparable(food: Food, other: Food): boolean {
   if (other.id === food.id) return false;
-  if (other.commonness === 'rare' && other.variantGroup !== food.variantGroup) return false;
+  const isUncommon = other.commonness === 'rare' || other.formTags.includes('unusual');
+  if (isUncommon && other.variantGroup !== food.variantGroup) return false;
   if (UNSUITABLE_TAGS.some((tag) => other.formTags.includes(tag) && !food.formTags.includes(tag))) {
     return false;
   }

@@ -3,12 +3,14 @@ import { pressButton, type StateVisitor } from '../stateVisitor';
 export const FOOD_STATES: Record<string, StateVisitor> = {
   async 'Food detail'(page, checkState) {
     await page.goto('/food/usda-01009');
-    await checkState('Cholesterol');
+    await checkState('Carbohydrate');
     await page.getByTestId('nutrient-row-protein').click();
     await checkState('Rank by this nutrient');
     await pressButton(page, 'Close');
     await pressButton(page, 'Better swaps');
     await checkState('Closest matches');
+    await page.goto('/food/usda-01123?nutrients=all');
+    await checkState('Retinol');
     await page.goto('/food/usda-0');
     await checkState('Food not found');
   },
@@ -21,7 +23,7 @@ export const FOOD_STATES: Record<string, StateVisitor> = {
     await checkState('Already chosen');
     await page.getByTestId('search-input').fill('spinach');
     await page.getByTestId('search-row-usda-11457').click();
-    await checkState('Cholesterol');
+    await checkState('Carbohydrate');
   },
 
   async Search(page, checkState) {

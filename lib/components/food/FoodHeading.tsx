@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 
 /** A longer title is set smaller, so that it leaves the first view to the values. */
-const MAX_LARGE_TITLE_LENGTHS = { regular: 17, compact: 13 };
+const MAX_LARGE_TITLE_LENGTHS = { regular: 17, compact: 12 };
 
 interface Props {
   food: Food;

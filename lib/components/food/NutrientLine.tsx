@@ -45,7 +45,7 @@ export const NutrientLine = memo(function NutrientLine({
       style={[layoutStyles.fill, styles.content, isMinor && styles.minorContent]}
       onPress={() => onSelect(nutrient.id)}
     >
-      <View style={!isSingleColumn && styles.firstLine}>
+      <View style={isSingleColumn ? styles.stackedFirstLine : styles.firstLine}>
         <AppText
           variant={isMinor ? 'body' : 'bodyStrong'}
           tone={isMinor ? 'body' : 'strong'}

@@ -46,6 +46,8 @@ export const useTableStyles = createThemedStyles((theme) => {
       justifyContent: 'center',
     },
     firstLine: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
+    /** In a tall row the name is above the fold button, so it can use the gutter. */
+    stackedFirstLine: { marginRight: spacing.sm - TOUCH_TARGET },
     amount: { flexShrink: 0 },
     note: { paddingVertical: DENSE_PADDING },
   };

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   countLine: { justifyContent: 'center' },
   count: { paddingVertical: 5 },
   // The touch target also covers the count above it.
-  omissions: { marginTop: -27, paddingTop: 20, paddingBottom: 7 },
+  omissions: { marginTop: -27, paddingTop: 22, paddingBottom: 11 },
 });

@@ -47,7 +47,7 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
   const { food, formCount } = row;
   const { view, subject, context } = result;
   const isFocused = food.index === context.focusedFoodIndex;
-  const { isCompact, isSingleColumn, fontScale, width } = useLayout();
+  const { isSingleColumn, fontScale, width } = useLayout();
   const formsButtonWidth = formCount > 1 && !isSingleColumn ? FORMS_BUTTON_WIDTH * fontScale : 0;
   const detailsMargin = hasFacts(row) ? 0 : formsButtonWidth;
   const detailsWidth = Math.min(width, CONTENT_WIDTH) - TEXT_INSET - detailsMargin;
@@ -75,8 +75,7 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
             ])}
             badge={sourceLabel}
             showsLocalName={props.showsLocalName}
-            // In an ungrouped list, only the details tell a food's forms apart.
-            maxDetailLines={view.groupVariants && !isCompact && sourceLabel === null ? 1 : 2}
+            maxDetailLines={2}
             maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
             detailsStyle={{ marginRight: detailsMargin }}
           >

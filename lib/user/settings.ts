@@ -30,6 +30,14 @@ function defineView(name: string): SettingDefinition<Record<string, string>> {
   return { name, schema: linkParamsSchema, defaultValue: {}, options: [] };
 }
 
+/** An id that no profile has, such as the empty default, selects the Daily Values. */
+const ACTIVE_PROFILE_SETTING: SettingDefinition<string> = {
+  name: 'Active profile',
+  schema: z.string(),
+  defaultValue: '',
+  options: [],
+};
+
 export const SETTINGS = {
   /** AsyncStorage holds this one. It is a record only in a backup. */
   theme: defineChoice('Theme', 'system', [
@@ -56,6 +64,7 @@ export const SETTINGS = {
     { value: 'comma', text: 'Commas, 9.1' },
     { value: 'semicolon', text: 'Semicolons, 9,1' },
   ]),
+  activeProfileId: ACTIVE_PROFILE_SETTING,
   rankingView: defineView('Last ranking'),
   compareView: defineView('Last comparison'),
 };

@@ -1,5 +1,7 @@
 import { favouriteKind } from './records/favouriteKind';
 import { formulaKind } from './records/formulaKind';
+import { hiddenFoodKind } from './records/hiddenFoodKind';
+import { profileKind } from './records/profileKind';
 import { recentViewKind } from './records/recentViewKind';
 import type { RecordKind } from './records/recordKind';
 import { savedRankingKind } from './records/savedRankingKind';
@@ -15,6 +17,8 @@ const KINDS = {
   savedRankings: savedRankingKind,
   favourites: favouriteKind,
   recentViews: recentViewKind,
+  profiles: profileKind,
+  hiddenFoods: hiddenFoodKind,
   settings: settingKind,
 };
 

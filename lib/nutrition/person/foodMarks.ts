@@ -1,0 +1,54 @@
+import { listExcesses, listExcessMarks } from './excesses';
+import type { Person } from './person';
+import { listRestrictionMarks, type FoodMark } from './restrictions';
+import { readValue, type ColumnSource } from '../column';
+import { getAmount, type Food, type FoodProfile } from '../food';
+import type { Nutrient } from '../nutrient';
+
+/** Foods that are mostly seaweed, but belong to another family. */
+const SEAWEED_DISH_IDS = ['pickled-seaweed', 'fried-kelp-chips', 'kelp-broth', 'seaweed-soup'];
+
+const UNRELIABLE_B12_MARK: FoodMark = {
+  text: 'Unreliable source of B12',
+  detail: 'Much of the B12 in seaweed and algae is a form that the body cannot use.',
+};
+
+export function listB12Marks({ family, genericId }: Food): FoodMark[] {
+  return family === 'Seaweed' || SEAWEED_DISH_IDS.includes(genericId) ? [UNRELIABLE_B12_MARK] : [];
+}
+
+/** Lists every mark on `grams` of `food`, for a screen that shows all its nutrients. */
+export function listPortionMarks(
+  food: FoodProfile,
+  grams: number,
+  person: Person,
+  nutrients: readonly Nutrient[]
+): FoodMark[] {
+  const excesses = listExcesses(person, grams, (nutrientId) => getAmount(food, nutrientId));
+  return [
+    ...listRestrictionMarks(food, person),
+    ...listExcessMarks(excesses, nutrients, 'This portion'),
+    ...listB12Marks(food),
+  ];
+}
+
+/** Lists a food's restrictions, then the maximums that `grams` of it pass: by default, a serving. */
+export type MarkReader = (foodIndex: number, grams?: number) => FoodMark[];
+
+/** `source` has the catalog's servings, which the reader scales for `person`. */
+export async function loadMarkReader(source: ColumnSource, person: Person): Promise<MarkReader> {
+  const foods = source.listFoods();
+  const nutrientIds = person.maximums.map((maximum) => maximum.nutrientId);
+  const columns = await Promise.all(nutrientIds.map((id) => source.loadColumn(id)));
+  return (foodIndex, grams) => {
+    const food = foods[foodIndex];
+    const excesses = listExcesses(person, grams ?? food.serving.grams * person.servingScale, (id) =>
+      readValue(columns[nutrientIds.indexOf(id)].amounts, foodIndex)
+    );
+    const portionName = grams === undefined ? 'A serving' : 'This portion';
+    return [
+      ...listRestrictionMarks(food, person),
+      ...listExcessMarks(excesses, source.nutrients(), portionName),
+    ];
+  };
+}

@@ -1,0 +1,79 @@
+import { createFoodListCache } from './createFoodListCache';
+import { INGREDIENT_NAMES } from './diets';
+import { HAZARD_ADVICE } from './hazardAdvice';
+import type { Person } from './person';
+import type { Food } from '../food';
+import { isFreeOf, type Ingredient } from '../foodLabels';
+import { joinNames } from '../nutrientNames';
+
+export const CHECK_LABEL_NOTE = 'Products vary, so always check the label.';
+
+/** A warning on a food. */
+export interface FoodMark {
+  /** A few words, such as "May contain milk". */
+  text: string;
+  /** Full sentences, for a screen that has room. */
+  detail: string;
+}
+
+/** Tests whether rankings, swaps and other suggestions may offer `food` to `person`. */
+export function canSuggestFood(food: Food, person: Person): boolean {
+  return (
+    isFreeOf(food, person.excludedIngredients) &&
+    !food.hazards.some((hazard) => person.avoidedHazards.includes(hazard)) &&
+    !person.hiddenGenericIds.has(food.genericId)
+  );
+}
+
+export function hasRestrictions({
+  excludedIngredients,
+  avoidedHazards,
+  hiddenGenericIds,
+}: Person): boolean {
+  return excludedIngredients.length + avoidedHazards.length + hiddenGenericIds.size > 0;
+}
+
+const getCachedFlags = createFoodListCache<Uint8Array>();
+
+/** Returns 1 at the index of each of `foods` that may not be suggested to `person`. */
+export function getRestrictionFlags(foods: readonly Food[], person: Person): Uint8Array {
+  return getCachedFlags(foods, person, () => {
+    const flags = new Uint8Array(foods.length);
+    if (!hasRestrictions(person)) return flags;
+    return flags.map((_, index) => (canSuggestFood(foods[index], person) ? 0 : 1));
+  });
+}
+
+function listIngredientMarks(
+  prefix: string,
+  ingredients: readonly Ingredient[],
+  person: Person
+): FoodMark[] {
+  const names = ingredients
+    .filter((ingredient) => person.excludedIngredients.includes(ingredient))
+    .map((ingredient) => INGREDIENT_NAMES[ingredient]);
+  return names.length === 0 ? [] : [{ text: `${prefix} ${joinNames(names, 'and')}`, detail: '' }];
+}
+
+/** Lists the reasons for which `canSuggestFood` is false. */
+export function listRestrictionMarks(food: Food, person: Person): FoodMark[] {
+  const hazardMarks = food.hazards
+    .filter((hazard) => person.avoidedHazards.includes(hazard))
+    .map((hazard) => HAZARD_ADVICE[hazard])
+    .map(({ name, reason }) => ({ text: `Avoid: ${name}`, detail: reason }));
+  return [
+    ...listIngredientMarks('Contains', food.contains, person),
+    ...listIngredientMarks('May contain', food.mayContain, person),
+    ...hazardMarks,
+    ...(person.hiddenGenericIds.has(food.genericId)
+      ? [{ text: 'Hidden by you', detail: 'Rankings and swaps leave it out, in every form.' }]
+      : []),
+  ];
+}
+
+/** Returns the reminder that accompanies any exclusion, or null if there is none. */
+export function getCheckLabelNote({
+  excludedIngredients,
+}: Pick<Person, 'excludedIngredients'>): string | null {
+  return excludedIngredients.length > 0 ? CHECK_LABEL_NOTE : null;
+}

@@ -16,7 +16,7 @@ import { AppText } from '../ui/AppText';
 export const X_GUTTER = 22;
 const Y_TICK_HEIGHT = 16;
 const X_TICK_WIDTH = 96;
-const MIN_TICK_GAP = 28;
+const MIN_TICK_GAP = 30;
 
 interface TickProps {
   axis: 'x' | 'y';
@@ -47,7 +47,7 @@ const TickLine = memo(function TickLine({
   });
   const lineSize = { ...size, [isHorizontal ? 'width' : 'height']: StyleSheet.hairlineWidth };
   return (
-    <Animated.View style={[styles[axis], liveStyle]}>
+    <Animated.View style={[styles.tick, styles[axis], liveStyle]}>
       <View style={[styles.line, lineSize]} />
       <AppText variant="tiny" tone="muted" numberOfLines={1}>
         {text}
@@ -88,22 +88,9 @@ export const AxisTicks = memo(function AxisTicks({
 });
 
 const useStyles = createThemedStyles((theme) => ({
-  x: {
-    position: 'absolute',
-    top: 0,
-    left: -X_TICK_WIDTH / 2,
-    width: X_TICK_WIDTH,
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  y: {
-    position: 'absolute',
-    top: -Y_TICK_HEIGHT / 2,
-    right: 0,
-    height: Y_TICK_HEIGHT,
-    flexDirection: 'row-reverse',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  // An invisible tick outside the plot can lie over a button.
+  tick: { position: 'absolute', alignItems: 'center', gap: spacing.xs, pointerEvents: 'none' },
+  x: { top: 0, left: -X_TICK_WIDTH / 2, width: X_TICK_WIDTH },
+  y: { top: -Y_TICK_HEIGHT / 2, right: 0, height: Y_TICK_HEIGHT, flexDirection: 'row-reverse' },
   line: { backgroundColor: `${theme.outline}99` },
 }));

@@ -48,8 +48,8 @@ export const MarkerOverlay = memo(function MarkerOverlay({
     stroke: theme.text.accent,
     strokeLinejoin: 'round',
   } as const;
-  const leaderPaths = markers.map(({ anchor, label }) =>
-    label?.leaderEnd ? formatLinePath([anchor, label.leaderEnd]) : ''
+  const leaderPaths = markers.flatMap(({ anchor, label }) =>
+    label?.leaderEnd ? formatLinePath([anchor, label.leaderEnd]) : []
   );
 
   return (
@@ -57,7 +57,9 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       <Svg {...size}>
         <Path {...frontProps} strokeWidth={9} strokeOpacity={0.16} />
         <Path {...frontProps} strokeWidth={2} />
-        <Path d={leaderPaths.join('')} fill="none" stroke={theme.text.body} strokeWidth={0.75} />
+        {leaderPaths.length > 0 && (
+          <Path d={leaderPaths.join('')} fill="none" stroke={theme.text.body} strokeWidth={0.75} />
+        )}
         <MarkerSymbols markers={markers} />
       </Svg>
       {markers.map(({ food, anchor, text, label }) => {

@@ -34,21 +34,21 @@ function formatMarkerPath(
 export function MarkerSymbols({ markers }: { markers: readonly PlacedMarker[] }): ReactNode {
   const theme = useTheme();
   const getGroupColor = useGroupColor();
-  const ringedMarkers = markers.filter((marker) => !marker.isFavourite);
 
-  const rings = [true, false].map((isOnFront) => (
-    <Path
-      key={String(isOnFront)}
-      d={formatMarkerPath(
-        'circle',
-        MARKER_RADIUS - RING_WIDTH / 2,
-        ringedMarkers.filter((marker) => marker.isOnFront === isOnFront)
-      )}
-      fill={theme.card}
-      stroke={isOnFront ? theme.text.strong : theme.text.accent}
-      strokeWidth={RING_WIDTH}
-    />
-  ));
+  const rings = [true, false].map((isOnFront) => {
+    const members = markers.filter(
+      (marker) => !marker.isFavourite && marker.isOnFront === isOnFront
+    );
+    return members.length === 0 ? null : (
+      <Path
+        key={String(isOnFront)}
+        d={formatMarkerPath('circle', MARKER_RADIUS - RING_WIDTH / 2, members)}
+        fill={theme.card}
+        stroke={isOnFront ? theme.text.strong : theme.text.accent}
+        strokeWidth={RING_WIDTH}
+      />
+    );
+  });
   const symbols = [false, true].flatMap((isFavourite) =>
     FOOD_GROUPS.map((group) => {
       const members = markers.filter(

@@ -13,6 +13,8 @@ const SIGNIFICAND_TIERS = [
   },
 ];
 
+const TICK_RANGE = [0.02, 0.98];
+
 export interface Tick {
   text: string;
   textLength: number;
@@ -30,6 +32,12 @@ type TextMeasurer = (text: string) => number;
 function formatTick(value: number): string {
   if (Math.abs(value) >= 10_000) return `${formatTick(value / 1000)}k`;
   return formatNumber(value, SOURCE_DIGITS).replace('-', '−');
+}
+
+/** Includes most of the margins around the values, but no negative value unless there is one. */
+function getTickDomain({ getFraction }: AxisScale): number[] {
+  const [start, end] = TICK_RANGE.map((fraction) => getFraction.invert(fraction));
+  return [getFraction.domain()[0] < 0 ? start : Math.max(start, 0), end];
 }
 
 /** d3 spaces a symmetric-logarithmic scale's ticks linearly, which leaves its low end without any. */
@@ -52,12 +60,13 @@ function listLogCandidates([minimum, maximum]: number[], logConstant: number): C
 }
 
 function listLinearCandidates(
-  { getFraction }: AxisScale,
+  domain: number[],
   minGap: number,
   getTextLength: TextMeasurer
 ): Candidate[] {
   // d3 rounds its step down by a factor of up to 1.6.
-  const listValues = (gap: number): number[] => getFraction.ticks(Math.max(2, 0.55 / gap));
+  const listValues = (gap: number): number[] =>
+    scaleLinear(domain, []).ticks(Math.max(2, 0.55 / gap));
   const textLengths = listValues(minGap).map((value) => getTextLength(formatTick(value)));
   return listValues(Math.max(minGap, ...textLengths)).map((value) => ({ value, gapFactor: 1 }));
 }
@@ -74,8 +83,8 @@ export function listTicks(
   const { getFraction, logConstant } = scale;
   const candidates =
     logConstant === null
-      ? listLinearCandidates(scale, minGap, getTextLength)
-      : listLogCandidates(getFraction.domain(), logConstant);
+      ? listLinearCandidates(getTickDomain(scale), minGap, getTextLength)
+      : listLogCandidates(getTickDomain(scale), logConstant);
   const ticks: Tick[] = [];
   for (const { value, gapFactor } of candidates) {
     const fraction = getFraction(value);

@@ -2,7 +2,7 @@ import { containsPoint, type Point, type Rect, type Size } from './viewport';
 
 export const MARKER_RADIUS = 6;
 /** From a marker's centre to its label. Beyond the first distance, a leader line joins them. */
-const DISTANCES = [MARKER_RADIUS + 4, 22, 34, 48, 64, 84, 108];
+const DISTANCES = [MARKER_RADIUS + 4, 22, 34, 48, 64];
 /** In degrees from the preferred direction. A label beside its marker is the easiest to read. */
 const ANGLE_OFFSETS = [0, 180, 90, 45, 135, 22.5, 157.5, 67.5, 112.5].flatMap((angle) =>
   angle % 180 === 0 ? [angle] : [angle, -angle]

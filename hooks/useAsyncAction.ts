@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { dismissToast, showToast } from '@/lib/state/toastStore';
 
@@ -46,16 +46,24 @@ export function useScreenAction(failureMessage: FailureMessage): RunAction {
   return useExclusiveRunner(failureMessage, { onStart: dismissToast, onFailure: showToast });
 }
 
-/** For an action in a form or sheet, which shows the progress and the failure itself. */
+/** For an action in a form or sheet, which shows the progress and the failure while it is open. */
 export function useFormAction(failureMessage: FailureMessage): FormAction {
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<string | null>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   const runAction = useExclusiveRunner(failureMessage, {
     onStart: () => {
       setIsRunning(true);
       setError(null);
     },
-    onFailure: setError,
+    onFailure: (message) => (isMounted.current ? setError(message) : showToast(message)),
     onEnd: () => setIsRunning(false),
   });
   return { runAction, isRunning, error };

@@ -43,7 +43,10 @@ function useInitialDescriber(): Describer {
     return {
       getFoodName: (foodId) => findFood(foodId)?.title ?? foodId,
       findNutrientName: (nutrientId) => nutrientNames.get(nutrientId),
-      describeRanking: (params) => describeParams(params).description,
+      describeRanking(params) {
+        const { description, hasTarget } = describeParams(params);
+        return hasTarget ? description : `Something that is not on this device. ${description}`;
+      },
     };
   });
   return describer;

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { pickFile } from '@/lib/export/pickFile';
 import { shareFile } from '@/lib/export/shareFile';
 import { formatBackup } from '@/lib/user/backup/formatBackup';
 import type { UserData } from '@/lib/user/userData';
 
+import { createDeferred } from './createDeferred';
 import { TIMESTAMP } from './createUserStoreWith';
 import { pressControl } from './launchApp';
 import { launchWithUserData } from './launchWithUserData';
@@ -67,6 +68,23 @@ describe('Restore', () => {
 
     expect(await screen.findByLabelText('Light')).toBeChecked();
     expect((await userStore.load()).settings).toEqual([]);
+  });
+
+  it('reports a write that fails after the sheet is closed', async () => {
+    const userStore = await launchWithUserData('pith://settings');
+    const writeCompletion = createDeferred();
+    setPickedData({ formulas: [LOCAL] });
+    jest.spyOn(userStore, 'apply').mockImplementation(async () => {
+      await writeCompletion.promise;
+      throw new Error('database or disk is full');
+    });
+    await pressByTestId('restore');
+    await pressByTestId('confirm-restore');
+    await pressControl('Close');
+
+    await act(async () => writeCompletion.resolve());
+
+    expect(await screen.findByText(/^That could not be saved/)).toBeOnTheScreen();
   });
 
   it('shows the progress of a write that is under way', async () => {

@@ -127,6 +127,17 @@ test("a saved ranking that differs is kept beside the file's version", () => {
   expect(merged.savedRankings.map(({ params }) => params.by).sort()).toEqual(['fiber', 'iron']);
 });
 
+test('saved rankings with one description are shown with the parameter that differs', () => {
+  const incoming = createSavedRanking(1, { params: { by: 'iron', tie: 'skipped' } });
+  const { conflicts } = summarizeMerge(
+    { savedRankings: [createSavedRanking(1)] },
+    { savedRankings: [incoming] }
+  );
+  expect(conflicts[0].differences).toEqual([
+    { label: 'tie', current: undefined, incoming: 'skipped' },
+  ]);
+});
+
 describe('settings', () => {
   const CHOSEN = { settings: [{ key: 'defaultBasis' as const, value: 'kcal' }] };
   const INCOMING = { settings: [{ key: 'defaultBasis' as const, value: 'dry' }] };

@@ -13,6 +13,7 @@ import { Section } from '@/lib/components/ui/Section';
 import { TabTitle } from '@/lib/components/ui/TabTitle';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import { describeBasis } from '@/lib/nutrition/basis';
+import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
 import { formatCount } from '@/lib/nutrition/numbers';
 import type { Formula } from '@/lib/nutrition/scores/formula';
 import { findPreset, PRESETS } from '@/lib/nutrition/scores/presets';
@@ -37,8 +38,9 @@ function listItems(formulas: readonly Formula[]): Item[] {
 
 function describeFormula({ id, terms }: Formula, energyUnit: EnergyUnit): string {
   const basis = findPreset(id)?.basis;
-  const countText = formatCount(terms.length, 'nutrient');
-  return basis ? `${countText}, ${describeBasis(basis, energyUnit)}` : countText;
+  return basis
+    ? capitalizeFirst(describeBasis(basis, energyUnit))
+    : formatCount(terms.length, 'nutrient');
 }
 
 export function FormulasScreen(): ReactNode {

@@ -33,6 +33,7 @@ export async function applyRestorePlan(
 ): Promise<void> {
   const changes = listPlannedChanges(plan);
   const mergedData = applyChanges(getBackupData(), changes);
+  // Throws if the merged data exceeds the size limit.
   formatBackup(mergedData, new Date());
 
   const databaseChanges = changes.filter((change) => !isThemeChange(change));

@@ -1,6 +1,6 @@
 import type { MergeOutcome, Resolution } from './mergeRule';
 import { formatRecordPath, type RestorePlan } from './planRestore';
-import type { Describer } from '../records/recordKind';
+import type { Describer, RecordKind } from '../records/recordKind';
 import { KIND_NAMES, RECORD_KINDS, type KindName, type UserRecord } from '../userData';
 
 /** The records of one kind that the device lacks. */
@@ -43,12 +43,26 @@ function listDifferences(
     .filter((field) => field.current !== field.incoming);
 }
 
+function describeDifferences<T>(
+  { describeFields, listRawFields }: RecordKind<T>,
+  current: T,
+  incoming: T,
+  describer: Describer
+): FieldDifference[] {
+  const differences = listDifferences(
+    describeFields?.(current, describer),
+    describeFields?.(incoming, describer)
+  );
+  if (differences.length > 0) return differences;
+  return listDifferences(listRawFields?.(current), listRawFields?.(incoming));
+}
+
 function summarizeKind<Name extends KindName>(
   kind: Name,
   outcomes: readonly MergeOutcome<UserRecord<Name>>[],
   describer: Describer
 ): RestoreSummary {
-  const { noun, getKey, getLabel, describeFields, describeWarning } = RECORD_KINDS[kind];
+  const { noun, getKey, getLabel, describeWarning } = RECORD_KINDS[kind];
   const labels: string[] = [];
   const conflicts: Conflict[] = [];
   const warnings: string[] = [];
@@ -63,10 +77,7 @@ function summarizeKind<Name extends KindName>(
         currentKey: getKey(conflict.current),
         currentLabel: getLabel(conflict.current, describer),
         storedLabel: stored ? getLabel(stored, describer) : null,
-        differences: listDifferences(
-          describeFields?.(conflict.current, describer),
-          describeFields?.(incoming, describer)
-        ),
+        differences: describeDifferences(RECORD_KINDS[kind], conflict.current, incoming, describer),
         resolution: conflict.resolution,
       });
     } else if (stored && !isUnlisted) {

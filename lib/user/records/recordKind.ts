@@ -29,6 +29,8 @@ export interface RecordKind<T> {
   getLabel(record: T, describer: Describer): string;
   /** The values that are compared to show how two versions differ, by their labels. */
   describeFields?(record: T, describer: Describer): Map<string, string>;
+  /** The stored values, compared if two versions differ in something that `describeFields` omits. */
+  listRawFields?(record: T): Map<string, string>;
   /** What the user should know before the record is imported. */
   describeWarning?(record: T, describer: Describer): string | null;
 }

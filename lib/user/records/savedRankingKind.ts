@@ -42,6 +42,7 @@ export const savedRankingKind: RecordKind<SavedRanking> = {
       ['Name', name],
       ['Shows', describeRanking(params)],
     ]),
+  listRawFields: ({ params }) => new Map(Object.entries(params)),
 };
 
 /** Returns a text such as "the saved ranking “Lunch”", or null if none ranks by `formulaId`. */

@@ -11,7 +11,8 @@ import { listTableItems, type TableItem } from './listTableItems';
 import { TableFooter } from './TableFooter';
 import { TableItemView } from './TableItemView';
 import { computeTableLayout } from './tableLayout';
-import { PendingContent } from '../../ui/PendingContent';
+import { pendingStyles } from '../../ui/PendingContent';
+import { useIsSlow } from '../../ui/useIsSlow';
 import { VirtualList } from '../../ui/VirtualList';
 
 const HEADING_INDICES = [0];
@@ -45,7 +46,8 @@ export function ComparisonList({
   const deferredTable = useDeferredValue<ComparisonTable | null>(latestTable, null);
   const table = latestTable && deferredTable;
   const comparison = table?.comparison;
-  const isStale = isPending || comparison !== latestTable?.comparison;
+  // Evaluated once for all rows, so that a quick query renders each of them only once.
+  const isStale = useIsSlow(isPending || comparison !== latestTable?.comparison);
 
   const { width, fontScale } = useLayout();
   const insets = useSafeAreaInsets();
@@ -62,15 +64,18 @@ export function ComparisonList({
   const isFiltering = Boolean(table?.options.matchingIds);
   useEffect(() => {
     // Moves the filter field to the top, so that its matches are above the keyboard.
-    if (isFiltering)
-      listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: true });
+    if (!isFiltering) return;
+    listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: true });
   }, [isFiltering]);
 
   const renderItem = useCallback(
     (item: TableItem) =>
       table &&
       layout && (
-        <PendingContent isPending={isStale} style={{ marginHorizontal: -layout.overhang }}>
+        <View
+          aria-busy={isStale}
+          style={[{ marginHorizontal: -layout.overhang }, isStale && pendingStyles.stale]}
+        >
           <TableItemView
             item={item}
             table={table}
@@ -78,7 +83,7 @@ export function ComparisonList({
             onSort={onSort}
             onToggleCategory={onToggleCategory}
           />
-        </PendingContent>
+        </View>
       ),
     [table, layout, isStale, onSort, onToggleCategory]
   );

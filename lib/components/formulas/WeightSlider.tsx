@@ -7,6 +7,7 @@ import { useTheme } from '@/lib/theme/themeContext';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
 import { getWeightTone, WeightBar } from './WeightBar';
+import { useTapFilter } from '../ui/useTapFilter';
 
 /** A touch that has moved this far has a direction. */
 const TOUCH_SLOP = 8;
@@ -14,7 +15,7 @@ const TOUCH_SLOP = 8;
 interface Touch {
   startX: number;
   startY: number;
-  intent: 'unknown' | 'slide' | 'scroll';
+  intent: 'unknown' | 'slide' | 'ignore';
 }
 
 interface Props {
@@ -28,25 +29,28 @@ interface Props {
  */
 export function WeightSlider({ weight, onChange }: Props): ReactNode {
   const theme = useTheme();
+  const acceptTap = useTapFilter();
   const touch = useRef<Touch>({ startX: 0, startY: 0, intent: 'slide' });
   // The slider moves its own thumb, and only a remount puts it back at an unchanged `value`.
-  const [scrollCount, setScrollCount] = useState(0);
+  const [resetCount, setResetCount] = useState(0);
 
-  function startTouch({ nativeEvent: { touches } }: GestureResponderEvent): void {
-    touch.current = { startX: touches[0].pageX, startY: touches[0].pageY, intent: 'unknown' };
+  function startTouch(event: GestureResponderEvent): void {
+    const { pageX, pageY } = event.nativeEvent.touches[0];
+    touch.current = { startX: pageX, startY: pageY, intent: 'unknown' };
+    if (!acceptTap(event)) setIntent('ignore');
   }
 
-  function setIntent(intent: 'slide' | 'scroll'): void {
+  function setIntent(intent: 'slide' | 'ignore'): void {
     if (touch.current.intent !== 'unknown') return;
     touch.current.intent = intent;
-    if (intent === 'scroll') setScrollCount(scrollCount + 1);
+    if (intent === 'ignore') setResetCount(resetCount + 1);
   }
 
   function trackTouch({ nativeEvent: { touches } }: GestureResponderEvent): void {
     const distanceX = Math.abs(touches[0].pageX - touch.current.startX);
     const distanceY = Math.abs(touches[0].pageY - touch.current.startY);
     if (Math.max(distanceX, distanceY) < TOUCH_SLOP) return;
-    setIntent(distanceX > distanceY ? 'slide' : 'scroll');
+    setIntent(distanceX > distanceY ? 'slide' : 'ignore');
   }
 
   return (
@@ -54,14 +58,14 @@ export function WeightSlider({ weight, onChange }: Props): ReactNode {
       aria-hidden
       onTouchStart={startTouch}
       onTouchMove={trackTouch}
-      onTouchCancel={() => setIntent('scroll')}
+      onTouchCancel={() => setIntent('ignore')}
       style={styles.container}
     >
       <View style={styles.track}>
         <WeightBar weight={weight} />
       </View>
       <Slider
-        key={scrollCount}
+        key={resetCount}
         testID="weight-slider"
         tapToSeek
         minimumValue={-1}
@@ -72,7 +76,7 @@ export function WeightSlider({ weight, onChange }: Props): ReactNode {
           if (touch.current.intent === 'slide') onChange(snapWeight(value, weight));
         }}
         onSlidingComplete={(value) => {
-          if (touch.current.intent !== 'scroll') onChange(snapWeight(value, weight));
+          if (touch.current.intent !== 'ignore') onChange(snapWeight(value, weight));
         }}
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"

@@ -14,3 +14,13 @@ test('a double tap that opens a sheet leaves it open', async ({ page }) => {
   await getButton(page, 'Saved rankings').dblclick({ delay: 30 });
   await expect(getDialog(page, 'Saved rankings')).toBeVisible();
 });
+
+test('a double tap removes one limit', async ({ page }) => {
+  await page.goto('/rankings?by=fiber&limits=sodium:max:140:eaten,fat:max:10:eaten');
+  await getButton(page, /^Filters/).click();
+  const removeButtons = getButton(getDialog(page, 'Filters'), /^Remove/);
+
+  await removeButtons.first().dblclick({ delay: 30 });
+
+  await expect(removeButtons).toHaveCount(1);
+});

@@ -35,6 +35,6 @@ export async function layOutSheet(): Promise<void> {
 /** Returns the distance from the sheet's top edge to the bottom of the window. */
 export function getSheetElevation(): number {
   const [, body] = listHostAncestors(screen.getByTestId('sheet-handle'));
-  const [{ translateY }] = getAnimatedStyle(body).transform;
+  const [{ translateY }] = getAnimatedStyle(body).transform as { translateY: number }[];
   return CONTAINER_HEIGHT - translateY;
 }

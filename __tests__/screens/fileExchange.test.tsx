@@ -35,7 +35,8 @@ describe('printing', () => {
   beforeEach(async () => {
     jest.mocked(printToFileAsync).mockResolvedValue(PRINT_RESULT);
     await launchAndAcceptDisclaimer({ url: 'pith://food/sample-3' });
-    await pressControl('Share as PDF');
+    await pressTestId('export-menu');
+    await pressControl(/^Share as PDF/);
   });
 
   it('prints the title that was typed in the sheet', async () => {

@@ -59,5 +59,5 @@ export const RadarPanel = memo(function RadarPanel({
 
 const styles = StyleSheet.create({
   panel: { padding: DENSE_PADDING },
-  chart: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.lg },
+  chart: { alignItems: 'center', paddingVertical: spacing.xl },
 });

@@ -1,14 +1,14 @@
 import { createQueryMethods, type FoodRepository } from '@/lib/catalog/foodRepository';
 import type { ColumnSource } from '@/lib/nutrition/column';
+import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 import { mergeFoods } from '@/scripts/catalog/database/mergeFoods';
 import { listNutrients } from '@/scripts/catalog/nutrients/listNutrients';
-import { buildSearchIndex } from '@/scripts/catalog/search/buildSearchIndex';
 import type { SourceTable } from '@/scripts/catalog/source';
 
 export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   const foods = mergeFoods([table]);
   const nutrients = listNutrients([table], foods);
-  const indexParts = Object.fromEntries(buildSearchIndex(foods));
+  const indexParts = buildFoodIndex(foods);
 
   const source: ColumnSource = {
     listFoods: () => foods,
@@ -23,7 +23,7 @@ export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   };
   return {
     ...source,
-    ...createQueryMethods(source, async (partKey) => indexParts[partKey]),
+    ...createQueryMethods(source, [table.details], async (partKey) => indexParts[partKey]),
     get: async (id) => foods.find((food) => food.id === id) ?? null,
     getDetails: () => ({ version: 'stand-in', tables: [table.details] }),
   };

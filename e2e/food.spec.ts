@@ -81,12 +81,13 @@ test.describe('a favourite', () => {
     await expect(getButton(page, 'Remove from favourites')).toBeVisible();
   });
 
-  test('is listed under the recent foods in Search after a restart', async ({ page }) => {
+  test("is listed under Search's chip after a restart", async ({ page }) => {
     await page.goto('/search');
 
     await expect(getHeading(page, 'Recently viewed')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'Favourites' }).click();
     await expect(getHeading(page, 'Favourites')).toBeVisible();
-    await expect(page.getByTestId(`search-row-${SPINACH.id}`)).toHaveCount(2);
+    await expect(page.getByTestId(`search-row-${SPINACH.id}`)).toBeVisible();
   });
 
   test('filters a ranking', async ({ page }) => {

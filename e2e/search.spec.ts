@@ -58,5 +58,5 @@ test('finds a Korean food by its Hangul name', async ({ page }) => {
 
   await getTextbox(page, 'Search foods').fill('김치');
 
-  await expect(getButton(page, /^Kimchi.*, Korea$/).first()).toContainText('김치');
+  await expect(getButton(page, /^Kimchi/).first()).toContainText('김치');
 });

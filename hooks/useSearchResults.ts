@@ -1,28 +1,37 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { readValue } from '@/lib/nutrition/column';
 import { MACRO_IDS, type CompositionPart } from '@/lib/nutrition/detail/composition';
 import type { Food } from '@/lib/nutrition/food';
-import type { FoodSearchResult } from '@/lib/search/foodSearch';
+import { createNutrientSearch, type NutrientRequest } from '@/lib/search/nutrientSearch';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
+import type { FoodSearchResult } from '@/lib/search/searchFoods';
 import { verifyCatalog } from '@/lib/state/startupStore';
+import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery, type QueryState } from './useCatalogQuery';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useHomeTables } from './useHomeTables';
 
 const DEBOUNCE_MS = 150;
 
 export interface SearchResults {
+  /** The criteria that these results are for. */
+  criteria: SearchCriteria;
   /** Null for an empty query. */
-  matches: FoodSearchResult | null;
+  foodResult: FoodSearchResult | null;
+  nutrientRequest: NutrientRequest | null;
   getMacros(food: Food): CompositionPart[];
 }
 
 export function useSearchResults(criteria: SearchCriteria): QueryState<SearchResults> {
-  const { repository } = useCatalog();
-  const { groups, tableIds } = criteria;
+  const { repository, nutrients } = useCatalog();
+  const { country } = useHomeTables();
+  const { groups, tableIds, isFavouritesOnly } = criteria;
   const query = useDebouncedValue(criteria.query.trim(), DEBOUNCE_MS);
+  const favourites = useUserDataStore((data) => (isFavouritesOnly ? data.favourites : undefined));
+  const searchNutrients = useMemo(() => createNutrientSearch(nutrients), [nutrients]);
 
   useEffect(() => {
     // An empty query loads the index, so that it is ready for the first keystroke.
@@ -30,14 +39,31 @@ export function useSearchResults(criteria: SearchCriteria): QueryState<SearchRes
   }, [repository]);
 
   const runQuery = useCallback(async (): Promise<SearchResults> => {
-    const [matches, columns] = await Promise.all([
-      query === '' ? null : repository.search(query, groups, tableIds),
+    const foodIds = favourites && new Set(favourites.map(({ foodId }) => foodId));
+    const [foodResult, columns] = await Promise.all([
+      query === '' ? null : repository.search(query, groups, { tableIds, foodIds, country }),
       Promise.all(MACRO_IDS.map((id) => repository.loadColumn(id))),
     ]);
-    const getMacros = (food: Food): CompositionPart[] =>
-      MACRO_IDS.map((id, index) => ({ id, grams: readValue(columns[index].amounts, food.index) }));
-    return { matches, getMacros };
-  }, [repository, query, groups, tableIds]);
+    const nutrientRequest = foodResult && searchNutrients(query, foodResult);
+    return {
+      criteria: { query, groups, tableIds, isFavouritesOnly },
+      // Under a ranking of iron, "Infant formula, low iron" would read as a source of it.
+      foodResult:
+        foodResult && nutrientRequest
+          ? {
+              ...foodResult,
+              matches: foodResult.matches.filter(({ isNamed }) => isNamed),
+              suggestions: [],
+            }
+          : foodResult,
+      nutrientRequest,
+      getMacros: (food) =>
+        MACRO_IDS.map((id, index) => ({
+          id,
+          grams: readValue(columns[index].amounts, food.index),
+        })),
+    };
+  }, [repository, searchNutrients, query, groups, tableIds, isFavouritesOnly, favourites, country]);
 
   return useCatalogQuery(runQuery);
 }

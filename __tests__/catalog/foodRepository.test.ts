@@ -19,7 +19,7 @@ const SPINACH_FIELDS = {
   localName: '시금치',
   category: 'Leaves',
   family: 'Leafy greens',
-  aliasList: ['palak'],
+  aliasList: ['Spinacia oleracea'],
   serving: { label: null, grams: 85 },
   measures: [{ label: '1 bunch', grams: 340 }],
   isEveryday: false,
@@ -128,14 +128,14 @@ describe.each([
   test.each([
     ['spin', [], [], ['Spinach', 'Spiny lobster']],
     ['chov', [], [], ['Anchovy']],
-    ['palak', [], [], ['Spinach']],
+    ['oleracea', [], [], ['Spinach']],
     ['spin', ['seafood'], [], ['Spiny lobster']],
     ['spin', [], ['rda'], []],
   ] as const)(
     'searches "%s" in groups %j and tables %j',
     async (query, groups, tableIds, expectedNames) => {
-      const { foods } = await repository.search(query, groups, tableIds);
-      expect(foods.map((food) => food.name).sort()).toEqual(expectedNames);
+      const { matches } = await repository.search(query, groups, { tableIds });
+      expect(matches.map(({ food }) => food.name).sort()).toEqual(expectedNames);
     }
   );
 });

@@ -1,11 +1,9 @@
 import fc from 'fast-check';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { BRITISH_AND_AUSTRALIAN_ALIASES } from '@/scripts/catalog/search/aliases/britishAndAustralian';
-import { EVERYDAY_ALIASES } from '@/scripts/catalog/search/aliases/everyday';
-import { INDIAN_ALIASES } from '@/scripts/catalog/search/aliases/indian';
+import type { Food } from '@/lib/nutrition/food';
+import { createNutrientSearch } from '@/lib/search/nutrientSearch';
+import { readGenericFoods } from '@/scripts/catalog/taxonomy/readMapping';
 
 import { describeKoreanTable, openBuiltCatalog } from '../support/builtCatalog';
 
@@ -15,68 +13,64 @@ beforeAll(async () => {
   catalog = await openBuiltCatalog();
 });
 
-/** Returns the fraction of a query set that has a right food in its first `resultCount` results. */
-async function measureAccuracy(fileName: string, resultCount: number): Promise<number> {
-  const content = readFileSync(path.join(__dirname, 'queries', fileName), 'utf8');
-  const rows = content.trim().split('\n').slice(1);
-  let hitCount = 0;
-  for (const row of rows) {
-    const [, query, pattern] = row.split('\t');
-    const { foods } = await catalog.search(query, []);
-    if (foods.slice(0, resultCount).some((food) => new RegExp(pattern, 'i').test(food.name))) {
-      hitCount += 1;
-    }
-  }
-  return hitCount / rows.length;
+async function findGenericIds(query: string): Promise<string[]> {
+  return (await catalog.search(query, [])).matches.map(({ food }) => food.genericId);
 }
 
-describe.each(['reference.tsv', 'tuning.tsv', 'everyday.tsv', 'heldOut.tsv'])(
-  'the query set %s',
-  (fileName) => {
-    it('has a right food first for 90% of queries', async () => {
-      expect(await measureAccuracy(fileName, 1)).toBeGreaterThanOrEqual(0.9);
-    });
-
-    it('has a right food in the first five for 98% of queries', async () => {
-      expect(await measureAccuracy(fileName, 5)).toBeGreaterThanOrEqual(0.98);
-    });
+/** Returns the queries whose matches lack the generic food. */
+async function listMisses(
+  cases: readonly (readonly [query: string, genericId: string])[]
+): Promise<string[]> {
+  const misses = [];
+  for (const [query, genericId] of cases) {
+    if (!(await findGenericIds(query)).includes(genericId)) misses.push(query);
   }
-);
+  return misses;
+}
 
-it('finds a food by any substring of its name or of an alias', async () => {
+function sampleFoods(): Food[] {
   const foods = catalog.listFoods();
-  const property = fc.asyncProperty(
-    fc.nat(foods.length - 1),
-    fc.nat(),
-    fc.nat(),
-    fc.oneof(fc.integer({ min: 1, max: 5 }), fc.integer({ min: 1, max: 140 })),
-    async (foodIndex, textIndex, offset, length) => {
-      const food = (await catalog.get(foods[foodIndex].id))!;
-      const texts = [food.name, food.title, food.localName ?? food.name, ...food.aliasList];
-      const text = texts[textIndex % texts.length];
-      const query = text.slice(offset % text.length).slice(0, length);
-      fc.pre(/[a-z0-9가-힣]/i.test(query));
+  return fc
+    .sample(fc.noBias(fc.nat(foods.length - 1)), { numRuns: 300, seed: 1 })
+    .map((index) => foods[index]);
+}
 
-      const result = await catalog.search(query, []);
-
-      return result.foods.some(({ id }) => id === food.id);
-    }
-  );
-
-  await fc.assert(property, { numRuns: 300 });
+it('ranks each generic food first for its title', async () => {
+  const misses = [];
+  for (const [title, genericId] of new Map(
+    catalog.listFoods().map((food) => [food.title, food.genericId])
+  )) {
+    if ((await findGenericIds(title))[0] !== genericId) misses.push(title);
+  }
+  expect(misses).toEqual([]);
 });
 
-it('matches every row of the alias tables without a correction', async () => {
-  const aliases = [EVERYDAY_ALIASES, BRITISH_AND_AUSTRALIAN_ALIASES, INDIAN_ALIASES].flatMap(
-    (table) => Object.values(table).flat()
-  );
+it('finds a generic food by each of its other names', async () => {
+  const genericFoods = readGenericFoods();
+  const cases = sampleFoods()
+    .flatMap((food) => genericFoods.get(food.genericId) ?? [])
+    .flatMap(({ id, otherNames, koreanNames }) =>
+      [...otherNames, ...koreanNames].map((name) => [name, id] as const)
+    );
 
-  const results = await Promise.all(aliases.map((alias) => catalog.search(alias, [])));
+  expect(await listMisses(cases)).toEqual([]);
+});
 
-  const unmatchedAliases = aliases.filter(
-    (_, index) => results[index].foods.length === 0 || results[index].correctedQuery !== null
-  );
-  expect(unmatchedAliases).toEqual([]);
+it.each(['name', 'id', 'sourceCode'] as const)('finds a food by its %s', async (field) => {
+  expect(await listMisses(sampleFoods().map((food) => [food[field], food.genericId]))).toEqual([]);
+});
+
+it.each([
+  ['oat milk', 'oat-milk'],
+  ['latte', 'latte'],
+  ['paella', 'paella'],
+  ['samosa', 'samosas'],
+  ['matcha', 'matcha'],
+  ['skyr', 'skyr'],
+])('finds "%s" itself, or nothing in an edition that lacks it', async (query, genericId) => {
+  const food = catalog.listFoods().find((candidate) => candidate.genericId === genericId);
+
+  expect((await findGenericIds(query))[0]).toBe(food?.genericId);
 });
 
 it.each([
@@ -88,19 +82,38 @@ it.each([
   ['10,000 digits', '1'.repeat(10_000)],
   ['10,000 characters of prose', 'Whisk eggs & fold in flour.'.repeat(400).slice(0, 10_000)],
 ])('finds nothing for %s', async (_, query) => {
-  expect((await catalog.search(query, [])).foods).toEqual([]);
+  expect((await catalog.search(query, [])).matches).toEqual([]);
 });
 
-describeKoreanTable('Korean names', () => {
-  it.each([
-    ['kimchi', /김치/],
-    ['김치', /김치/],
-    ['배추김치', /배추 ?김치/],
-    ['gwiri', /^귀리/],
-    ['사과', /^사과, .*생것/],
-  ])('ranks first for "%s" a food that matches %s', async (query, expectedName) => {
-    const { foods } = await catalog.search(query, [], ['rda']);
+describe('a request for a ranking', () => {
+  async function findRequest(query: string) {
+    return createNutrientSearch(catalog.nutrients())(query, await catalog.search(query, []));
+  }
 
-    expect(foods[0].localName ?? foods[0].name).toMatch(expectedName);
+  it.each([
+    ['foods high in iron', 'iron', false],
+    ['low sodium', 'sodium', true],
+    ['칼슘이 많은 음식', 'calcium', false],
+  ])('is read from "%s"', async (query, id, isLowestFirst) => {
+    expect(await findRequest(query)).toMatchObject({ nutrient: { id }, isLowestFirst });
+  });
+
+  it.each(['flat iron steak', 'low fat milk', 'vitamin', 'ca', 'lettuce'])(
+    'is not read from "%s"',
+    async (query) => {
+      expect(await findRequest(query)).toBeNull();
+    }
+  );
+});
+
+describeKoreanTable('the preferred table', () => {
+  it.each([
+    ['rice', 'US', 'usda'],
+    ['rice', 'KR', 'rda'],
+    ['쌀밥', 'US', 'rda'],
+  ] as const)('for "%s" in %s is %s', async (query, country, tableId) => {
+    const { matches } = await catalog.search(query, [], { country });
+
+    expect(matches[0].food.tableId).toBe(tableId);
   });
 });

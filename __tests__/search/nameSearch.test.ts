@@ -14,7 +14,7 @@ describe('createNameSearch', () => {
   const findNames = (query: string) => search(query).items.map((item) => item.name);
 
   it('returns all items in order for a blank query', () => {
-    expect(search(' ')).toEqual({ items, matchedTerms: [] });
+    expect(search(' ')).toMatchObject({ items, matchedTerms: [] });
   });
 
   it('returns no items for punctuation', () => {
@@ -56,6 +56,7 @@ describe("the catalog's nutrients", () => {
     ['calories', 'energy'],
     ['fat', 'fat'],
     ['sugar', 'sugars'],
+    ['칼슘', 'calcium'],
     ['protien', 'protein'],
     ['potasium', 'potassium'],
   ])('ranks first for "%s" the nutrient %s', (query, expectedId) => {

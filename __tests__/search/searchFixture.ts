@@ -1,48 +1,48 @@
-import { createFoodSearch } from '@/lib/search/foodSearch';
-import { createIndexLoader } from '@/lib/search/storedIndex';
-import { buildSearchIndex } from '@/scripts/catalog/search/buildSearchIndex';
-import type { SearchableFood } from '@/scripts/catalog/search/foodCost';
+import { SAMPLE_TABLE } from '@/dev/sampleTable';
+import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
+import { openIndex, type Lexicon } from '@/lib/search/indexing/searchIndex';
+import { searchFoods } from '@/lib/search/searchFoods';
+import { mergeFoods, type CatalogFood } from '@/scripts/catalog/database/mergeFoods';
+import { readWordRules } from '@/scripts/catalog/search/readLexicon';
 
-export type FoodFixture = string | (Partial<SearchableFood> & { name: string });
+/** The text before a name's first comma is its title. Forms are given in order of typicality. */
+export type FoodFixture = string | (Partial<CatalogFood> & { name: string });
 
-function createFood(fixture: FoodFixture, index: number): SearchableFood {
+const [BASE_FOOD] = mergeFoods([SAMPLE_TABLE]);
+const wordRules = readWordRules();
+
+export function createFood(fixture: FoodFixture, index: number): CatalogFood {
+  const overrides = typeof fixture === 'string' ? { name: fixture } : fixture;
+  const title = overrides.title ?? overrides.name.split(',')[0];
   return {
-    id: `usda-${index}`,
+    ...BASE_FOOD,
+    id: `usda-9000${index}`,
     index,
     tableId: 'usda',
     sourceCode: `9000${index}`,
-    title: '',
+    title,
+    genericId: title,
     subtitle: '',
-    localName: null,
-    group: 'other',
-    category: 'Other',
-    family: 'Other',
-    variantGroup: index,
-    moistureG: null,
-    energyKcal: null,
-    serving: { label: null, grams: 100 },
-    isEveryday: true,
-    isPlant: true,
-    isFortified: false,
-    isProduce: false,
+    otherNames: [],
     aliasList: [],
+    commonness: 'familiar',
     formTags: [],
-    formOrder: 0,
-    ...(typeof fixture === 'string' ? { name: fixture } : fixture),
+    formOrder: index,
+    ...overrides,
   };
 }
 
-export function createSearchFixture(fixtures: readonly FoodFixture[]) {
+export function searchFixtures(
+  fixtures: readonly FoodFixture[],
+  query: string,
+  missingFoods: Lexicon['missingFoods'] = []
+) {
   const foods = fixtures.map(createFood);
-  const parts = buildSearchIndex(foods);
-  const readIndexPart = jest.fn(async (partKey: string) => parts.get(partKey)!);
-  const search = createFoodSearch(foods, createIndexLoader(readIndexPart));
-  const searchAll = (query: string) => search(query, () => true);
-  return { search, searchAll, readIndexPart, partCount: parts.size };
+  const index = openIndex(buildFoodIndex(foods, { wordRules, missingFoods }));
+  return searchFoods({ index, foods, isIncluded: () => true, preferredTableIds: ['usda'] }, query);
 }
 
-/** Returns the names of the `fixtures` that match `query`, best first. */
-export async function findNames(fixtures: readonly FoodFixture[], query: string) {
-  const { foods } = await createSearchFixture(fixtures).searchAll(query);
-  return foods.map((food) => food.name);
+/** Returns the names of the `fixtures` that `query` lists, best first. */
+export function findNames(fixtures: readonly FoodFixture[], query: string) {
+  return searchFixtures(fixtures, query).matches.map(({ food }) => food.name);
 }

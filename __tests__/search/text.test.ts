@@ -4,7 +4,7 @@ import { splitByMatches } from '@/lib/search/highlight';
 import { normalizeText } from '@/lib/search/normalizeText';
 
 function bracketMatches(text: string, terms: string[]): string {
-  return splitByMatches(text, terms)
+  return splitByMatches(text, terms.map(normalizeText))
     .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join('');
 }
@@ -13,8 +13,10 @@ describe('normalizeText', () => {
   it.each([
     ['Crème Fraîche', 'creme fraiche'],
     ['  Beef, 1/8" fat (raw) ', 'beef 1 8 fat raw'],
-    ['김치, 배추', '김치 배추'],
-    ['🥦%_', ''],
+    ['김치, 배추', '김치 배추'.normalize('NFD')],
+    ['Milk, 3.25 percent.', 'milk 3.25%'],
+    ['M & M’s', 'mms'],
+    ['🥦*_', ''],
   ])('maps "%s" to "%s"', (text, expected) => {
     expect(normalizeText(text)).toBe(expected);
   });

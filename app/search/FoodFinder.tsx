@@ -2,25 +2,23 @@ import { useCallback, type Dispatch, type ReactNode, type SetStateAction } from 
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { usePersonalFoods } from '@/hooks/usePersonalFoods';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { GroupChips } from '@/lib/components/common/GroupChips';
 import { TableChips } from '@/lib/components/common/TableChips';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
 import { SearchField } from '@/lib/components/ui/SearchField';
+import { ToggleChip } from '@/lib/components/ui/ToggleChip';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
-import { FoodList } from './FoodList';
+import { FoodList, type FoodListActions } from './FoodList';
 
-interface Props {
+interface Props extends FoodListActions {
   criteria: SearchCriteria;
   onChange: Dispatch<SetStateAction<SearchCriteria>>;
-  onSelect: (foodId: string) => void;
   title?: ReactNode;
   autoFocus?: boolean;
-  disabledFoodIds?: readonly string[];
 }
 
 /** The search field, filters and results that Search and the food picker share. */
@@ -33,7 +31,6 @@ export function FoodFinder({
 }: Props): ReactNode {
   const { tables } = useCatalog();
   const { data: results, isPending } = useSearchResults(criteria);
-  const personalItems = usePersonalFoods(criteria);
   const changeCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => onChange((current) => ({ ...current, ...changes })),
     [onChange]
@@ -52,21 +49,21 @@ export function FoodFinder({
           onChangeText={(query) => changeCriteria({ query })}
         />
         <ChipRow>
+          <ToggleChip
+            text="Favourites"
+            icon={criteria.isFavouritesOnly ? 'star' : 'star-outline'}
+            isSelected={criteria.isFavouritesOnly}
+            onPress={() => changeCriteria({ isFavouritesOnly: !criteria.isFavouritesOnly })}
+          />
+          <GroupChips groups={criteria.groups} onChange={changeCriteria} />
           {tables.length > 1 && (
             <TableChips tables={tables} tableIds={criteria.tableIds} onChange={changeCriteria} />
           )}
-          <GroupChips groups={criteria.groups} onChange={changeCriteria} />
         </ChipRow>
       </View>
       {results && (
         <PendingContent isPending={isPending} style={layoutStyles.fill}>
-          <FoodList
-            results={results}
-            personalItems={personalItems}
-            isFiltered={criteria.groups.length + criteria.tableIds.length > 0}
-            onChange={changeCriteria}
-            {...listProps}
-          />
+          <FoodList results={results} onChange={changeCriteria} {...listProps} />
         </PendingContent>
       )}
     </>

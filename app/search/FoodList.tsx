@@ -1,23 +1,23 @@
 import { memo, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
-import { useCatalog } from '@/hooks/useCatalog';
-import type { SearchListItem } from '@/hooks/usePersonalFoods';
+import { useSearchList } from '@/hooks/useSearchList';
 import type { SearchResults } from '@/hooks/useSearchResults';
-import { useSetting } from '@/hooks/useSetting';
 import { PickerRow } from '@/lib/components/common/PickerRow';
-import { FoodResult } from '@/lib/components/search/FoodResult';
-import { SearchStatus } from '@/lib/components/search/SearchStatus';
+import { RankingOffer } from '@/lib/components/search/RankingOffer';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { Section } from '@/lib/components/ui/Section';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
-import { splitByMatches } from '@/lib/search/highlight';
+import type { QueryAmount } from '@/lib/search/extractAmount';
+import type { NutrientRequest } from '@/lib/search/nutrientSearch';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
+import type { FoodItem, SearchListItem } from '@/lib/search/searchListItems';
 import { setFavourite } from '@/lib/state/userDataStore';
 
-function getItemType(item: SearchListItem): string {
-  return 'id' in item ? 'food' : 'other';
-}
+import { ResultRow } from './ResultRow';
+import { SearchStatus } from './SearchStatus';
+
+const getItemType = (item: SearchListItem): string => item.type;
+const getItemKey = (item: SearchListItem): string => item.key;
 
 function renderUnavailableFavourite(foodId: string): ReactNode {
   const label = `Remove ${foodId} from favourites`;
@@ -37,61 +37,65 @@ function renderUnavailableFavourite(foodId: string): ReactNode {
   );
 }
 
-interface Props {
-  results: SearchResults;
-  personalItems: readonly SearchListItem[];
-  isFiltered: boolean;
+export interface FoodListActions {
   disabledFoodIds?: readonly string[];
+  onSelect: (item: FoodItem, amount: QueryAmount | null) => void;
+  /** Absent in a picker. */
+  onRank?: (request: NutrientRequest) => void;
+}
+
+interface Props extends FoodListActions {
+  results: SearchResults;
   onChange: (changes: Partial<SearchCriteria>) => void;
-  onSelect: (foodId: string) => void;
 }
 
 export const FoodList = memo(function FoodList({
-  results: { matches, getMacros },
-  personalItems,
-  isFiltered,
+  results,
   disabledFoodIds = [],
   onChange,
   onSelect,
+  onRank,
 }: Props): ReactNode {
-  const { getSourceLabel } = useCatalog();
-  const energyUnit = useSetting('energyUnit');
-  const items = matches?.foods ?? personalItems;
+  const list = useSearchList(results);
+  const { foodResult, nutrientRequest } = results;
 
   function renderItem(item: SearchListItem): ReactNode {
-    if ('heading' in item) return <Section title={item.heading} />;
-    if ('unavailableId' in item) return renderUnavailableFavourite(item.unavailableId);
+    if (item.type === 'heading') return <Section title={item.key} />;
+    if (item.type === 'unavailable') return renderUnavailableFavourite(item.key);
     return (
-      <FoodResult
-        food={item}
-        macros={getMacros(item)}
-        sourceLabel={getSourceLabel(item)}
-        energyUnit={energyUnit}
-        isAlreadyChosen={disabledFoodIds.includes(item.id)}
-        splitText={(text) => splitByMatches(text, matches?.matchedTerms ?? [])}
-        onSelect={({ id }) => {
-          Keyboard.dismiss();
-          onSelect(id);
-        }}
+      <ResultRow
+        item={item}
+        list={list}
+        results={results}
+        isAlreadyChosen={disabledFoodIds.includes(item.food.id)}
+        onSelect={() => onSelect(item, foodResult?.amount ?? null)}
       />
     );
   }
 
   return (
     <VirtualList
-      items={items}
+      items={list.items}
       renderItem={renderItem}
       getItemType={getItemType}
-      scrollResetKey={matches}
+      keyExtractor={getItemKey}
+      scrollResetKey={list.listKey}
       header={
-        <SearchStatus
-          hasQuery={matches !== null}
-          itemCount={items.length}
-          correctedQuery={matches?.correctedQuery ?? null}
-          isFiltered={isFiltered}
-          onClearFilters={() => onChange({ groups: [], tableIds: [] })}
-          onChangeQuery={(query) => onChange({ query })}
-        />
+        <>
+          {onRank && nutrientRequest && (
+            <RankingOffer
+              nutrientName={nutrientRequest.nutrient.name}
+              isLowestFirst={nutrientRequest.isLowestFirst}
+              onPress={() => onRank(nutrientRequest)}
+            />
+          )}
+          <SearchStatus
+            results={results}
+            isListEmpty={list.items.length === 0}
+            isPicker={!onRank}
+            onChange={onChange}
+          />
+        </>
       }
     />
   );

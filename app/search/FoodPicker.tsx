@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { EMPTY_CRITERIA } from '@/lib/search/searchCriteria';
+import type { FoodItem } from '@/lib/search/searchListItems';
 
 import { FoodFinder } from './FoodFinder';
 
@@ -25,6 +26,7 @@ export function FoodPicker({
   onClose,
 }: Props): ReactNode {
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const selectItem = useCallback(({ food }: FoodItem) => onSelect(food.id), [onSelect]);
   return (
     <BottomSheet title={title} hasOwnList footer={footer} onClose={onClose}>
       <FoodFinder
@@ -32,7 +34,7 @@ export function FoodPicker({
         criteria={criteria}
         disabledFoodIds={disabledFoodIds}
         onChange={setCriteria}
-        onSelect={onSelect}
+        onSelect={selectItem}
       />
     </BottomSheet>
   );

@@ -8,11 +8,11 @@ import { formatCount } from '@/lib/nutrition/numbers';
 import { formatSearchParams, parseSearchParams } from '@/lib/search/searchCriteria';
 
 import { FoodFinder } from './FoodFinder';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useResultActions } from './useResultActions';
 
 export function SearchScreen(): ReactNode {
   const { repository, tables } = useCatalog();
-  const { openFood } = useAppNavigation();
+  const actions = useResultActions();
   const [criteria, setCriteria] = useLinkedView(
     (params) => parseSearchParams(params, tables),
     formatSearchParams
@@ -25,7 +25,7 @@ export function SearchScreen(): ReactNode {
         title={<TabTitle title="Search" subtitle={subtitle} />}
         criteria={criteria}
         onChange={setCriteria}
-        onSelect={openFood}
+        {...actions}
       />
     </ScreenFrame>
   );

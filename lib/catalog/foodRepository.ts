@@ -1,23 +1,33 @@
 import type { Basis } from '@/lib/nutrition/basis';
 import type { ColumnSource } from '@/lib/nutrition/column';
 import type { Food, FoodGroup, FoodProfile } from '@/lib/nutrition/food';
+import { resolveHomeTables } from '@/lib/nutrition/homeTables';
 import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import type { Ranking } from '@/lib/nutrition/ranking/ranking';
 import { createDefaultContext, createRankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
 import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
-import type { CatalogDetails } from '@/lib/nutrition/table';
+import type { CatalogDetails, Country, TableDetails } from '@/lib/nutrition/table';
 import { filterByWords } from '@/lib/search/filterByWords';
-import { createIndexLoader } from '@/lib/search/storedIndex';
-import { createFoodSearch, type FoodSearchResult } from '@/lib/search/foodSearch';
+import { createIndexLoader, type ReadIndexPart } from '@/lib/search/indexing/createIndexLoader';
+import { searchFoods, type FoodSearchResult } from '@/lib/search/searchFoods';
+import { hasHangul } from '@/lib/search/words';
+
+export interface SearchOptions {
+  tableIds?: readonly string[];
+  /** If given, only these forms can match. */
+  foodIds?: ReadonlySet<string>;
+  /** The country whose tables are preferred, except for a Korean query. The default is the US. */
+  country?: Country;
+}
 
 /** The read-only food catalog. An empty `groups` or `tableIds` does not filter. */
 export interface FoodRepository extends RankingSource {
   search(
     query: string,
     groups: readonly FoodGroup[],
-    tableIds?: readonly string[]
+    options?: SearchOptions
   ): Promise<FoodSearchResult>;
   rank(nutrientId: string, basis: Basis, groups: readonly FoodGroup[]): Promise<Ranking>;
   /** Resolves to null for an unknown id. */
@@ -28,17 +38,26 @@ export interface FoodRepository extends RankingSource {
 /** Implements the methods that every storage derives from its foods, columns and search index. */
 export function createQueryMethods(
   source: ColumnSource,
-  readIndexPart: (partKey: string) => Promise<string>
+  tables: readonly TableDetails[],
+  readIndexPart: ReadIndexPart
 ): Pick<FoodRepository, 'search' | 'rank' | 'filterByWords'> {
   const getIndex = createIndexLoader(readIndexPart);
-  const searchFoods = createFoodSearch(source.listFoods(), getIndex);
   const rankingSource: RankingSource = {
     ...source,
     filterByWords: (filters) => filterByWords(source.listFoods(), getIndex, filters),
   };
   return {
-    search: (query, groups, tableIds = []) =>
-      searchFoods(query, (food) => isInGroupsAndTables(food, groups, tableIds)),
+    async search(query, groups, { tableIds = [], foodIds, country = 'US' } = {}) {
+      const scope = {
+        index: await getIndex(),
+        foods: source.listFoods(),
+        isIncluded: (food: Food) =>
+          isInGroupsAndTables(food, groups, tableIds) && (foodIds?.has(food.id) ?? true),
+        preferredTableIds: resolveHomeTables(tables, hasHangul(query) ? 'KR' : country, null)
+          .tableIds,
+      };
+      return searchFoods(scope, query);
+    },
     async rank(nutrientId, basis, groups) {
       const { id } = getNutrient(source.nutrients(), nutrientId);
       const target = { kind: 'nutrient', id } as const;

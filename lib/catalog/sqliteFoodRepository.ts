@@ -33,7 +33,7 @@ export async function createSqliteFoodRepository(
   const source: ColumnSource = { listFoods: () => foods, nutrients: () => nutrients, loadColumn };
   return {
     ...source,
-    ...createQueryMethods(source, (partKey) => readIndexPart(database, partKey)),
+    ...createQueryMethods(source, details.tables, (partKey) => readIndexPart(database, partKey)),
     get: (id) => readFoodProfile(database, foods, id),
     getDetails: () => details,
   };

@@ -24,6 +24,7 @@ const TYPED_UNITS: readonly TypedUnit[] = [
   { dimension: 'volume', size: MILLILITRES_PER_US_CUP / 16, names: ['tbsp', 'tablespoon'] },
   { dimension: 'volume', size: MILLILITRES_PER_US_CUP / 8, names: ['fl oz', 'fluid ounce'] },
   { dimension: 'volume', size: MILLILITRES_PER_US_CUP, names: ['cup'] },
+  { dimension: 'volume', size: MILLILITRES_PER_US_CUP * 2, names: ['pint'] },
   { dimension: 'energy', size: 1, names: ['kcal', 'cal', 'calorie', 'kilocalorie'] },
   { dimension: 'energy', size: 1 / convertEnergy(1, 'kJ'), names: ['kj', 'kilojoule'] },
 ];

@@ -1,16 +1,16 @@
 import type { Food } from '@/lib/nutrition/food';
 import type { WordFilters } from '@/lib/nutrition/ranking/rankingView';
 
-import { MAX_SEQUENCE_LENGTH, type SearchIndex } from './scoreDocuments';
-import { MATCH_COSTS, type TermDictionary } from './termDictionary';
-import { listInflections, splitWords } from './words';
+import type { SearchIndex } from './indexing/searchIndex';
+import { getPhraseKey, isLatinWord, listInflections, splitWords } from './words';
 
 /** A shorter word must match whole, so that "pea" does not find peaches. */
 const MIN_PREFIX_LENGTH = 4;
+const MAX_ALIAS_WORD_COUNT = 4;
 
 interface MatchContext {
   foods: readonly Food[];
-  dictionary: TermDictionary;
+  searchIndex: SearchIndex;
   canBePrefix: boolean;
 }
 
@@ -23,8 +23,10 @@ function parsePhrases(text: string): string[][] {
 
 /** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
 function createWordPattern(word: string, canBePrefix: boolean): RegExp {
-  if (!/^[a-z0-9]+$/.test(word)) return new RegExp(word, 'i');
-  const alternatives = listInflections(word).map((inflection) => `${inflection}\\b`);
+  if (!isLatinWord(word)) return new RegExp(word.normalize('NFC'), 'i');
+  const alternatives = listInflections(word).map(
+    (inflection) => `${inflection.replace(/s$/, "'?s")}(?!\\w)`
+  );
   if (canBePrefix && word.length >= MIN_PREFIX_LENGTH) alternatives.push(word);
   return new RegExp(`\\b(${alternatives.join('|')})`, 'i');
 }
@@ -38,22 +40,30 @@ function findByName(word: string, { foods, canBePrefix }: MatchContext): number[
 }
 
 /** Returns the indexes of the foods that Search knows by the name `words`. */
-function findByAlias(words: readonly string[], { dictionary }: MatchContext): number[] {
-  const matches =
-    words.length === 1 ? dictionary.matchWholeWord(words[0]) : dictionary.matchSequence(words);
-  return (
-    matches
-      .filter((match) => match.cost === MATCH_COSTS.exact)
-      // A term without a gain does not name the food: "butter" is only a part of "butter beans".
-      .flatMap(({ entry }) => entry.documentIndexes.filter((_, offset) => entry.gains[offset] > 0))
+function findByAlias(words: readonly string[], context: MatchContext): number[] {
+  const { vocabulary, wordRules, getPosting, getHead } = context.searchIndex;
+  const phraseKey = getPhraseKey(words);
+  const isPhrase = (termIds: number[]): boolean =>
+    getPhraseKey(termIds.map((termId) => vocabulary.terms[termId])) === phraseKey;
+  const namedIndexes = vocabulary
+    .findWord(words[0])
+    .flatMap((termId) => getPosting(termId)[1])
+    .map(getHead)
+    .flatMap(([names, formIndexes]) => (names.some(isPhrase) ? formIndexes : []));
+
+  const rule = wordRules.get(words.join(' '));
+  if (rule?.role !== 'required') return namedIndexes;
+  const synonymIndexes = rule.synonyms.flatMap((synonym) =>
+    findByName(synonym, { ...context, canBePrefix: false })
   );
+  return [...namedIndexes, ...synonymIndexes];
 }
 
 /** Returns the indexes of the foods that match all of `words`. Source names invert word order. */
 function findByPhrase(words: readonly string[], context: MatchContext): number[] {
   const matchesByWord = words.map((word) => new Set(findByName(word, context)));
   for (let start = 0; start < words.length; start++) {
-    const maxEnd = Math.min(words.length, start + MAX_SEQUENCE_LENGTH);
+    const maxEnd = Math.min(words.length, start + MAX_ALIAS_WORD_COUNT);
     for (let end = start + 1; end <= maxEnd; end++) {
       const foodIndexes = findByAlias(words.slice(start, end), context);
       for (const matches of matchesByWord.slice(start, end)) {
@@ -79,9 +89,9 @@ export async function filterByWords(
   const excludedPhrases = parsePhrases(excludedWords);
   if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foods;
 
-  const { dictionary } = await getIndex();
+  const searchIndex = await getIndex();
   const findMatches = (phrases: string[][], canBePrefix: boolean): Set<number> =>
-    new Set(phrases.flatMap((words) => findByPhrase(words, { foods, dictionary, canBePrefix })));
+    new Set(phrases.flatMap((words) => findByPhrase(words, { foods, searchIndex, canBePrefix })));
   const requiredIndexes = findMatches(requiredPhrases, true);
   const excludedIndexes = findMatches(excludedPhrases, false);
   return foods.filter(

@@ -1,4 +1,4 @@
-import { normalizeText } from './normalizeText';
+import { foldCharacters } from './normalizeText';
 
 export interface TextSegment {
   text: string;
@@ -10,11 +10,12 @@ export interface TextSegment {
  * its first occurrence inside a word.
  */
 export function splitByMatches(text: string, matchedTerms: readonly string[]): TextSegment[] {
-  const normalizedText = normalizeEachCharacter(text);
+  if (matchedTerms.length === 0) return [{ text, isMatch: false }];
+  const { foldedText, textOffsets } = foldWithOffsets(text);
   const matchFlags = new Array<boolean>(text.length).fill(false);
   for (const term of matchedTerms) {
-    for (const offset of findMatchOffsets(normalizedText, term)) {
-      matchFlags.fill(true, offset, offset + term.length);
+    for (const offset of findMatchOffsets(foldedText, term)) {
+      matchFlags.fill(true, textOffsets[offset], textOffsets[offset + term.length - 1] + 1);
     }
   }
 
@@ -29,11 +30,15 @@ export function splitByMatches(text: string, matchedTerms: readonly string[]): T
   return segments;
 }
 
-/** Normalizes `text` without changing the offset of any character. */
-function normalizeEachCharacter(text: string): string {
-  return text
-    .replace(/[^A-Za-z0-9 ]/g, (character) => normalizeText(character).charAt(0) || ' ')
-    .toLowerCase();
+/** `textOffsets` holds the offset in `text` of each character of `foldedText`. */
+function foldWithOffsets(text: string): { foldedText: string; textOffsets: number[] } {
+  let foldedText = '';
+  const textOffsets: number[] = [];
+  for (let offset = 0; offset < text.length; offset += 1) {
+    foldedText += foldCharacters(text[offset]);
+    while (textOffsets.length < foldedText.length) textOffsets.push(offset);
+  }
+  return { foldedText, textOffsets };
 }
 
 function findMatchOffsets(text: string, term: string): number[] {
@@ -42,6 +47,6 @@ function findMatchOffsets(text: string, term: string): number[] {
   for (let offset = text.indexOf(term); offset >= 0; offset = text.indexOf(term, offset + 1)) {
     offsets.push(offset);
   }
-  const wordStartOffsets = offsets.filter((offset) => offset === 0 || text[offset - 1] === ' ');
+  const wordStartOffsets = offsets.filter((offset) => offset === 0 || /\W/.test(text[offset - 1]));
   return wordStartOffsets.length > 0 ? wordStartOffsets : offsets.slice(0, 1);
 }

@@ -1,64 +1,76 @@
-import type { SearchIndex } from './scoreDocuments';
-import { parseQuery, searchDocuments } from './searchDocuments';
-import { TermDictionary } from './termDictionary';
-import { buildTermEntries } from './termEntries';
-import { splitWords } from './words';
+import { buildIndex } from './indexing/buildIndex';
+import { EMPTY_LEXICON, openIndex, type SearchIndex } from './indexing/searchIndex';
+import { compileQuery, listHighlightTerms, splitQuery } from './matching/compileQuery';
+import { findCandidates } from './matching/findCandidates';
+import { listCorrections } from './matching/listCorrections';
+import { matchNames } from './matching/matchNames';
+
+interface NamedItem {
+  name: string;
+  synonyms: readonly string[];
+}
 
 export interface NameSearchResult<T> {
   /** The matching items, best first. */
   items: T[];
+  /** The query is a whole name of the first item. */
+  isExact: boolean;
+  isCorrected: boolean;
   /** The terms to pass to `splitByMatches`. */
   matchedTerms: readonly string[];
 }
 
-/** One name or synonym of an item. Each label is a document of the index. */
-interface Label<T> {
-  item: T;
-  words: string[];
-  isSynonym: boolean;
+/** A note such as "(total)" need not be typed. */
+function listNames({ name, synonyms }: NamedItem): string[] {
+  return [name.replace(/ \(.*\)/, ''), name, ...synonyms];
 }
 
-const UNMATCHED_WORD_COST = 4;
-const SYNONYM_COST = 3;
-
-/** Returns a search over a short list. A blank query gives all of `items`, in their own order. */
-export function createNameSearch<T extends { name: string; synonyms: readonly string[] }>(
-  items: readonly T[]
-): (query: string) => NameSearchResult<T> {
-  let labels: Label<T>[] | null = null;
-  let index: SearchIndex | null = null;
-
-  return (query) => {
-    if (query.trim() === '') return { items: [...items], matchedTerms: [] };
-    const words = parseQuery(query);
-    if (words.length === 0) return { items: [], matchedTerms: [] };
-
-    const allLabels = (labels ??= items.flatMap(listLabels));
-    index ??= buildLabelIndex(allLabels);
-    const { documentIndexes, matchedTerms } = searchDocuments(index, words);
-    const matches = new Set(documentIndexes.map((labelIndex) => allLabels[labelIndex].item));
-    return { items: Array.from(matches), matchedTerms };
+function matchItems<T>(
+  items: readonly T[],
+  index: SearchIndex,
+  words: readonly string[]
+): NameSearchResult<T> {
+  const query = compileQuery(index, words);
+  const matches = findCandidates(index, query)
+    .map((itemIndex) => ({ itemIndex, ...matchNames(index.getHead(itemIndex)[0], query) }))
+    .sort((a, b) => a.cost - b.cost || a.itemIndex - b.itemIndex);
+  return {
+    items: matches.map(({ itemIndex }) => items[itemIndex]),
+    isExact: matches.length > 0 && matches[0].isExact,
+    isCorrected: false,
+    matchedTerms: listHighlightTerms(query),
   };
 }
 
-function listLabels<T extends { name: string; synonyms: readonly string[] }>(item: T): Label<T>[] {
-  return [
-    { item, words: splitWords(item.name), isSynonym: false },
-    ...item.synonyms.map((synonym) => ({ item, words: splitWords(synonym), isSynonym: true })),
-  ];
-}
+/** Returns a search over a short list. A blank query gives all of `items`, in their own order. */
+export function createNameSearch<T extends NamedItem>(
+  items: readonly T[]
+): (query: string) => NameSearchResult<T> {
+  let index: SearchIndex | null = null;
 
-function buildLabelIndex(labels: readonly Label<{ name: string }>[]): SearchIndex {
-  const labelGains = labels.map((label) => {
-    // A query can combine a synonym with words of the name, as in "thiamin b1".
-    const gains = new Map(splitWords(label.item.name).map((word) => [word, 0]));
-    label.words.forEach((word) => gains.set(word, UNMATCHED_WORD_COST));
-    return gains;
-  });
-  const dictionary = new TermDictionary();
-  dictionary.addEntries(buildTermEntries(labelGains));
-  const baseCosts = labels.map(
-    (label) => label.words.length * UNMATCHED_WORD_COST + (label.isSynonym ? SYNONYM_COST : 0)
-  );
-  return { dictionary, baseCosts: new Float64Array(baseCosts) };
+  return (query) => {
+    const words = splitQuery(query);
+    if (words.length === 0) {
+      return {
+        items: query.trim() === '' ? [...items] : [],
+        isExact: false,
+        isCorrected: false,
+        matchedTerms: [],
+      };
+    }
+    index ??= openIndex(
+      buildIndex(
+        items.map((item) => ({ names: listNames(item), forms: [] })),
+        EMPTY_LEXICON
+      )
+    );
+    const literalResult = matchItems(items, index, words);
+    if (literalResult.items.length > 0) return literalResult;
+    for (const correction of listCorrections(index, words)) {
+      const result = matchItems(items, index, correction.words);
+      if (result.items.length > 0)
+        return { ...result, isCorrected: correction.respelledWords.length > 0 };
+    }
+    return literalResult;
+  };
 }

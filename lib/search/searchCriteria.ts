@@ -8,12 +8,28 @@ export interface SearchCriteria {
   query: string;
   groups: readonly FoodGroup[];
   tableIds: readonly string[];
+  isFavouritesOnly: boolean;
 }
 
-export const EMPTY_CRITERIA: SearchCriteria = { query: '', groups: [], tableIds: [] };
+export const EMPTY_CRITERIA: SearchCriteria = {
+  query: '',
+  groups: [],
+  tableIds: [],
+  isFavouritesOnly: false,
+};
 
-export function formatSearchParams({ query, groups, tableIds }: SearchCriteria): LinkParams {
-  return omitEmptyParams({ q: query, groups: groups.join(','), tables: tableIds.join(',') });
+export function formatSearchParams({
+  query,
+  groups,
+  tableIds,
+  isFavouritesOnly,
+}: SearchCriteria): LinkParams {
+  return omitEmptyParams({
+    q: query,
+    groups: groups.join(','),
+    tables: tableIds.join(','),
+    favourites: isFavouritesOnly ? '1' : '',
+  });
 }
 
 export function parseSearchParams(
@@ -25,5 +41,6 @@ export function parseSearchParams(
     query: link.readValue('q', String) ?? '',
     groups: link.readOptionList('groups', FOOD_GROUPS),
     tableIds: link.readOptionList('tables', tableIds),
+    isFavouritesOnly: link.readFlag('favourites'),
   }));
 }

@@ -1,7 +1,23 @@
 import { normalizeText } from './normalizeText';
 
 const MIN_INFLECTED_LENGTH = 4;
-const HANGUL_SYLLABLE = /[\uac00-\ud7a3]/;
+const HANGUL = /[\u1100-\u11ff\u3131-\u318e\uac00-\ud7a3]/;
+
+/** Neither a query nor a name needs these to match: "leg of lamb" equals "lamb leg". */
+export const STOP_WORDS = [
+  'a',
+  'an',
+  'and',
+  'for',
+  'in',
+  'n',
+  'of',
+  'on',
+  'or',
+  'the',
+  'w',
+  'with',
+];
 
 /** Suffix replacements that map a singular and its plural to one stem. The first match applies. */
 const STEM_RULES: readonly (readonly [RegExp, string])[] = [
@@ -16,13 +32,12 @@ export function splitWords(text: string): string[] {
   return normalizedText === '' ? [] : normalizedText.split(' ');
 }
 
-/** Returns `word` with one character for each letter. A Hangul syllable has two or three. */
-export function decomposeSyllables(word: string): string {
-  return HANGUL_SYLLABLE.test(word) ? word.normalize('NFD') : word;
+export function hasHangul(text: string): boolean {
+  return HANGUL.test(text);
 }
 
-export function countLetters(word: string): number {
-  return decomposeSyllables(word).length;
+export function isLatinWord(word: string): boolean {
+  return /^[a-z0-9.%]+$/.test(word);
 }
 
 /** Returns the key that the singular and the plural of `word` share. It need not be a word. */
@@ -48,7 +63,10 @@ export function listInflections(word: string): string[] {
   return Array.from(spellings).filter((spelling) => getStem(spelling) === stem);
 }
 
-/** Returns the index term for a sequence of two or more words. */
-export function getPhraseTerm(words: readonly string[]): string {
-  return words.map(getStem).join(' ');
+/** Returns a key for normalized `words` that ignores plurals and stop words. */
+export function getPhraseKey(words: readonly string[]): string {
+  return words
+    .filter((word) => !STOP_WORDS.includes(word))
+    .map(getStem)
+    .join(' ');
 }

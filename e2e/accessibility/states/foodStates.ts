@@ -19,7 +19,7 @@ export const FOOD_STATES: Record<string, StateVisitor> = {
     await page.goto('/compare?a=usda-01123&basis=dry');
     await checkState('Pick a second food');
     await pressButton(page, 'Choose food B');
-    await page.getByTestId('search-input').fill('egg');
+    await page.getByTestId('search-input').fill('raw egg');
     await checkState('Already chosen');
     await page.getByTestId('search-input').fill('spinach');
     await page.getByTestId('search-row-usda-11457').click();
@@ -30,7 +30,11 @@ export const FOOD_STATES: Record<string, StateVisitor> = {
     await page.goto('/search');
     await page.getByTestId('search-input').fill('brocoli');
     await checkState('Showing results for');
-    await page.getByTestId('search-input').fill('zzqqxx');
+    await page.getByRole('button', { name: /forms of Broccoli$/ }).click();
+    await checkState(/^Boiled/);
+    await page.getByTestId('search-input').fill('iron');
+    await checkState('Rank foods');
+    await page.getByTestId('search-input').fill('skyr');
     await checkState('No foods found');
   },
 };

@@ -1,50 +1,99 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { CompositionPart } from '@/lib/nutrition/detail/composition';
-import type { Food } from '@/lib/nutrition/food';
-import { sumValues } from '@/lib/nutrition/numbers';
-import { createEnergyQuantity, formatQuantity } from '@/lib/nutrition/quantity';
-import type { EnergyUnit } from '@/lib/nutrition/units';
+import { formatCount } from '@/lib/nutrition/numbers';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { CONTENT_WIDTH, DENSE_PADDING, radius, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
-import { CompositionBar } from '../common/CompositionBar';
+import { MacroBar } from './MacroBar';
+import { getResultLabel, type ResultRowProps } from './resultRowProps';
 import { FoodCard } from '../common/FoodCard';
 import { FoodLine } from '../common/FoodLine';
-import type { TextSegment } from '../ui/HighlightedText';
+import { Caption } from '../ui/Caption';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
-interface Props {
-  food: Food;
+/** The screen's and the card's padding, the icon and a source badge. */
+const DETAILS_INSET = 170;
+const FORMS_BUTTON_WIDTH = 76;
+
+interface Props extends ResultRowProps {
   macros: readonly CompositionPart[];
-  sourceLabel: string | null;
-  energyUnit: EnergyUnit;
-  /** Greys out the food that fills the other Compare slot. */
-  isAlreadyChosen: boolean;
-  splitText: (text: string) => TextSegment[];
-  onSelect: (food: Food) => void;
+  /** Precedes the details. */
+  note: string | null;
+  isAbbreviated: boolean;
+  /** Null if the food has no other form. */
+  forms: { count: number; hasFavourite: boolean; isExpanded: boolean; onToggle: () => void } | null;
 }
 
-export function FoodResult({
-  food,
-  macros,
-  sourceLabel,
-  energyUnit,
-  isAlreadyChosen,
-  splitText,
-  onSelect,
-}: Props): ReactNode {
-  const energy =
-    food.energyKcal === null ? null : createEnergyQuantity(food.energyKcal, energyUnit);
-  const measuredGrams = macros.map(({ grams }) => grams).filter((grams) => grams !== null);
-  const badge = isAlreadyChosen ? 'Already chosen' : sourceLabel;
-  const labelParts = [food.name, energy && `${formatQuantity(energy)} per 100 g`, badge];
+export function FoodResult(props: Props): ReactNode {
+  const { food, energy, badge, note, forms, isFavourite } = props;
+  const styles = useStyles();
+  const { width, isSingleColumn, fontScale } = useLayout();
+  const detailsWidth = Math.min(width, CONTENT_WIDTH) - DETAILS_INSET;
+  const formsInset = isSingleColumn
+    ? { paddingBottom: spacing.lg * fontScale }
+    : { paddingRight: FORMS_BUTTON_WIDTH * fontScale };
   return (
-    <FoodCard
-      label={labelParts.filter(Boolean).join(', ')}
-      testID={`search-row-${food.id}`}
-      disabled={isAlreadyChosen}
-      onPress={() => onSelect(food)}
-    >
-      <FoodLine food={food} quantity={energy} badge={badge} splitText={splitText} />
-      <CompositionBar parts={macros} totalGrams={sumValues(measuredGrams)} />
-    </FoodCard>
+    <View>
+      <FoodCard
+        label={getResultLabel(props)}
+        testID={props.testID}
+        disabled={props.disabled}
+        onPress={props.onPress}
+      >
+        <FoodLine
+          food={food}
+          quantity={energy}
+          badge={badge}
+          note={note}
+          showsLocalName={props.showsLocalName}
+          maxDetailLines={2}
+          maxDetailsWidth={props.isAbbreviated ? detailsWidth : undefined}
+          splitText={props.splitText}
+        />
+        <MacroBar macros={props.macros} legendStyle={forms && formsInset} />
+        {(isFavourite || forms?.hasFavourite) && (
+          <View style={[styles.star, isSingleColumn ? styles.cornerStar : styles.iconStar]}>
+            <Icon name={isFavourite ? 'star' : 'star-outline'} size={14} tone="accent" />
+          </View>
+        )}
+      </FoodCard>
+      {forms && (
+        <Touchable
+          label={`${formatCount(forms.count, 'form')} of ${food.title}${forms.hasFavourite ? ', with a favourite' : ''}`}
+          aria-expanded={forms.isExpanded}
+          onPress={forms.onToggle}
+          style={styles.formsButton}
+        >
+          <View style={styles.formsLabel}>
+            <Caption tone="accent">{formatCount(forms.count, 'form')}</Caption>
+            <Icon name={forms.isExpanded ? 'chevron-up' : 'chevron-down'} size={14} tone="accent" />
+          </View>
+        </Touchable>
+      )}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((theme) => ({
+  star: {
+    position: 'absolute',
+    top: 5,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: theme.card,
+  },
+  iconStar: { left: 40 },
+  cornerStar: { right: 5 },
+  formsButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 5,
+    paddingHorizontal: DENSE_PADDING,
+    borderRadius: radius.card,
+  },
+  formsLabel: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+}));

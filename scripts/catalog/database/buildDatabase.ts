@@ -2,6 +2,7 @@ import initSqlJs, { type Database } from 'sql.js';
 
 import { CATALOG_SCHEMA } from '@/lib/catalog/schema';
 import type { CatalogDetails } from '@/lib/nutrition/table';
+import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 
 import { assertValidValues } from './assertValidValues';
 import {
@@ -16,7 +17,7 @@ import { mergeFoods } from './mergeFoods';
 import { computeSha256 } from '../computeSha256';
 import { UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
 import { listNutrients } from '../nutrients/listNutrients';
-import { buildSearchIndex } from '../search/buildSearchIndex';
+import { readLexicon } from '../search/readLexicon';
 import type { SourceTable } from '../source';
 
 const VERSION_LENGTH = 12;
@@ -59,7 +60,8 @@ function insertContent(database: Database, tables: readonly SourceTable[]): void
   for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {
     insertRows(database, 'value_block', createValueBlockRows(nutrientId, foods));
   }
-  insertRows(database, 'search_index', createSearchIndexRows(buildSearchIndex(foods)));
+  const indexParts = buildFoodIndex(foods, readLexicon(foods));
+  insertRows(database, 'search_index', createSearchIndexRows(indexParts));
 }
 
 function insertRows(database: Database, tableName: string, rows: readonly Row[]): void {

@@ -91,6 +91,6 @@ export function createValueBlockRows(nutrientId: string, foods: readonly Catalog
   return rows;
 }
 
-export function createSearchIndexRows(parts: ReadonlyMap<string, string>): Row[] {
-  return [...parts].map(([partKey, content]) => ({ part_key: partKey, content }));
+export function createSearchIndexRows(parts: Record<string, string>): Row[] {
+  return Object.entries(parts).map(([partKey, content]) => ({ part_key: partKey, content }));
 }

@@ -14,7 +14,9 @@ function splitList(text: string, separator: string): string[] {
     .filter(Boolean);
 }
 
-function createLabelListSchema<Label extends string>(labels: readonly Label[]): z.ZodType<Label[]> {
+export function createLabelListSchema<Label extends string>(
+  labels: readonly Label[]
+): z.ZodType<Label[]> {
   return z
     .string()
     .transform((text): unknown => splitList(text, ' '))
@@ -27,7 +29,7 @@ function createOptionalLabelSchema<Label extends string>(
   return z.preprocess((text) => (text === '' ? null : text), z.literal(labels).nullable());
 }
 
-const nameListSchema = z.string().transform((text) => splitList(text, ';'));
+export const nameListSchema = z.string().transform((text) => splitList(text, ';'));
 const ingredientListSchema = createLabelListSchema(INGREDIENTS);
 const hazardListSchema = createLabelListSchema(HAZARDS);
 

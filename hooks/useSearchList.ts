@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+
+import { isInGroupsAndTables } from '@/lib/catalog/foodRepository';
+import type { Food } from '@/lib/nutrition/food';
+import {
+  addHeading,
+  createFoodItem,
+  listResultItems,
+  type SearchListItem,
+} from '@/lib/search/searchListItems';
+import { hasHangul } from '@/lib/search/words';
+import { useUserDataStore } from '@/lib/state/userDataStore';
+
+import { useCatalog } from './useCatalog';
+import { useHomeTables } from './useHomeTables';
+import type { SearchResults } from './useSearchResults';
+
+export interface SearchList {
+  items: readonly SearchListItem[];
+  /** Changes with the criteria. */
+  listKey: string;
+  favouriteIds: ReadonlySet<string>;
+  expandedFoodId: string | null;
+  toggleForms: (foodId: string) => void;
+  /** Null for a food from the same country as the first. */
+  getSourceLabel: (food: Food) => string | null;
+  showsLocalName: boolean;
+}
+
+/** Lists the results or, for an empty query, the recently viewed or favourite foods. */
+export function useSearchList({ criteria, foodResult }: SearchResults): SearchList {
+  const { findFood, getSourceLabel, hasMixedCountries } = useCatalog();
+  const { country } = useHomeTables();
+  const favourites = useUserDataStore((data) => data.favourites);
+  const recentViews = useUserDataStore((data) => data.recentViews);
+  const favouriteIds = useMemo(() => new Set(favourites.map(({ foodId }) => foodId)), [favourites]);
+  const listKey = JSON.stringify(criteria);
+  const [expansion, setExpansion] = useState<{ listKey: string; foodId: string } | null>(null);
+  const expandedFoodId = expansion?.listKey === listKey ? expansion.foodId : null;
+
+  const resultItems = useMemo(
+    () => foodResult && listResultItems(foodResult, expandedFoodId),
+    [foodResult, expandedFoodId]
+  );
+  const personalItems = useMemo(() => {
+    const { groups, tableIds } = criteria;
+    const showsFavourites = criteria.isFavouritesOnly || recentViews.length === 0;
+    const foodItems = (showsFavourites ? favourites : recentViews).flatMap(
+      ({ foodId }): SearchListItem[] => {
+        const food = findFood(foodId);
+        if (!food) return showsFavourites ? [{ type: 'unavailable', key: foodId }] : [];
+        return isInGroupsAndTables(food, groups, tableIds) ? [createFoodItem(food)] : [];
+      }
+    );
+    return addHeading(showsFavourites ? 'Favourites' : 'Recently viewed', foodItems);
+  }, [criteria, favourites, recentViews, findFood]);
+  const items = resultItems ?? personalItems;
+
+  const firstFood = items.find((item) => 'food' in item)?.food;
+  return {
+    items,
+    listKey,
+    favouriteIds,
+    expandedFoodId,
+    toggleForms: (foodId) => setExpansion(foodId === expandedFoodId ? null : { listKey, foodId }),
+    getSourceLabel: (food) =>
+      hasMixedCountries([firstFood ?? food, food]) ? getSourceLabel(food) : null,
+    showsLocalName: country === 'KR' || hasHangul(criteria.query),
+  };
+}

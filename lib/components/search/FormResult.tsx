@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { createThemedStyles } from '@/lib/theme/themeContext';
+import { DENSE_PADDING, radius, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
+
+import { getResultLabel, type ResultRowProps } from './resultRowProps';
+import { describeFood } from '../common/describeFood';
+import { Caption } from '../ui/Caption';
+import { HighlightedText } from '../ui/HighlightedText';
+import { Icon } from '../ui/Icon';
+import { QuantityText } from '../ui/QuantityText';
+import { Touchable } from '../ui/Touchable';
+
+/** Another form of the food above it. */
+export function FormResult(props: ResultRowProps): ReactNode {
+  const { food, energy, badge, isFavourite, showsLocalName, splitText, ...touchableProps } = props;
+  const styles = useStyles();
+  const { isSingleColumn } = useLayout();
+  return (
+    <Touchable
+      label={getResultLabel(props)}
+      style={[styles.card, !isSingleColumn && styles.row]}
+      {...touchableProps}
+    >
+      <View style={!isSingleColumn && layoutStyles.fill}>
+        <HighlightedText
+          variant="small"
+          tone="body"
+          segments={splitText(describeFood(food, showsLocalName) || food.title)}
+        />
+        <Caption>{badge}</Caption>
+      </View>
+      {isFavourite && <Icon name="star" size={14} tone="accent" />}
+      {energy && <QuantityText quantity={energy} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  card: {
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+    marginLeft: spacing.lg,
+    paddingHorizontal: DENSE_PADDING,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: theme.field,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,22 @@
+import type { Food } from '@/lib/nutrition/food';
+import { formatQuantity, type Quantity } from '@/lib/nutrition/quantity';
+
+import type { TextSegment } from '../ui/HighlightedText';
+
+export interface ResultRowProps {
+  food: Food;
+  /** Per 100 g. */
+  energy: Quantity | null;
+  badge: string | null;
+  isFavourite: boolean;
+  showsLocalName: boolean;
+  disabled: boolean;
+  testID: string;
+  splitText: (text: string) => TextSegment[];
+  onPress: () => void;
+}
+
+export function getResultLabel({ food, energy, isFavourite, badge }: ResultRowProps): string {
+  const energyText = energy && `${formatQuantity(energy)} per 100 g`;
+  return [food.name, energyText, isFavourite && 'Favourite', badge].filter(Boolean).join(', ');
+}

@@ -1,0 +1,71 @@
+import type { FoodGroup } from '@/lib/nutrition/food';
+
+import { Vocabulary } from './vocabulary';
+
+/**
+ * A food must match a `required` word. It may lack an `optional` one such as "grilled", and is
+ * assumed to fit an `implied` one such as "organic".
+ */
+export const WORD_ROLES = ['required', 'optional', 'implied'] as const;
+
+export interface WordRule {
+  /** A normalized word or phrase of a query. */
+  typed: string;
+  /** The normalized phrases that `typed` also matches, the closest first. */
+  synonyms: readonly string[];
+  role: (typeof WORD_ROLES)[number];
+  /** Outside these groups, the word is required. Empty means all groups. */
+  groups: readonly FoodGroup[];
+}
+
+/** What search knows about words, apart from the documents. */
+export interface Lexicon {
+  wordRules: readonly WordRule[];
+  /** The phrase key of each known food that the index lacks, with the titles of similar foods. */
+  missingFoods: readonly (readonly [phraseKey: string, similarTitles: readonly string[]])[];
+}
+
+export const EMPTY_LEXICON: Lexicon = { wordRules: [], missingFoods: [] };
+
+/** Examples: "raw", "with raisins", "prepared with milk" and the source's alias "Salmo salar". */
+export const DETAIL_KINDS = { attribute: 0, addition: 1, incidental: 2, alias: 3 } as const;
+
+/** `isName` is 1 if the term alone is some document's name. The lists hold document indexes. */
+export type Posting = [isName: 0 | 1, inNames: number[], inDetailsOnly: number[]];
+/** Each name is a list of term ids, and the title is first. Forms are in order of typicality. */
+export type DocumentHead = [names: number[][], formIndexes: number[]];
+/** A phrase that describes the forms at `formOffsets` in the document's `formIndexes`. */
+export type Detail = [kind: number, termIds: number[], formOffsets: number[]];
+
+/** Except for `lexicon`, each part has a line for each term or document. */
+export const INDEX_PART_KEYS = ['terms', 'postings', 'heads', 'details', 'lexicon'] as const;
+
+export type IndexParts = Record<(typeof INDEX_PART_KEYS)[number], string>;
+
+export interface SearchIndex {
+  vocabulary: Vocabulary;
+  wordRules: ReadonlyMap<string, WordRule>;
+  missingFoods: ReadonlyMap<string, readonly string[]>;
+  getPosting(termId: number): Posting;
+  getHead(documentIndex: number): DocumentHead;
+  getDetails(documentIndex: number): Detail[];
+}
+
+/** Parses a JSON line on its first use, so that opening an index parses none. */
+function createLineReader<T>(text: string): (lineIndex: number) => T {
+  const lines = text.split('\n');
+  const values = new Array<T | null>(lines.length).fill(null);
+  return (lineIndex) => (values[lineIndex] ??= JSON.parse(lines[lineIndex]) as T);
+}
+
+export function openIndex(parts: IndexParts): SearchIndex {
+  const { wordRules, missingFoods } = JSON.parse(parts.lexicon) as Lexicon;
+  return {
+    vocabulary: new Vocabulary(parts.terms),
+    wordRules: new Map(wordRules.map((rule) => [rule.typed, rule])),
+    missingFoods: new Map(missingFoods),
+    getPosting: createLineReader(parts.postings),
+    getHead: createLineReader(parts.heads),
+    getDetails: createLineReader(parts.details),
+  };
+}

@@ -1,13 +1,18 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import type { FoodProfile } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
+import { scaleFoodServing } from '@/lib/nutrition/person/servingScale';
 import { recordFoodView } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
 
-/** Loads a food and records the view. Gives undefined while loading, and null for an unknown id. */
-export function useFoodProfile(foodId: string): FoodProfile | null | undefined {
+/**
+ * Loads a food with the person's serving, and records the view. Gives undefined while loading, and
+ * null for an unknown id.
+ */
+export function useFoodProfile(foodId: string, person: Person): FoodProfile | null | undefined {
   const { repository } = useCatalog();
   const runQuery = useCallback(() => repository.get(foodId), [repository, foodId]);
   const { data, isPending } = useCatalogQuery(runQuery);
@@ -15,5 +20,5 @@ export function useFoodProfile(foodId: string): FoodProfile | null | undefined {
   useEffect(() => {
     if (food) recordFoodView(food.id);
   }, [food]);
-  return food;
+  return useMemo(() => food && scaleFoodServing(food, person), [food, person]);
 }

@@ -1,9 +1,12 @@
 import { useCallback, useDeferredValue } from 'react';
 
 import { formatCount } from '@/lib/nutrition/numbers';
+import { listB12Marks } from '@/lib/nutrition/person/foodMarks';
+import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import { createRankingQuery, type RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { selectTarget } from '@/lib/nutrition/ranking/viewChanges';
 import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 import { useRankingStore } from '@/lib/state/rankingStore';
@@ -18,12 +21,24 @@ interface FormulaPreview {
   rows: RankedRow[];
   /** The basis and filters in effect, or why there are no rows. */
   caption: string;
+  /** The person's marks on the rows, and the reminder that goes with exclusions. */
+  cautions?: readonly string[];
 }
 
 function describeQuery({ view, subject, activeFilters }: RankingQuery): string {
   const filterCount = activeFilters.filter((filter) => filter.control !== 'scope').length;
   const text = `${view.everydayOnly ? 'Everyday' : 'All'} foods, ${subject.basisText}`;
   return filterCount === 0 ? text : `${text}, ${formatCount(filterCount, 'filter')}`;
+}
+
+function listCautions(result: RankingResult, rows: readonly RankedRow[]): string[] {
+  const markTexts = rows.flatMap(({ food }) =>
+    [...result.ranking.readMarks(food.index), ...listB12Marks(food, result.subject.inputIds)].map(
+      (mark) => `${food.title}: ${mark.text}.`
+    )
+  );
+  const note = getCheckLabelNote(result);
+  return note ? [...markTexts, note] : markTexts;
 }
 
 /** Gives the first rows of the view that selecting the formula in Rankings opens. */
@@ -44,6 +59,7 @@ export function useFormulaPreview(
     const rows = listTopRows(result.ranking, PREVIEW_ROW_COUNT);
     return {
       rows,
+      cautions: listCautions(result, rows),
       caption: rows.length > 0 ? describeQuery(result) : 'No food passes the filters in Rankings',
     };
   }, [repository, tabView, context, formulaId, deferredTerms]);

@@ -2,17 +2,20 @@ import { useMemo } from 'react';
 
 import { createNutrientTable, type NutrientTable } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile, Serving } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
 
 import { useCatalog } from './useCatalog';
-import { useDailyTargets } from './useDailyTargets';
 import { useSetting } from './useSetting';
 
-export function useNutrientTable(food: FoodProfile, { label, grams }: Serving): NutrientTable {
+export function useNutrientTable(
+  food: FoodProfile,
+  { label, grams }: Serving,
+  person: Person
+): NutrientTable {
   const { nutrients } = useCatalog();
-  const targets = useDailyTargets();
   const energyUnit = useSetting('energyUnit');
   return useMemo(
-    () => createNutrientTable(food, { label, grams }, { nutrients, targets, energyUnit }),
-    [food, label, grams, nutrients, targets, energyUnit]
+    () => createNutrientTable(food, { label, grams }, { nutrients, person, energyUnit }),
+    [food, label, grams, nutrients, person, energyUnit]
   );
 }

@@ -5,15 +5,19 @@ import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
-import { useDailyTargets } from './useDailyTargets';
 import { useHomeTables } from './useHomeTables';
+import { usePerson } from './usePerson';
 import { useSetting } from './useSetting';
 
 /** Holds only the user data that `view` reads, so that other changes do not recompute a ranking. */
-export function useRankingContext({ target, favouritesOnly }: RankingView): RankingContext {
+export function useRankingContext({
+  target,
+  favouritesOnly,
+  stageId,
+}: RankingView): RankingContext {
   const { nutrients, tables } = useCatalog();
   const energyUnit = useSetting('energyUnit');
-  const dailyTargets = useDailyTargets();
+  const person = usePerson(stageId);
   const homeTables = useHomeTables();
   const formula = useUserDataStore((data) => data.formulas.find(({ id }) => id === target.id));
   const favourites = useUserDataStore((data) => (favouritesOnly ? data.favourites : null));
@@ -22,11 +26,11 @@ export function useRankingContext({ target, favouritesOnly }: RankingView): Rank
       nutrients,
       tables,
       energyUnit,
-      dailyTargets,
+      person,
       homeTables,
       formulas: formula ? [formula] : [],
       favouriteIds: new Set(favourites?.map((favourite) => favourite.foodId)),
     }),
-    [nutrients, tables, energyUnit, dailyTargets, homeTables, formula, favourites]
+    [nutrients, tables, energyUnit, person, homeTables, formula, favourites]
   );
 }

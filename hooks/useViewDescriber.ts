@@ -1,5 +1,6 @@
 import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { describeLifeStage } from '@/lib/nutrition/person/standards/lifeStages';
 import { createRankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import { describeSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { parseTargetParams } from '@/lib/nutrition/ranking/rankingTarget';
@@ -35,6 +36,7 @@ export function useViewDescriber(): (params: LinkParams) => ViewDescription {
       hasTarget && describeSubject(subject),
       isChartView(view) &&
         `Chart against ${uncapitalizeName(resolveSecondAxis(query).nutrient.name)}`,
+      view.stageId !== null && describeLifeStage(view.stageId),
       view.order === 'asc' && 'Lowest first',
       ...activeFilters.map((filter) => filter.label),
     ];

@@ -131,6 +131,9 @@ describe('a ranking link', () => {
       unlimitedPresetIds: fc.subarray(['lean-diet', 'heart-health']),
       againstId: fc.constantFrom('', 'auto', 'protein'),
       againstOrder: fc.constantFrom(null, 'asc', 'desc'),
+      diet: fc.constantFrom('any', 'vegan'),
+      excludedIngredients: fc.subarray(['milk', 'tree-nut', 'alcohol']),
+      stageId: fc.constantFrom(null, 'pregnancy-19-30'),
       hidesChart: fc.boolean(),
       ownChoices: fc.record(
         {

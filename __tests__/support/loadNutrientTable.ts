@@ -1,13 +1,13 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { DAILY_VALUE_TARGETS } from '@/lib/nutrition/dailyValues';
 import { createNutrientTable } from '@/lib/nutrition/detail/nutrientTable';
+import { DEFAULT_PERSON } from '@/lib/nutrition/person/person';
 
 /** The portion is the food's serving unless `grams` is given. */
 export async function loadNutrientTable(catalog: FoodRepository, foodId: string, grams?: number) {
   const food = (await catalog.get(foodId))!;
   return createNutrientTable(food, grams === undefined ? food.serving : { label: null, grams }, {
     nutrients: catalog.nutrients(),
-    targets: DAILY_VALUE_TARGETS,
+    person: DEFAULT_PERSON,
     energyUnit: 'kcal',
   });
 }

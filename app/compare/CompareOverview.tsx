@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSetting } from '@/hooks/useSetting';
 import { BasisNotes } from '@/lib/components/compare/BasisNotes';
 import { CompareBasisToggle } from '@/lib/components/compare/CompareBasisToggle';
+import { ComparisonMarks } from '@/lib/components/compare/ComparisonMarks';
 import { DifferenceSummary } from '@/lib/components/compare/DifferenceSummary';
 import { RadarPanel } from '@/lib/components/compare/radar/RadarPanel';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
@@ -47,6 +48,7 @@ export function CompareOverview({
           <View style={layoutStyles.tightStack}>
             <CompareBasisToggle value={basis} energyUnit={energyUnit} onChange={onChangeBasis} />
             {comparison && <BasisNotes comparison={comparison} />}
+            {comparison && <ComparisonMarks comparison={comparison} />}
           </View>
           {isSummaryFirst && summary}
         </View>

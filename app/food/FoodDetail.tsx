@@ -10,17 +10,21 @@ import { FoodActions } from '@/lib/components/food/FoodActions';
 import { FoodHeading } from '@/lib/components/food/FoodHeading';
 import { HighlightsPanel } from '@/lib/components/food/HighlightsPanel';
 import { PortionPicker } from '@/lib/components/food/PortionPicker';
+import { MarksNotice } from '@/lib/components/person/MarksNotice';
+import { PersonNote } from '@/lib/components/person/PersonNote';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { useKeyboardHeight } from '@/lib/components/ui/keyboard/useKeyboardHeight';
 import { formatFoodParams, parseFoodLink, type FoodView } from '@/lib/nutrition/detail/foodView';
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
 import { createCompareView } from '@/lib/state/compareStore';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { FoodExportMenu } from './FoodExportMenu';
 import { FoodTitleBar } from './FoodTitleBar';
+import { HideFoodButton } from './HideFoodButton';
 import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
@@ -30,7 +34,7 @@ import { FoodPicker } from '../search/FoodPicker';
 /** The scroll offset at which the heading has left the screen. */
 const HEADING_HEIGHT = 48;
 
-export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
+export function FoodDetail({ food, person }: { food: FoodProfile; person: Person }): ReactNode {
   const { tables } = useCatalog();
   const { pushComparison } = useAppNavigation();
   const { isSingleColumn } = useLayout();
@@ -42,7 +46,7 @@ export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
   const updateView = (changes: Partial<FoodView>): void =>
     setView((current) => ({ ...current, ...changes }));
   const portionField = usePortionField(food, view.portion, (portion) => updateView({ portion }));
-  const table = useNutrientTable(food, portionField.portion);
+  const table = useNutrientTable(food, portionField.portion, person);
 
   const [isScrolled, setIsScrolled] = useState(false);
   const [sheet, setSheet] = useState<'compare' | 'swaps' | 'export' | null>(null);
@@ -61,8 +65,11 @@ export function FoodDetail({ food }: { food: FoodProfile }): ReactNode {
     <View style={styles.overview}>
       <FoodHeading food={food} tables={tables} />
       <PortionPicker food={food} {...portionField} />
+      <MarksNotice marks={table.marks} />
+      <PersonNote person={person} />
       <CompositionPanel table={table} />
       <HighlightsPanel table={table} onSelect={setSelectedNutrientId} />
+      <HideFoodButton food={food} />
       {/* With large text, a footer would cover too much of the screen. */}
       {isSingleColumn && actions}
     </View>

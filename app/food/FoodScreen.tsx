@@ -2,8 +2,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { useFoodProfile } from '@/hooks/useFoodProfile';
+import { useLinkParams } from '@/hooks/useLinkParams';
+import { usePerson } from '@/hooks/usePerson';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { parseId } from '@/lib/nutrition/linkParams';
+import { parseStageParam } from '@/lib/nutrition/person/standards/lifeStages';
 
 import { FoodDetail } from './FoodDetail';
 import { FoodTitleBar } from './FoodTitleBar';
@@ -11,7 +14,9 @@ import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import type { StackParamList } from '../navigation/routes';
 
 export function FoodScreen({ route }: NativeStackScreenProps<StackParamList, 'Food'>): ReactNode {
-  const food = useFoodProfile(parseId(route.params.foodId));
+  const { stage } = useLinkParams();
+  const person = usePerson(stage ? parseStageParam(stage) : null);
+  const food = useFoodProfile(parseId(route.params.foodId), person);
   if (food === null) {
     return (
       <NotFoundScreen
@@ -23,7 +28,11 @@ export function FoodScreen({ route }: NativeStackScreenProps<StackParamList, 'Fo
   }
   return (
     <ScreenFrame hasBottomInset>
-      {food ? <FoodDetail key={food.id} food={food} /> : <FoodTitleBar />}
+      {food ? (
+        <FoodDetail key={`${food.id} ${person.servingScale}`} food={food} person={person} />
+      ) : (
+        <FoodTitleBar />
+      )}
     </ScreenFrame>
   );
 }

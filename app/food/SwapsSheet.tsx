@@ -12,9 +12,11 @@ import { Section } from '@/lib/components/ui/Section';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import { findTableRow, type NutrientTable } from '@/lib/nutrition/detail/nutrientTable';
+import type { PersonalSwap } from '@/lib/nutrition/detail/personalSwaps';
 import { suggestSwapGoal } from '@/lib/nutrition/detail/swapGoals';
-import type { Swap } from '@/lib/nutrition/detail/swaps';
+import { formatCount } from '@/lib/nutrition/numbers';
 import { getNutrient, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import { createCompareView } from '@/lib/state/compareStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -25,9 +27,9 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 const LIST_NOTE =
   'Each shows its largest rise in sodium, potassium, phosphorus, saturated fat or sugars. Tap one to compare.';
 
-type SwapItem = Swap | { heading: string };
+type SwapItem = PersonalSwap | { heading: string };
 
-function listSwapItems(swaps: readonly Swap[], family: string): SwapItem[] {
+function listSwapItems(swaps: readonly PersonalSwap[], family: string): SwapItem[] {
   const sections = [
     { heading: 'Closest matches', items: swaps.filter((swap) => swap.isClose) },
     { heading: family, items: swaps.filter((swap) => !swap.isClose) },
@@ -43,12 +45,16 @@ interface Props {
 }
 
 export function SwapsSheet({ table, onClose }: Props): ReactNode {
-  const { food } = table;
+  const { food, person } = table;
   const { nutrients, getSourceLabel, hasMixedCountries } = useCatalog();
   const { pushComparison } = useAppNavigation();
   const energyUnit = useSetting('energyUnit');
   const [goal, setGoal] = useState(() => suggestSwapGoal(table));
-  const swaps = useSwaps(food, goal);
+  const { swaps, hiddenCount } = useSwaps(food, goal, person) ?? {};
+  const notes = [
+    hiddenCount && `${formatCount(hiddenCount, 'swap')} hidden.`,
+    getCheckLabelNote(person),
+  ];
   const nutrient = getNutrient(nutrients, goal.nutrientId);
   const ownQuantity = findTableRow(table, nutrient.id)?.per100g;
   const showsSources = hasMixedCountries([food, ...(swaps ?? []).map((swap) => swap.food)]);
@@ -74,6 +80,7 @@ export function SwapsSheet({ table, onClose }: Props): ReactNode {
       {ownQuantity && (
         <AppText>{`${food.title}: ${formatQuantity(ownQuantity)} of ${uncapitalizeName(nutrient.name)} per 100 g`}</AppText>
       )}
+      <Caption>{notes.filter(Boolean).join(' ')}</Caption>
       {swaps?.length === 0 && (
         <StatusMessage
           icon="swap-horizontal-outline"

@@ -16,7 +16,7 @@ interface Props {
 
 export function ValueSheet({ table, row, onClose }: Props): ReactNode {
   const { pushRanking } = useAppNavigation();
-  const { food } = table;
+  const { food, person } = table;
   return (
     <BottomSheet
       title={row.nutrient.name}
@@ -25,7 +25,12 @@ export function ValueSheet({ table, row, onClose }: Props): ReactNode {
         <ActionButton
           label="Rank by this nutrient"
           icon="podium-outline"
-          onPress={() => pushRanking(createNutrientView(row.nutrient.id), food.id)}
+          onPress={() =>
+            pushRanking(
+              { ...createNutrientView(row.nutrient.id), stageId: person.stageId },
+              food.id
+            )
+          }
         />
       }
     >

@@ -17,6 +17,9 @@ import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
 import { PrivacyScreen } from '../privacy/PrivacyScreen';
+import { HiddenFoodsScreen } from '../profiles/HiddenFoodsScreen';
+import { ProfileEditorScreen } from '../profiles/ProfileEditorScreen';
+import { ProfileScreen } from '../profiles/ProfileScreen';
 import { PushedRankingScreen } from '../rankings/PushedRankingScreen';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
@@ -49,6 +52,22 @@ export function AppNavigator(): ReactNode {
           getId={({ params }) => params.formulaId}
           component={FormulaScreen}
           options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen
+          name="NewProfile"
+          component={ProfileEditorScreen}
+          options={{ title: 'New profile' }}
+        />
+        <Stack.Screen
+          name="EditProfile"
+          component={ProfileEditorScreen}
+          options={{ title: 'Edit profile' }}
+        />
+        <Stack.Screen
+          name="HiddenFoods"
+          component={HiddenFoodsScreen}
+          options={{ title: 'Hidden foods' }}
         />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />

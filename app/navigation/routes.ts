@@ -14,6 +14,10 @@ export type StackParamList = {
   Ranking: LinkParams | undefined;
   Comparison: LinkParams | undefined;
   Formula: { formulaId: string };
+  Profile: undefined;
+  NewProfile: undefined;
+  EditProfile: undefined;
+  HiddenFoods: undefined;
   Privacy: undefined;
   NotFound: undefined;
 };

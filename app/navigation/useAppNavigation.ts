@@ -22,6 +22,7 @@ interface AppNavigation {
   pushRanking: (view: RankingView, foodId?: string) => void;
   /** Opens a comparison above this screen. The tab keeps its own view. */
   pushComparison: (view: CompareView) => void;
+  openProfileScreen: (name: 'Profile' | 'NewProfile' | 'EditProfile' | 'HiddenFoods') => void;
   openPrivacyPolicy: () => void;
 }
 
@@ -55,6 +56,7 @@ export function useAppNavigation(): AppNavigation {
       pushRanking: (view, foodId) =>
         pushScreen('Ranking', omitEmptyParams({ ...formatViewParams(view), food: foodId })),
       pushComparison: (view) => pushScreen('Comparison', formatCompareParams(view)),
+      openProfileScreen: (name) => pushScreen(name),
       openPrivacyPolicy: () => pushScreen('Privacy'),
     };
   }, [navigation]);

@@ -14,6 +14,8 @@ interface Advice {
 }
 
 function describeCause({ subject, ranking }: RankingResult): string {
+  if (ranking.selectedCount === 0 && ranking.restrictedCount > 0)
+    return 'These foods are all hidden.';
   if (ranking.selectedCount === 0) return 'No foods pass these filters.';
   return subject.inputIds.length === 1
     ? 'No foods have data for this nutrient in the chosen groups.'

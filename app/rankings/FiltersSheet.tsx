@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useRanking } from '@/hooks/useRanking';
 import { useWordFilterDraft } from '@/hooks/useWordFilterDraft';
+import { Notice } from '@/lib/components/common/Notice';
 import { TableChips } from '@/lib/components/common/TableChips';
+import { DietaryFields } from '@/lib/components/person/DietaryFields';
 import { CategoryFilter } from '@/lib/components/rankings/CategoryFilter';
 import { FilterSwitches } from '@/lib/components/rankings/FilterSwitches';
 import { WordFilterFields } from '@/lib/components/rankings/WordFilterFields';
@@ -13,6 +15,8 @@ import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { Section } from '@/lib/components/ui/Section';
 import { formatCount } from '@/lib/nutrition/numbers';
+import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { describeExclusions } from '@/lib/nutrition/person/diets';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { expandTableIds } from '@/lib/nutrition/ranking/selectFoods';
 import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
@@ -31,6 +35,7 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
   const { tables, tableNamesByCategory } = useCatalog();
   const draft = useWordFilterDraft(view, onChange);
   const { query, result } = useRanking(draft.previewView);
+  const { person } = query.context;
 
   function closeSheet(): void {
     draft.commitWords();
@@ -62,6 +67,17 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
       <Section title="Foods">
         <FilterSwitches filters={view} onChange={onChange} />
       </Section>
+      <DietaryFields
+        diet={view.diet}
+        excludedIngredients={view.excludedIngredients}
+        onChangeDiet={(diet) => onChange({ diet })}
+        onChangeIngredients={(excludedIngredients) => onChange({ excludedIngredients })}
+      />
+      {person.excludedIngredients.length > 0 && (
+        <Notice
+          text={`Always on for this person: ${uncapitalizeName(describeExclusions(person.excludedIngredients))}.`}
+        />
+      )}
       <WordFilterFields
         words={draft.words}
         onChange={draft.editWords}

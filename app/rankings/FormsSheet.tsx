@@ -7,6 +7,7 @@ import { FormsSummary } from '@/lib/components/rankings/FormsSummary';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import type { Food } from '@/lib/nutrition/food';
+import { formatPersonParams } from '@/lib/nutrition/person/person';
 import { getValueRow, listForms } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
@@ -24,7 +25,7 @@ interface Props {
 }
 
 export function FormsSheet({ result, food, onClose }: Props): ReactNode {
-  const { ranking, subject } = result;
+  const { ranking, subject, context } = result;
   const { openFood } = useAppNavigation();
   const forms = useMemo(() => listForms(ranking, food), [ranking, food]);
   const { getSourceLabel, showsLocalName } = useFoodLabels(forms.foodIndexes);
@@ -43,7 +44,9 @@ export function FormsSheet({ result, food, onClose }: Props): ReactNode {
         showsLocalName={showsLocalName}
         isListed={foodIndex === food.index}
         onPress={() =>
-          ranking.metric.getBreakdown ? setBreakdownFood(row.food) : openFood(row.food.id)
+          ranking.metric.getBreakdown
+            ? setBreakdownFood(row.food)
+            : openFood(row.food.id, formatPersonParams(context.person))
         }
       />
     );

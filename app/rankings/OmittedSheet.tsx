@@ -1,30 +1,38 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFoodLabels } from '@/hooks/useFoodLabels';
 import { useOmittedFoods, type OmittedFood } from '@/hooks/useOmittedFoods';
 import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
+import { ListRow } from '@/lib/components/ui/ListRow';
+import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { SearchField } from '@/lib/components/ui/SearchField';
 import { Section } from '@/lib/components/ui/Section';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
-import { RowGroup } from '@/lib/components/ui/RowGroup';
-import { ListRow } from '@/lib/components/ui/ListRow';
+import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { describeOmission, type Omission } from '@/lib/nutrition/ranking/omissions';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { View } from 'react-native';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 interface Props {
   title?: string;
   omissions: readonly Omission[];
+  /** The link parameters with which a food opens. */
+  foodParams?: LinkParams;
   onClose: () => void;
 }
 
-export function OmittedSheet({ title = 'Not ranked', omissions, onClose }: Props): ReactNode {
+export function OmittedSheet({
+  title = 'Not ranked',
+  omissions,
+  foodParams,
+  onClose,
+}: Props): ReactNode {
   const { openFood } = useAppNavigation();
   const [query, setQuery] = useState('');
   const items = useOmittedFoods(omissions, query);
@@ -41,7 +49,7 @@ export function OmittedSheet({ title = 'Not ranked', omissions, onClose }: Props
         omission.describeFood(food),
       ])}
       endIcon="chevron-forward"
-      onPress={() => openFood(food.id)}
+      onPress={() => openFood(food.id, foodParams)}
     />
   );
 

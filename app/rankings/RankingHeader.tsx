@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { RankingState } from '@/hooks/useRanking';
 import { GroupChips } from '@/lib/components/common/GroupChips';
+import { PersonChip } from '@/lib/components/person/PersonChip';
 import { BasisControl } from '@/lib/components/rankings/BasisControl';
 import { CountLine } from '@/lib/components/rankings/CountLine';
 import { FilterChips } from '@/lib/components/rankings/FilterChips';
@@ -11,6 +12,7 @@ import { RankingTitle } from '@/lib/components/rankings/RankingTitle';
 import { ChartSwitch } from '@/lib/components/scatter/ChartSwitch';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
+import type { Person } from '@/lib/nutrition/person/person';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { getChartChanges, isChartView } from '@/lib/nutrition/scatter/chartView';
@@ -21,8 +23,9 @@ import { removeFilter } from './removeFilter';
 
 interface Props {
   state: RankingState;
-  /** The subject to name, which agrees with the rows. */
+  /** The subject and the person to name, which agree with the rows. */
   subject: RankingSubject;
+  person: Person;
   onChange: (update: ViewUpdate) => void;
   onOpenSheet: (name: SheetName) => void;
 }
@@ -31,6 +34,7 @@ interface Props {
 export function RankingHeader({
   state: { query, result, isPending },
   subject,
+  person,
   onChange,
   onOpenSheet,
 }: Props): ReactNode {
@@ -51,7 +55,7 @@ export function RankingHeader({
         onChange={onChange}
         onOpenSheet={onOpenSheet}
       />
-      <ChipRow>
+      <ChipRow pinned={<PersonChip person={person} onPress={() => onOpenSheet('profiles')} />}>
         <GroupChips groups={view.groups} onChange={onChange} />
       </ChipRow>
       <FilterChips filters={sheetFilters} onRemove={(filter) => removeFilter(filter, onChange)} />

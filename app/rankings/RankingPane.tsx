@@ -7,6 +7,7 @@ import { RankingBar } from '@/lib/components/rankings/RankingBar';
 import { RankingList, type RankingListHandle } from '@/lib/components/rankings/RankingList';
 import { useIsSlow } from '@/lib/components/ui/useIsSlow';
 import type { Food } from '@/lib/nutrition/food';
+import { formatPersonParams } from '@/lib/nutrition/person/person';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { getScopeChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { isChartView } from '@/lib/nutrition/scatter/chartView';
@@ -56,7 +57,8 @@ export const RankingPane = memo(function RankingPane({
 
   // The title changes together with the rows: when they arrive, or when they are shown as stale.
   const isStale = useIsSlow(isPending);
-  const { subject } = isStale || !result ? query : result;
+  const { subject, context } = isStale || !result ? query : result;
+  const { person } = context;
 
   const openSheet = useCallback((name: SheetName) => setSheet({ name }), []);
   const openForms = useCallback(
@@ -67,14 +69,20 @@ export const RankingPane = memo(function RankingPane({
     (food: Food) =>
       result?.ranking.metric.getBreakdown
         ? setSheet({ name: 'breakdown', food, result })
-        : openFood(food.id),
-    [result, openFood]
+        : openFood(food.id, formatPersonParams(person)),
+    [result, openFood, person]
   );
 
   const scrollProps = {
     ref: listRef,
     header: (
-      <RankingHeader state={state} subject={subject} onChange={onChange} onOpenSheet={openSheet} />
+      <RankingHeader
+        state={state}
+        subject={subject}
+        person={person}
+        onChange={onChange}
+        onOpenSheet={openSheet}
+      />
     ),
     onScroll: (offset: number) => setIsTitleHidden(offset > TITLE_HEIGHT),
   };
@@ -83,6 +91,7 @@ export const RankingPane = memo(function RankingPane({
     <>
       <RankingBar
         subject={subject}
+        person={person}
         isEveryday={view.everydayOnly}
         isCollapsed={isTitleHidden}
         onChangeScope={(isEveryday) => onChange(getScopeChanges(view, isEveryday))}

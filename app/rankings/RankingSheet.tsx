@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RankingState } from '@/hooks/useRanking';
 import type { Food } from '@/lib/nutrition/food';
+import { formatPersonParams } from '@/lib/nutrition/person/person';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { getTargetKey } from '@/lib/nutrition/ranking/rankingTarget';
 import { selectTarget, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
@@ -13,9 +14,12 @@ import { FiltersSheet } from './FiltersSheet';
 import { FormsSheet } from './FormsSheet';
 import { OmittedSheet } from './OmittedSheet';
 import { SavedRankingsSheet } from './SavedRankingsSheet';
+import { ScoreNutrientsSheet } from './ScoreNutrientsSheet';
 import { TargetPicker } from './TargetPicker';
+import { ProfilesSheet } from '../profiles/ProfilesSheet';
 
-export type SheetName = 'target' | 'filters' | 'saved' | 'about' | 'omitted' | 'export';
+export type SheetName =
+  'target' | 'filters' | 'saved' | 'about' | 'omitted' | 'export' | 'profiles' | 'score-nutrients';
 
 /** A row's sheet keeps the result that the row came from, which a link could otherwise replace. */
 export type RankingSheetState =
@@ -43,6 +47,16 @@ export function RankingSheet({ sheet, state, onChange, onClose }: Props): ReactN
       );
     case 'filters':
       return <FiltersSheet view={query.view} onChange={onChange} onClose={onClose} />;
+    case 'profiles':
+      return (
+        <ProfilesSheet
+          person={query.context.person}
+          onSwitch={() => onChange({ stageId: null })}
+          onClose={onClose}
+        />
+      );
+    case 'score-nutrients':
+      return <ScoreNutrientsSheet query={query} onChange={onChange} onClose={onClose} />;
     case 'saved':
       return <SavedRankingsSheet defaultName={query.subject.name} onClose={onClose} />;
     case 'about':
@@ -50,7 +64,15 @@ export function RankingSheet({ sheet, state, onChange, onClose }: Props): ReactN
     case 'export':
       return <ExportSheet state={state} onClose={onClose} />;
     case 'omitted':
-      return result && <OmittedSheet omissions={result.ranking.omissions} onClose={onClose} />;
+      return (
+        result && (
+          <OmittedSheet
+            omissions={result.ranking.omissions}
+            foodParams={formatPersonParams(result.context.person)}
+            onClose={onClose}
+          />
+        )
+      );
     case 'forms':
       return <FormsSheet result={sheet.result} food={sheet.food} onClose={onClose} />;
     case 'breakdown':

@@ -13,12 +13,14 @@ import { BackupSection } from './BackupSection';
 import { FoodDataSection } from './FoodDataSection';
 import { PreferencesSection } from './PreferencesSection';
 import { PrivacyRow } from '../privacy/PrivacyRow';
+import { ProfileSection } from '../profiles/ProfileSection';
 
 export function SettingsScreen(): ReactNode {
   return (
     <ScreenFrame>
       <ScrollColumn>
         <TabTitle title="Settings" subtitle="No account, no network, no tracking" />
+        <ProfileSection />
         <PreferencesSection />
         <BackupSection />
         <FoodDataSection />

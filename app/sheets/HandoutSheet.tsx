@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useFormAction } from '@/hooks/useAsyncAction';
 import { useCatalog } from '@/hooks/useCatalog';
+import { usePerson } from '@/hooks/usePerson';
 import { EXPORT_FAILURE_MESSAGE } from '@/hooks/useShareFile';
 import { CheckboxRow } from '@/lib/components/common/CheckboxRow';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
@@ -10,6 +11,8 @@ import { AppText } from '@/lib/components/ui/AppText';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { RowGroup } from '@/lib/components/ui/RowGroup';
+import { SwitchRow } from '@/lib/components/ui/SwitchRow';
 import { TextButton } from '@/lib/components/ui/TextButton';
 import { TextField } from '@/lib/components/ui/TextField';
 import { toggleItem } from '@/lib/components/ui/toggleItem';
@@ -31,12 +34,21 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
   const [excludedRowIds, setExcludedRowIds] = useState<readonly string[]>([]);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasUnsharedText = text !== sharedText && text.title + text.note !== '';
-  const { rows } = content;
+  const [namesPerson, setNamesPerson] = useState(false);
+  const activePerson = usePerson();
+  const { rows, person = activePerson } = content;
   const includedCount = rows.filter((row) => !excludedRowIds.includes(row.id)).length;
   const includesAll = includedCount === rows.length;
 
   async function shareHandout(): Promise<void> {
-    await shareFile(createHandout(content, { ...text, excludedRowIds }, tables, new Date()));
+    await shareFile(
+      createHandout(
+        { ...content, person },
+        { ...text, excludedRowIds, namesPerson },
+        tables,
+        new Date()
+      )
+    );
     setSharedText(text);
   }
 
@@ -65,6 +77,15 @@ export function HandoutSheet({ content, onClose }: Props): ReactNode {
         value={text.note}
         onChangeText={(note) => setText({ ...text, note })}
       />
+      {person.origin === 'profile' && (
+        <RowGroup>
+          <SwitchRow
+            label={`Name ${person.name} on the handout`}
+            value={namesPerson}
+            onChange={setNamesPerson}
+          />
+        </RowGroup>
+      )}
       {rows.length > 0 && (
         <View style={layoutStyles.spread}>
           <AppText

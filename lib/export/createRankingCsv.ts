@@ -1,5 +1,6 @@
 import { describeServing } from '@/lib/nutrition/basis';
 import { FOOD_GROUP_LABELS } from '@/lib/nutrition/food';
+import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
@@ -18,6 +19,7 @@ function describeRowBasis({ subject }: RankingResult, row: RankedRow): string {
 }
 
 export function createRankingCsv(result: RankingResult, format: CsvFormat, date: Date): ExportFile {
+  const hasCautions = result.context.person.maximums.length > 0;
   const rows = listTopRows(result.ranking, MAX_CSV_ROW_COUNT).map((row) => [
     row.rank,
     row.food.name,
@@ -25,10 +27,11 @@ export function createRankingCsv(result: RankingResult, format: CsvFormat, date:
     getQuantityCell(row.quantity),
     row.quantity.unit,
     describeRowBasis(result, row),
+    ...(hasCautions ? [joinMarks(result.ranking.readMarks(row.food.index))] : []),
   ]);
   return {
     baseName: createBaseName([result.subject.name, result.subject.basisText], date),
     type: 'csv',
-    content: formatCsv(HEADER, rows, format),
+    content: formatCsv(hasCautions ? [...HEADER, 'cautions'] : HEADER, rows, format),
   };
 }

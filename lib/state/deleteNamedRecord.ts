@@ -1,19 +1,29 @@
 import { randomUUID } from 'expo-crypto';
 
+import { diffUserData } from '@/lib/user/diffRecords';
 import type { NamedRecord } from '@/lib/user/merge/createVersionMerge';
 import { listPlannedChanges, planRestore } from '@/lib/user/merge/planRestore';
-import { EMPTY_USER_DATA, type KindName, type UserRecord } from '@/lib/user/userData';
+import {
+  EMPTY_USER_DATA,
+  type KindName,
+  type UserData,
+  type UserRecord,
+} from '@/lib/user/userData';
 
 import { showUndoToast } from './toastStore';
 import { commitChanges, useUserDataStore } from './userDataStore';
 
-/** Deletes `record` and offers Undo, which merges it back in case its name has been taken. */
+/**
+ * Deletes `record` with its `dependents`, and offers Undo, which merges them back in case the name
+ * has been taken.
+ */
 export async function deleteNamedRecord<Name extends KindName>(
   kind: Name,
-  record: UserRecord<Name> & NamedRecord
+  record: UserRecord<Name> & NamedRecord,
+  dependents: Partial<UserData> = {}
 ): Promise<void> {
-  await commitChanges([{ type: 'delete', kind, key: record.id }]);
-  const deletedData = { ...EMPTY_USER_DATA, [kind]: [record] };
+  const deletedData = { ...EMPTY_USER_DATA, ...dependents, [kind]: [record] };
+  await commitChanges(diffUserData(deletedData, EMPTY_USER_DATA));
   showUndoToast(`Deleted “${record.name}”.`, () => {
     const plan = planRestore(useUserDataStore.getState(), deletedData, randomUUID);
     return commitChanges(listPlannedChanges(plan));

@@ -25,6 +25,7 @@ import { useIsSlow } from '@/lib/components/ui/useIsSlow';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import type { Food } from '@/lib/nutrition/food';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { formatPersonParams } from '@/lib/nutrition/person/person';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { isPlotted } from '@/lib/nutrition/scatter/scatterPlot';
 import { showToast } from '@/lib/state/toastStore';
@@ -66,7 +67,11 @@ export function ChartPane({
   ref,
 }: Props): ReactNode {
   const { openFood } = useAppNavigation();
-  const onOpen = useCallback((food: Food) => openFood(food.id), [openFood]);
+  const { person } = state.query.context;
+  const onOpen = useCallback(
+    (food: Food) => openFood(food.id, formatPersonParams(person)),
+    [openFood, person]
+  );
   const foodProps = { ...foodLabels, onOpen, onAddToCompare: useAddToCompare() };
   const plotState = useScatterPlot(state, focusedFood);
   const { plot, favourites, isPending } = plotState;

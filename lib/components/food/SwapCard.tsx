@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { describeIncrease } from '@/lib/nutrition/compare/difference';
+import { describeDailyShare } from '@/lib/nutrition/dailyShare';
+import type { PersonalSwap } from '@/lib/nutrition/detail/personalSwaps';
 import type { Swap } from '@/lib/nutrition/detail/swaps';
 import type { NutrientRise } from '@/lib/nutrition/detail/swapTradeOff';
 import { DERIVED_DIGITS, formatNumber } from '@/lib/nutrition/numbers';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { joinNames, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
+import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import { createQuantity, formatQuantity, formatQuantityPair } from '@/lib/nutrition/quantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { FoodCard } from '../common/FoodCard';
 import { FoodLine } from '../common/FoodLine';
+import { MarkLine } from '../person/MarkLine';
 import { Caption } from '../ui/Caption';
 
 function describeRise({ nutrient, fromAmount, toAmount, isSlight }: NutrientRise): string {
@@ -40,7 +44,7 @@ function describeChange(fromAmount: number, toAmount: number): string | null {
 }
 
 interface Props {
-  swap: Swap;
+  swap: PersonalSwap;
   nutrient: Nutrient;
   sourceLabel: string | null;
   energyUnit: EnergyUnit;
@@ -50,9 +54,11 @@ interface Props {
 export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: Props): ReactNode {
   const quantity = createQuantity(swap.amount, nutrient, 'eaten', energyUnit, swap.isTrace);
   const tradeOff = describeTradeOff(swap);
+  const shareText = swap.dailyShare && describeDailyShare(swap.dailyShare);
+  const facts = [formatQuantity(quantity), shareText, joinMarks(swap.marks)].filter(Boolean);
   return (
     <FoodCard
-      label={`Compare with ${swap.food.name}, ${formatQuantity(quantity)}. ${tradeOff}`}
+      label={`Compare with ${swap.food.name}, ${facts.join(', ')}. ${tradeOff}`}
       testID={`swap-row-${swap.food.id}`}
       onPress={onPress}
     >
@@ -60,8 +66,10 @@ export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: P
         food={swap.food}
         quantity={quantity}
         quantityNote={describeChange(swap.originalAmount, swap.amount)}
+        note={shareText}
         badge={sourceLabel}
       />
+      <MarkLine marks={swap.marks} />
       <Caption tone={swap.largestRise?.isSlight === false ? 'caution' : 'muted'}>
         {tradeOff}
       </Caption>

@@ -18,12 +18,13 @@ interface Props {
   rows: readonly RankedRow[];
   /** The basis and filters in effect, or why there are no rows. */
   caption: string;
+  cautions?: readonly string[];
   isPending: boolean;
   /** Leaves more room for a form above it. */
   isDense?: boolean;
 }
 
-export function TopFive({ rows, caption, isPending, isDense }: Props): ReactNode {
+export function TopFive({ rows, caption, cautions, isPending, isDense }: Props): ReactNode {
   const { isSingleColumn } = useLayout();
   return (
     <Panel testID="top-five" style={isDense && styles.denseCard}>
@@ -60,6 +61,7 @@ export function TopFive({ rows, caption, isPending, isDense }: Props): ReactNode
           ))}
         </PendingContent>
       )}
+      <Caption tone="caution">{cautions?.join(' ')}</Caption>
     </Panel>
   );
 }

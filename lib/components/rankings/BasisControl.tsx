@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatCount } from '@/lib/nutrition/numbers';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import type { EnergyUnit } from '@/lib/nutrition/units';
@@ -15,12 +16,36 @@ interface Props {
   subject: RankingSubject;
   energyUnit: EnergyUnit;
   onChange: (update: ViewUpdate) => void;
-  onOpenSheet: (name: 'about') => void;
+  onOpenSheet: (name: 'about' | 'score-nutrients') => void;
 }
 
 /** The basis tabs or, for a subject with a fixed basis, a line that states it. */
 export function BasisControl({ subject, energyUnit, onChange, onOpenSheet }: Props): ReactNode {
   const styles = useStyles();
+  const { selectedNutrientIds } = subject;
+  if (selectedNutrientIds) {
+    const text =
+      selectedNutrientIds.length > 0
+        ? formatCount(selectedNutrientIds.length, 'nutrient')
+        : 'All nutrients';
+    return (
+      <View style={[layoutStyles.spread, styles.container]}>
+        <View style={styles.text}>
+          <BasisTabs
+            subject={subject}
+            bases={subject.bases}
+            energyUnit={energyUnit}
+            onChange={(basis) => onChange({ basis })}
+          />
+        </View>
+        <TextButton
+          text={text}
+          icon="chevron-down"
+          onPress={() => onOpenSheet('score-nutrients')}
+        />
+      </View>
+    );
+  }
   if (subject.basis !== null) {
     return (
       <View style={styles.container}>

@@ -13,11 +13,13 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   subject: RankingSubject;
+  /** The tabs to show, including any that the subject disables. */
+  bases?: readonly Basis[];
   energyUnit: EnergyUnit;
   onChange: (basis: Basis) => void;
 }
 
-export function BasisTabs({ subject, energyUnit, onChange }: Props): ReactNode {
+export function BasisTabs({ subject, bases = BASES, energyUnit, onChange }: Props): ReactNode {
   const styles = useStyles();
   const { isCompact, isSingleColumn } = useLayout();
   return (
@@ -26,7 +28,7 @@ export function BasisTabs({ subject, energyUnit, onChange }: Props): ReactNode {
       aria-label="Basis"
       style={[styles.row, isSingleColumn && styles.wrapped]}
     >
-      {BASES.map((basis) => (
+      {bases.map((basis) => (
         <Touchable
           key={basis}
           role="radio"

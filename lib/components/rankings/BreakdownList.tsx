@@ -14,9 +14,11 @@ import { Caption } from '../ui/Caption';
 import { QuantityText } from '../ui/QuantityText';
 import { RowGroup } from '../ui/RowGroup';
 
-function describeLine({ amount, weight, isLimiting }: BreakdownLine): string {
+function describeLine({ amount, weight, isLimiting, note }: BreakdownLine): string {
+  const missingText = weight === null ? 'Not measured' : 'Not measured, counted as halfway';
   return joinDetails([
-    amount ? formatQuantity(amount) : 'Not measured, counted as halfway',
+    amount ? formatQuantity(amount) : missingText,
+    note,
     weight !== null && `weight ${formatWeight(weight)}`,
     isLimiting && 'the lowest, so it sets the score',
   ]);

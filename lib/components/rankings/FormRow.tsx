@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -34,7 +35,12 @@ export function FormRow({
   onPress,
 }: Props): ReactNode {
   const { food } = row;
-  const details = [sourceLabel, describeRowServing(row, subject), showsLocalName && food.localName];
+  const details = [
+    sourceLabel,
+    row.dailyShare && describeDailyShare(row.dailyShare),
+    describeRowServing(row, subject),
+    showsLocalName && food.localName,
+  ];
   return (
     <FoodCard
       label={describeRow(row, subject, sourceLabel)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -8,11 +9,14 @@ import { Notice } from '../common/Notice';
 import { Caption } from '../ui/Caption';
 
 /** What a reader needs to know before the first row. Most lists have nothing. */
-export function ListNotes({ result: { subject, ranking } }: { result: RankingResult }): ReactNode {
+export function ListNotes({ result }: { result: RankingResult }): ReactNode {
+  const { subject, ranking } = result;
+  const checkLabelNote = getCheckLabelNote(result);
   const isDryBasis = subject.basis === 'dry';
-  if (!isDryBasis && ranking.caution === null) return null;
+  if (!isDryBasis && ranking.caution === null && checkLabelNote === null) return null;
   return (
     <View style={styles.container}>
+      <Caption style={styles.text}>{checkLabelNote}</Caption>
       {isDryBasis && (
         <Caption style={styles.text}>Dry matter is the food once its water is gone.</Caption>
       )}

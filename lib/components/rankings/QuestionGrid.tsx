@@ -13,6 +13,7 @@ import { Panel } from '../ui/Panel';
 import { Touchable } from '../ui/Touchable';
 
 const ICONS: Record<QuestionId, { name: TileIconName; group: FoodGroup }> = {
+  'for-you': { name: 'account-heart', group: 'other' },
   'all-round': { name: 'trophy', group: 'grain' },
   'lean-protein': { name: 'scale-balance', group: 'other' },
   iron: { name: 'water', group: 'meat' },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Person } from '@/lib/nutrition/person/person';
 import { describeSubject, type RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -8,6 +9,7 @@ import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { ScopeSwitch } from './ScopeSwitch';
+import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { IconButton } from '../ui/IconButton';
@@ -15,6 +17,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   subject: RankingSubject;
+  person: Person;
   isEveryday: boolean;
   /** Names the subject in place of the minor buttons, once its title has scrolled away. */
   isCollapsed: boolean;
@@ -27,6 +30,7 @@ interface Props {
 /** The bar that stays in view above a ranking. */
 export function RankingBar({
   subject,
+  person,
   isEveryday,
   isCollapsed,
   onChangeScope,
@@ -62,7 +66,7 @@ export function RankingBar({
               {subject.name}
             </AppText>
             <Caption numberOfLines={1} style={styles.subjectText}>
-              {subject.basisText}
+              {joinDetails([person.origin !== 'default' && person.name, subject.basisText])}
             </Caption>
           </Touchable>
         ) : (

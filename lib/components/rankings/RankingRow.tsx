@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatDailyShare, type DailyShare } from '@/lib/nutrition/dailyShare';
 import type { Food } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -38,8 +39,9 @@ interface Props extends RankingRowActions {
   isStale: boolean;
 }
 
-function abbreviateDailyShare(share: DailyShare): string {
-  return `${formatDailyShare(share)} of ${share.isCeiling ? 'limit' : 'day'}`;
+function abbreviateDailyShare(share: DailyShare, { origin }: Person): string {
+  const possessive = origin === 'default' ? '' : 'your ';
+  return `${formatDailyShare(share)} of ${possessive}${share.isCeiling ? 'limit' : 'day'}`;
 }
 
 export function RankingRow({ row, result, sourceLabel, ...props }: Props): ReactNode {
@@ -70,7 +72,7 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
             food={food}
             quantity={row.quantity}
             note={joinDetails([
-              row.dailyShare && abbreviateDailyShare(row.dailyShare),
+              row.dailyShare && abbreviateDailyShare(row.dailyShare, context.person),
               describeRowServing(row, subject),
             ])}
             badge={sourceLabel}

@@ -25,7 +25,7 @@ export interface PointFactsProps {
 
 /** A plotted food's name and its two values. */
 export function PointFacts({
-  plot: { x, y },
+  plot: { x, y, foods, getWarnings },
   food,
   getSourceLabel,
   showsLocalName,
@@ -33,7 +33,7 @@ export function PointFacts({
   const { isSingleColumn } = useLayout();
   const details = joinDetails([
     y.metric.partialFlags?.[food.index] === 1 && 'Partial data',
-    x.subject.basis === 'serving' && describeServing(food.serving),
+    x.subject.basis === 'serving' && describeServing(foods[food.index].serving),
     describeFood(food, showsLocalName),
     FOOD_GROUP_LABELS[food.group],
     getSourceLabel(food),
@@ -56,6 +56,9 @@ export function PointFacts({
             </AppText>
           ))}
         </View>
+        <Caption variant="captionStrong" tone="caution">
+          {joinDetails(getWarnings(food.index))}
+        </Caption>
       </View>
     </View>
   );

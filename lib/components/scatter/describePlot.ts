@@ -34,9 +34,9 @@ export function getValueName({ subject }: PlotAxis): string {
   return subject.valueName === 'Amount' ? subject.name : subject.valueName;
 }
 
-export function describePoint({ x, y }: ScatterPlot, food: Food): string {
+export function describePoint({ x, y, getWarnings }: ScatterPlot, food: Food): string {
   const valueTexts = [y, x].map(
     (axis) => `${getValueName(axis)} ${formatQuantity(axis.metric.getQuantity(food.index))}`
   );
-  return [food.name, ...valueTexts].join(', ');
+  return [food.name, ...valueTexts, ...getWarnings(food.index)].join(', ');
 }

@@ -1,4 +1,5 @@
 import { BASES } from '@/lib/nutrition/basis';
+import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import type { DataColumn, DataRequest } from './dataRequest';
@@ -14,6 +15,11 @@ function listMetricColumns({ subject, ranking: { metric } }: RankingResult): Dat
   const { partialFlags } = metric;
   if (!partialFlags) return [valueColumn];
   return [valueColumn, { name: 'partial_data', getCell: ({ food }) => partialFlags[food.index] }];
+}
+
+function listCautionColumns({ context, ranking }: RankingResult): DataColumn[] {
+  if (context.person.maximums.length === 0) return [];
+  return [{ name: 'cautions', getCell: ({ food }) => joinMarks(ranking.readMarks(food.index)) }];
 }
 
 export function createRankingDataRequest(result: RankingResult): DataRequest {
@@ -36,6 +42,6 @@ export function createRankingDataRequest(result: RankingResult): DataRequest {
         basis: column.basis,
       })),
     ],
-    extraColumns: listMetricColumns(result),
+    extraColumns: [...listMetricColumns(result), ...listCautionColumns(result)],
   };
 }

@@ -5,8 +5,13 @@ import {
   type ComparedFood,
 } from '@/lib/nutrition/compare/comparedFood';
 import { MIN_SLOT_COUNT } from '@/lib/nutrition/compare/compareView';
-import { getSummaryCaveat, isPair, type Comparison } from '@/lib/nutrition/compare/comparison';
-import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
+import {
+  explainCellShares,
+  getSummaryCaveat,
+  isPair,
+  type Comparison,
+} from '@/lib/nutrition/compare/comparison';
+import type { ComparisonCell, ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
 import {
   listShownRows,
   TABLE_NOTE,
@@ -17,10 +22,12 @@ import { formatRow } from '@/lib/nutrition/compare/formatRow';
 import { RADAR_SCALE_NOTE } from '@/lib/nutrition/compare/radar';
 import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
+import { describeDailyShare, formatDailyShare } from '@/lib/nutrition/dailyShare';
 
 import { listComparisonNameParts } from '../comparisonFileName';
 import type { HandoutContent, IsRowIncluded } from './handout';
 import { html, type Markup } from './markup';
+import { renderMarks } from './renderMarks';
 import { renderRadar } from './renderRadar';
 
 const STYLES = html`<style>
@@ -72,7 +79,7 @@ function renderLegend({ basis }: Comparison, food: ComparedFood): Markup {
 }
 
 function renderOverview(comparison: Comparison): Markup {
-  const { foods, basis, summary } = comparison;
+  const { foods, basis, summary, marks } = comparison;
   const notes = [
     BASIS_EXPLANATIONS[basis],
     ...foods.map((food) => explainExclusion(food, basis)),
@@ -81,13 +88,20 @@ function renderOverview(comparison: Comparison): Markup {
   return html`<div class="summary">
       ${renderRadar(comparison)}
       <div>
-        ${foods.map((food) => renderLegend(comparison, food))}
+        ${foods.map((food, index) => html`${renderLegend(comparison, food)} ${renderMarks(marks[index])}`)}
         <p class="muted small">${notes.filter(Boolean).join(' ')}</p>
       </div>
     </div>
     ${summary.length > 0 && html`<h2>Biggest differences</h2>`}
     ${summary.map(({ food, text }) => html`<p>${food.label}: ${text}.</p>`)}
     <p class="muted small">${getSummaryCaveat(comparison)}</p>`;
+}
+
+function renderShare({ dailyShare }: ComparisonCell, hasRoom: boolean): Markup | null {
+  if (!dailyShare) return null;
+  return hasRoom
+    ? html` <span class="muted small">· ${describeDailyShare(dailyShare)}</span>`
+    : html`<div class="muted small">${formatDailyShare(dailyShare)}</div>`;
 }
 
 function renderRow(row: ComparisonRow, columns: readonly FoodColumn[]): Markup {
@@ -97,7 +111,7 @@ function renderRow(row: ComparisonRow, columns: readonly FoodColumn[]): Markup {
   const cells = columns.map(
     ({ food, index }) =>
       html`<td class="number ${row.cells[index].isHighest && `strong slot-${food.slot}`}">
-        ${texts[index]}
+        ${texts[index]}${renderShare(row.cells[index], hasUnitsInCells)}
       </td>`
   );
   return html`<tr>
@@ -108,7 +122,7 @@ function renderRow(row: ComparisonRow, columns: readonly FoodColumn[]): Markup {
 }
 
 function renderTable(
-  { columns, categories, options }: ComparisonTable,
+  { comparison, columns, categories, options }: ComparisonTable,
   isIncluded: IsRowIncluded
 ): Markup {
   const headings = columns.map(
@@ -137,7 +151,7 @@ function renderTable(
         ${sections}
       </tbody>
     </table>
-    <p class="muted small">${TABLE_NOTE}</p>`;
+    <p class="muted small">${TABLE_NOTE} ${explainCellShares(comparison)}</p>`;
 }
 
 /** The handout has the rows that are open on screen, with the foods in the table's order. */
@@ -151,6 +165,7 @@ export function createComparisonHandoutContent(table: ComparisonTable): HandoutC
     fileNameParts: listComparisonNameParts(comparison),
     basisText,
     foods: foods.map((food) => food.profile),
+    person: comparison.person,
     rows: categories
       .flatMap(listShownRows)
       .map(({ nutrient }) => ({ id: nutrient.id, title: nutrient.name })),

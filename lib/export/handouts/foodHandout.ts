@@ -22,6 +22,7 @@ import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { HandoutContent, IsRowIncluded } from './handout';
 import { html, type Markup } from './markup';
 import { renderBar } from './renderBar';
+import { renderMarks } from './renderMarks';
 import { renderNotes } from './renderNotes';
 
 const TILE_NUTRIENT_IDS = ['energy', 'protein', 'carbohydrate', 'fat', 'fiber'];
@@ -118,6 +119,7 @@ function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
   const sections = groupByCategory(rows, (row) => row.nutrient);
   return html`
     <p>${[food.name, food.localName].filter(Boolean).join(' · ')}</p>
+    ${renderMarks(table.marks)}
     <div class="columns">${tileRows.map(renderTile)}</div>
     <div class="columns wide-gap">
       ${renderHighlights('Richest in', listRichestRows(table.rows.filter(isRowIncluded), MAX_RICHEST_COUNT))}
@@ -133,6 +135,7 @@ export function createFoodHandoutContent(table: NutrientTable): HandoutContent {
     defaultTitle: table.food.title,
     basisText: `per ${describePortion(table.portion)}`,
     foods: [table.food],
+    person: table.person,
     rows: listHandoutRows(table).map(({ nutrient, portion }) => ({
       id: nutrient.id,
       title: nutrient.name,

@@ -1,5 +1,7 @@
 import { DISCLAIMER_POINTS } from '@/lib/nutrition/disclaimer';
 import type { Food } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
+import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { TableDetails } from '@/lib/nutrition/table';
 
 import { createBaseName } from '../createBaseName';
@@ -25,6 +27,8 @@ export interface HandoutContent {
   fileNameParts?: readonly string[];
   /** The foods shown, whose tables are credited. */
   foods: readonly Food[];
+  /** Whom the content was computed for. The sheet defaults it to the active person. */
+  person?: Pick<Person, 'name' | 'origin' | 'excludedIngredients'>;
   rows: readonly HandoutRow[];
   renderBody(isIncluded: IsRowIncluded): Markup;
 }
@@ -34,6 +38,7 @@ export interface HandoutText {
   title: string;
   note: string;
   excludedRowIds?: readonly string[];
+  namesPerson?: boolean;
 }
 
 export function createHandout(
@@ -42,7 +47,7 @@ export function createHandout(
     basisText,
     fileNameParts = [defaultTitle, basisText],
     foods,
-
+    person,
     renderBody,
   }: HandoutContent,
   text: HandoutText,
@@ -58,6 +63,12 @@ export function createHandout(
     month: 'long',
     year: 'numeric',
   });
+  const subtitleParts = [
+    text.namesPerson && person && `For ${person.name}`,
+    customTitle && defaultTitle,
+    `Basis: ${basisText}`,
+  ];
+  const checkLabelNote = person && getCheckLabelNote(person);
   const body = renderBody((rowId) => !text.excludedRowIds?.includes(rowId));
   const credits = tables
     .filter((table) => foods.some((food) => food.tableId === table.id))
@@ -75,7 +86,8 @@ export function createHandout(
       <body>
         <header><span class="brand">Pith</span><span class="muted">${dateText}</span></header>
         <h1>${title}</h1>
-        <p class="muted">${customTitle && `${defaultTitle} · `}Basis: ${basisText}</p>
+        <p class="muted">${subtitleParts.filter(Boolean).join(' · ')}</p>
+        ${checkLabelNote ? html`<p class="strong small">${checkLabelNote}</p>` : ''}
         ${note && html`<p class="note">${note}</p>`} ${body}
         <footer>
           ${credits}

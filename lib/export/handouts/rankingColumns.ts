@@ -58,7 +58,7 @@ function listServingValueColumns({ subject, ranking, context }: RankingResult): 
   const { valueColumn, getServingShare } = ranking.metric;
   if (!valueColumn) return [];
   const { nutrient, amounts, traceIndexes } = valueColumn;
-  const target = context.dailyTargets.byNutrientId.get(nutrient.id);
+  const target = context.person.targets.byNutrientId.get(nutrient.id);
   const columns: RankingColumn[] = [];
   if (subject.basis !== 'serving') {
     columns.push({

@@ -1,6 +1,7 @@
 import { explainDailyShares } from '@/lib/nutrition/dailyShare';
 import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
 import { formatCount } from '@/lib/nutrition/numbers';
+import { describeExclusions } from '@/lib/nutrition/person/diets';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import { describeLeadingTie } from '@/lib/nutrition/ranking/describeLeadingTie';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
@@ -73,7 +74,7 @@ function listNotes(
 ): (string | false)[] {
   const shares = rows.map((row) => ranking.metric.getServingShare?.(row.food.index) ?? null);
   return [
-    explainDailyShares(context.dailyTargets, shares),
+    explainDailyShares(context.person.targets, shares),
     subject.basis === 'dry' && DRY_MATTER_NOTE,
     rows.some((row) => row.isPartial) &&
       'Partial data: a value that the score needs is not measured.',
@@ -82,8 +83,13 @@ function listNotes(
 }
 
 function renderBody(result: RankingResult, rows: readonly RankedRow[], topCount: number): Markup {
-  const { subject, ranking, activeFilters } = result;
-  const filterText = activeFilters.map((filter) => filter.label).join(' · ') || 'none';
+  const { subject, ranking, activeFilters, context } = result;
+  const filterTexts = [
+    ...activeFilters.map((filter) => filter.label),
+    describeExclusions(context.person.excludedIngredients),
+    ranking.restrictedCount > 0 && 'Without the foods hidden for you',
+  ];
+  const filterText = filterTexts.filter(Boolean).join(' · ') || 'none';
   const cautions = [describeTie(result), ranking.caution];
   return html`
     <p>${subject.summary}</p>
@@ -97,12 +103,13 @@ function renderBody(result: RankingResult, rows: readonly RankedRow[], topCount:
 
 /** `result` has at least one row. */
 export function createRankingHandoutContent(result: RankingResult): HandoutContent {
-  const { ranking, subject, view } = result;
+  const { ranking, subject, view, context, excludedIngredients } = result;
   const topRows = listTopRows(ranking, MAX_ROW_COUNT);
   return {
     defaultTitle: `${subject.name}, ${view.order === 'desc' ? 'highest' : 'lowest'} first`,
     basisText: subject.basisText,
     foods: topRows.map((row) => row.food),
+    person: { ...context.person, excludedIngredients },
     rows: topRows.map(({ food, quantity }) => ({
       id: food.id,
       title: food.title,

@@ -1,5 +1,9 @@
+import { scaleToPortion } from '../basis';
+import { getDailyShare, type DailyShare } from '../dailyShare';
+import { getAmount } from '../food';
 import { isTie } from '../numbers';
 import type { Nutrient } from '../nutrient';
+import type { Person } from '../person/person';
 import { getDisplayUnit, getFoodQuantity, type Quantity } from '../quantity';
 import type { EnergyUnit } from '../units';
 import { getConversionBasis, type CompareBasis } from './compareBasis';
@@ -13,6 +17,8 @@ export interface ComparisonCell {
   fraction: number | null;
   /** True if no value in the row is higher and at least one is lower. */
   isHighest: boolean;
+  /** Set if the value is an amount eaten, and the person has a target of their own for it. */
+  dailyShare: DailyShare | null;
 }
 
 export interface ComparisonRow {
@@ -31,11 +37,25 @@ function computeSpreadPercent(values: readonly number[]): number | null {
   return isTie(min, max) ? 0 : computeDifferencePercent(min, max);
 }
 
+function getCellShare(
+  { profile, grams }: ComparedFood,
+  nutrientId: string,
+  basis: CompareBasis,
+  person: Person
+): DailyShare | null {
+  if (grams === null || basis === 'dry' || person.origin === 'default') return null;
+  return getDailyShare(person.targets, nutrientId, (inputId) => {
+    const amount = getAmount(profile, inputId);
+    return amount === null ? null : scaleToPortion(amount, grams);
+  });
+}
+
 export function createComparisonRow(
   foods: readonly ComparedFood[],
   nutrient: Nutrient,
   basis: CompareBasis,
-  energyUnit: EnergyUnit
+  energyUnit: EnergyUnit,
+  person: Person
 ): ComparisonRow {
   const conversionBasis = getConversionBasis(basis);
   const quantities = foods.map((food) =>
@@ -44,8 +64,9 @@ export function createComparisonRow(
   const values = quantities.flatMap((quantity) => quantity?.value ?? []);
   const maxValue = Math.max(...values);
   const differencePercent = computeSpreadPercent(values);
-  const cells = quantities.map((quantity) => ({
+  const cells = quantities.map((quantity, index) => ({
     quantity,
+    dailyShare: quantity && getCellShare(foods[index], nutrient.id, basis, person),
     fraction: quantity && (maxValue === 0 ? 0 : quantity.value / maxValue),
     isHighest: Boolean(quantity && differencePercent && isTie(quantity.value, maxValue)),
   }));

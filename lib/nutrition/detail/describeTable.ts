@@ -32,11 +32,11 @@ export function describeTableRow(row: NutrientTableRow): string {
   return `${nutrient.name}: ${values.filter(Boolean).join(', ')}`;
 }
 
-export function describeColumns({ targets, rows }: NutrientTable): string {
+export function describeColumns({ person, rows }: NutrientTable): string {
   const shares = rows.map((row) => row.dailyShare);
   const notes = [
     DRY_MATTER_NOTE,
-    explainDailyShares(targets, shares),
+    explainDailyShares(person.targets, shares),
     rows.some(hasShareOfEquivalents) && EQUIVALENTS_NOTE,
   ];
   return notes.filter(Boolean).join(' ');

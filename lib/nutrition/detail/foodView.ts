@@ -4,12 +4,15 @@ import type { FoodProfile, Serving } from '../food';
 import { omitEmptyParams, type LinkParams, type ParsedLink } from '../linkParams';
 import { parseLinkAmount } from '../parseAmount';
 import { UNKNOWN_LOCALE } from '../parseNumber';
+import { parseStageParam } from '../person/standards/lifeStages';
 import { readLink, type LinkReader } from '../readLink';
 
 export interface FoodView {
   portion: Serving;
   /** Expands every folded row of the table. */
   showsAllNutrients: boolean;
+  /** A US life stage whose targets replace the active person's. */
+  stageId?: string;
 }
 
 export function formatFoodParams(food: FoodProfile, view: FoodView): LinkParams {
@@ -20,6 +23,7 @@ export function formatFoodParams(food: FoodProfile, view: FoodView): LinkParams 
       measure: label ?? '',
     }),
     nutrients: view.showsAllNutrients ? 'all' : '',
+    stage: view.stageId,
   });
 }
 
@@ -48,5 +52,6 @@ export function parseFoodLink(food: FoodProfile, params: LinkParams): ParsedLink
   return readLink({ ...params, foodId: undefined }, (link) => ({
     portion: readPortion(food, link),
     showsAllNutrients: link.readOption('nutrients', ['all']) !== undefined,
+    stageId: link.readValue('stage', parseStageParam),
   }));
 }

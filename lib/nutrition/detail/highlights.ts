@@ -14,6 +14,11 @@ const NEVER_RICHEST_IDS = ['energy', 'carbohydrate', 'fat', 'water'];
 
 /** The amount in a portion from which a limited nutrient without a daily ceiling is high. */
 const HIGH_AMOUNTS = new Map([
+  // A fifth of the US Daily Values.
+  ['saturated-fat', 4],
+  ['cholesterol', 60],
+  ['added-sugars', 10],
+  ['sodium', 460],
   // A fifth of the EU's reference intake of 90 g.
   ['sugars', 18],
   // A fifth of the 400 mg a day that the FDA cites for healthy adults.

@@ -1,14 +1,12 @@
 import { getParentId } from './nutrientParents';
 import { isBasisAllowed, scaleToPortion } from '../basis';
-import {
-  getDailyShare,
-  listDailyShareInputs,
-  type DailyShare,
-  type DailyTargets,
-} from '../dailyShare';
+import { getDailyShare, listDailyShareInputs, type DailyShare } from '../dailyShare';
 import { getAmount, type FoodProfile, type Serving } from '../food';
 import { isAtLeast } from '../numbers';
 import type { Nutrient } from '../nutrient';
+import { listPortionMarks } from '../person/foodMarks';
+import type { Person } from '../person/person';
+import type { FoodMark } from '../person/restrictions';
 import {
   alignUnit,
   createQuantity,
@@ -35,24 +33,25 @@ export interface NutrientTableRow {
   withheld: { sourcePer100g: Quantity; reason: string } | null;
 }
 
-/** One food's values with the portion and targets that they were computed for. */
+/** One food's values with the portion and the person that they were computed for. */
 export interface NutrientTable {
   food: FoodProfile;
   portion: Serving;
-  targets: DailyTargets;
+  person: Person;
+  marks: readonly FoodMark[];
   rows: readonly NutrientTableRow[];
 }
 
 interface TableOptions {
   nutrients: readonly Nutrient[];
-  targets: DailyTargets;
+  person: Person;
   energyUnit: EnergyUnit;
 }
 
 export function createNutrientTable(
   food: FoodProfile,
   portion: Serving,
-  { nutrients, targets, energyUnit }: TableOptions
+  { nutrients, person, energyUnit }: TableOptions
 ): NutrientTable {
   function readPortionAmount(nutrientId: string): number | null {
     const amount = getAmount(food, nutrientId);
@@ -71,7 +70,7 @@ export function createNutrientTable(
         : null,
       portion: inPortion && alignUnit(inPortion, per100g),
       portionAmount: readPortionAmount(nutrient.id),
-      dailyShare: per100g && getDailyShare(targets, nutrient.id, readPortionAmount),
+      dailyShare: per100g && getDailyShare(person.targets, nutrient.id, readPortionAmount),
       withheld: withheld && {
         sourcePer100g: createQuantity(withheld.amount, nutrient, 'eaten', energyUnit),
         reason: withheld.reason,
@@ -79,7 +78,8 @@ export function createNutrientTable(
     };
   }
 
-  return { food, portion, targets, rows: nutrients.map(createRow) };
+  const marks = listPortionMarks(food, portion.grams, person, nutrients);
+  return { food, portion, person, marks, rows: nutrients.map(createRow) };
 }
 
 export function findTableRow(

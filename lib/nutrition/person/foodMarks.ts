@@ -8,12 +8,19 @@ import type { Nutrient } from '../nutrient';
 /** Foods that are mostly seaweed, but belong to another family. */
 const SEAWEED_DISH_IDS = ['pickled-seaweed', 'fried-kelp-chips', 'kelp-broth', 'seaweed-soup'];
 
+const B12_ID = 'vitamin-b12';
+
 const UNRELIABLE_B12_MARK: FoodMark = {
   text: 'Unreliable source of B12',
   detail: 'Much of the B12 in seaweed and algae is a form that the body cannot use.',
 };
 
-export function listB12Marks({ family, genericId }: Food): FoodMark[] {
+/** Marks seaweed and algae, in a view whose `shownNutrientIds` include vitamin B12. */
+export function listB12Marks(
+  { family, genericId }: Food,
+  shownNutrientIds: readonly string[]
+): FoodMark[] {
+  if (!shownNutrientIds.includes(B12_ID)) return [];
   return family === 'Seaweed' || SEAWEED_DISH_IDS.includes(genericId) ? [UNRELIABLE_B12_MARK] : [];
 }
 
@@ -22,13 +29,14 @@ export function listPortionMarks(
   food: FoodProfile,
   grams: number,
   person: Person,
-  nutrients: readonly Nutrient[]
+  nutrients: readonly Nutrient[],
+  portionName = 'This portion'
 ): FoodMark[] {
   const excesses = listExcesses(person, grams, (nutrientId) => getAmount(food, nutrientId));
   return [
     ...listRestrictionMarks(food, person),
-    ...listExcessMarks(excesses, nutrients, 'This portion'),
-    ...listB12Marks(food),
+    ...listExcessMarks(excesses, nutrients, portionName),
+    ...listB12Marks(food, [B12_ID]),
   ];
 }
 

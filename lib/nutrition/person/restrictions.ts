@@ -6,7 +6,10 @@ import type { Food } from '../food';
 import { isFreeOf, type Ingredient } from '../foodLabels';
 import { joinNames } from '../nutrientNames';
 
-export const CHECK_LABEL_NOTE = 'Products vary, so always check the label.';
+const CHECK_LABEL_NOTE = 'Products vary, so always check the label.';
+
+export const EXCLUSION_NOTE =
+  'A food that only may contain one is left out too. Pith knows kinds of food, not products, so always check the label.';
 
 /** A warning on a food. */
 export interface FoodMark {
@@ -14,6 +17,10 @@ export interface FoodMark {
   text: string;
   /** Full sentences, for a screen that has room. */
   detail: string;
+}
+
+export function joinMarks(marks: readonly FoodMark[]): string {
+  return marks.map((mark) => mark.text).join(' · ');
 }
 
 /** Tests whether rankings, swaps and other suggestions may offer `food` to `person`. */

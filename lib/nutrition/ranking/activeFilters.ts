@@ -1,4 +1,5 @@
 import { FOOD_GROUP_LABELS } from '../food';
+import { describeExclusions, DIET_NAMES } from '../person/diets';
 import type { TableDetails } from '../table';
 import { describeLimit, restoreLimit } from './limit';
 import type { RankingSubject, SubjectContext } from './rankingSubject';
@@ -81,6 +82,8 @@ function listFieldFilters(view: RankingView, { tables }: FilterLabelContext): Ac
   const excludedWords = view.excludedWords.trim();
   const labels: [field: keyof RankingFilters, label: string | false][] = [
     ['groups', view.groups.map((group) => FOOD_GROUP_LABELS[group]).join(', ')],
+    ['diet', view.diet !== 'any' && DIET_NAMES[view.diet]],
+    ['excludedIngredients', describeExclusions(view.excludedIngredients)],
     ['basicOnly', view.basicOnly && 'No dishes or snacks'],
     ['plantOnly', view.plantOnly && 'Plant foods'],
     ['hideFortified', view.hideFortified && 'Not fortified'],

@@ -3,6 +3,7 @@ import type { RankingQuery } from './rankingQuery';
 import { NO_FILTERS } from './rankingView';
 import { selectFoods, type FoodSelection, type RankingSource } from './selectFoods';
 import { changeView } from './viewChanges';
+import { getRestrictionFlags } from '../person/restrictions';
 
 export interface BlockingFilter extends ActiveFilter {
   /** How many foods are ranked without this filter. */
@@ -38,7 +39,10 @@ async function listSolelyBlockedIndexes(
 ): Promise<number[][]> {
   const allIndexes = source.listFoods().map((food) => food.index);
   const { values } = (await query.subject.loadMetric(source))(allIndexes);
-  let passingIndexes = allIndexes.filter((index) => !Number.isNaN(values[index]));
+  const restrictionFlags = getRestrictionFlags(source.listFoods(), query.context.person);
+  let passingIndexes = allIndexes.filter(
+    (index) => !Number.isNaN(values[index]) && restrictionFlags[index] === 0
+  );
   let blockedLists: number[][] = [];
   for (const filter of query.activeFilters) {
     const passFlags = new Uint8Array(allIndexes.length);

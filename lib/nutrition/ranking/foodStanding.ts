@@ -1,5 +1,6 @@
 import type { Food } from '../food';
 import { formatInteger } from '../numbers';
+import { joinMarks, listRestrictionMarks } from '../person/restrictions';
 import { formatQuantity } from '../quantity';
 import { listHidingFilters } from './blockingFilters';
 import { listOmissions } from './omissions';
@@ -32,6 +33,9 @@ export async function loadFoodStanding(
 ): Promise<FoodStanding> {
   const position = result.ranking.foodIndexes.indexOf(food.index);
   if (position >= 0) return getRankedStanding(result, position);
+
+  const marks = listRestrictionMarks(food, result.context.person);
+  if (marks.length > 0) return { text: `Not ranked. ${joinMarks(marks)}.`, isListed: false };
 
   const evaluateMetric = await result.subject.loadMetric(source);
   const { values, requiredInputs, exclusion } = evaluateMetric([food.index]);

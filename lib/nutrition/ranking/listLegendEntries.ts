@@ -2,6 +2,7 @@ import { describeBasis, type Basis } from '../basis';
 import { capitalizeFirst } from '../capitalizeFirst';
 import { formatNumber, SOURCE_DIGITS } from '../numbers';
 import type { RankingQuery } from './rankingQuery';
+import { CHILD_SERVING_NOTE } from '../person/servingScale';
 
 const BASIS_DETAILS: Record<Basis, string> = {
   eaten: 'Equal weights of each food, water included. Dry and concentrated foods rank high.',
@@ -23,11 +24,13 @@ export function listLegendEntries({ view, subject, context }: RankingQuery): Leg
     const title = capitalizeFirst(describeBasis(basis, context.energyUnit));
     entries.push({ title, detail: BASIS_DETAILS[basis] });
   }
+  if (context.person.servingScale < 1)
+    entries.push({ title: 'Child-sized servings', detail: CHILD_SERVING_NOTE });
   if (dailyTarget) {
     const amountText = `${formatNumber(dailyTarget.amount, SOURCE_DIGITS)} ${unit}`;
     entries.push({
       title: dailyTarget.isCeiling ? '% of limit' : '% of day',
-      detail: `The share of ${amountText} a day, from ${context.dailyTargets.description}.`,
+      detail: `The share of ${amountText} a day, from ${context.person.targets.description}.`,
     });
   }
   entries.push({

@@ -1,8 +1,11 @@
 import { BASES, isBasisAllowed, type Basis } from '../basis';
 import { FOOD_GROUPS } from '../food';
+import { INGREDIENTS } from '../foodLabels';
 import { parseId, parseOption } from '../linkParams';
 import { findNutrient } from '../nutrientNames';
 import { parseLinkAmount } from '../parseAmount';
+import { DIETS, INGREDIENT_NAMES } from '../person/diets';
+import { parseStageParam } from '../person/standards/lifeStages';
 import { getDisplayUnit } from '../quantity';
 import { LIMIT_BOUNDS, MAX_LIMIT_AMOUNT, type Limit } from './limit';
 import type { SubjectContext } from './rankingSubject';
@@ -122,6 +125,28 @@ const AGAINST_CODEC: ParamCodec<string> = {
   },
 };
 
+/** Also reads a name as the app shows it, such as "tree nuts", so that no exclusion is lost to it. */
+const EXCLUDE_CODEC: ParamCodec<RankingControls['excludedIngredients']> = {
+  name: 'exclude',
+  format: (ingredients) => ingredients.join(','),
+  parse: (text) =>
+    parseItems(
+      text.split(','),
+      (item) =>
+        parseOption(item, INGREDIENTS) ??
+        INGREDIENTS.find((id) => INGREDIENT_NAMES[id] === parseId(item).replace('-', ' '))
+    ),
+};
+
+const STAGE_CODEC: ParamCodec<string | null> = {
+  name: 'stage',
+  format: (id) => id ?? '',
+  parse(text) {
+    const id = parseStageParam(text);
+    return { value: id, ignoredTexts: id ? [] : [text] };
+  },
+};
+
 export const PARAM_CODECS: {
   [Field in keyof RankingControls]: ParamCodec<RankingControls[Field]>;
 } = {
@@ -140,6 +165,9 @@ export const PARAM_CODECS: {
   requiredWords: createWordsCodec('with'),
   excludedWords: createWordsCodec('without'),
   limits: LIMITS_CODEC,
+  diet: createEnumCodec('diet', Object.fromEntries(DIETS.map((diet) => [diet, diet]))),
+  excludedIngredients: EXCLUDE_CODEC,
+  stageId: STAGE_CODEC,
   mergePartial: createEnumCodec('partial', { merged: true, separate: false }),
   skipLeadingTie: createEnumCodec('tie', { skipped: true, shown: false }),
   usesPresetLimits: createFlagCodec('preset-limits'),

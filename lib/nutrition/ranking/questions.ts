@@ -1,5 +1,6 @@
+import type { Person } from '../person/person';
 import type { Country } from '../table';
-import type { TargetDefaults } from './rankingTarget';
+import { createPersonalTarget, type TargetDefaults } from './rankingTarget';
 import type { RankingTarget } from './rankingView';
 
 /** A plain question, answered by a ranking of everyday foods. */
@@ -10,6 +11,8 @@ export interface Question {
   defaults?: TargetDefaults;
   /** Set if only this country's tables have the values that the answer needs. */
   country?: Country;
+  /** Set if it is asked only of people whose targets have one of these origins. */
+  origins?: readonly Person['origin'][];
 }
 
 /** Per serving, a sandwich or a ready meal would outrank every food that it is made from. */
@@ -26,11 +29,17 @@ function createNutrientQuestion(title: string, id: string, overrides?: TargetDef
 }
 
 export const QUESTIONS = {
+  'for-you': {
+    title: 'Best for you',
+    target: createPersonalTarget([]),
+    origins: ['profile', 'stage'],
+  },
   'all-round': {
     title: 'Best all-round',
     target: { kind: 'score', id: 'nrf' },
     defaults: { order: 'desc', isEveryday: true },
     country: 'US',
+    origins: ['default'],
   },
   'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', {
     basis: 'kcal',

@@ -2,15 +2,34 @@ import { createRanking } from './ranking';
 import type { RankingQuery } from './rankingQuery';
 import type { RankingResult } from './rankingResult';
 import { selectFoods, type RankingSource } from './selectFoods';
+import { loadMarkReader } from '../person/foodMarks';
+import { getRestrictionFlags } from '../person/restrictions';
+import { scaleSourceServings } from '../person/servingScale';
 
 export async function rankFoods(
   source: RankingSource,
   query: RankingQuery
 ): Promise<RankingResult> {
-  const [evaluateMetric, selection] = await Promise.all([
+  const { person } = query.context;
+  const [evaluateMetric, selection, readMarks] = await Promise.all([
     query.subject.loadMetric(source),
     selectFoods(source, query.filters, query.context),
+    loadMarkReader(source, person),
   ]);
-  const metric = evaluateMetric(selection.foodIndexes);
-  return { ...query, ranking: createRanking(source.listFoods(), selection, metric, query) };
+
+  // The person's restrictions are not filters, so nothing that changes a view can lift them.
+  const restrictionFlags = getRestrictionFlags(source.listFoods(), person);
+  const foodIndexes: number[] = [];
+  const restrictedIndexes: number[] = [];
+  selection.foodIndexes.forEach((index) =>
+    (restrictionFlags[index] === 1 ? restrictedIndexes : foodIndexes).push(index)
+  );
+
+  const ranking = createRanking(
+    scaleSourceServings(source, person).listFoods(),
+    { ...selection, foodIndexes, restrictedIndexes, restrictionFlags, readMarks },
+    evaluateMetric(foodIndexes),
+    query
+  );
+  return { ...query, ranking };
 }

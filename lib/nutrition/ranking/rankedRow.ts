@@ -48,7 +48,7 @@ function getBarFraction(value: number, { minimum, maximum }: ValueRange): number
 }
 
 export function getValueRow(
-  { foods, metric, amountColumns }: Ranking,
+  { foods, metric, amountColumns, getWarnings }: Ranking,
   foodIndex: number,
   valueRange: ValueRange
 ): ValueRow {
@@ -64,7 +64,7 @@ export function getValueRow(
     })),
     barFraction: getBarFraction(metric.values[foodIndex], valueRange),
     isPartial: metric.partialFlags?.[foodIndex] === 1,
-    warnings: metric.getWarnings?.(foodIndex) ?? [],
+    warnings: getWarnings(foodIndex),
   };
 }
 

@@ -6,17 +6,21 @@ import { listOmissions, type Omission } from './omissions';
 import type { RankingQuery } from './rankingQuery';
 import type { SortOrder } from './rankingView';
 import { createRankOrder, type RankOrder } from './rankOrder';
+import { listRestrictedOmissions } from './restrictedOmissions';
 import type { FoodSelection } from './selectFoods';
 import { selectTypicalForms } from './selectTypicalForms';
+import { listB12Marks, type MarkReader } from '../person/foodMarks';
 
 /** With grouped variants, both `foodIndexes` and `omissions` hold one form of each food. */
 export interface Ranking extends RankOrder {
-  /** The whole catalog. */
+  /** The whole catalog, with the person's servings. */
   foods: readonly Food[];
   metric: Metric;
   order: SortOrder;
   /** How many forms pass the filters, with or without a value. */
   selectedCount: number;
+  /** How many more forms pass them, but may not be suggested to the person. */
+  restrictedCount: number;
   /** The forms that pass the filters and have a value, by `Food.variantGroup`. Empty if ungrouped. */
   formsByGroup: ReadonlyMap<number, readonly number[]>;
   /** The amounts that each row shows: a ratio's two nutrients, then those that the user limited. */
@@ -24,6 +28,18 @@ export interface Ranking extends RankOrder {
   omissions: readonly Omission[];
   /** A caution about the list as a whole. */
   caution: string | null;
+  /** Gives the marks that a food has for the person. */
+  readMarks: MarkReader;
+  /** Gives the texts of those marks, and of the warnings that hold for anyone. */
+  getWarnings(foodIndex: number): string[];
+}
+
+/** A selection whose `foodIndexes` holds only what may be suggested to the person. */
+interface PersonalSelection extends FoodSelection {
+  /** Indexes of the other foods that pass every filter. */
+  restrictedIndexes: readonly number[];
+  restrictionFlags: Uint8Array;
+  readMarks: MarkReader;
 }
 
 function groupForms(foods: readonly Food[], foodIndexes: readonly number[]): Map<number, number[]> {
@@ -50,13 +66,14 @@ function listAmountColumns(
 
 export function createRanking(
   foods: readonly Food[],
-  { foodIndexes, unmeasuredIndexes, limitColumns }: FoodSelection,
+  selection: PersonalSelection,
   metric: Metric,
-  { view, context }: RankingQuery
+  { view, context, subject }: RankingQuery
 ): Ranking {
+  const { foodIndexes, limitColumns, restrictionFlags, readMarks } = selection;
   const { values, partialFlags } = metric;
   let rowIndexes: number[] = [];
-  let omittedIndexes = unmeasuredIndexes.slice();
+  let omittedIndexes = selection.unmeasuredIndexes.concat(selection.restrictedIndexes);
   foodIndexes.forEach((index) =>
     (Number.isNaN(values[index]) ? omittedIndexes : rowIndexes).push(index)
   );
@@ -72,7 +89,11 @@ export function createRanking(
     );
   }
 
-  const omittedFoods = omittedIndexes.map((index) => foods[index]);
+  const omittedFoods: Food[] = [];
+  const restrictedFoods: Food[] = [];
+  omittedIndexes.forEach((index) =>
+    (restrictionFlags[index] === 1 ? restrictedFoods : omittedFoods).push(foods[index])
+  );
   const limitInputs = limitColumns.map(({ nutrient, amounts }) => ({
     name: getShortName(nutrient),
     amounts,
@@ -84,9 +105,18 @@ export function createRanking(
     metric,
     order: view.order,
     selectedCount: foodIndexes.length,
+    restrictedCount: selection.restrictedIndexes.length,
     formsByGroup,
     amountColumns: listAmountColumns(metric, limitColumns.slice(0, view.limits.length)),
-    omissions: listOmissions(omittedFoods, inputs, metric.exclusion),
+    omissions: [
+      ...listRestrictedOmissions(restrictedFoods, context.person),
+      ...listOmissions(omittedFoods, inputs, metric.exclusion),
+    ],
     caution: metric.getCaution?.(rowIndexes) ?? null,
+    readMarks,
+    getWarnings(index) {
+      const marks = [...readMarks(index), ...listB12Marks(foods[index], subject.inputIds)];
+      return [...marks.map((mark) => mark.text), ...(metric.getWarnings?.(index) ?? [])];
+    },
   };
 }

@@ -1,6 +1,8 @@
-import { DAILY_VALUE_TARGETS } from '../dailyValues';
+import type { Ingredient } from '../foodLabels';
 import { resolveHomeTables, type HomeTables } from '../homeTables';
 import type { Nutrient } from '../nutrient';
+import { listExcludedIngredients } from '../person/diets';
+import { DEFAULT_PERSON } from '../person/person';
 import type { TableDetails } from '../table';
 import {
   listActiveFilters,
@@ -30,6 +32,8 @@ export interface RankingQuery {
   filters: RankingFilters;
   /** The same filters, one by one. */
   activeFilters: readonly ActiveFilter[];
+  /** What the filters or the person exclude. */
+  excludedIngredients: readonly Ingredient[];
 }
 
 /** Returns the context of a user who has no data and has changed no setting. */
@@ -42,7 +46,7 @@ export function createDefaultContext(
     tables,
     formulas: [],
     energyUnit: 'kcal',
-    dailyTargets: DAILY_VALUE_TARGETS,
+    person: DEFAULT_PERSON,
     homeTables: resolveHomeTables(tables, null, null),
     favouriteIds: new Set(),
   };
@@ -65,5 +69,8 @@ export function createRankingQuery(view: RankingView, context: RankingContext): 
     subject,
     filters: { ...view, limits: [...view.limits, ...presetLimits] },
     activeFilters: [...listActiveFilters(view, context), ...presetFilters],
+    excludedIngredients: [
+      ...new Set([...context.person.excludedIngredients, ...listExcludedIngredients(view)]),
+    ],
   };
 }

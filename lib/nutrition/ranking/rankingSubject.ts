@@ -1,7 +1,8 @@
 import type { Basis } from '../basis';
 import type { ColumnSource } from '../column';
-import type { DailyTarget, DailyTargets } from '../dailyShare';
+import type { DailyTarget } from '../dailyShare';
 import type { Nutrient } from '../nutrient';
+import type { Person } from '../person/person';
 import type { EnergyUnit } from '../units';
 import type { Limit } from './limit';
 import type { MetricEvaluator } from './metric';
@@ -12,7 +13,7 @@ export interface SubjectContext {
   nutrients: readonly Nutrient[];
   formulas: readonly Formula[];
   energyUnit: EnergyUnit;
-  dailyTargets: DailyTargets;
+  person: Person;
 }
 
 /** Describes what is ranked, in the same terms for every kind of target. */
@@ -40,6 +41,8 @@ export interface RankingSubject {
   dailyTarget?: DailyTarget;
   /** A ratio with its two nutrients exchanged. */
   inverseTarget?: RankingTarget;
+  /** Set if the user can narrow the subject to some nutrients. Empty selects all. */
+  selectedNutrientIds?: readonly string[];
   /** A preset's own limits. */
   limits?: readonly Limit[];
   loadMetric(source: ColumnSource): Promise<MetricEvaluator>;

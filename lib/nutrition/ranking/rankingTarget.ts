@@ -1,18 +1,27 @@
 /** The only module that distinguishes the kinds of target. */
 import type { Basis } from '../basis';
-import { parseId, parseOption, type LinkParams } from '../linkParams';
+import {
+  omitEmptyParams,
+  parseId,
+  parseOption,
+  parseOptionList,
+  type LinkParams,
+} from '../linkParams';
 import { findNutrient } from '../nutrientNames';
 import { findNamedRatio } from './namedRatios';
 import type { RankingSubject, SubjectContext } from './rankingSubject';
 import type { RankingTarget, SortOrder } from './rankingView';
+import { PERSONAL_SCORE_ID } from '../person/personalScore';
+import { scaleSourceServings } from '../person/servingScale';
 import { createFormulaSubject } from './subjects/formulaSubject';
 import { createNutrientSubject } from './subjects/nutrientSubject';
+import { createPersonalSubject } from './subjects/personalSubject';
 import { createRatioSubject } from './subjects/ratioSubject';
 import { createScoreSubject } from './subjects/scoreSubject';
 import { findFormula, findPreset } from '../scores/presets';
 import { findPublishedScore } from '../scores/publishedScores';
 
-export const TARGET_PARAM_NAMES = ['by', 'per', 'preset', 'formula'];
+export const TARGET_PARAM_NAMES = ['by', 'per', 'preset', 'formula', 'nutrients'];
 
 /** The controls that a target opens with, in place of the user's own. */
 export interface TargetDefaults {
@@ -23,8 +32,33 @@ export interface TargetDefaults {
   hideFortified?: true;
 }
 
+/** An empty `nutrientIds` selects all of the person's goals. */
+export function createPersonalTarget(nutrientIds: readonly string[]): RankingTarget {
+  return { kind: 'personal', id: PERSONAL_SCORE_ID, nutrientIds };
+}
+
+/** Makes `subject` evaluate the person's servings in place of the catalog's. */
+export function applyServingScale(
+  subject: RankingSubject,
+  { person }: SubjectContext
+): RankingSubject {
+  return {
+    ...subject,
+    loadMetric: (source) => subject.loadMetric(scaleSourceServings(source, person)),
+  };
+}
+
 /** Returns undefined for a target that is absent, such as a deleted formula. */
 export function resolveTarget(
+  target: RankingTarget,
+  basis: Basis,
+  context: SubjectContext
+): RankingSubject | undefined {
+  const subject = createSubject(target, basis, context);
+  return subject && applyServingScale(subject, context);
+}
+
+function createSubject(
   target: RankingTarget,
   basis: Basis,
   context: SubjectContext
@@ -47,6 +81,8 @@ export function resolveTarget(
       const formula = findFormula(context.formulas, target.id);
       return formula && createFormulaSubject(formula, basis, context);
     }
+    case 'personal':
+      return createPersonalSubject(target.nutrientIds, basis, context);
   }
 }
 
@@ -64,6 +100,9 @@ export function getTargetDefaults(target: RankingTarget): TargetDefaults {
       const preset = findPreset(target.id);
       return preset ? { order: 'desc', basis: preset.basis, isEveryday: true } : { order: 'desc' };
     }
+    case 'personal':
+      // Per 100 kcal, tea and diet drinks would outrank every food.
+      return { order: 'desc', basis: 'kcal', isEveryday: true, basicOnly: true };
   }
 }
 
@@ -76,12 +115,14 @@ export function formatTargetParams(target: RankingTarget): Record<string, string
       return { by: target.id, per: target.perId };
     case 'formula':
       return findPreset(target.id) ? { preset: target.id } : { formula: target.id };
+    case 'personal':
+      return omitEmptyParams({ by: target.id, nutrients: target.nutrientIds.join(',') });
   }
 }
 
 /** Returns an id that is unique among all targets, such as "iron" or "leucine-per-protein". */
 export function getTargetKey(target: RankingTarget): string {
-  return Object.values(formatTargetParams(target)).join('-per-');
+  return target.kind === 'ratio' ? `${target.id}-per-${target.perId}` : target.id;
 }
 
 export function parseTargetParams(
@@ -95,6 +136,14 @@ export function parseTargetParams(
   if (formulaId) return { kind: 'formula', id: formulaId };
 
   const id = parseId(params.by);
+  if (id === PERSONAL_SCORE_ID) {
+    return createPersonalTarget(
+      parseOptionList(
+        params.nutrients,
+        nutrients.map((nutrient) => nutrient.id)
+      )
+    );
+  }
   if (findPublishedScore(id)) return { kind: 'score', id };
   if (!findNutrient(nutrients, id)) return undefined;
   const perId = parseId(params.per);

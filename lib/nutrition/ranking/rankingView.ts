@@ -1,13 +1,15 @@
 import type { Basis } from '../basis';
 import type { FoodGroup } from '../food';
 import type { Limit } from './limit';
+import type { DietaryChoices } from '../person/diets';
 
 export type SortOrder = 'desc' | 'asc';
 
 /** What is ranked. A preset is a formula with a fixed id. */
 export type RankingTarget =
   | { kind: 'nutrient' | 'score' | 'formula'; id: string }
-  | { kind: 'ratio'; id: string; perId: string };
+  | { kind: 'ratio'; id: string; perId: string }
+  | { kind: 'personal'; id: string; nutrientIds: readonly string[] };
 
 /** Stands in `tableIds` for the user's home tables, so that a view follows that setting. */
 export const HOME_TABLES_ID = 'home';
@@ -22,7 +24,7 @@ export interface WordFilters {
 }
 
 /** An empty list or string does not filter. */
-export interface RankingFilters extends WordFilters {
+export interface RankingFilters extends WordFilters, DietaryChoices {
   groups: readonly FoodGroup[];
   everydayOnly: boolean;
   /** Leaves out the Other group: dishes, snacks, sweets and drinks. */
@@ -66,6 +68,8 @@ export interface RankingControls extends RankingFilters {
   againstOrder: SortOrder | null;
   /** Shows the list although `againstId` is set. */
   hidesChart: boolean;
+  /** A US life stage whose targets replace the active person's. Only a link sets it. */
+  stageId: string | null;
 }
 
 export interface RankingView extends RankingControls {
@@ -86,6 +90,8 @@ export const NO_FILTERS: RankingFilters = {
   requiredWords: '',
   excludedWords: '',
   limits: [],
+  diet: 'any',
+  excludedIngredients: [],
 };
 
 /** Supplies whatever a link leaves out. */
@@ -102,6 +108,7 @@ export const DEFAULT_VIEW: RankingView = {
   againstId: '',
   againstOrder: null,
   hidesChart: false,
+  stageId: null,
   ownChoices: {},
 };
 

@@ -6,9 +6,11 @@ export interface ScorePart {
   label: string;
   /** Null if the nutrient is not measured. */
   amount: Quantity | null;
-  /** Null for a published score's term. */
+  /** Null unless the score is a formula. */
   weight: number | null;
   points: number;
+  /** Follows the amount, such as its share of the day. */
+  note?: string;
 }
 
 export interface BreakdownLine extends ScorePart {

@@ -1,10 +1,13 @@
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
+import { isFreeOf } from '../foodLabels';
 import { getNutrient } from '../nutrientNames';
 import { loadAmountColumn, type AmountColumn } from './amountColumn';
 import { meetsLimit } from './limit';
 import type { RankingContext } from './rankingQuery';
 import { HOME_TABLES_ID, type RankingFilters, type WordFilters } from './rankingView';
+import { listExcludedIngredients } from '../person/diets';
+import { scaleSourceServings } from '../person/servingScale';
 
 /** The part of the food repository that a ranking reads. */
 export interface RankingSource extends ColumnSource {
@@ -28,6 +31,7 @@ function filterByAttributes(
 ): readonly Food[] {
   const { groups, categories } = filters;
   const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
+  const ingredients = listExcludedIngredients(filters);
   let foods = allFoods;
   if (filters.everydayOnly) foods = foods.filter((food) => food.isEveryday);
   if (filters.basicOnly) foods = foods.filter((food) => food.group !== 'other');
@@ -37,6 +41,7 @@ function filterByAttributes(
   if (groups.length > 0) foods = foods.filter((food) => groups.includes(food.group));
   if (tableIds.length > 0) foods = foods.filter((food) => tableIds.includes(food.tableId));
   if (categories.length > 0) foods = foods.filter((food) => categories.includes(food.category));
+  if (ingredients.length > 0) foods = foods.filter((food) => isFreeOf(food, ingredients));
   return foods;
 }
 
@@ -54,8 +59,14 @@ export async function selectFoods(
   context: RankingContext
 ): Promise<FoodSelection> {
   const { limits } = filters;
+  const scaledSource = scaleSourceServings(source, context.person);
   const pendingColumns = limits.map(({ nutrientId, basis }) =>
-    loadAmountColumn(source, getNutrient(context.nutrients, nutrientId), basis, context.energyUnit)
+    loadAmountColumn(
+      scaledSource,
+      getNutrient(context.nutrients, nutrientId),
+      basis,
+      context.energyUnit
+    )
   );
   const [foods, limitColumns] = await Promise.all([
     source.filterByWords(filters),

@@ -6,7 +6,7 @@ import { NAMED_RATIOS } from './namedRatios';
 import { QUESTIONS, type Question, type QuestionId } from './questions';
 import type { RankingContext } from './rankingQuery';
 import type { SubjectContext } from './rankingSubject';
-import { getTargetKey, resolveTarget } from './rankingTarget';
+import { createPersonalTarget, getTargetKey, resolveTarget } from './rankingTarget';
 import type { RankingTarget } from './rankingView';
 import { PRESETS } from '../scores/presets';
 import { PUBLISHED_SCORES } from '../scores/publishedScores';
@@ -82,15 +82,23 @@ export function listTargetSections(context: SubjectContext): CategorySection<Tar
   );
   return [
     ...listNutrientSections(context.nutrients),
-    { title: 'Formulas', items: [...formulas, ...presets] },
+    {
+      title: 'Formulas',
+      items: [
+        ...listOption(createPersonalTarget([]), ['me', 'profile', 'targets']),
+        ...formulas,
+        ...presets,
+      ],
+    },
     { title: 'Ratios', items: [...ratios, CUSTOM_RATIO_OPTION] },
     { title: 'Published scores', items: scores },
   ];
 }
 
-/** Lists the questions that the user's home tables can answer. */
+/** Lists the questions for this person that the user's home tables can answer. */
 export function listQuestionIds(context: RankingContext): QuestionId[] {
-  const canAnswer = ({ target, country }: Question): boolean =>
+  const canAnswer = ({ target, country, origins }: Question): boolean =>
+    (origins?.includes(context.person.origin) ?? true) &&
     (country === undefined || country === context.homeTables.country) &&
     resolveTarget(target, 'eaten', context) !== undefined;
   return (Object.keys(QUESTIONS) as QuestionId[]).filter((id) => canAnswer(QUESTIONS[id]));

@@ -65,9 +65,11 @@ function parseControls<Field extends ControlField>(
 
 /** Lists the unknown parameters, and those that name something other than `target`. */
 function listUnusedParams(params: LinkParams, target: RankingTarget | undefined): string[] {
-  const targetIds = target ? Object.values(formatTargetParams(target)) : [];
+  const targetParams: LinkParams = target ? formatTargetParams(target) : {};
+  const targetIds = Object.values(targetParams).flatMap((text) => text?.split(',') ?? []);
   const isUsed = (name: string, text: string): boolean => {
-    if (name === 'per') return targetIds.length > 1;
+    if (name === 'per') return targetParams.per !== undefined;
+    if (name === 'nutrients') return text.split(',').every((id) => parseOption(id, targetIds));
     if (TARGET_PARAM_NAMES.includes(name)) return parseOption(text, targetIds) !== undefined;
     return KNOWN_PARAM_NAMES.includes(name) || TRACKING_PARAM_NAME.test(name);
   };

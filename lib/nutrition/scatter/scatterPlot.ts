@@ -22,7 +22,7 @@ export interface PlotAxis {
 
 /** A ranking's foods, with the ranked value on `y` and a second nutrient on `x`. */
 export interface ScatterPlot {
-  /** The whole catalog. */
+  /** The whole catalog, with the person's servings. */
   foods: readonly Food[];
   /** The plotted foods, in the ranking's order. */
   foodIndexes: readonly number[];
@@ -32,6 +32,7 @@ export interface ScatterPlot {
   y: PlotAxis;
   /** The ranked foods that have no value on `x`. */
   omissions: readonly Omission[];
+  getWarnings(foodIndex: number): string[];
 }
 
 function createAxis(
@@ -85,6 +86,7 @@ export async function loadScatterPlot(
     x: createAxis({ ...secondAxis, metric: secondMetric }, foodIndexes),
     y: createAxis({ subject, metric, order }, foodIndexes),
     omissions: listOmissions(omittedFoods, secondMetric.requiredInputs, secondMetric.exclusion),
+    getWarnings: ranking.getWarnings,
   };
 }
 

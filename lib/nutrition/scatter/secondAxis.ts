@@ -4,7 +4,7 @@ import type { Nutrient } from '../nutrient';
 import { findNutrient, getNutrient } from '../nutrientNames';
 import type { RankingQuery } from '../ranking/rankingQuery';
 import type { RankingSubject } from '../ranking/rankingSubject';
-import { getTargetKey } from '../ranking/rankingTarget';
+import { applyServingScale, getTargetKey } from '../ranking/rankingTarget';
 import type { SortOrder } from '../ranking/rankingView';
 import { createNutrientSubject } from '../ranking/subjects/nutrientSubject';
 
@@ -64,7 +64,7 @@ export function resolveSecondAxis(query: RankingQuery): SecondAxis {
   const nutrient = selectedNutrient ?? suggestNutrient(query, basis);
   return {
     nutrient,
-    subject: createNutrientSubject(nutrient, basis, context),
-    order: selectedOrder ?? getDefaultOrder(nutrient, context.dailyTargets),
+    subject: applyServingScale(createNutrientSubject(nutrient, basis, context), context),
+    order: selectedOrder ?? getDefaultOrder(nutrient, context.person.targets),
   };
 }

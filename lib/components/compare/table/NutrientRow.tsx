@@ -6,6 +6,7 @@ import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
 import { formatDifference, isSignificant } from '@/lib/nutrition/compare/difference';
 import { formatRow, type RowTexts } from '@/lib/nutrition/compare/formatRow';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
+import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
@@ -29,8 +30,9 @@ interface Props {
 
 function describeRow({ row, columns, sortOrder }: Props, { amounts }: RowTexts): string {
   const parts = columns.map(({ food, index }) => {
-    const { quantity, isHighest } = row.cells[index];
-    return `${food.label} ${quantity ? amounts[index] : 'no value'}${isHighest ? ', highest' : ''}`;
+    const { quantity, isHighest, dailyShare } = row.cells[index];
+    const shareText = dailyShare ? `, ${describeDailyShare(dailyShare)}` : '';
+    return `${food.label} ${quantity ? amounts[index] : 'no value'}${shareText}${isHighest ? ', highest' : ''}`;
   });
   if (row.differencePercent !== null) {
     parts.push(`difference ${formatDifference(row.differencePercent)}`);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { explainCellShares } from '@/lib/nutrition/compare/comparison';
 import { TABLE_NOTE, type ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
@@ -34,7 +35,9 @@ export function TableFooter({ table }: { table: ComparisonTable }): ReactNode {
       {table.rows.length === 0 ? (
         <EmptyTable table={table} />
       ) : (
-        <Caption style={styles.note}>{TABLE_NOTE}</Caption>
+        <Caption style={styles.note}>
+          {`${TABLE_NOTE} ${explainCellShares(table.comparison)}`.trim()}
+        </Caption>
       )}
     </View>
   );

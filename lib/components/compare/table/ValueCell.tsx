@@ -16,12 +16,14 @@ interface Props {
   slot: Slot;
   cell: ComparisonCell;
   text: string;
+  /** The value's share of the day. Can be empty. */
+  shareText: string;
   isSmall: boolean;
   /** Among more than two foods, the figure is centred and the highest is outlined. */
   isAmongMany: boolean;
 }
 
-export function ValueCell({ slot, cell, text, isSmall, isAmongMany }: Props): ReactNode {
+export function ValueCell({ slot, cell, text, shareText, isSmall, isAmongMany }: Props): ReactNode {
   const color = getSlotColor(slot, useTheme());
   const { isHighest, fraction } = cell;
   const regularVariant = isHighest ? 'cellStrong' : 'cell';
@@ -36,6 +38,15 @@ export function ValueCell({ slot, cell, text, isSmall, isAmongMany }: Props): Re
       >
         {text}
       </AppText>
+      {shareText !== '' && (
+        <AppText
+          variant="tiny"
+          tone={cell.dailyShare?.isCeiling ? 'caution' : 'muted'}
+          style={isAmongMany && styles.centeredText}
+        >
+          {shareText}
+        </AppText>
+      )}
       {fraction !== null && <ValueBar fraction={fraction} gradient={SLOT_COLORS[slot].bar} />}
     </View>
   );

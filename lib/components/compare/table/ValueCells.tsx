@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
+import { formatDailyShare } from '@/lib/nutrition/dailyShare';
 import { spacing } from '@/lib/theme/tokens';
 
 import { CELL_GAP, type TableLayout } from './tableLayout';
@@ -21,6 +22,18 @@ interface Props {
   layout: TableLayout;
 }
 
+/** Returns each cell's share of the day, in the longest wording that fits `maxWidth`. */
+function listShareTexts({ cells }: ComparisonRow, maxWidth: number): string[] {
+  const noun = cells.some((cell) => cell.dailyShare?.isCeiling) ? 'limit' : 'day';
+  const candidates = [` of your ${noun}`, ` of ${noun}`, ''].map((suffix) =>
+    cells.map(({ dailyShare }) => (dailyShare ? formatDailyShare(dailyShare) + suffix : ''))
+  );
+  return (
+    candidates.find((texts) => estimateMaxWidth(texts, 'tiny') <= maxWidth) ??
+    candidates[candidates.length - 1]
+  );
+}
+
 /** A row's values under the food headings or, if they do not fit there, each beside its letter. */
 export function ValueCells({ row, texts, columns, layout }: Props): ReactNode {
   const figureWidth = estimateMaxWidth(texts, 'cell') * layout.fontScale;
@@ -28,6 +41,7 @@ export function ValueCells({ row, texts, columns, layout }: Props): ReactNode {
   const canShrink = layout.fontScale <= 1 && estimateMaxWidth(texts, 'tiny') <= maxFigureWidth;
   const isSmall = figureWidth > maxFigureWidth && canShrink;
   const fitsColumns = figureWidth <= maxFigureWidth || isSmall;
+  const shareTexts = listShareTexts(row, maxFigureWidth);
 
   const renderCell = ({ food, index }: FoodColumn): ReactNode => (
     <ValueCell
@@ -35,6 +49,7 @@ export function ValueCells({ row, texts, columns, layout }: Props): ReactNode {
       slot={food.slot}
       cell={row.cells[index]}
       text={texts[index]}
+      shareText={shareTexts[index]}
       isSmall={isSmall}
       isAmongMany={!layout.hasUnitsInCells}
     />

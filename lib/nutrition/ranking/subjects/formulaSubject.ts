@@ -34,7 +34,7 @@ async function loadFormulaMetric(
   source: ColumnSource,
   terms: readonly FormulaTerm[],
   basis: Basis,
-  { nutrients, energyUnit, dailyTargets }: SubjectContext
+  { nutrients, energyUnit, person }: SubjectContext
 ): Promise<MetricEvaluator> {
   const foods = source.listFoods();
   const penalisedIds = terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
@@ -45,7 +45,7 @@ async function loadFormulaMetric(
   });
   const [columns, getWarnings] = await Promise.all([
     Promise.all(pendingColumns),
-    loadHighNutrientWarnings(source, penalisedIds, dailyTargets),
+    loadHighNutrientWarnings(source, penalisedIds, person.targets),
   ]);
   const termColumns = terms.map((term, termIndex) => ({
     ...term,

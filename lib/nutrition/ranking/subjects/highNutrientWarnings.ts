@@ -1,6 +1,7 @@
 import { loadDailyShareReader } from './dailyShareReader';
 import type { ColumnSource } from '../../column';
 import { HIGH_SHARE_PERCENT, type DailyTargets } from '../../dailyShare';
+import { DAILY_VALUE_TARGETS } from '../../dailyValues';
 import { isAtLeast } from '../../numbers';
 import { getNutrientName, uncapitalizeName } from '../../nutrientNames';
 
@@ -10,8 +11,11 @@ export async function loadHighNutrientWarnings(
   nutrientIds: readonly string[],
   targets: DailyTargets
 ): Promise<(foodIndex: number) => string[]> {
+  // Without a target of the person's own, "high" has its meaning on US labels.
   const shareReaders = await Promise.all(
-    nutrientIds.map((id) => loadDailyShareReader(source, id, targets))
+    nutrientIds.map((id) =>
+      loadDailyShareReader(source, id, targets.byNutrientId.has(id) ? targets : DAILY_VALUE_TARGETS)
+    )
   );
   return (foodIndex) => {
     const { grams } = source.listFoods()[foodIndex].serving;

@@ -29,12 +29,12 @@ async function loadNutrientMetric(
   source: ColumnSource,
   nutrient: Nutrient,
   basis: Basis,
-  { energyUnit, dailyTargets }: SubjectContext
+  { energyUnit, person }: SubjectContext
 ): Promise<MetricEvaluator> {
   const foods = source.listFoods();
   const [column, readDailyShare] = await Promise.all([
     loadAmountColumn(source, nutrient, basis, energyUnit),
-    loadDailyShareReader(source, nutrient.id, dailyTargets),
+    loadDailyShareReader(source, nutrient.id, person.targets),
   ]);
   const basisExclusion = createBasisExclusion(foods, basis);
 
@@ -93,7 +93,7 @@ export function createNutrientSubject(
     summary: NUTRIENT_ROLES.get(nutrient.id) ?? null,
     method: nutrient.derivation === null ? [] : [nutrient.derivation],
     dailyTarget: isAmountEaten(basis)
-      ? context.dailyTargets.byNutrientId.get(nutrient.id)
+      ? context.person.targets.byNutrientId.get(nutrient.id)
       : undefined,
     loadMetric: (source) => loadNutrientMetric(source, nutrient, basis, context),
   };

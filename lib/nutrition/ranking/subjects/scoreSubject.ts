@@ -53,7 +53,7 @@ async function loadScoreMetric(
   const inputIds = listScoreInputs(score);
   const [columns, getWarnings] = await Promise.all([
     Promise.all(inputIds.map((id) => source.loadColumn(id))),
-    loadHighNutrientWarnings(source, score.penalisedNutrientIds, context.dailyTargets),
+    loadHighNutrientWarnings(source, score.penalisedNutrientIds, context.person.targets),
   ]);
   const amountsById = Object.fromEntries(inputIds.map((id, index) => [id, columns[index].amounts]));
   const requiredInputs = score.terms.flatMap(({ label, nutrientIds }) =>

@@ -1,0 +1,165 @@
+import { createBasisExclusion } from './basisExclusion';
+import { describeBasis, describeServing, type Basis } from '../../basis';
+import type { ColumnSource } from '../../column';
+import { describeDailyShare, listDailyShareInputs } from '../../dailyShare';
+import { getNutrientName, getShortName, joinNames } from '../../nutrientNames';
+import {
+  computePersonalScores,
+  computeTermPoints,
+  getPortionFactor,
+  listScoreTerms,
+  type ScoreTerm,
+  type TermColumn,
+} from '../../person/personalScore';
+import { createQuantity, createScoreQuantity, SCORE_UNIT } from '../../quantity';
+import type { Exclusion, Metric, MetricEvaluator } from '../metric';
+import type { RankingSubject, SubjectContext } from '../rankingSubject';
+import { createSummedBreakdown, type ScorePart } from '../scoreBreakdown';
+
+/** With more goals, nearly every food lacks some, so only the breakdown names them. */
+const MAX_GOAL_COUNT_FOR_WARNING = 8;
+
+const METHOD = [
+  'The score is the mean share of your daily targets, each capped at 100%, less the mean share of your daily limits.',
+  'A value that is not measured earns nothing. A food that lacks the value of a limit is listed as partial data. Energy, water, carbohydrate and fat count only if you pick them.',
+];
+
+const NO_GOAL_EXCLUSION: Exclusion = {
+  summary: 'without a target to meet',
+  explanation: 'This person has no target for any of the chosen nutrients.',
+  appliesTo: () => true,
+};
+
+interface ScoreOptions extends ReturnType<typeof listScoreTerms> {
+  basis: 'kcal' | 'serving';
+  caution: string | null;
+}
+
+/** Takes a food's equivalents where they are known, as `getDailyShare` does. */
+async function loadTermColumn(source: ColumnSource, term: ScoreTerm): Promise<TermColumn> {
+  const inputIds = listDailyShareInputs(term.nutrient.id);
+  const [{ amounts }, equivalents] = await Promise.all(inputIds.map((id) => source.loadColumn(id)));
+  if (!equivalents) return { ...term, amounts };
+  return {
+    ...term,
+    amounts: equivalents.amounts.map((amount, index) =>
+      Number.isNaN(amount) ? amounts[index] : amount
+    ),
+  };
+}
+
+function createScorePart(
+  column: TermColumn,
+  amount: number,
+  { energyUnit }: SubjectContext
+): ScorePart {
+  const { nutrient, target } = column;
+  const part = { label: nutrient.name, weight: null, points: computeTermPoints(column, amount) };
+  if (Number.isNaN(amount)) {
+    return {
+      ...part,
+      amount: null,
+      note: target.isCeiling ? 'the true score may be lower' : 'earns nothing',
+    };
+  }
+  const percent = (amount / target.amount) * 100;
+  const shareText = describeDailyShare({
+    percent,
+    isCeiling: target.isCeiling,
+    isLowerBound: false,
+  });
+  return {
+    ...part,
+    amount: createQuantity(amount, nutrient, 'serving', energyUnit),
+    note: percent > 100 && !target.isCeiling ? `${shareText}, counted as 100%` : shareText,
+  };
+}
+
+async function loadPersonalMetric(
+  source: ColumnSource,
+  { goals, ceilings, basis, caution }: ScoreOptions,
+  context: SubjectContext
+): Promise<MetricEvaluator> {
+  const foods = source.listFoods();
+  const columns = await Promise.all(
+    [...ceilings, ...goals].map((term) => loadTermColumn(source, term))
+  );
+
+  /** The ceilings come first, then the goals by their points, with the unmeasured ones last. */
+  function listScoreParts(foodIndex: number): ScorePart[] {
+    const factor = getPortionFactor(foods[foodIndex], basis);
+    const parts = columns.map((column) =>
+      createScorePart(column, column.amounts[foodIndex] * factor, context)
+    );
+    const getSortKey = ({ amount, points }: ScorePart): number => (amount ? points : -1);
+    const goalParts = parts
+      .slice(ceilings.length)
+      .sort((first, second) => getSortKey(second) - getSortKey(first));
+    return [...parts.slice(0, ceilings.length), ...goalParts];
+  }
+
+  function getWarnings(foodIndex: number): string[] {
+    if (goals.length > MAX_GOAL_COUNT_FOR_WARNING) return [];
+    const names = columns
+      .filter(({ amounts }) => Number.isNaN(amounts[foodIndex]))
+      .map(({ nutrient }) => getShortName(nutrient));
+    return names.length > 0 ? [`No value for ${joinNames(names, 'or')}`] : [];
+  }
+
+  return (foodIndexes): Metric => {
+    const { values, partialFlags } = computePersonalScores(foods, foodIndexes, columns, basis);
+    return {
+      values,
+      partialFlags,
+      requiredInputs: [],
+      exclusion: goals.length === 0 ? NO_GOAL_EXCLUSION : createBasisExclusion(foods, basis),
+      getQuantity: (index) => createScoreQuantity(values[index]),
+      getBreakdown: (index) => ({
+        ...createSummedBreakdown(listScoreParts(index), values[index]),
+        note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods[index].serving)}.`,
+      }),
+      getWarnings,
+      getCaution: () => caution,
+    };
+  };
+}
+
+/** An empty `nutrientIds` scores all of the person's goals. */
+export function createPersonalSubject(
+  nutrientIds: readonly string[],
+  selectedBasis: Basis,
+  context: SubjectContext
+): RankingSubject {
+  const { person, nutrients, energyUnit } = context;
+  const basis = selectedBasis === 'serving' ? 'serving' : 'kcal';
+  const { goals, ceilings } = listScoreTerms(person.targets, nutrients, nutrientIds);
+  const joinTermNames = (terms: readonly ScoreTerm[]): string =>
+    joinNames(
+      terms.map(({ nutrient }) => getShortName(nutrient)),
+      'and'
+    );
+  const ignoredNames = nutrientIds
+    .filter((id) => !goals.some(({ nutrient }) => nutrient.id === id))
+    .map((id) => getNutrientName(nutrients, id));
+  const caution =
+    ignoredNames.length > 0
+      ? `No points are given for ${joinNames(ignoredNames, 'or')}: there is no target to reach.`
+      : null;
+  const goalText =
+    nutrientIds.length > 0 && goals.length > 0 ? `your ${joinTermNames(goals)}` : 'what you need';
+  const ceilingText = ceilings.length > 0 ? `, with the least ${joinTermNames(ceilings)}` : '';
+  return {
+    name: 'Best for you',
+    valueName: 'Score',
+    unit: SCORE_UNIT,
+    bases: ['kcal', 'serving'],
+    basis,
+    basisText: describeBasis(basis, energyUnit),
+    inputIds: [...goals, ...ceilings].map(({ nutrient }) => nutrient.id),
+    summary: `The most of ${goalText}${ceilingText}.`,
+    method: [...METHOD, `A day is measured by ${person.targets.description}.`],
+    selectedNutrientIds: nutrientIds,
+    loadMetric: (source) =>
+      loadPersonalMetric(source, { goals, ceilings, basis, caution }, context),
+  };
+}

@@ -1,5 +1,5 @@
 import { createQueryMethods, type FoodRepository } from '@/lib/catalog/foodRepository';
-import type { ColumnSource } from '@/lib/nutrition/column';
+import { createColumn, type ColumnSource } from '@/lib/nutrition/column';
 import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 import { mergeFoods } from '@/scripts/catalog/database/mergeFoods';
 import { listNutrients } from '@/scripts/catalog/nutrients/listNutrients';
@@ -13,13 +13,7 @@ export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   const source: ColumnSource = {
     listFoods: () => foods,
     nutrients: () => nutrients,
-    async loadColumn(nutrientId) {
-      const traceFoods = foods.filter((food) => food.values.get(nutrientId)?.origin === 'trace');
-      return {
-        amounts: Float64Array.from(foods, (food) => food.values.get(nutrientId)?.amount ?? NaN),
-        traceIndexes: new Set(traceFoods.map((food) => food.index)),
-      };
-    },
+    loadColumn: async (id) => createColumn(foods.map((food) => food.values.get(id))),
   };
   return {
     ...source,

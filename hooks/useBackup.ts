@@ -3,6 +3,7 @@ import type { ExportFile } from '@/lib/export/exportFile';
 import { saveToDirectory } from '@/lib/export/saveToDirectory';
 import { shareFile } from '@/lib/export/shareFile';
 import { getBackupData } from '@/lib/state/backupActions';
+import { validateDeferredRecords } from '@/lib/state/invalidRecordActions';
 import { showToast } from '@/lib/state/toastStore';
 import { InvalidBackupError } from '@/lib/user/backup/backupFormat';
 import { SIZE_LIMIT_TEXT } from '@/lib/user/backup/describeFileFault';
@@ -34,8 +35,14 @@ function createBackupFile(nameParts: readonly string[], data: UserData): ExportF
   };
 }
 
+/** One invalid record would make the whole file unrestorable. */
+async function createFullBackupFile(): Promise<ExportFile> {
+  await validateDeferredRecords();
+  return createBackupFile(['backup'], getBackupData());
+}
+
 async function saveBackupToDirectory(): Promise<void> {
-  const isSaved = await saveToDirectory(createBackupFile(['backup'], getBackupData()));
+  const isSaved = await saveToDirectory(await createFullBackupFile());
   if (isSaved) showToast('Backup saved.');
 }
 
@@ -47,7 +54,7 @@ function shareFormula(formula: UserFormula): Promise<void> {
 export function useBackup(): BackupActions {
   const runAction = useScreenAction(describeFailure);
   return {
-    shareBackup: () => runAction(() => shareFile(createBackupFile(['backup'], getBackupData()))),
+    shareBackup: () => runAction(async () => shareFile(await createFullBackupFile())),
     saveBackupToDirectory: () => runAction(saveBackupToDirectory),
     shareFormula: (formula) => runAction(() => shareFormula(formula)),
   };

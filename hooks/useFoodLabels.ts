@@ -16,9 +16,11 @@ export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodL
   const { country } = useHomeTables();
   return useMemo(() => {
     const foods = catalog.repository.listFoods();
-    const isMixed = catalog.hasMixedCountries(foodIndexes?.map((index) => foods[index]) ?? []);
+    // A pending list can still hold the index of a food that the user has deleted.
+    const listedFoods = foodIndexes?.map((index) => foods[index]).filter(Boolean) ?? [];
+    const isMixed = catalog.hasMixedCountries(listedFoods);
     return {
-      getSourceLabel: (food) => (isMixed ? catalog.getSourceLabel(food) : null),
+      getSourceLabel: (food) => catalog.getSourceLabel(food, isMixed),
       showsLocalName: country === 'KR',
     };
   }, [catalog, country, foodIndexes]);

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { compareFoodNames } from '@/lib/nutrition/assembleFood';
 import type { Food } from '@/lib/nutrition/food';
 import type { Omission } from '@/lib/nutrition/ranking/omissions';
 import { splitWords } from '@/lib/search/words';
@@ -22,6 +23,6 @@ export function useOmittedFoods(omissions: readonly Omission[], query: string): 
     return omissions
       .flatMap((omission) => omission.foods.map((food) => ({ food, omission })))
       .filter(({ food }) => hasAllFragments(food, fragments))
-      .sort((first, second) => first.food.index - second.food.index);
+      .sort((first, second) => compareFoodNames(first.food, second.food));
   }, [omissions, deferredQuery]);
 }

@@ -2,10 +2,12 @@ import { useMemo, useState } from 'react';
 
 import { isInGroupsAndTables } from '@/lib/catalog/foodRepository';
 import type { Food } from '@/lib/nutrition/food';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import {
   addHeading,
   createFoodItem,
   listResultItems,
+  type FoodItem,
   type SearchListItem,
 } from '@/lib/search/searchListItems';
 import { hasHangul } from '@/lib/search/words';
@@ -56,15 +58,16 @@ export function useSearchList({ criteria, foodResult }: SearchResults): SearchLi
   }, [criteria, favourites, recentViews, findFood]);
   const items = resultItems ?? personalItems;
 
-  const firstFood = items.find((item) => 'food' in item)?.food;
+  const firstFood = items.find(
+    (item): item is FoodItem => 'food' in item && !isOwnFood(item.food)
+  )?.food;
   return {
     items,
     listKey,
     favouriteIds,
     expandedFoodId,
     toggleForms: (foodId) => setExpansion(foodId === expandedFoodId ? null : { listKey, foodId }),
-    getSourceLabel: (food) =>
-      hasMixedCountries([firstFood ?? food, food]) ? getSourceLabel(food) : null,
+    getSourceLabel: (food) => getSourceLabel(food, hasMixedCountries([firstFood ?? food, food])),
     showsLocalName: country === 'KR' || hasHangul(criteria.query),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { validateDeferredRecords } from '@/lib/state/invalidRecordActions';
 import { loadPreferences } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
 import {
@@ -11,7 +12,11 @@ import {
 /** The integrity check reads the whole file, so it waits for the first screens. */
 const INTEGRITY_CHECK_DELAY_MS = 4000;
 
-/** Opens the services, and checks the catalog's integrity a few seconds after launch. */
+async function runDeferredChecks(): Promise<void> {
+  await Promise.all([verifyCatalogInBackground(), validateDeferredRecords()]);
+}
+
+/** Opens the services, and checks the stored data a few seconds after launch. */
 export function useStartup(providers: ServiceProviders): void {
   const isReady = useStartupStore((state) => state.status === 'ready');
 
@@ -22,7 +27,7 @@ export function useStartup(providers: ServiceProviders): void {
 
   useEffect(() => {
     if (!isReady) return;
-    const timeout = setTimeout(verifyCatalogInBackground, INTEGRITY_CHECK_DELAY_MS);
+    const timeout = setTimeout(runDeferredChecks, INTEGRITY_CHECK_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [isReady]);
 }

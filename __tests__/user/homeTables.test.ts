@@ -5,10 +5,13 @@ const US_TABLES = [
   { id: 'fndds', country: 'US' },
 ] as const;
 const ALL_TABLES = [...US_TABLES, { id: 'rda', country: 'KR' }] as const;
-const US_HOME = { country: 'US', tableIds: ['usda', 'fndds'] };
+const US_HOME = { country: 'US', tableIds: ['usda', 'fndds', 'own'] };
 
 test('a device set to Korea gets the Korean table', () => {
-  expect(resolveHomeTables(ALL_TABLES, null, 'KR')).toEqual({ country: 'KR', tableIds: ['rda'] });
+  expect(resolveHomeTables(ALL_TABLES, null, 'KR')).toEqual({
+    country: 'KR',
+    tableIds: ['rda', 'own'],
+  });
 });
 
 test.each(['US', 'DE', null])('region %s gets the US tables', (regionCode) => {

@@ -40,7 +40,7 @@ export function CompareSlots({
     const content = { slot: SLOTS[index], food, compared };
     if (food) {
       const details = [
-        showsSources && getSourceLabel(food),
+        getSourceLabel(food, showsSources),
         getDistinctSubtitle(food, availableFoods),
         showsLocalNames && food.localName,
       ];

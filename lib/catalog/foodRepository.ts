@@ -11,6 +11,7 @@ import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
 import type { CatalogDetails, Country, TableDetails } from '@/lib/nutrition/table';
 import { filterByWords } from '@/lib/search/filterByWords';
 import { createIndexLoader, type ReadIndexPart } from '@/lib/search/indexing/createIndexLoader';
+import type { SearchIndex } from '@/lib/search/indexing/searchIndex';
 import { searchFoods, type FoodSearchResult } from '@/lib/search/searchFoods';
 import { hasHangul } from '@/lib/search/words';
 
@@ -22,7 +23,7 @@ export interface SearchOptions {
   country?: Country;
 }
 
-/** The read-only food catalog. An empty `groups` or `tableIds` does not filter. */
+/** An immutable set of foods. An empty `groups` or `tableIds` does not filter. */
 export interface FoodRepository extends RankingSource {
   search(
     query: string,
@@ -33,6 +34,25 @@ export interface FoodRepository extends RankingSource {
   /** Resolves to null for an unknown id. */
   get(id: string): Promise<FoodProfile | null>;
   getDetails(): CatalogDetails;
+  /** Resolves to the synonyms and descriptors that search knows. */
+  loadWordRules(): Promise<SearchIndex['wordRules']>;
+}
+
+export function createSearchFilter(
+  groups: readonly FoodGroup[],
+  { tableIds = [], foodIds }: SearchOptions = {}
+): (food: Food) => boolean {
+  return (food) => isInGroupsAndTables(food, groups, tableIds) && (foodIds?.has(food.id) ?? true);
+}
+
+export function createRankMethod(source: RankingSource): FoodRepository['rank'] {
+  return async (nutrientId, basis, groups) => {
+    const { id } = getNutrient(source.nutrients(), nutrientId);
+    const target = { kind: 'nutrient', id } as const;
+    const context = createDefaultContext(source.nutrients(), []);
+    const query = createRankingQuery({ ...DEFAULT_VIEW, target, basis, groups }, context);
+    return (await rankFoods(source, query)).ranking;
+  };
 }
 
 /** Implements the methods that every storage derives from its foods, columns and search index. */
@@ -40,31 +60,25 @@ export function createQueryMethods(
   source: ColumnSource,
   tables: readonly TableDetails[],
   readIndexPart: ReadIndexPart
-): Pick<FoodRepository, 'search' | 'rank' | 'filterByWords'> {
+): Pick<FoodRepository, 'search' | 'rank' | 'filterByWords' | 'loadWordRules'> {
   const getIndex = createIndexLoader(readIndexPart);
   const rankingSource: RankingSource = {
     ...source,
     filterByWords: (filters) => filterByWords(source.listFoods(), getIndex, filters),
   };
   return {
-    async search(query, groups, { tableIds = [], foodIds, country = 'US' } = {}) {
+    async search(query, groups, options) {
+      const country = hasHangul(query) ? 'KR' : (options?.country ?? 'US');
       const scope = {
         index: await getIndex(),
         foods: source.listFoods(),
-        isIncluded: (food: Food) =>
-          isInGroupsAndTables(food, groups, tableIds) && (foodIds?.has(food.id) ?? true),
-        preferredTableIds: resolveHomeTables(tables, hasHangul(query) ? 'KR' : country, null)
-          .tableIds,
+        isIncluded: createSearchFilter(groups, options),
+        preferredTableIds: resolveHomeTables(tables, country, null).tableIds,
       };
       return searchFoods(scope, query);
     },
-    async rank(nutrientId, basis, groups) {
-      const { id } = getNutrient(source.nutrients(), nutrientId);
-      const target = { kind: 'nutrient', id } as const;
-      const context = createDefaultContext(source.nutrients(), []);
-      const query = createRankingQuery({ ...DEFAULT_VIEW, target, basis, groups }, context);
-      return (await rankFoods(rankingSource, query)).ranking;
-    },
+    rank: createRankMethod(rankingSource),
+    loadWordRules: async () => (await getIndex()).wordRules,
     filterByWords: rankingSource.filterByWords,
   };
 }

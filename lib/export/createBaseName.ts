@@ -4,12 +4,13 @@ export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** Reduces `text` to lower-case letters, digits and hyphens, within `maxBytes` of UTF-8. */
+/** Reduces `text` to lower-case letters, marks, digits and hyphens, within `maxBytes` of UTF-8. */
 export function createSlug(text: string, maxBytes = MAX_PART_BYTES): string {
   const slug = text
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, '-')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
     .replace(/^-/, '');
   const characters = [...slug].slice(0, maxBytes);
   while (countBytes(characters.join('')) > maxBytes) characters.pop();

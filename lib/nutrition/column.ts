@@ -1,5 +1,5 @@
 import type { Food } from './food';
-import type { Nutrient } from './nutrient';
+import type { Nutrient, NutrientValue } from './nutrient';
 
 /** One nutrient's values for every food, indexed by `Food.index`. */
 export interface NutrientColumn {
@@ -7,11 +7,15 @@ export interface NutrientColumn {
   amounts: Float64Array;
   /** Indexes of the foods whose amount of 0 is a trace. */
   traceIndexes: ReadonlySet<number>;
+  /** Indexes of the foods whose amount is an estimate. */
+  estimatedIndexes?: ReadonlySet<number>;
+  /** Amounts that are only lower bounds, by index. `amounts` has NaN for them. */
+  lowerBounds?: ReadonlyMap<number, number>;
 }
 
 /** The part of the food repository that whole-catalog calculations read. */
 export interface ColumnSource {
-  /** All foods, sorted by name. */
+  /** All foods, by `Food.index`. */
   listFoods(): readonly Food[];
   /** The listed nutrients, in display order. */
   nutrients(): readonly Nutrient[];
@@ -22,4 +26,43 @@ export interface ColumnSource {
 /** Returns the value at `index`, or null if it is not measured. */
 export function readValue(values: Float64Array, index: number): number | null {
   return Number.isNaN(values[index]) ? null : values[index];
+}
+
+/** `values` has one entry for each food, which is undefined if it is not measured. */
+export function createColumn(values: readonly (NutrientValue | undefined)[]): NutrientColumn {
+  const amounts = new Float64Array(values.length).fill(NaN);
+  const traceIndexes = new Set<number>();
+  const estimatedIndexes = new Set<number>();
+  const lowerBounds = new Map<number, number>();
+  values.forEach((value, index) => {
+    if (!value) return;
+    if (value.isLowerBound) lowerBounds.set(index, value.amount);
+    else amounts[index] = value.amount;
+    if (value.origin === 'trace') traceIndexes.add(index);
+    if (value.origin === 'estimated') estimatedIndexes.add(index);
+  });
+  return { amounts, traceIndexes, estimatedIndexes, lowerBounds };
+}
+
+/** Returns the column of the foods of `first`, followed by those of `second`. */
+export function concatColumns(first: NutrientColumn, second: NutrientColumn): NutrientColumn {
+  const offset = first.amounts.length;
+  const amounts = new Float64Array(offset + second.amounts.length);
+  amounts.set(first.amounts);
+  amounts.set(second.amounts, offset);
+
+  function concatIndexes(key: 'traceIndexes' | 'estimatedIndexes'): Set<number> {
+    const indexes = new Set(first[key]);
+    second[key]?.forEach((index) => indexes.add(offset + index));
+    return indexes;
+  }
+
+  const lowerBounds = new Map(first.lowerBounds);
+  second.lowerBounds?.forEach((amount, index) => lowerBounds.set(offset + index, amount));
+  return {
+    amounts,
+    traceIndexes: concatIndexes('traceIndexes'),
+    estimatedIndexes: concatIndexes('estimatedIndexes'),
+    lowerBounds,
+  };
 }

@@ -7,7 +7,7 @@ export type AddedSugarsRule = (typeof ADDED_SUGARS_RULES)[number];
 
 export interface DerivationInput {
   /** Values per 100 g by nutrient id. An absent key means not measured. */
-  values: ReadonlyMap<string, { amount: number }>;
+  values: Pick<ReadonlyMap<string, { amount: number }>, 'get' | 'has'>;
   /** A sum that would omit one of these nutrients is not measured. */
   withheldValues: ReadonlyMap<string, unknown>;
   addedSugarsRule: AddedSugarsRule;
@@ -18,7 +18,7 @@ export interface DerivationInput {
 type Derivation = (food: DerivationInput) => number;
 
 /** The factor of 2.5 that food labels use, with the conversion from mg to g. */
-const SALT_G_PER_SODIUM_MG = 0.0025;
+export const SALT_G_PER_SODIUM_MG = 0.0025;
 
 /** 60 mg of tryptophan counts as 1 mg of niacin. */
 const NIACIN_MG_PER_TRYPTOPHAN_G = 1000 / 60;
@@ -120,15 +120,26 @@ export const OPTIONAL_TOTAL_IDS: readonly DerivedNutrientId[] = [
   'niacin-equivalents',
 ];
 
+const DERIVED_NUTRIENT_IDS = Object.keys(DERIVATIONS) as DerivedNutrientId[];
+
+export function isDerivedNutrient(nutrientId: string): nutrientId is DerivedNutrientId {
+  return nutrientId in DERIVATIONS;
+}
+
+/** Returns the amount per 100 g, or null if an input is not measured. */
+export function deriveAmount(food: DerivationInput, nutrientId: DerivedNutrientId): number | null {
+  const amount = DERIVATIONS[nutrientId](food);
+  // A difference can be negative, because a source measures a total and its parts separately.
+  return Number.isNaN(amount) ? null : Number(Math.max(0, amount).toFixed(DECIMAL_COUNT));
+}
+
 /** Returns amounts per 100 g by derived nutrient id. An absent key means not measured. */
 export function deriveAmounts(food: DerivationInput): Map<string, number> {
   const amounts = new Map<string, number>();
-  for (const [nutrientId, deriveAmount] of Object.entries(DERIVATIONS)) {
+  for (const nutrientId of DERIVED_NUTRIENT_IDS) {
     if (food.values.has(nutrientId) || food.withheldValues.has(nutrientId)) continue;
-    const amount = deriveAmount(food);
-    if (Number.isNaN(amount)) continue;
-    // A difference can be negative, because a source measures a total and its parts separately.
-    amounts.set(nutrientId, Number(Math.max(0, amount).toFixed(DECIMAL_COUNT)));
+    const amount = deriveAmount(food, nutrientId);
+    if (amount !== null) amounts.set(nutrientId, amount);
   }
   return amounts;
 }

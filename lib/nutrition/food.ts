@@ -42,7 +42,7 @@ export interface Serving {
 export interface Food extends FoodContents {
   /** `<tableId>-<sourceCode>`. User data refers to it, so it never changes. */
   id: string;
-  /** Index in the catalog's food list and in every nutrient column. Foods are sorted by name. */
+  /** The offset in the repository's food list and columns. For name order, see `compareFoodNames`. */
   index: number;
   tableId: string;
   sourceCode: string;
@@ -65,7 +65,7 @@ export interface Food extends FoodContents {
   family: Family;
   /** How common the generic food is in the country of this food's table. */
   commonness: Commonness;
-  /** `genericId` as a number that is less than the catalog's food count. */
+  /** `genericId` as a number that is less than the repository's food count. */
   variantGroup: number;
   /** Lower is more typical among the forms of the generic food, in all tables. */
   formOrder: number;

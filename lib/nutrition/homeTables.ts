@@ -1,6 +1,7 @@
+import { OWN_TABLE_ID } from './own/ownTable';
 import type { Country, TableDetails } from './table';
 
-/** The tables whose everyday foods the user can shop for. */
+/** The tables whose everyday foods the user can shop for, which include the user's own. */
 export interface HomeTables {
   country: Country;
   tableIds: readonly string[];
@@ -18,5 +19,5 @@ export function resolveHomeTables(
   const preferredCode = chosenCountry ?? regionCode;
   const country = tables.find((table) => table.country === preferredCode)?.country ?? 'US';
   const tableIds = tables.filter((table) => table.country === country).map((table) => table.id);
-  return { country, tableIds };
+  return { country, tableIds: [...tableIds, OWN_TABLE_ID] };
 }

@@ -49,6 +49,8 @@ export const VALUE_ORIGINS = [
   'by-difference',
   'from-nutrients',
   'survey',
+  'entered',
+  'estimated',
 ] as const;
 
 export type ValueOrigin = (typeof VALUE_ORIGINS)[number];
@@ -58,6 +60,10 @@ export interface NutrientValue {
   amount: number;
   origin: ValueOrigin;
   sampleCount: number | null;
+  /** The true amount is at least `amount`. */
+  isLowerBound?: boolean;
+  /** One sentence for users on this particular value, such as where an estimate comes from. */
+  note?: string;
 }
 
 /** A source's value that is a suspected error. */

@@ -23,35 +23,46 @@ export function truncateName(name: string, maxLength = MAX_NAME_LENGTH): string 
   return [...name].slice(0, maxLength).join('').trimEnd();
 }
 
+/** `maxLength` is in code points. */
+export function createStoredNameSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Give it a name.')
+    .refine((name) => [...name].length <= maxLength, `Use ${maxLength} characters or fewer.`)
+    .refine(
+      (name) => !/[\0\uD800-\uDFFF]/u.test(name),
+      'Remove the invisible character from the name.'
+    );
+}
+
 /** A name in a database or a file. Version 1 of both allowed names that are invisible. */
-export const storedNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Give it a name.')
-  .refine(
-    (name) => [...name].length <= MAX_NAME_LENGTH,
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`
-  )
-  .refine(
-    (name) => !/[\0\uD800-\uDFFF]/u.test(name),
-    'Remove the invisible character from the name.'
-  );
+export const storedNameSchema = createStoredNameSchema(MAX_NAME_LENGTH);
 
 /** Returns the schema of a name that the user types. `noun` is what has the `usedNames`. */
-export function createNameSchema(usedNames: readonly string[], noun: string): z.ZodString {
-  const isUnused = (name: string): boolean => !usedNames.map(getNameKey).includes(getNameKey(name));
-  return storedNameSchema
+export function createNameSchema(
+  usedNames: readonly string[],
+  noun: string,
+  maxLength = MAX_NAME_LENGTH
+): z.ZodString {
+  const usedKeys = new Set(usedNames.map(getNameKey));
+  const isUnused = (name: string): boolean => !usedKeys.has(getNameKey(name));
+  return createStoredNameSchema(maxLength)
     .refine(hasVisibleCharacter, 'Give it a name that can be seen.')
     .refine(isUnused, `Another ${noun} has this name.`);
 }
 
 /** Returns "<name> copy" or "<name> copy <n>": unused, and within the length limit. */
-export function createCopyName(name: string, usedNames: readonly string[]): string {
+export function createCopyName(
+  name: string,
+  usedNames: readonly string[],
+  maxLength = MAX_NAME_LENGTH
+): string {
   const usedKeys = new Set(usedNames.map(getNameKey));
   const baseName = name.replace(/ copy( \d+)?$/, '');
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
-    const copyName = truncateName(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
+    const copyName = truncateName(baseName, maxLength - suffix.length) + suffix;
     if (!usedKeys.has(getNameKey(copyName))) return copyName;
   }
 }

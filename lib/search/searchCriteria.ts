@@ -1,5 +1,6 @@
 import { FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
+import { OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { readLink } from '@/lib/nutrition/readLink';
 import type { TableDetails } from '@/lib/nutrition/table';
 
@@ -36,7 +37,7 @@ export function parseSearchParams(
   params: LinkParams,
   tables: readonly TableDetails[]
 ): { view: SearchCriteria; ignoredParams: string[] } {
-  const tableIds = tables.map((table) => table.id);
+  const tableIds = [...tables, OWN_TABLE].map((table) => table.id);
   return readLink(params, (link) => ({
     query: link.readValue('q', String) ?? '',
     groups: link.readOptionList('groups', FOOD_GROUPS),

@@ -1,3 +1,4 @@
+import { OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
@@ -25,7 +26,7 @@ export function getViewContext(): ViewContext {
   return {
     nutrients,
     formulas: data.formulas,
-    tableIds: tables.map((table) => table.id),
+    tableIds: [...tables, OWN_TABLE].map((table) => table.id),
     categories: [...tableNamesByCategory.keys()],
     defaultBasis: getSetting(data, 'defaultBasis'),
   };

@@ -5,7 +5,8 @@ import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import type { AcquireStorage } from '@/lib/catalog/storageAccess';
 import type { Food } from '@/lib/nutrition/food';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
-import type { TableDetails } from '@/lib/nutrition/table';
+import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
+import { COUNTRIES, type Country, type TableDetails } from '@/lib/nutrition/table';
 import type { OpenedUserStore, OpenUserStore } from '@/lib/user/userStore';
 
 /** What an entry point hands to the root. */
@@ -17,15 +18,20 @@ export interface ServiceProviders {
 
 /** The open repository with the lookups that screens need. */
 export interface Catalog {
+  /** The tables' foods and the user's own. It is replaced whenever the user's foods change. */
   repository: FoodRepository;
+  /** The tables' foods alone. */
+  baseRepository: FoodRepository;
   nutrients: readonly Nutrient[];
   tables: readonly TableDetails[];
+  /** What a table filter offers: the tables, and the user's foods if there are any. */
+  tableOptions: readonly Pick<TableDetails, 'id' | 'shortName'>[];
   /** The sources' own categories, each with the short names of the tables that use it. */
   tableNamesByCategory: ReadonlyMap<string, readonly string[]>;
   findFood(foodId: string): Food | undefined;
-  /** Returns the food's source badge, or null if the catalog has only one table. */
-  getSourceLabel(food: Food): string | null;
-  /** A list shows source badges only if this is true of its foods. */
+  /** Returns "Mine" for the user's food, and for another its table's name if `showsTables`. */
+  getSourceLabel(food: Food, showsTables?: boolean): string | null;
+  /** A list names tables only if this is true of its foods. */
   hasMixedCountries(foods: readonly Food[]): boolean;
 }
 
@@ -53,27 +59,31 @@ function mapCategoriesToTables(
   return tableNamesByCategory;
 }
 
-export function createCatalog(repository: FoodRepository): Catalog {
+export function createCatalog(repository: FoodRepository, baseRepository = repository): Catalog {
   const foods = repository.listFoods();
   const { tables } = repository.getDetails();
   const countriesByTableId = new Map(tables.map((table) => [table.id, table.country]));
   let foodsById: Map<string, Food> | undefined;
   return {
     repository,
+    baseRepository,
     nutrients: repository.nutrients(),
     tables,
+    tableOptions: repository === baseRepository ? tables : [...tables, OWN_TABLE],
     tableNamesByCategory: mapCategoriesToTables(foods, tables),
     findFood(foodId) {
       foodsById ??= new Map(foods.map((food) => [food.id, food]));
       return foodsById.get(foodId);
     },
-    getSourceLabel(food) {
-      if (tables.length === 1) return null;
+    getSourceLabel(food, showsTables = true) {
+      if (isOwnFood(food)) return OWN_TABLE.shortName;
+      if (!showsTables || tables.length === 1) return null;
       return tables.find((table) => table.id === food.tableId)?.shortName ?? null;
     },
     hasMixedCountries(listedFoods) {
-      const firstCountry = countriesByTableId.get(listedFoods[0]?.tableId);
-      return listedFoods.some((food) => countriesByTableId.get(food.tableId) !== firstCountry);
+      const hasCountry = (country: Country): boolean =>
+        listedFoods.some((food) => countriesByTableId.get(food.tableId) === country);
+      return COUNTRIES.filter(hasCountry).length > 1;
     },
   };
 }

@@ -6,8 +6,9 @@ import { UserDatabaseError, type DatabaseFault, type OpenedUserStore } from '@/l
 
 import { restoreCompareView } from './compareStore';
 import { restoreRankingView } from './rankingStore';
-import { createCatalog, selectUser, useServicesStore, type ServiceProviders } from './services';
+import { selectUser, useServicesStore, type ServiceProviders } from './services';
 import { showToast } from './toastStore';
+import { publishCatalog } from './userCatalog';
 import { useUserDataStore } from './userDataStore';
 
 export type StartupFault =
@@ -70,7 +71,7 @@ async function openCatalog(
   const installer = providers.catalogInstaller;
   try {
     const repository = await (shouldReinstall ? installer.reinstall() : installer.open());
-    useServicesStore.setState({ catalog: createCatalog(repository) });
+    publishCatalog(repository);
     return true;
   } catch {
     return false;

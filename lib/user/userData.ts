@@ -1,6 +1,7 @@
 import { favouriteKind } from './records/favouriteKind';
 import { formulaKind } from './records/formulaKind';
 import { hiddenFoodKind } from './records/hiddenFoodKind';
+import { ownFoodKind } from './records/ownFoodKind';
 import { profileKind } from './records/profileKind';
 import { recentViewKind } from './records/recentViewKind';
 import type { RecordKind } from './records/recordKind';
@@ -15,6 +16,7 @@ import { SETTINGS, type SettingKey, type SettingValues } from './settings';
 const KINDS = {
   formulas: formulaKind,
   savedRankings: savedRankingKind,
+  ownFoods: ownFoodKind,
   favourites: favouriteKind,
   recentViews: recentViewKind,
   profiles: profileKind,

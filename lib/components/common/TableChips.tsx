@@ -6,7 +6,7 @@ import { ToggleChip } from '../ui/ToggleChip';
 import { toggleItem } from '../ui/toggleItem';
 
 interface Props {
-  tables: readonly TableDetails[];
+  tables: readonly Pick<TableDetails, 'id' | 'shortName'>[];
   tableIds: readonly string[];
   onChange: (changes: { tableIds: string[] }) => void;
 }

@@ -42,6 +42,11 @@ const ORIGIN_DESCRIPTIONS: Record<ValueOrigin, OriginDescription> = {
   aggregated: { title: 'Combined', text: 'The source combined several kinds of data.' },
   trace: { title: 'Trace', text: 'Detected, but too little to measure. It ranks as 0.' },
   derived: { title: 'Worked out by Pith', text: 'It comes from this food’s other values.' },
+  entered: {
+    title: 'Entered by you',
+    text: 'From the label that you typed or the file that you imported.',
+  },
+  estimated: { title: 'Estimated', text: 'It was not measured in this food.' },
   unrecorded: {
     title: 'Published value',
     text: 'This edition does not record how it was obtained.',
@@ -56,6 +61,7 @@ export function describeOrigin(value: NutrientValue | undefined): OriginDescript
     };
   }
   const { title, text } = ORIGIN_DESCRIPTIONS[value.origin];
+  if (value.note) return { title, text: `${text} ${value.note}` };
   if (value.sampleCount === null) return { title, text };
   return { title: `${title}, from ${formatCount(value.sampleCount, 'sample')}`, text };
 }

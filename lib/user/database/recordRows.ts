@@ -31,10 +31,11 @@ export function formatRow<Name extends KindName>({ kind, record }: PutChange<Nam
 
 /** Returns null for an invalid row. */
 function parseRow<Name extends KindName>(kind: Name, row: RecordRow): UserRecord<Name> | null {
-  const { schema, getKey } = RECORD_KINDS[kind];
+  const { schema, getKey, isUsableAtLaunch } = RECORD_KINDS[kind];
   try {
-    const record = schema.parse(JSON.parse(row.content));
-    return getKey(record) === row.key ? record : null;
+    const content: unknown = JSON.parse(row.content);
+    const record = isUsableAtLaunch ? (content as UserRecord<Name>) : schema.parse(content);
+    return getKey(record) === row.key && (isUsableAtLaunch?.(record) ?? true) ? record : null;
   } catch {
     return null;
   }

@@ -14,6 +14,7 @@ interface Options<T> {
   /** Points the record at the device's ids for the records that it refers to. */
   mapReferences?(record: T, getDeviceKey: GetDeviceKey): T;
   reservedNames?: readonly string[];
+  maxNameLength?: number;
 }
 
 /**
@@ -24,6 +25,7 @@ export function createVersionMerge<T extends NamedRecord>({
   listContent,
   mapReferences = (record) => record,
   reservedNames = [],
+  maxNameLength,
 }: Options<T>): MergeRule<T> {
   const serializeContent = (record: T): string => JSON.stringify(listContent(record).sort());
   const getCopyKey = (record: T): string => getNameStem(record.name) + serializeContent(record);
@@ -43,7 +45,8 @@ export function createVersionMerge<T extends NamedRecord>({
       unmatchedRecords.map((record) => [getNameKey(record.name), record])
     );
     const copiesByKey = new Map(copies.map((record) => [getCopyKey(record), record]));
-    const names = new NameAllocator([...reservedNames, ...currentRecords.map(({ name }) => name)]);
+    const usedNames = [...reservedNames, ...currentRecords.map(({ name }) => name)];
+    const names = new NameAllocator(usedNames, maxNameLength);
 
     return incomingRecords.map((incoming): MergeOutcome<T> => {
       const mapped = mapReferences(incoming, getDeviceKey);

@@ -18,7 +18,10 @@ export class NameAllocator {
   private readonly usedKeys: Set<string>;
   private readonly lastNumbersByName = new Map<string, number>();
 
-  constructor(usedNames: readonly string[]) {
+  constructor(
+    usedNames: readonly string[],
+    private readonly maxLength = MAX_NAME_LENGTH
+  ) {
     this.usedKeys = new Set(usedNames.map(getNameKey));
   }
 
@@ -42,7 +45,7 @@ export class NameAllocator {
       const number = (this.lastNumbersByName.get(baseName) ?? 1) + 1;
       this.lastNumbersByName.set(baseName, number);
       const suffix = ` (${number})`;
-      candidate = truncateName(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
+      candidate = truncateName(baseName, this.maxLength - suffix.length) + suffix;
     }
     return candidate;
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { foodIdSchema, timestampSchema } from './fieldSchemas';
+import { mapFoodId } from './mapFoodId';
 import type { RecordKind } from './recordKind';
 import { createUnionMerge } from '../merge/createUnionMerge';
 
@@ -14,7 +15,10 @@ export const favouriteKind: RecordKind<Favourite> = {
   schema,
   getKey,
   getSortKey: (favourite) => favourite.addedAt,
-  mergeRecords: createUnionMerge(getKey),
+  mergeRecords: createUnionMerge(getKey, (favourite, getDeviceKey) => ({
+    ...favourite,
+    foodId: mapFoodId(favourite.foodId, getDeviceKey),
+  })),
   firstBackupVersion: 1,
 
   noun: 'favourite',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { foodIdSchema, timestampSchema } from './fieldSchemas';
+import { mapFoodId } from './mapFoodId';
 import type { RecordKind } from './recordKind';
 import { createUnionMerge } from '../merge/createUnionMerge';
 
@@ -14,19 +15,16 @@ const schema = z.object({
 export type HiddenFood = z.infer<typeof schema>;
 
 const getKey = ({ profileId, foodId }: HiddenFood): string => `${profileId ?? 'all'}/${foodId}`;
-const mergeUnion = createUnionMerge(getKey);
 
 export const hiddenFoodKind: RecordKind<HiddenFood> = {
   schema,
   getKey,
   getSortKey: (record) => record.hiddenAt,
-  mergeRecords(currentRecords, incomingRecords, context) {
-    const mappedRecords = incomingRecords.map((record) => ({
-      ...record,
-      profileId: record.profileId && context.getDeviceKey('profiles', record.profileId),
-    }));
-    return mergeUnion(currentRecords, mappedRecords, context);
-  },
+  mergeRecords: createUnionMerge(getKey, (record, getDeviceKey) => ({
+    ...record,
+    foodId: mapFoodId(record.foodId, getDeviceKey),
+    profileId: record.profileId && getDeviceKey('profiles', record.profileId),
+  })),
   firstBackupVersion: 2,
 
   noun: 'hidden food',

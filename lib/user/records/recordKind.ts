@@ -15,6 +15,11 @@ export interface Describer {
 /** All that storage, backup and restore know about one kind of user record. */
 export interface RecordKind<T> {
   schema: z.ZodType<T>;
+  /**
+   * For a kind with thousands of records: a quick check of a stored record, which may throw.
+   * Validation by `schema` is then deferred until after launch.
+   */
+  isUsableAtLaunch?(uncheckedRecord: T): boolean;
   getKey(record: T): string;
   /** A list is in descending order of this, and then of the key. */
   getSortKey(record: T): string;

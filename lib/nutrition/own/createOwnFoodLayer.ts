@@ -1,0 +1,63 @@
+import type { FoodLayer, LayerFood } from './foodLayer';
+import type { OwnFood } from './ownFood';
+import { readOwnValue, roundAmount } from './readOwnValue';
+import { readBasisAmounts } from '../assembleFood';
+import { createColumn } from '../column';
+import { UNMAPPED_FAMILY } from '../families';
+import type { Measure, Serving } from '../food';
+import { INGREDIENTS, type Ingredient } from '../foodLabels';
+import type { Nutrient } from '../nutrient';
+
+export const OWN_FOODS_CATEGORY = 'My foods';
+
+const DEFAULT_SERVING: Serving = { label: null, grams: 100 };
+
+function listUnstatedIngredients({ contains, freeOf }: OwnFood): readonly Ingredient[] {
+  if (!contains && !freeOf) return INGREDIENTS;
+  return INGREDIENTS.filter((item) => !contains?.includes(item) && !freeOf?.includes(item));
+}
+
+function describeOwnFood(food: OwnFood): LayerFood {
+  const { moistureG, energyKcal } = readBasisAmounts((id) => readOwnValue(food, id));
+  return {
+    sourceCode: food.id,
+    name: food.name,
+    subtitle: '',
+    group: food.group,
+    category: OWN_FOODS_CATEGORY,
+    family: food.similarFood?.family ?? UNMAPPED_FAMILY,
+    serving: food.serving ?? DEFAULT_SERVING,
+    contains: food.contains ?? [],
+    mayContain: listUnstatedIngredients(food),
+    hazards: food.similarFood?.hazards ?? [],
+    isFortified: food.similarFood?.isFortified ?? false,
+    moistureG,
+    energyKcal,
+  };
+}
+
+function listMeasures({ serving, gramsPerMl }: OwnFood): Measure[] {
+  const measures = serving?.label ? [{ label: serving.label, grams: serving.grams }] : [];
+  if (gramsPerMl && serving?.label !== '100 ml') {
+    measures.push({ label: '100 ml', grams: roundAmount(100 * gramsPerMl) });
+  }
+  return measures;
+}
+
+export function createOwnFoodLayer(
+  foods: readonly OwnFood[],
+  nutrients: readonly Nutrient[]
+): FoodLayer {
+  return {
+    foods: foods.map(describeOwnFood),
+    loadColumn: async (nutrientId) =>
+      createColumn(foods.map((food) => readOwnValue(food, nutrientId))),
+    async loadDetails(position) {
+      const entries = nutrients.flatMap(({ id }) => {
+        const value = readOwnValue(foods[position], id);
+        return value ? [[id, value] as const] : [];
+      });
+      return { measures: listMeasures(foods[position]), values: new Map(entries) };
+    },
+  };
+}

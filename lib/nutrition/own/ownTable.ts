@@ -1,0 +1,14 @@
+import type { Food } from '../food';
+
+/** The `tableId` of the user's foods and recipes. */
+export const OWN_TABLE_ID = 'own';
+
+export const OWN_TABLE = { id: OWN_TABLE_ID, shortName: 'Mine' };
+
+export function formatOwnFoodId(recordId: string): string {
+  return `${OWN_TABLE_ID}-${recordId}`;
+}
+
+export function isOwnFood(food: Pick<Food, 'tableId'>): boolean {
+  return food.tableId === OWN_TABLE_ID;
+}

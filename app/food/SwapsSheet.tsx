@@ -65,7 +65,7 @@ export function SwapsSheet({ table, onClose }: Props): ReactNode {
       <SwapCard
         swap={item}
         nutrient={nutrient}
-        sourceLabel={showsSources ? getSourceLabel(item.food) : null}
+        sourceLabel={getSourceLabel(item.food, showsSources)}
         energyUnit={energyUnit}
         onPress={() =>
           pushComparison({ ...createCompareView(food.id, item.food.id), basis: 'eaten' })

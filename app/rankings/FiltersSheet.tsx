@@ -32,7 +32,7 @@ interface Props {
 }
 
 export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
-  const { tables, tableNamesByCategory } = useCatalog();
+  const { tables, tableOptions, tableNamesByCategory } = useCatalog();
   const draft = useWordFilterDraft(view, onChange);
   const { query, result } = useRanking(draft.previewView);
   const { person } = query.context;
@@ -84,10 +84,10 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
         onSubmit={draft.commitWords}
       />
       <Section title="Sources">
-        {tables.length > 1 && (
+        {tableOptions.length > 1 && (
           <View style={layoutStyles.wrap}>
             <TableChips
-              tables={tables}
+              tables={tableOptions}
               tableIds={expandTableIds(view.tableIds, query.context.homeTables.tableIds)}
               onChange={onChange}
             />

@@ -12,13 +12,14 @@ interface Props {
 }
 
 export function TableChips({ tables, tableIds, onChange }: Props): ReactNode {
+  const offeredIds = tableIds.filter((id) => tables.some((table) => table.id === id));
   return tables.map(({ id, shortName }) => (
     <ToggleChip
       key={id}
       text={shortName}
       icon={tableIds.includes(id) ? 'checkmark' : 'library-outline'}
       isSelected={tableIds.includes(id)}
-      onPress={() => onChange({ tableIds: toggleItem(tableIds, id) })}
+      onPress={() => onChange({ tableIds: toggleItem(offeredIds, id) })}
     />
   ));
 }

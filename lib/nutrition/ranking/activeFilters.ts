@@ -1,5 +1,6 @@
 import { FOOD_GROUP_LABELS } from '../food';
 import { describeExclusions, DIET_NAMES } from '../person/diets';
+import { OWN_TABLE } from '../own/ownTable';
 import type { TableDetails } from '../table';
 import { describeLimit, restoreLimit } from './limit';
 import type { RankingSubject, SubjectContext } from './rankingSubject';
@@ -71,9 +72,10 @@ export function listLimitFilters(
 }
 
 function describeTables(view: RankingView, tables: readonly TableDetails[]): string {
-  if (tables.length === 1 || isHomeScope(view)) return '';
+  const isWholeCatalog = tables.length === 1 && view.tableIds.includes(HOME_TABLES_ID);
+  if (isWholeCatalog || isHomeScope(view)) return '';
   return view.tableIds
-    .map((id) => tables.find((table) => table.id === id)?.shortName ?? 'Home tables')
+    .map((id) => [...tables, OWN_TABLE].find((table) => table.id === id)?.shortName ?? 'Home tables')
     .join(', ');
 }
 

@@ -7,6 +7,7 @@ import { listTicks } from '@/lib/nutrition/scatter/listTicks';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { spacing } from '@/lib/theme/tokens';
 
+import { COMPOSITED_STYLE } from './compositedStyle';
 import { estimateTextWidth } from './geometry/estimateTextWidth';
 import { OVERSCAN } from './geometry/tiles';
 import type { Size, Viewport } from './geometry/viewport';
@@ -47,7 +48,7 @@ const TickLine = memo(function TickLine({
   });
   const lineSize = { ...size, [isHorizontal ? 'width' : 'height']: StyleSheet.hairlineWidth };
   return (
-    <Animated.View style={[styles.tick, styles[axis], liveStyle]}>
+    <Animated.View style={[styles.tick, styles[axis], COMPOSITED_STYLE, liveStyle]}>
       <View style={[styles.line, lineSize]} />
       <AppText variant="tiny" tone="muted" numberOfLines={1}>
         {text}

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { FOOD_GROUPS } from '@/lib/nutrition/food';
+import { FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
 import type { ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
 
 import { formatSymbolPath, GROUP_SHAPES } from './geometry/symbolPaths';
@@ -12,7 +12,7 @@ import {
   TILE_SIZE,
   type Tile,
 } from './geometry/tiles';
-import { projectFood, type Size, type Viewport } from './geometry/viewport';
+import { projectFood, type Point, type Size, type Viewport } from './geometry/viewport';
 import { useGroupColor } from './useGroupColor';
 
 /** Room for the symbols that reach over a tile's edge. */
@@ -40,7 +40,14 @@ const PointTile = memo(function PointTile({ plot, tile, zoom, size }: TileProps)
   const getGroupColor = useGroupColor();
   const origin = { zoom, x: tile.x - TILE_MARGIN, y: tile.y - TILE_MARGIN };
   const radius = getPointRadius(plot.foodIndexes.length, zoom, size);
-  const { partialFlags } = plot.y.metric;
+  const completeCenters = new Map<FoodGroup, Point[]>();
+  const partialCenters = new Map<FoodGroup, Point[]>();
+  tile.foodIndexes.forEach((index) => {
+    const { group } = plot.foods[index];
+    const centersByGroup = plot.y.metric.partialFlags?.[index] ? partialCenters : completeCenters;
+    if (!centersByGroup.has(group)) centersByGroup.set(group, []);
+    centersByGroup.get(group)?.push(projectFood(plot, index, origin, size));
+  });
   return (
     <Svg
       width={CANVAS_SIZE}
@@ -48,19 +55,16 @@ const PointTile = memo(function PointTile({ plot, tile, zoom, size }: TileProps)
       style={{ position: 'absolute', left: origin.x, top: origin.y }}
     >
       {SERIES.map(({ group, isPartial, opacity }) => {
-        const centers = tile.foodIndexes
-          .filter(
-            (index) =>
-              plot.foods[index].group === group && (partialFlags?.[index] === 1) === isPartial
+        const centers = (isPartial ? partialCenters : completeCenters).get(group);
+        return (
+          centers && (
+            <Path
+              key={`${group} ${isPartial}`}
+              d={formatSymbolPath(GROUP_SHAPES[group], radius, centers)}
+              fill={getGroupColor(group)}
+              fillOpacity={opacity}
+            />
           )
-          .map((index) => projectFood(plot, index, origin, size));
-        return centers.length === 0 ? null : (
-          <Path
-            key={`${group} ${isPartial}`}
-            d={formatSymbolPath(GROUP_SHAPES[group], radius, centers)}
-            fill={getGroupColor(group)}
-            fillOpacity={opacity}
-          />
         );
       })}
     </Svg>

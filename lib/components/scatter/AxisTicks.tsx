@@ -1,13 +1,13 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { AxisScale } from '@/lib/nutrition/scatter/axisScale';
 import { listTicks } from '@/lib/nutrition/scatter/listTicks';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { spacing } from '@/lib/theme/tokens';
 
-import { COMPOSITED_STYLE } from './compositedStyle';
+import { browserStyles } from './browserStyles';
 import { estimateTextWidth } from './geometry/estimateTextWidth';
 import { OVERSCAN } from './geometry/tiles';
 import type { Size, Viewport } from './geometry/viewport';
@@ -40,15 +40,16 @@ const TickLine = memo(function TickLine({
   const length = isHorizontal ? size.width : size.height;
   const liveStyle = useAnimatedStyle(() => {
     const live = liveViewport.get();
-    const position = offset * live.zoom - live[axis];
+    const unclampedPosition = offset * live.zoom - live[axis];
+    const position = clamp(unclampedPosition, 0, length);
     return {
-      opacity: position >= 0 && position <= length ? 1 : 0,
+      opacity: position === unclampedPosition ? 1 : 0,
       transform: [isHorizontal ? { translateX: position } : { translateY: position }],
     };
   });
   const lineSize = { ...size, [isHorizontal ? 'width' : 'height']: StyleSheet.hairlineWidth };
   return (
-    <Animated.View style={[styles.tick, styles[axis], COMPOSITED_STYLE, liveStyle]}>
+    <Animated.View style={[styles.tick, styles[axis], browserStyles.composited, liveStyle]}>
       <View style={[styles.line, lineSize]} />
       <AppText variant="tiny" tone="muted" numberOfLines={1}>
         {text}
@@ -89,7 +90,6 @@ export const AxisTicks = memo(function AxisTicks({
 });
 
 const useStyles = createThemedStyles((theme) => ({
-  // An invisible tick outside the plot can lie over a button.
   tick: { position: 'absolute', alignItems: 'center', gap: spacing.xs, pointerEvents: 'none' },
   x: { top: 0, left: -X_TICK_WIDTH / 2, width: X_TICK_WIDTH },
   y: { top: -Y_TICK_HEIGHT / 2, right: 0, height: Y_TICK_HEIGHT, flexDirection: 'row-reverse' },

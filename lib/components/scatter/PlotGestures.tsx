@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { browserStyles } from './browserStyles';
 import { panViewport, zoomViewport, type Point, type Size } from './geometry/viewport';
 import type { ViewportState } from './useViewport';
 
@@ -65,8 +67,10 @@ export function PlotGestures({
     Gesture.Simultaneous(tap, doubleTap)
   );
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-      {children}
-    </GestureDetector>
+    <View style={isZoomed && browserStyles.scrollLock}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        {children}
+      </GestureDetector>
+    </View>
   );
 }

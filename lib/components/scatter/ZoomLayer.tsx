@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { COMPOSITED_STYLE } from './compositedStyle';
+import { browserStyles } from './browserStyles';
 import type { Viewport } from './geometry/viewport';
 
 interface Props {
@@ -24,7 +24,7 @@ export function ZoomLayer({ liveViewport, zoom, children }: Props): ReactNode {
   });
   return (
     <Animated.View style={[styles.layer, liveStyle]}>
-      <View style={[styles.layer, COMPOSITED_STYLE, { transform: [{ scale: 1 / zoom }] }]}>
+      <View style={[styles.layer, browserStyles.composited, { transform: [{ scale: 1 / zoom }] }]}>
         {children}
       </View>
     </Animated.View>

@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/images/mark.png', themeColor: DARK_BACKGROUND },
+  experiments: { reactCompiler: true },
   plugins: [
     // An app that is built with Xcode 27 must use the scene life cycle to launch on iOS 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -19,7 +19,14 @@ const createPhoneProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/native/setUpLibraryMocks.ts'],
-  transform: MJS_TRANSFORM,
+  transform: {
+    // The preset's own caller, with the flag that Metro sets for `experiments.reactCompiler`.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    ...MJS_TRANSFORM,
+  },
   transformIgnorePatterns,
   // Metro resolves the package's `react-native` field, which Jest ignores.
   moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

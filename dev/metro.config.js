@@ -6,5 +6,6 @@ const appConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useLocales } from 'expo-localization';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useFormState, type Control } from 'react-hook-form';
 
 import {
   createEmptyFormValues,
@@ -37,23 +37,24 @@ export function useProfileForm(saved: UserProfile | undefined): ProfileForm {
   const [id] = useState(() => saved?.id ?? randomUUID());
   const [isSaved, setIsSaved] = useState(false);
   const { runAction, error } = useFormAction(describeWriteFailure);
-  const { control, formState, handleSubmit } = useForm<ProfileFormValues, unknown, ProfileDetails>({
+  const { control, handleSubmit } = useForm<ProfileFormValues, unknown, ProfileDetails>({
     resolver: (...parameters) =>
       zodResolver(createProfileFormSchema(listOtherProfileNames(id), context))(...parameters),
     defaultValues: saved
       ? createFormValues(saved, context)
       : createEmptyFormValues(getRegionalStandardId(locale.regionCode)),
   });
+  const { isDirty, errors } = useFormState({ control });
 
   async function saveDetails(details: ProfileDetails): Promise<void> {
     await saveProfile(id, details);
     setIsSaved(true);
   }
 
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  const hasFieldErrors = Object.keys(errors).length > 0;
   return {
     control,
-    isDirty: formState.isDirty && !isSaved,
+    isDirty: isDirty && !isSaved,
     isSaved,
     error: hasFieldErrors ? 'Not saved yet. See the marked fields.' : error,
     submitForm: () => runAction(handleSubmit(saveDetails)),

@@ -8,6 +8,7 @@ import {
   type TableOptions,
 } from '@/lib/nutrition/compare/comparisonTable';
 import type { Serving } from '@/lib/nutrition/food';
+import type { Person } from '@/lib/nutrition/person/person';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { createTestCatalog, type TestAmounts, type TestFood } from './testCatalog';
@@ -17,20 +18,21 @@ const FOOD_NAMES = ['Kale', 'Chard', 'Leek', 'Okra', 'Peas', 'Yam'];
 interface CompareOptions {
   basis?: CompareBasis;
   energyUnit?: EnergyUnit;
+  person?: Person;
   portions?: (Serving | null)[];
 }
 
 export async function compareFoods(
   catalog: FoodRepository,
   foodIds: string[],
-  { basis = 'eaten', energyUnit = 'kcal', portions = [] }: CompareOptions = {}
+  { basis = 'eaten', energyUnit = 'kcal', person, portions = [] }: CompareOptions = {}
 ) {
   const slots = foodIds.map(async (id, index) => ({
     slot: SLOTS[index],
     profile: (await catalog.get(id))!,
     portion: portions[index] ?? null,
   }));
-  return loadComparison(catalog, await Promise.all(slots), basis, energyUnit);
+  return loadComparison(catalog, await Promise.all(slots), basis, energyUnit, person);
 }
 
 export function compareTestFoods(foods: TestFood[], options?: CompareOptions) {

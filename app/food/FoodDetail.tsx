@@ -90,7 +90,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
       {sheet === 'compare' && (
         <FoodPicker
           title="Compare with…"
-          disabledFoodId={food.id}
+          disabledFoodIds={[food.id]}
           onSelect={(otherId) => pushComparison(createCompareView(food.id, otherId))}
           onClose={closeSheet}
         />

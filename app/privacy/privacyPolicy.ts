@@ -4,7 +4,11 @@ export const PRIVACY_SUMMARY =
 export const PRIVACY_SECTIONS = [
   {
     title: 'What stays on this device',
-    text: 'Everything you enter or save, such as formulas, rankings, favourites, recently viewed foods and settings, is stored on this device. Pith never sends it to its publisher or to anyone else.',
+    text: 'Everything you enter or save, such as profiles, formulas, rankings, favourites, recently viewed foods and settings, is stored on this device. Pith never sends it to its publisher or to anyone else.',
+  },
+  {
+    title: 'Profiles',
+    text: 'A profile can hold health details, such as age, pregnancy and allergies. It is in your backups, and never in a link. A CSV or PDF can show its targets and exclusions, but names the person only if you ask.',
   },
   {
     title: 'Files that you share',

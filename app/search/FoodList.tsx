@@ -1,17 +1,23 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useMarkReader } from '@/hooks/useMarkReader';
+import { usePerson } from '@/hooks/usePerson';
 import { useSearchList } from '@/hooks/useSearchList';
 import type { SearchResults } from '@/hooks/useSearchResults';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { RankingOffer } from '@/lib/components/search/RankingOffer';
+import { Caption } from '@/lib/components/ui/Caption';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { Section } from '@/lib/components/ui/Section';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { QueryAmount } from '@/lib/search/extractAmount';
 import type { NutrientRequest } from '@/lib/search/nutrientSearch';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodItem, SearchListItem } from '@/lib/search/searchListItems';
 import { setFavourite } from '@/lib/state/userDataStore';
+import { spacing } from '@/lib/theme/tokens';
 
 import { ResultRow } from './ResultRow';
 import { SearchStatus } from './SearchStatus';
@@ -57,6 +63,8 @@ export const FoodList = memo(function FoodList({
   onRank,
 }: Props): ReactNode {
   const list = useSearchList(results);
+  const readMarks = useMarkReader();
+  const checkLabelNote = getCheckLabelNote(usePerson());
   const { foodResult, nutrientRequest } = results;
 
   function renderItem(item: SearchListItem): ReactNode {
@@ -67,6 +75,7 @@ export const FoodList = memo(function FoodList({
         item={item}
         list={list}
         results={results}
+        marks={readMarks(item.food.index)}
         isAlreadyChosen={disabledFoodIds.includes(item.food.id)}
         onSelect={() => onSelect(item, foodResult?.amount ?? null)}
       />
@@ -95,8 +104,13 @@ export const FoodList = memo(function FoodList({
             isPicker={!onRank}
             onChange={onChange}
           />
+          {list.items.length > 0 && <Caption style={styles.note}>{checkLabelNote}</Caption>}
         </>
       }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });

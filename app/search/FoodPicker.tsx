@@ -10,7 +10,6 @@ interface Props {
   title: string;
   /** The foods that are already in the comparison. */
   disabledFoodIds?: readonly string[];
-  disabledFoodId?: string | null;
   footer?: ReactNode;
   /** The picker stays open, so that Back can return to it from a screen that this pushes. */
   onSelect: (foodId: string) => void;
@@ -19,8 +18,7 @@ interface Props {
 
 export function FoodPicker({
   title,
-  disabledFoodId,
-  disabledFoodIds = disabledFoodId ? [disabledFoodId] : [],
+  disabledFoodIds,
   footer,
   onSelect,
   onClose,

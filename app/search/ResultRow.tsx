@@ -8,6 +8,7 @@ import { FoodResult } from '@/lib/components/search/FoodResult';
 import { FormResult } from '@/lib/components/search/FormResult';
 import type { ResultRowProps } from '@/lib/components/search/resultRowProps';
 import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
+import type { FoodMark } from '@/lib/nutrition/person/restrictions';
 import { createEnergyQuantity } from '@/lib/nutrition/quantity';
 import { splitByMatches } from '@/lib/search/highlight';
 import type { FoodItem } from '@/lib/search/searchListItems';
@@ -17,11 +18,19 @@ interface Props {
   item: FoodItem;
   list: SearchList;
   results: SearchResults;
+  marks: readonly FoodMark[];
   isAlreadyChosen: boolean;
   onSelect: () => void;
 }
 
-export function ResultRow({ item, list, results, isAlreadyChosen, onSelect }: Props): ReactNode {
+export function ResultRow({
+  item,
+  list,
+  results,
+  marks,
+  isAlreadyChosen,
+  onSelect,
+}: Props): ReactNode {
   const { food, match } = item;
   const { foodResult } = results;
   const energyUnit = useSetting('energyUnit');
@@ -30,6 +39,7 @@ export function ResultRow({ item, list, results, isAlreadyChosen, onSelect }: Pr
     food,
     energy: food.energyKcal === null ? null : createEnergyQuantity(food.energyKcal, energyUnit),
     badge: isAlreadyChosen ? 'Already chosen' : list.getSourceLabel(food),
+    marks,
     isFavourite: list.favouriteIds.has(food.id),
     showsLocalName: list.showsLocalName,
     disabled: isAlreadyChosen,

@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
+import { usePerson } from '@/hooks/usePerson';
 import { omitEmptyParams } from '@/lib/nutrition/linkParams';
+import { scaleFoodServing } from '@/lib/nutrition/person/servingScale';
 import { formatAmount, type QueryAmount } from '@/lib/search/extractAmount';
 import { resolveAmount } from '@/lib/search/resolveAmount';
 import type { FoodItem } from '@/lib/search/searchListItems';
@@ -18,12 +20,14 @@ export function useResultActions(): FoodListActions {
   const { repository } = useCatalog();
   const { openFood, pushRanking } = useAppNavigation();
   const locale = useNumberLocale();
+  const person = usePerson();
 
   return useMemo(() => {
     async function openAtAmount({ food, match }: FoodItem, amount: QueryAmount): Promise<void> {
+      const otherForms = match?.listForms().filter((form) => form.id !== food.id) ?? [];
       const portion = await resolveAmount(
         repository,
-        { food, forms: match?.listForms() ?? [] },
+        { food: scaleFoodServing(food, person), forms: otherForms },
         amount,
         locale
       );
@@ -48,5 +52,5 @@ export function useResultActions(): FoodListActions {
       onRank: ({ nutrient, isLowestFirst }) =>
         pushRanking({ ...createNutrientView(nutrient.id), order: isLowestFirst ? 'asc' : 'desc' }),
     };
-  }, [repository, locale, openFood, pushRanking]);
+  }, [repository, locale, person, openFood, pushRanking]);
 }

@@ -24,7 +24,7 @@ export function BackupSection(): ReactNode {
           testID="backup"
           icon="share-outline"
           title="Back up"
-          detail="Formulas, favourites, saved rankings and settings"
+          detail="Profiles, formulas, favourites, saved rankings and settings"
           onPress={shareBackup}
         />
         {CAN_SAVE_TO_DIRECTORY && (

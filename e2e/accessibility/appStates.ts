@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { CHART_STATES } from './states/chartStates';
 import { COMPARE_STATES } from './states/compareStates';
 import { FOOD_STATES } from './states/foodStates';
+import { PROFILE_STATES } from './states/profileStates';
 import { RANKING_STATES } from './states/rankingStates';
 import { USER_DATA_STATES } from './states/userDataStates';
 
@@ -11,6 +12,7 @@ export const STATE_VISITORS = {
   ...CHART_STATES,
   ...FOOD_STATES,
   ...COMPARE_STATES,
+  ...PROFILE_STATES,
   ...USER_DATA_STATES,
 };
 

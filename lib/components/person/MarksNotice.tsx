@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { FoodMark } from '@/lib/nutrition/person/restrictions';
+import { spacing } from '@/lib/theme/tokens';
 
 import { Notice } from '../common/Notice';
+import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 
 interface Props {
@@ -11,18 +14,21 @@ interface Props {
   foodLabel?: string;
 }
 
-/** A food's marks with their reasons. Renders nothing if it has none. */
+/** A food's marks, each with its reason. Renders nothing if it has none. */
 export function MarksNotice({ marks, foodLabel }: Props): ReactNode {
   if (marks.length === 0) return null;
-  const text = marks.map((mark) => `${mark.text}.`).join(' ');
+  const [firstMark, ...otherMarks] = marks;
   return (
-    <Notice tone="caution" text={foodLabel ? `${foodLabel}: ${text}` : text}>
-      <Caption tone="body">
-        {marks
-          .map((mark) => mark.detail)
-          .filter(Boolean)
-          .join(' ')}
-      </Caption>
+    <Notice tone="caution" text={foodLabel ? `${foodLabel} · ${firstMark.text}` : firstMark.text}>
+      <Caption tone="body">{firstMark.detail}</Caption>
+      {otherMarks.map(({ text, detail }) => (
+        <View key={text} style={styles.mark}>
+          <AppText>{text}</AppText>
+          <Caption tone="body">{detail}</Caption>
+        </View>
+      ))}
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ mark: { paddingTop: spacing.sm } });

@@ -11,7 +11,8 @@ import { Caption } from '../ui/Caption';
 /** Says whom a screen's shares and marks are for. The default person needs no such line. */
 export function PersonNote({ person }: { person: Person }): ReactNode {
   if (person.origin === 'default') return null;
-  const title = `For ${person.name}${person.servingScale < 1 ? ', in child-sized servings' : ''}.`;
+  const name = person.origin === 'stage' ? `the life stage “${person.name}”` : person.name;
+  const title = `For ${name}${person.servingScale < 1 ? ', in child-sized servings' : ''}.`;
   return (
     <View style={layoutStyles.row}>
       <PersonAvatar person={person} size={20} />

@@ -11,6 +11,7 @@ import { MacroBar } from './MacroBar';
 import { getResultLabel, type ResultRowProps } from './resultRowProps';
 import { FoodCard } from '../common/FoodCard';
 import { FoodLine } from '../common/FoodLine';
+import { MarkLine } from '../person/MarkLine';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -53,7 +54,9 @@ export function FoodResult(props: Props): ReactNode {
           maxDetailLines={2}
           maxDetailsWidth={props.isAbbreviated ? detailsWidth : undefined}
           splitText={props.splitText}
-        />
+        >
+          <MarkLine marks={props.marks} />
+        </FoodLine>
         <MacroBar macros={props.macros} legendStyle={forms && formsInset} />
         {(isFavourite || forms?.hasFavourite) && (
           <View style={[styles.star, isSingleColumn ? styles.cornerStar : styles.iconStar]}>

@@ -8,6 +8,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import { getResultLabel, type ResultRowProps } from './resultRowProps';
 import { describeFood } from '../common/describeFood';
+import { MarkLine } from '../person/MarkLine';
 import { Caption } from '../ui/Caption';
 import { HighlightedText } from '../ui/HighlightedText';
 import { Icon } from '../ui/Icon';
@@ -16,7 +17,8 @@ import { Touchable } from '../ui/Touchable';
 
 /** Another form of the food above it. */
 export function FormResult(props: ResultRowProps): ReactNode {
-  const { food, energy, badge, isFavourite, showsLocalName, splitText, ...touchableProps } = props;
+  const { food, energy, badge, marks, isFavourite, showsLocalName, splitText, ...touchableProps } =
+    props;
   const styles = useStyles();
   const { isSingleColumn } = useLayout();
   return (
@@ -32,6 +34,7 @@ export function FormResult(props: ResultRowProps): ReactNode {
           segments={splitText(describeFood(food, showsLocalName) || food.title)}
         />
         <Caption>{badge}</Caption>
+        <MarkLine marks={marks} />
       </View>
       {isFavourite && <Icon name="star" size={14} tone="accent" />}
       {energy && <QuantityText quantity={energy} />}

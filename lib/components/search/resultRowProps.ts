@@ -1,4 +1,5 @@
 import type { Food } from '@/lib/nutrition/food';
+import { joinMarks, type FoodMark } from '@/lib/nutrition/person/restrictions';
 import { formatQuantity, type Quantity } from '@/lib/nutrition/quantity';
 
 import type { TextSegment } from '../ui/HighlightedText';
@@ -8,6 +9,7 @@ export interface ResultRowProps {
   /** Per 100 g. */
   energy: Quantity | null;
   badge: string | null;
+  marks: readonly FoodMark[];
   isFavourite: boolean;
   showsLocalName: boolean;
   disabled: boolean;
@@ -16,7 +18,15 @@ export interface ResultRowProps {
   onPress: () => void;
 }
 
-export function getResultLabel({ food, energy, isFavourite, badge }: ResultRowProps): string {
+export function getResultLabel({
+  food,
+  energy,
+  isFavourite,
+  badge,
+  marks,
+}: ResultRowProps): string {
   const energyText = energy && `${formatQuantity(energy)} per 100 g`;
-  return [food.name, energyText, isFavourite && 'Favourite', badge].filter(Boolean).join(', ');
+  return [food.name, energyText, isFavourite && 'Favourite', badge, joinMarks(marks)]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -31,7 +31,7 @@ export async function loadPersonalSwaps(
     loadSwaps(source, food, goal, (other) => canOffer(other) && canSuggestFood(other, person)),
     hasRestrictions(person) ? loadSwaps(source, food, goal, canOffer) : [],
     loadDailyShareReader(source, goal.nutrientId, person.targets),
-    loadMarkReader(source, person),
+    loadMarkReader(source, person, goal.nutrientId),
   ]);
   return {
     swaps: swaps.map((swap) => ({

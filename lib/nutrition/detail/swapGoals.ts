@@ -29,10 +29,16 @@ const GOAL_NUTRIENT_IDS: Record<FoodGroup, string> = {
 
 /** Suggests less of what the portion is high in, else the usual goal for the food's group. */
 export function suggestSwapGoal(table: NutrientTable): SwapGoal {
-  // Few foods have an added-sugars value to compare.
-  const highIds = listHighLimitedRows(table).map(({ nutrient: { id } }) =>
-    id === 'added-sugars' ? 'sugars' : id
+  const highRows = listHighLimitedRows(table);
+  const ownCeilingRow = highRows.find(({ nutrient }) =>
+    table.person.maximums.some(
+      ({ nutrientId, kind }) => nutrientId === nutrient.id && kind === 'ceiling'
+    )
   );
+  if (ownCeilingRow) return { nutrientId: ownCeilingRow.nutrient.id, direction: 'less' };
+
+  // Few foods have an added-sugars value to compare.
+  const highIds = highRows.map(({ nutrient: { id } }) => (id === 'added-sugars' ? 'sugars' : id));
   const [goal] = [...highIds, GOAL_NUTRIENT_IDS[table.food.group]].flatMap((id) =>
     COMMON_SWAP_GOALS.filter(({ nutrientId }) => nutrientId === id)
   );

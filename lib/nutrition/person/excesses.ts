@@ -1,14 +1,22 @@
-import type { DailyMaximum, Person } from './person';
+import type { DailyMaximum } from './person';
 import type { FoodMark } from './restrictions';
 import { scaleToPortion } from '../basis';
 import { formatNumber, isAtLeast, SOURCE_DIGITS } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { findNutrient, getShortName, joinNames } from '../nutrientNames';
 
-const KIND_NAMES = { 'upper-level': 'the daily upper level', ceiling: 'your daily limit' };
+/** From this share of an upper level in one portion, the rest of a day's food is likely to pass it. */
+const NEAR_UPPER_LEVEL_SHARE = 0.9;
 
-/** A daily maximum that one portion passes. */
+const KIND_PHRASES = {
+  'upper-level': 'is over the daily upper level',
+  ceiling: 'is over your daily limit',
+  'near-upper-level': 'nearly reaches the daily upper level',
+};
+
+/** A daily maximum that one portion passes, or an upper level that it nearly does. */
 export interface Excess {
+  kind: keyof typeof KIND_PHRASES;
   maximum: DailyMaximum;
   /** The portion's amount, in the nutrient's unit. */
   amount: number;
@@ -16,15 +24,18 @@ export interface Excess {
 
 /** `readAmount` gives a nutrient's amount per 100 g, or null if it is not measured. */
 export function listExcesses(
-  { maximums }: Person,
+  maximums: readonly DailyMaximum[],
   grams: number,
   readAmount: (nutrientId: string) => number | null
 ): Excess[] {
-  return maximums.flatMap((maximum) => {
+  return maximums.flatMap((maximum): Excess[] => {
     const amountPer100g = readAmount(maximum.nutrientId);
     if (amountPer100g === null) return [];
     const amount = scaleToPortion(amountPer100g, grams);
-    return isAtLeast(maximum.amount, amount) ? [] : [{ maximum, amount }];
+    if (!isAtLeast(maximum.amount, amount)) return [{ kind: maximum.kind, maximum, amount }];
+    const isNear =
+      maximum.kind === 'upper-level' && amount >= maximum.amount * NEAR_UPPER_LEVEL_SHARE;
+    return isNear ? [{ kind: 'near-upper-level', maximum, amount }] : [];
   });
 }
 
@@ -33,35 +44,27 @@ export function getMaximumName(nutrient: Nutrient): string {
   return nutrient.id === 'retinol' ? 'Vitamin A (retinol)' : getShortName(nutrient);
 }
 
-/** Returns one mark for the upper levels among `excesses`, and one for the ceilings. */
+function describeExcess({ maximum, amount }: Excess, nutrient: Nutrient): string {
+  const maximumText = `${formatNumber(maximum.amount, SOURCE_DIGITS)} ${nutrient.unit}`;
+  return `${getMaximumName(nutrient)}: ${formatNumber(amount)} ${nutrient.unit}, against ${maximumText} a day.`;
+}
+
+/** Returns one mark for each kind among `excesses`. */
 export function listExcessMarks(
   excesses: readonly Excess[],
   nutrients: readonly Nutrient[],
   portionName: string
 ): FoodMark[] {
-  return Object.entries(KIND_NAMES).flatMap(([kind, kindName]) => {
-    const entries = excesses.flatMap(({ maximum, amount }) => {
-      const nutrient = maximum.kind === kind && findNutrient(nutrients, maximum.nutrientId);
-      if (!nutrient) return [];
-      const name = getMaximumName(nutrient);
-      const maximumText = `${formatNumber(maximum.amount, SOURCE_DIGITS)} ${nutrient.unit}`;
-      return [
-        {
-          name,
-          sentence: `${name}: ${formatNumber(amount)} ${nutrient.unit}, against ${maximumText} a day.`,
-        },
-      ];
+  return Object.entries(KIND_PHRASES).flatMap(([kind, phrase]) => {
+    const entries = excesses.flatMap((excess) => {
+      const nutrient = excess.kind === kind && findNutrient(nutrients, excess.maximum.nutrientId);
+      return nutrient ? [{ excess, nutrient }] : [];
     });
     if (entries.length === 0) return [];
-    const names = joinNames(
-      entries.map(({ name }) => name),
-      'and'
-    );
-    return [
-      {
-        text: `${portionName} is over ${kindName} for ${names}`,
-        detail: entries.map(({ sentence }) => sentence).join(' '),
-      },
-    ];
+    const names = entries.map(({ nutrient }) => getMaximumName(nutrient));
+    return {
+      text: `${portionName} ${phrase} for ${joinNames(names, 'and')}`,
+      detail: entries.map(({ excess, nutrient }) => describeExcess(excess, nutrient)).join(' '),
+    };
   });
 }

@@ -32,7 +32,9 @@ export function listPortionMarks(
   nutrients: readonly Nutrient[],
   portionName = 'This portion'
 ): FoodMark[] {
-  const excesses = listExcesses(person, grams, (nutrientId) => getAmount(food, nutrientId));
+  const excesses = listExcesses(person.maximums, grams, (nutrientId) =>
+    getAmount(food, nutrientId)
+  );
   return [
     ...listRestrictionMarks(food, person),
     ...listExcessMarks(excesses, nutrients, portionName),
@@ -40,23 +42,39 @@ export function listPortionMarks(
   ];
 }
 
-/** Lists a food's restrictions, then the maximums that `grams` of it pass: by default, a serving. */
-export type MarkReader = (foodIndex: number, grams?: number) => FoodMark[];
+/** Lists a food's restrictions, then the maximums that its serving passes. */
+export type MarkReader = (foodIndex: number) => FoodMark[];
 
-/** `source` has the catalog's servings, which the reader scales for `person`. */
-export async function loadMarkReader(source: ColumnSource, person: Person): Promise<MarkReader> {
+/**
+ * `source` has the catalog's servings, which the reader scales for `person`. If a list shows the
+ * nutrient `per100gNutrientId` per 100 g, that amount is also tested against its upper level.
+ */
+export async function loadMarkReader(
+  source: ColumnSource,
+  person: Person,
+  per100gNutrientId?: string
+): Promise<MarkReader> {
   const foods = source.listFoods();
-  const nutrientIds = person.maximums.map((maximum) => maximum.nutrientId);
+  const { maximums, servingScale } = person;
+  const nutrientIds = maximums.map((maximum) => maximum.nutrientId);
   const columns = await Promise.all(nutrientIds.map((id) => source.loadColumn(id)));
-  return (foodIndex, grams) => {
+  const shownMaximums = maximums.filter(({ nutrientId }) => nutrientId === per100gNutrientId);
+
+  return (foodIndex) => {
     const food = foods[foodIndex];
-    const excesses = listExcesses(person, grams ?? food.serving.grams * person.servingScale, (id) =>
-      readValue(columns[nutrientIds.indexOf(id)].amounts, foodIndex)
+    const readAmount = (id: string): number | null =>
+      readValue(columns[nutrientIds.indexOf(id)].amounts, foodIndex);
+    const inServing = listExcesses(maximums, food.serving.grams * servingScale, readAmount);
+    const in100g = listExcesses(shownMaximums, 100, readAmount).filter(
+      ({ kind, maximum }) =>
+        kind === 'upper-level' &&
+        !inServing.some((other) => other.maximum === maximum && other.kind === kind)
     );
-    const portionName = grams === undefined ? 'A serving' : 'This portion';
+    const onlyInServing = inServing.filter(({ maximum }) => maximum !== in100g[0]?.maximum);
     return [
       ...listRestrictionMarks(food, person),
-      ...listExcessMarks(excesses, source.nutrients(), portionName),
+      ...listExcessMarks(onlyInServing, source.nutrients(), 'A serving'),
+      ...listExcessMarks(in100g, source.nutrients(), '100 g'),
     ];
   };
 }

@@ -33,7 +33,7 @@ export const profileDraftSchema = z.object({
   name: storedNameSchema,
   /** In completed years. */
   age: z.int().min(1, 'Pith has targets from age 1.').max(120, 'Type an age of 120 or less.'),
-  sex: z.enum(SEXES, 'Choose one. The standards set their targets by sex.'),
+  sex: z.enum(SEXES, 'Choose one, since targets differ by sex.'),
   maternalStatus: z.enum(MATERNAL_STATUSES),
   weightKg: z
     .number()

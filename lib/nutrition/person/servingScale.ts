@@ -20,8 +20,9 @@ const FRACTION_TEXTS: [value: number, text: string][] = [
   [1 / 2, '1/2'],
   [3 / 4, '3/4'],
 ];
-const PLURAL_ENDING = /s(?=,|$)/;
-const IRREGULAR_PLURAL_ENDING = /[ihov]es(?=,|$)/;
+/** Both match only the unit, which precedes any comma. */
+const PLURAL_UNIT = /^([^,]*)s(?=,|$)/;
+const IRREGULAR_PLURAL_UNIT = /^[^,]*[ihov]es(?=,|$)/;
 
 export function getServingScale(age: number): number {
   return age < FULL_SERVING_MIN_AGE ? CHILD_SERVING_SCALE : 1;
@@ -36,8 +37,8 @@ function scaleLabel(label: string, scale: number): string | null {
   const count = originalCount * scale;
   const fraction = FRACTION_TEXTS.find(([value]) => isTie(value, count % 1));
   const needsSingular = originalCount > 1 && count <= 1;
-  if (!fraction || (needsSingular && IRREGULAR_PLURAL_ENDING.test(unitText))) return null;
-  const unit = needsSingular ? unitText.replace(PLURAL_ENDING, '') : unitText;
+  if (!fraction || (needsSingular && IRREGULAR_PLURAL_UNIT.test(unitText))) return null;
+  const unit = needsSingular ? unitText.replace(PLURAL_UNIT, '$1') : unitText;
   return [Math.floor(count), fraction[1], unit].filter(Boolean).join(' ');
 }
 

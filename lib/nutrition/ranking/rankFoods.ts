@@ -10,11 +10,13 @@ export async function rankFoods(
   source: RankingSource,
   query: RankingQuery
 ): Promise<RankingResult> {
-  const { person } = query.context;
+  const { subject, context } = query;
+  const { person } = context;
+  const isAmountPer100g = subject.valueName === 'Amount' && subject.basis === 'eaten';
   const [evaluateMetric, selection, readMarks] = await Promise.all([
-    query.subject.loadMetric(source),
-    selectFoods(source, query.filters, query.context),
-    loadMarkReader(source, person),
+    subject.loadMetric(source),
+    selectFoods(source, query.filters, context),
+    loadMarkReader(source, person, isAmountPer100g ? subject.inputIds[0] : undefined),
   ]);
 
   // The person's restrictions are not filters, so nothing that changes a view can lift them.

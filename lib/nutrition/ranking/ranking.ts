@@ -84,8 +84,9 @@ export function createRanking(
     rowIndexes = selectTypicalForms(foods, rowIndexes, (index) =>
       index === context.focusedFoodIndex ? -1 : (partialFlags?.[index] ?? 0)
     );
-    omittedIndexes = selectTypicalForms(foods, omittedIndexes).filter(
-      (index) => !formsByGroup.has(foods[index].variantGroup)
+    omittedIndexes = selectTypicalForms(
+      foods,
+      omittedIndexes.filter((index) => !formsByGroup.has(foods[index].variantGroup))
     );
   }
 

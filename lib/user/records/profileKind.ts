@@ -22,7 +22,14 @@ export const profileKind: RecordKind<UserProfile> = {
   getKey: (profile) => profile.id,
   getSortKey: (profile) => profile.createdAt,
   mergeRecords: createVersionMerge({
-    listContent: ({ id, name, createdAt, ...content }) => Object.entries(content),
+    listContent: ({ id, name, createdAt, ...content }) =>
+      Object.entries({
+        ...content,
+        excludedIngredients: [...content.excludedIngredients].sort(),
+        customTargets: content.customTargets
+          .map(({ nutrientId, amount, isCeiling }) => [nutrientId, amount, isCeiling])
+          .sort(),
+      }),
   }),
   repairRecords: (profiles) => repairNames(profiles, 'Unnamed profile'),
   firstBackupVersion: 2,

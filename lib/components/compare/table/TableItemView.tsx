@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPair } from '@/lib/nutrition/compare/comparison';
+import { isPair, type Comparison } from '@/lib/nutrition/compare/comparison';
 import type { ComparisonTable, TableCategory } from '@/lib/nutrition/compare/comparisonTable';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -12,9 +12,14 @@ import type { TableItem } from './listTableItems';
 import { NutrientRow } from './NutrientRow';
 import type { TableLayout } from './tableLayout';
 import { useCardStyles } from './useCardStyles';
+import { joinDetails } from '../../common/describeFood';
 import { AppText } from '../../ui/AppText';
 import { Caption } from '../../ui/Caption';
 import { TextButton } from '../../ui/TextButton';
+
+function hasDailyShares({ rows }: Comparison): boolean {
+  return rows.some((row) => row.cells.some((cell) => cell.dailyShare !== null));
+}
 
 interface Props {
   item: TableItem;
@@ -43,7 +48,9 @@ export function TableItemView({ item, table, layout, onSort, onToggleCategory }:
           <AppText variant="label" tone="muted" headingLevel={2}>
             {item.category.title}
           </AppText>
-          <Caption>{comparison.basisText}</Caption>
+          <Caption>
+            {joinDetails([comparison.basisText, hasDailyShares(comparison) && '% of your day'])}
+          </Caption>
         </View>
       );
     case 'nutrient':

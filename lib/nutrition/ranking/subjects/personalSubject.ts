@@ -108,6 +108,7 @@ async function loadPersonalMetric(
 
   return (foodIndexes): Metric => {
     const { values, partialFlags } = computePersonalScores(foods, foodIndexes, columns, basis);
+    if (goals.length === 0) values.fill(NaN);
     return {
       values,
       partialFlags,

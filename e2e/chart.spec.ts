@@ -52,3 +52,18 @@ test('the zoom button reaches the highest zoom', async ({ page }) => {
     await expect(getButton(page, 'Zoom in')).toBeDisabled({ timeout: 500 });
   }).toPass({ intervals: [0] });
 });
+
+test('the zoom is kept while a food is open', async ({ page }) => {
+  await page.getByTestId('plot-area').tap({ position: { x: 100, y: 200 } });
+  await getButton(page, 'Zoom in').tap();
+  await expect(getButton(page, 'Zoom out')).toBeEnabled();
+  const firstTile = page.getByTestId('plot-area').locator('svg').first();
+  const zoomedBox = await firstTile.boundingBox();
+
+  await page.getByTestId('point-card').getByLabel(/^Open/).tap();
+  await page.getByTestId('favourite').waitFor();
+  await page.goBack();
+  await getButton(page, 'Close the card').tap();
+
+  expect(await firstTile.boundingBox()).toEqual(zoomedBox);
+});

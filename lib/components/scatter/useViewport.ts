@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import {
   useAnimatedReaction,
   useSharedValue,
@@ -46,7 +46,12 @@ export function useViewport(resetKey: unknown): ViewportState {
     setDrawnViewport(FULL_VIEWPORT);
     setSettledViewport(FULL_VIEWPORT);
   }
-  useLayoutEffect(() => liveViewport.set(FULL_VIEWPORT), [liveViewport, resetKey]);
+  // An effect also runs when a hidden screen is shown again, which must not reset the viewport.
+  const appliedKey = useRef(resetKey);
+  useLayoutEffect(() => {
+    if (appliedKey.current !== resetKey) liveViewport.set(FULL_VIEWPORT);
+    appliedKey.current = resetKey;
+  }, [liveViewport, resetKey]);
 
   useAnimatedReaction(
     () => liveViewport.get(),

@@ -133,6 +133,19 @@ describe('labels', () => {
     );
   });
 
+  it('have a leader line unless they are level with their marker', () => {
+    const requests = [150, 156, 162].map((y) => ({
+      anchor: { x: 10, y },
+      width: 70,
+      height: 16,
+      hasPriority: false,
+    }));
+
+    const leaderEnds = placeLabels(requests, SIZE, 0).map((label) => label?.leaderEnd);
+
+    expect(leaderEnds).toEqual([null, expect.anything(), expect.anything()]);
+  });
+
   it('are all placed for six adjacent markers', () => {
     const requests = Array.from({ length: 6 }, (_, index) => ({
       anchor: { x: 150 + index, y: 150 - 4 * index },

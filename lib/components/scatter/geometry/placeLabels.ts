@@ -2,8 +2,10 @@ import { containsPoint, type Point, type Rect, type Size } from './viewport';
 
 export const MARKER_RADIUS = 6;
 /** From a marker's centre to its label. Beyond the first distance, a leader line joins them. */
-const DISTANCES = [MARKER_RADIUS + 4, 22, 34, 48, 64];
-/** In degrees from the preferred direction. A label beside its marker is the easiest to read. */
+const DISTANCES = [MARKER_RADIUS + 4, 18, 26, 36, 48, 64];
+/** Without a leader line, a label reads as that of the marker on its own row. */
+const ADJACENT_ANGLE_OFFSETS = [0, 180];
+/** In degrees from the preferred direction. */
 const ANGLE_OFFSETS = [0, 180, 90, 45, 135, 22.5, 157.5, 67.5, 112.5].flatMap((angle) =>
   angle % 180 === 0 ? [angle] : [angle, -angle]
 );
@@ -94,7 +96,8 @@ function placeBatches(
   }
 
   function placeLabel(request: LabelRequest, distance: number): LabelPlacement | null {
-    for (const angleOffset of ANGLE_OFFSETS) {
+    const angleOffsets = distance === DISTANCES[0] ? ADJACENT_ANGLE_OFFSETS : ANGLE_OFFSETS;
+    for (const angleOffset of angleOffsets) {
       const placement = createPlacement(request, preferredAngle + angleOffset, distance);
       if (!canHoldLabel(placement.rect)) continue;
       const leaderRects = sampleLeader(request.anchor, placement.leaderEnd);

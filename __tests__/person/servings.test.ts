@@ -52,7 +52,7 @@ describe('a child-sized serving', () => {
   });
 
   test.each([
-    ['3 oz', '1 1/2 oz'],
+    ['3 oz', '1.5 oz'],
     ['2/3 cup, chopped', '1/3 cup, chopped'],
     ['1/2 cup, slices', '1/4 cup, slices'],
     ['2 slices', '1 slice'],

@@ -21,7 +21,7 @@ export function ProfileLinks({ children }: { children?: ReactNode }): ReactNode 
         <ListRow
           icon="flag-outline"
           title="Targets and details"
-          detail={`See or change ${profile.name}’s`}
+          detail={`For ${profile.name}`}
           endIcon="chevron-forward"
           onPress={() => openProfileScreen('Profile')}
         />

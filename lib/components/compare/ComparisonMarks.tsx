@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
 
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
+import { joinMarks } from '@/lib/nutrition/person/restrictions';
 
 import { MarksNotice } from '../person/MarksNotice';
 import { PersonNote } from '../person/PersonNote';
 
-/** Each compared food's marks, and whom they are for. */
-export function ComparisonMarks({
-  comparison: { foods, marks, person },
-}: {
-  comparison: Comparison;
-}): ReactNode {
+/** One notice with each compared food's marks, and whom they are for. */
+export function ComparisonMarks({ comparison }: { comparison: Comparison }): ReactNode {
+  const foodMarks = comparison.marks.flatMap((marks, index) =>
+    marks.length === 0
+      ? []
+      : {
+          text: `${comparison.foods[index].label} · ${joinMarks(marks)}`,
+          detail: marks.flatMap((mark) => mark.detail || []).join(' '),
+        }
+  );
   return (
     <>
-      {foods.map(({ slot, label }, index) => (
-        <MarksNotice key={slot} foodLabel={label} marks={marks[index]} />
-      ))}
-      <PersonNote person={person} />
+      <MarksNotice marks={foodMarks} />
+      <PersonNote person={comparison.person} />
     </>
   );
 }

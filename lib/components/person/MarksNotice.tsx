@@ -8,18 +8,12 @@ import { Notice } from '../common/Notice';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 
-interface Props {
-  marks: readonly FoodMark[];
-  /** Precedes the marks, where a screen shows several foods. */
-  foodLabel?: string;
-}
-
 /** A food's marks, each with its reason. Renders nothing if it has none. */
-export function MarksNotice({ marks, foodLabel }: Props): ReactNode {
+export function MarksNotice({ marks }: { marks: readonly FoodMark[] }): ReactNode {
   if (marks.length === 0) return null;
   const [firstMark, ...otherMarks] = marks;
   return (
-    <Notice tone="caution" text={foodLabel ? `${foodLabel} · ${firstMark.text}` : firstMark.text}>
+    <Notice tone="caution" text={firstMark.text}>
       <Caption tone="body">{firstMark.detail}</Caption>
       {otherMarks.map(({ text, detail }) => (
         <View key={text} style={styles.mark}>

@@ -9,7 +9,7 @@ import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { ScopeSwitch } from './ScopeSwitch';
-import { joinDetails } from '../common/describeFood';
+import { PersonAvatar } from '../person/PersonAvatar';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { IconButton } from '../ui/IconButton';
@@ -38,7 +38,8 @@ export function RankingBar({
   onBack,
 }: Props): ReactNode {
   const styles = useStyles();
-  const showsSubject = !useLayout().isSingleColumn && isCollapsed;
+  const { isCompact, isSingleColumn } = useLayout();
+  const showsSubject = !isSingleColumn && isCollapsed;
   return (
     <View
       style={[
@@ -65,9 +66,18 @@ export function RankingBar({
             >
               {subject.name}
             </AppText>
-            <Caption numberOfLines={1} style={styles.subjectText}>
-              {joinDetails([person.origin !== 'default' && person.name, subject.basisText])}
-            </Caption>
+            <View style={styles.basisLine}>
+              <PersonAvatar person={person} size={16} />
+              {!isCompact && (
+                <Caption
+                  numberOfLines={1}
+                  style={layoutStyles.shrink}
+                >{`${person.name} ·`}</Caption>
+              )}
+              <Caption numberOfLines={1} style={styles.basisText}>
+                {subject.basisText}
+              </Caption>
+            </View>
           </Touchable>
         ) : (
           <IconButton
@@ -107,5 +117,12 @@ const useStyles = createThemedStyles((theme) => ({
   collapsed: { borderBottomColor: theme.hairline },
   end: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   subject: { ...layoutStyles.fill, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  basisLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  basisText: { maxWidth: '80%' },
   subjectText: { textAlign: 'right' },
 }));

@@ -1,8 +1,8 @@
 import { BASES } from '@/lib/nutrition/basis';
-import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import type { DataColumn, DataRequest } from './dataRequest';
+import { listCautionColumns } from './listCautionColumns';
 
 /** A score or a ratio gets a column of its own. A nutrient's value is among the nutrient columns. */
 function listMetricColumns({ subject, ranking: { metric } }: RankingResult): DataColumn[] {
@@ -15,11 +15,6 @@ function listMetricColumns({ subject, ranking: { metric } }: RankingResult): Dat
   const { partialFlags } = metric;
   if (!partialFlags) return [valueColumn];
   return [valueColumn, { name: 'partial_data', getCell: ({ food }) => partialFlags[food.index] }];
-}
-
-function listCautionColumns({ context, ranking }: RankingResult): DataColumn[] {
-  if (context.person.maximums.length === 0) return [];
-  return [{ name: 'cautions', getCell: ({ food }) => joinMarks(ranking.readMarks(food.index)) }];
 }
 
 export function createRankingDataRequest(result: RankingResult): DataRequest {
@@ -42,6 +37,9 @@ export function createRankingDataRequest(result: RankingResult): DataRequest {
         basis: column.basis,
       })),
     ],
-    extraColumns: [...listMetricColumns(result), ...listCautionColumns(result)],
+    extraColumns: [
+      ...listMetricColumns(result),
+      ...listCautionColumns(result.context.person, (food) => ranking.readMarks(food.index)),
+    ],
   };
 }

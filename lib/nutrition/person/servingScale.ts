@@ -2,7 +2,7 @@ import { createFoodListCache } from './createFoodListCache';
 import type { Person } from './person';
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
-import { isTie } from '../numbers';
+import { formatNumber, isTie } from '../numbers';
 import { splitAmount } from '../parseAmount';
 import { parseNumber, UNKNOWN_LOCALE } from '../parseNumber';
 
@@ -39,7 +39,8 @@ function scaleLabel(label: string, scale: number): string | null {
   const needsSingular = originalCount > 1 && count <= 1;
   if (!fraction || (needsSingular && IRREGULAR_PLURAL_UNIT.test(unitText))) return null;
   const unit = needsSingular ? unitText.replace(PLURAL_UNIT, '$1') : unitText;
-  return [Math.floor(count), fraction[1], unit].filter(Boolean).join(' ');
+  // A mixed number such as 1 1/2 could be split by a line break.
+  return `${count < 1 ? fraction[1] : formatNumber(count)} ${unit}`;
 }
 
 /** Returns a function that scales a food's serving. It parses each distinct label once. */

@@ -3,7 +3,6 @@ import { isAlwaysCeiling, targetAmountSchema, type ProfileDraft } from './profil
 import type { DailyTarget } from '../dailyShare';
 import { formatNumber } from '../numbers';
 import type { Nutrient } from '../nutrient';
-import { uncapitalizeName } from '../nutrientNames';
 import { parseAmount } from '../parseAmount';
 import type { NumberLocale, ParsedNumber } from '../parseNumber';
 import { createQuantity } from '../quantity';
@@ -71,9 +70,8 @@ export function describeCoverage(profile: ProfileDraft): { text: string; isCover
   const { stageId } = getRecommendations(profile);
   const { description } = INTAKE_STANDARDS[profile.standardId];
   if (stageId !== null) {
-    const stageText = uncapitalizeName(describeLifeStage(stageId));
     return {
-      text: `From the ${description} (${stageText}). Tap one to change it.`,
+      text: `${describeLifeStage(stageId)}, in the ${description}. Tap one to change it.`,
       isCovered: true,
     };
   }

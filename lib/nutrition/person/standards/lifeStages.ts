@@ -27,7 +27,7 @@ export function parseLifeStage(stageId: string): LifeStage {
 export function describeLifeStage(stageId: string): string {
   const { group, minAge, maxAge } = parseLifeStage(stageId);
   if (maxAge === Infinity) return `${GROUP_NAMES[group]}, ${minAge}+`;
-  return `${GROUP_NAMES[group]}, ${minAge === maxAge ? minAge : `${minAge}–${maxAge}`}`;
+  return `${GROUP_NAMES[group]}, ${minAge === maxAge ? `age ${minAge}` : `${minAge}–${maxAge}`}`;
 }
 
 /** Returns −1 if none of `stageIds` covers the profile. */

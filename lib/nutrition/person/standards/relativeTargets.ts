@@ -45,7 +45,7 @@ function createProteinTarget(
 ): RelativeTarget {
   const rule = `${gramsPerKg} g per kg of body weight${scope}`;
   return weightKg === null
-    ? { nutrientId: 'protein', amount: null, note: `${rule}, so it needs a weight` }
+    ? { nutrientId: 'protein', amount: null, note: `${rule}. Add a weight to the profile` }
     : { nutrientId: 'protein', amount: gramsPerKg * weightKg, note: rule };
 }
 
@@ -54,7 +54,7 @@ function createEnergyTarget(
   [nutrientId, amountPerKcal, rule]: (typeof EFSA_AMOUNTS_PER_KCAL)[number]
 ): RelativeTarget {
   return energyKcal === null
-    ? { nutrientId, amount: null, note: `${rule}, so it needs an energy need` }
+    ? { nutrientId, amount: null, note: `${rule}. Add an energy need to the profile` }
     : { nutrientId, amount: amountPerKcal * energyKcal, note: rule };
 }
 

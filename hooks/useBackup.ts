@@ -8,7 +8,9 @@ import { showToast } from '@/lib/state/toastStore';
 import { InvalidBackupError } from '@/lib/user/backup/backupFormat';
 import { SIZE_LIMIT_TEXT } from '@/lib/user/backup/describeFileFault';
 import { formatBackup } from '@/lib/user/backup/formatBackup';
+import { selectRecipeData } from '@/lib/user/recipeDependencies';
 import type { UserFormula } from '@/lib/user/records/formulaKind';
+import type { UserRecipe } from '@/lib/user/records/recipeKind';
 import { EMPTY_USER_DATA, type UserData } from '@/lib/user/userData';
 
 import { useScreenAction } from './useAsyncAction';
@@ -18,6 +20,8 @@ interface BackupActions {
   shareBackup: () => void;
   saveBackupToDirectory: () => void;
   shareFormula: (formula: UserFormula) => void;
+  /** The file also holds the recipes and own foods that `recipe` needs. */
+  shareRecipe: (recipe: UserRecipe) => void;
 }
 
 function describeFailure(error: unknown): string {
@@ -51,11 +55,17 @@ function shareFormula(formula: UserFormula): Promise<void> {
   return shareFile(createBackupFile(['formula', formula.name], data));
 }
 
+function shareRecipe(recipe: UserRecipe): Promise<void> {
+  const data = selectRecipeData(getBackupData(), recipe);
+  return shareFile(createBackupFile(['recipe', recipe.name], data));
+}
+
 export function useBackup(): BackupActions {
   const runAction = useScreenAction(describeFailure);
   return {
     shareBackup: () => runAction(async () => shareFile(await createFullBackupFile())),
     saveBackupToDirectory: () => runAction(saveBackupToDirectory),
     shareFormula: (formula) => runAction(() => shareFormula(formula)),
+    shareRecipe: (recipe) => runAction(() => shareRecipe(recipe)),
   };
 }

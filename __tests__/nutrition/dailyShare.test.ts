@@ -2,7 +2,9 @@ import { describeDailyShare, getDailyShare } from '@/lib/nutrition/dailyShare';
 import { DAILY_VALUE_TARGETS } from '@/lib/nutrition/dailyValues';
 
 function describeShare(nutrientId: string, amounts: Record<string, number>): string | null {
-  const share = getDailyShare(DAILY_VALUE_TARGETS, nutrientId, (id) => amounts[id] ?? null);
+  const share = getDailyShare(DAILY_VALUE_TARGETS, nutrientId, 100, (id) =>
+    id in amounts ? { amount: amounts[id] } : undefined
+  );
   return share && describeDailyShare(share);
 }
 

@@ -57,14 +57,14 @@ describe('the nutrient table', () => {
 
 describe('Daily Values', () => {
   test.each(readCsvFixture('dailyValues.csv'))('$daily_value of $nutrient_id is 100%', (row) => {
-    const share = getDailyShare(DAILY_VALUE_TARGETS, row.nutrient_id, () =>
-      Number(row.daily_value)
-    );
+    const share = getDailyShare(DAILY_VALUE_TARGETS, row.nutrient_id, 100, () => ({
+      amount: Number(row.daily_value),
+    }));
     expect(share?.percent).toBe(100);
   });
 
   test.each(['sugars', 'energy', 'leucine'])('%s has none', (nutrientId) => {
-    expect(getDailyShare(DAILY_VALUE_TARGETS, nutrientId, () => 10)).toBeNull();
+    expect(getDailyShare(DAILY_VALUE_TARGETS, nutrientId, 100, () => ({ amount: 10 }))).toBeNull();
   });
 
   test('apply to the portion: 30 g of spinach has 145 of 120 mcg of vitamin K', async () => {

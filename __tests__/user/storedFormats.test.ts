@@ -8,6 +8,7 @@ import { readFixture } from '../support/readFixture';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 
 const VERSION_1_BACKUP = JSON.parse(readFixture('backupV1.json'));
+const VERSION_2_BACKUP = JSON.parse(readFixture('backupV2.json'));
 const { formulas, savedRankings, favourites, recentViews, settings } = VERSION_1_BACKUP;
 /** The content of every fixture. */
 const EXPECTED_DATA = createUserData({
@@ -17,7 +18,8 @@ const EXPECTED_DATA = createUserData({
   recentViews,
   settings,
 });
-const DATA_WITH_THEME = applyChanges(EXPECTED_DATA, [
+const VERSION_2_DATA = applyChanges(EXPECTED_DATA, [
+  { type: 'put', kind: 'recipes', record: VERSION_2_BACKUP.recipes[0] },
   { type: 'put', kind: 'settings', record: { key: 'theme', value: 'light' } },
 ]);
 
@@ -60,10 +62,10 @@ test('a version 1 backup with repeated and invisible names opens with unique, vi
 });
 
 test('a version 2 backup opens with all its data', async () => {
-  expect(await parseBackup(readFixture('backupV2.json'))).toEqual(DATA_WITH_THEME);
+  expect(await parseBackup(readFixture('backupV2.json'))).toEqual(VERSION_2_DATA);
 });
 
 test('a new backup has the version 2 format', () => {
-  const text = formatBackup(DATA_WITH_THEME, new Date('2027-01-08T15:00:00Z'));
+  const text = formatBackup(VERSION_2_DATA, new Date('2027-01-08T15:00:00Z'));
   expect(JSON.parse(text)).toEqual(JSON.parse(readFixture('backupV2.json')));
 });

@@ -18,7 +18,9 @@ import { formatFoodParams, parseFoodLink, type FoodView } from '@/lib/nutrition/
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { FoodProfile } from '@/lib/nutrition/food';
 import type { Person } from '@/lib/nutrition/person/person';
+import { findRecipe } from '@/lib/nutrition/recipes/recipe';
 import { createCompareView } from '@/lib/state/compareStore';
+import { useUserDataStore } from '@/lib/state/userDataStore';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -29,6 +31,8 @@ import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { AddToRecipeSheet } from '../recipes/AddToRecipeSheet';
+import { RecipeOverview } from '../recipes/RecipeOverview';
 import { FoodPicker } from '../search/FoodPicker';
 
 /** The scroll offset at which the heading has left the screen. */
@@ -47,9 +51,10 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
     setView((current) => ({ ...current, ...changes }));
   const portionField = usePortionField(food, view.portion, (portion) => updateView({ portion }));
   const table = useNutrientTable(food, portionField.portion, person);
+  const recipe = useUserDataStore((data) => findRecipe(data.recipes, food));
 
   const [isScrolled, setIsScrolled] = useState(false);
-  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'export' | null>(null);
+  const [sheet, setSheet] = useState<'compare' | 'swaps' | 'recipe' | 'export' | null>(null);
   const [selectedNutrientId, setSelectedNutrientId] = useState<string | null>(null);
   const selectedRow = findTableRow(table, selectedNutrientId);
   const closeSheet = (): void => setSheet(null);
@@ -58,6 +63,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
     <FoodActions
       onCompare={() => setSheet('compare')}
       onFindSwaps={() => setSheet('swaps')}
+      onAddToRecipe={() => setSheet('recipe')}
       onExport={() => setSheet('export')}
     />
   );
@@ -68,6 +74,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
       <MarksNotice marks={table.marks} />
       <PersonNote person={person} />
       <CompositionPanel table={table} />
+      {recipe && <RecipeOverview recipe={recipe} />}
       <HighlightsPanel table={table} onSelect={setSelectedNutrientId} />
       <HideFoodButton food={food} />
       {/* With large text, a footer would cover too much of the screen. */}
@@ -94,6 +101,9 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
           onSelect={(otherId) => pushComparison(createCompareView(food.id, otherId))}
           onClose={closeSheet}
         />
+      )}
+      {sheet === 'recipe' && (
+        <AddToRecipeSheet food={food} portion={table.portion} onClose={closeSheet} />
       )}
       {sheet === 'export' && <FoodExportMenu table={table} onClose={closeSheet} />}
       {sheet === 'swaps' && <SwapsSheet table={table} onClose={closeSheet} />}

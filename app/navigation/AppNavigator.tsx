@@ -21,6 +21,7 @@ import { HiddenFoodsScreen } from '../profiles/HiddenFoodsScreen';
 import { ProfileEditorScreen } from '../profiles/ProfileEditorScreen';
 import { ProfileScreen } from '../profiles/ProfileScreen';
 import { PushedRankingScreen } from '../rankings/PushedRankingScreen';
+import { RecipeScreen } from '../recipes/RecipeScreen';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
 if (Platform.OS === 'web') enableScreens();
@@ -69,6 +70,7 @@ export function AppNavigator(): ReactNode {
           component={HiddenFoodsScreen}
           options={{ title: 'Hidden foods' }}
         />
+        <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
       </Stack.Navigator>

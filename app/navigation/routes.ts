@@ -8,12 +8,16 @@ export type TabParamList = Record<TabName, LinkParams | undefined>;
 /** The `formulaId` that opens an empty editor. */
 export const NEW_FORMULA_ID = 'new';
 
+/** The `recipeId` that opens an editor filled from the link's parameters. */
+export const NEW_RECIPE_ID = 'new';
+
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Food: LinkParams & { foodId: string };
   Ranking: LinkParams | undefined;
   Comparison: LinkParams | undefined;
   Formula: { formulaId: string };
+  Recipe: LinkParams & { recipeId: string };
   Profile: undefined;
   NewProfile: undefined;
   EditProfile: undefined;

@@ -16,6 +16,9 @@ interface AppNavigation {
   goBack: () => void;
   openTab: (name: TabName) => void;
   openFood: (foodId: string, params?: LinkParams) => void;
+  /** Leaves an editor for the screen of the food that it saved. */
+  returnToFood: (foodId: string) => void;
+  openRecipe: (recipeId: string, params?: LinkParams) => void;
   openFormula: (formulaId: string) => void;
   replaceFormula: (formulaId: string) => void;
   /** Opens a ranking above this screen, and locates `foodId` in it. The tab keeps its own view. */
@@ -47,10 +50,19 @@ export function useAppNavigation(): AppNavigation {
       if (navigation.isFocused()) navigation.goBack();
     }
 
+    function returnToFood(foodId: string): void {
+      const { routes, index } = navigation.getState();
+      const previousParams = routes[index - 1]?.params ?? {};
+      if ('foodId' in previousParams && previousParams.foodId === foodId) goBack();
+      else navigation.replace('Food', { foodId });
+    }
+
     return {
       goBack,
       openTab,
       openFood: (foodId, params) => pushScreen('Food', { ...params, foodId }),
+      returnToFood,
+      openRecipe: (recipeId, params) => pushScreen('Recipe', { ...params, recipeId }),
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
       replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),
       pushRanking: (view, foodId) =>

@@ -8,10 +8,10 @@ import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { Section } from '@/lib/components/ui/Section';
 import { SwitchRow } from '@/lib/components/ui/SwitchRow';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { formatNameList } from '@/lib/nutrition/formatNameList';
 import { formatCount, formatInteger } from '@/lib/nutrition/numbers';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
-import { formatNameList } from '@/lib/user/formatNameList';
 import type { Conflict, RestoreSummary } from '@/lib/user/merge/summarizeRestore';
 
 import { ConflictCard, ResolutionControl } from './ConflictCard';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { formatPlainNumber, SOURCE_DIGITS } from '@/lib/nutrition/numbers';
-import { MISSING_VALUE_TEXT, type Quantity } from '@/lib/nutrition/quantity';
+import { LOWER_BOUND_SIGN, MISSING_VALUE_TEXT, type Quantity } from '@/lib/nutrition/quantity';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
@@ -15,10 +15,11 @@ const CSV_FORMATS = {
 
 export type CsvFormat = keyof typeof CSV_FORMATS;
 /** Null is an empty, unquoted cell. */
-export type CsvCell = string | number | null;
+export type CsvCell = string | number | { lowerBound: number } | null;
 
 export function getQuantityCell(quantity: Quantity | null): CsvCell {
   if (quantity === null) return MISSING_VALUE_TEXT;
+  if (quantity.isLowerBound) return { lowerBound: quantity.value };
   return quantity.isTrace ? 'Trace' : quantity.value;
 }
 
@@ -34,6 +35,8 @@ function formatCell(cell: CsvCell, decimalMark: string): string | { toString(): 
   if (cell === null) return null;
   // Papa Parse's `escapeFormulae` option would also escape negative numbers.
   if (typeof cell === 'string') return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+  if (typeof cell === 'object')
+    return `${LOWER_BOUND_SIGN} ${formatCsvNumber(cell.lowerBound, decimalMark)}`;
   return { toString: () => formatCsvNumber(cell, decimalMark) };
 }
 

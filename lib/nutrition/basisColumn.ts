@@ -1,10 +1,12 @@
 import { convertToBasis, type Basis } from './basis';
-import type { ColumnSource, NutrientColumn } from './column';
+import { getMinimumAmounts, type ColumnSource, type NutrientColumn } from './column';
 import { findNutrient } from './nutrientNames';
 
 export interface BasisColumn extends NutrientColumn {
   /** `amounts` on one basis. NaN where not measured or where the basis excludes the food. */
   values: Float64Array;
+  /** `values` with the lower bounds in it. */
+  minimumValues: Float64Array;
 }
 
 export async function loadBasisColumn(
@@ -14,12 +16,22 @@ export async function loadBasisColumn(
 ): Promise<BasisColumn> {
   const column = await source.loadColumn(nutrientId);
   const nutrient = findNutrient(source.nutrients(), nutrientId);
-  if (!nutrient || basis === 'eaten') return { ...column, values: column.amounts };
+  const minimumAmounts = getMinimumAmounts(column);
+  if (!nutrient || basis === 'eaten') {
+    return { ...column, values: column.amounts, minimumValues: minimumAmounts };
+  }
 
   const foods = source.listFoods();
-  const values = new Float64Array(foods.length);
+  const minimumValues = new Float64Array(foods.length);
   for (let index = 0; index < foods.length; index++) {
-    values[index] = convertToBasis(column.amounts[index], nutrient.unit, foods[index], basis);
+    minimumValues[index] = convertToBasis(
+      minimumAmounts[index],
+      nutrient.unit,
+      foods[index],
+      basis
+    );
   }
-  return { ...column, values };
+  const values = column.lowerBounds?.size ? minimumValues.slice() : minimumValues;
+  for (const index of column.lowerBounds?.keys() ?? []) values[index] = NaN;
+  return { ...column, values, minimumValues };
 }

@@ -1,5 +1,5 @@
 import type { Food } from './food';
-import type { Nutrient, NutrientValue } from './nutrient';
+import type { BoundedAmount, Nutrient, NutrientValue } from './nutrient';
 
 /** One nutrient's values for every food, indexed by `Food.index`. */
 export interface NutrientColumn {
@@ -26,6 +26,26 @@ export interface ColumnSource {
 /** Returns the value at `index`, or null if it is not measured. */
 export function readValue(values: Float64Array, index: number): number | null {
   return Number.isNaN(values[index]) ? null : values[index];
+}
+
+/** Returns the amount or lower bound at `index`, or undefined if it is not measured. */
+export function readBoundedAmount(
+  column: NutrientColumn,
+  index: number
+): BoundedAmount | undefined {
+  const lowerBound = column.lowerBounds?.get(index);
+  const amount = lowerBound ?? column.amounts[index];
+  if (Number.isNaN(amount)) return undefined;
+  const origin = column.estimatedIndexes?.has(index) ? 'estimated' : undefined;
+  return { amount, origin, isLowerBound: lowerBound !== undefined };
+}
+
+/** Returns `amounts` with the lower bounds in it, for a calculation that more can only help. */
+export function getMinimumAmounts({ amounts, lowerBounds }: NutrientColumn): Float64Array {
+  if (!lowerBounds?.size) return amounts;
+  const minimumAmounts = amounts.slice();
+  for (const [index, amount] of lowerBounds) minimumAmounts[index] = amount;
+  return minimumAmounts;
 }
 
 /** `values` has one entry for each food, which is undefined if it is not measured. */

@@ -1,4 +1,6 @@
+import { scaleToPortion } from './basis';
 import { formatInteger } from './numbers';
+import type { BoundedAmount } from './nutrient';
 
 export interface DailyTarget {
   /** In the nutrient's unit. */
@@ -33,31 +35,44 @@ export function listDailyShareInputs(nutrientId: string): string[] {
   return equivalentId ? [nutrientId, equivalentId] : [nutrientId];
 }
 
+/** Returns what counts toward the target of `nutrientId`: its equivalents, if it has any. */
+export function getCountedValue<Value extends BoundedAmount>(
+  nutrientId: string,
+  readValue: (nutrientId: string) => Value | undefined
+): Value | undefined {
+  const value = readValue(nutrientId);
+  const equivalentId = EQUIVALENT_IDS.get(nutrientId);
+  if (equivalentId === undefined) return value;
+  const equivalents = readValue(equivalentId);
+  if (!value) return equivalents;
+  if (!equivalents) return { ...value, isLowerBound: true };
+  if (!equivalents.isLowerBound) return equivalents;
+  return { ...equivalents, amount: Math.max(equivalents.amount, value.amount) };
+}
+
 /**
- * Returns the share of the day's target that an amount eaten supplies, or null if there is no
- * target or no value. `readAmount` gives a nutrient's amount eaten, or null if it is not measured.
+ * Returns the share of the day's target that `grams` of a food supply, or null if there is no target
+ * or no value. `readValue` gives a nutrient's value per 100 g, or undefined if it is not measured.
  */
 export function getDailyShare(
   targets: DailyTargets,
   nutrientId: string,
-  readAmount: (nutrientId: string) => number | null
+  grams: number,
+  readValue: (nutrientId: string) => BoundedAmount | undefined
 ): DailyShare | null {
-  const countedId = EQUIVALENT_IDS.get(nutrientId) ?? nutrientId;
-  const target = targets.byNutrientId.get(countedId);
-  if (!target) return null;
-  const countedAmount = readAmount(countedId);
-  const amount = countedAmount ?? readAmount(nutrientId);
-  if (amount === null) return null;
+  const target = targets.byNutrientId.get(EQUIVALENT_IDS.get(nutrientId) ?? nutrientId);
+  const value = target && getCountedValue(nutrientId, readValue);
+  if (!value) return null;
   return {
-    percent: (amount / target.amount) * 100,
+    percent: (scaleToPortion(value.amount, grams) / target.amount) * 100,
     isCeiling: target.isCeiling,
-    isLowerBound: countedAmount === null,
+    isLowerBound: value.isLowerBound ?? false,
   };
 }
 
 /** Returns, for example, "16%", "<1%" or, for a lower bound, "16%+". */
 export function formatDailyShare({ percent, isLowerBound }: DailyShare): string {
-  if (percent > 0 && percent < 1) return '<1%';
+  if (percent > 0 && percent < 1 && !isLowerBound) return '<1%';
   return `${formatInteger(Math.round(percent))}%${isLowerBound ? '+' : ''}`;
 }
 
@@ -73,7 +88,7 @@ export function explainDailyShares(
 ): string {
   if (shares.every((share) => share === null)) return '';
   const lowerBoundNote = shares.some((share) => share?.isLowerBound)
-    ? ' A share with a + is a minimum, since the body also makes that nutrient from protein.'
+    ? ' A share with a + is a minimum, since a part of what counts toward it is not measured.'
     : '';
   return `A day is measured by ${targets.description}.${lowerBoundNote}`;
 }

@@ -1,6 +1,6 @@
 import type { Family } from './families';
 import type { Commonness, FoodContents, FormTag, Hazard } from './foodLabels';
-import type { NutrientValue, WithheldValue } from './nutrient';
+import { getExactAmount, type NutrientValue, type WithheldValue } from './nutrient';
 
 export const FOOD_GROUPS = [
   'vegetable',
@@ -91,7 +91,12 @@ export interface FoodProfile extends Food {
   withheldValues: ReadonlyMap<string, WithheldValue>;
 }
 
-/** Returns the amount per 100 g, or null if it is not measured. */
+/** Returns the amount per 100 g, or null if it is not measured or is only a lower bound. */
 export function getAmount(food: FoodProfile, nutrientId: string): number | null {
+  return getExactAmount(food.values.get(nutrientId));
+}
+
+/** Returns the amount per 100 g or its lower bound, or null if it is not measured. */
+export function getMinimumAmount(food: FoodProfile, nutrientId: string): number | null {
   return food.values.get(nutrientId)?.amount ?? null;
 }

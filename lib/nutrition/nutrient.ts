@@ -51,6 +51,7 @@ export const VALUE_ORIGINS = [
   'survey',
   'entered',
   'estimated',
+  'recipe',
 ] as const;
 
 export type ValueOrigin = (typeof VALUE_ORIGINS)[number];
@@ -64,6 +65,16 @@ export interface NutrientValue {
   isLowerBound?: boolean;
   /** One sentence for users on this particular value, such as where an estimate comes from. */
   note?: string;
+}
+
+/** The part of a value that a calculation reads. */
+export type BoundedAmount = Pick<NutrientValue, 'amount' | 'isLowerBound'> & {
+  origin?: ValueOrigin;
+};
+
+/** Returns null if `value` is not measured, or is only a lower bound. */
+export function getExactAmount(value: BoundedAmount | undefined): number | null {
+  return !value || value.isLowerBound ? null : value.amount;
 }
 
 /** A source's value that is a suspected error. */

@@ -9,7 +9,12 @@ export const SCORE_UNIT = 'score';
 /** The unit of a ratio of two nutrients that share their own. */
 export const RATIO_UNIT = 'ratio';
 
+/** Stands for "at least" where there is room only for a number. */
+export const LOWER_BOUND_SIGN = '≥';
+
 const MIN_READABLE_VALUE = 0.1;
+/** For an amount per 100 g with more digits than any source gives, which is thus calculated. */
+const CALCULATED_DIGITS = 4;
 /** Maps a unit to the one that is a thousandth of it. */
 const SMALLER_UNITS = new Map([
   ['g', 'mg'],
@@ -22,11 +27,17 @@ export interface Quantity {
   unit: string;
   significantDigits: number;
   isTrace: boolean;
+  /** The true value is at least `value`. */
+  isLowerBound?: boolean;
 }
 
 export function getDisplayUnit(unit: NutrientUnit, basis: Basis, energyUnit: EnergyUnit): string {
   if (unit === 'kcal') return energyUnit;
   return basis === 'dry' ? '%' : unit;
+}
+
+function countStoredDigits(value: number): number {
+  return Number(value.toPrecision(SOURCE_DIGITS)) === value ? SOURCE_DIGITS : CALCULATED_DIGITS;
 }
 
 /** `value` is already on `basis`. */
@@ -42,7 +53,7 @@ export function createQuantity(
   return {
     value: nutrient.unit === 'kcal' ? convertEnergy(value, energyUnit) : value,
     unit,
-    significantDigits: isSourceValue ? SOURCE_DIGITS : DERIVED_DIGITS,
+    significantDigits: isSourceValue ? countStoredDigits(value) : DERIVED_DIGITS,
     isTrace,
   };
 }
@@ -68,7 +79,8 @@ export function getFoodQuantity(
   if (!stored) return null;
   const value = convertToBasis(stored.amount, nutrient.unit, food, basis);
   if (Number.isNaN(value)) return null;
-  return createQuantity(value, nutrient, basis, energyUnit, stored.origin === 'trace');
+  const quantity = createQuantity(value, nutrient, basis, energyUnit, stored.origin === 'trace');
+  return { ...quantity, isLowerBound: stored.isLowerBound };
 }
 
 export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
@@ -97,6 +109,11 @@ export function formatQuantityValue(quantity: Quantity): string {
   return isTrace ? 'Trace' : formatNumber(value, significantDigits).replace('-', '−');
 }
 
+/** Returns the text that precedes the number, including any space. */
+export function formatQuantityPrefix({ isLowerBound }: Quantity): string {
+  return isLowerBound ? 'at least ' : '';
+}
+
 /** Returns the text that follows the number, including any space. */
 export function formatQuantityUnit(quantity: Quantity): string {
   const { unit, isTrace } = convertToReadableUnit(quantity);
@@ -107,13 +124,17 @@ export function formatQuantityUnit(quantity: Quantity): string {
 /** Formats for people, in a readable unit. Data files write `value` and `unit` as they are. */
 export function formatQuantity(quantity: Quantity | null): string {
   if (quantity === null) return MISSING_VALUE_TEXT;
-  return formatQuantityValue(quantity) + formatQuantityUnit(quantity);
+  return (
+    formatQuantityPrefix(quantity) + formatQuantityValue(quantity) + formatQuantityUnit(quantity)
+  );
 }
 
 /** Joins two quantities with `separator`, naming a shared unit once. */
 export function formatQuantityPair(first: Quantity, second: Quantity, separator: string): string {
   const isSameUnit = formatQuantityUnit(first) === formatQuantityUnit(second);
-  const firstText = isSameUnit ? formatQuantityValue(first) : formatQuantity(first);
+  const firstText = isSameUnit
+    ? formatQuantityPrefix(first) + formatQuantityValue(first)
+    : formatQuantity(first);
   return firstText + separator + formatQuantity(second);
 }
 

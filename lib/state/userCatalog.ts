@@ -1,6 +1,7 @@
 import { extendRepository } from '@/lib/catalog/extendRepository';
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { createOwnFoodLayer } from '@/lib/nutrition/own/createOwnFoodLayer';
+import { createRecipeLayer } from '@/lib/nutrition/recipes/createRecipeLayer';
 import { FOOD_KINDS } from '@/lib/user/records/mapFoodId';
 import type { UserData } from '@/lib/user/userData';
 
@@ -10,7 +11,12 @@ import { useUserDataStore } from './userDataStore';
 export function addUserFoods(repository: FoodRepository, data: UserData): FoodRepository {
   // Oldest first, so that adding a food changes no other's index.
   const ownFoods = [...data.ownFoods].reverse();
-  return extendRepository(repository, createOwnFoodLayer(ownFoods, repository.nutrients()));
+  const ingredientSource = extendRepository(
+    repository,
+    createOwnFoodLayer(ownFoods, repository.nutrients())
+  );
+  const recipes = [...data.recipes].reverse();
+  return extendRepository(ingredientSource, createRecipeLayer(recipes, ingredientSource));
 }
 
 let unsubscribeFromUserData: (() => void) | undefined;

@@ -4,6 +4,7 @@ import { hiddenFoodKind } from './records/hiddenFoodKind';
 import { ownFoodKind } from './records/ownFoodKind';
 import { profileKind } from './records/profileKind';
 import { recentViewKind } from './records/recentViewKind';
+import { recipeKind } from './records/recipeKind';
 import type { RecordKind } from './records/recordKind';
 import { savedRankingKind } from './records/savedRankingKind';
 import { settingKind } from './records/settingKind';
@@ -17,6 +18,7 @@ const KINDS = {
   formulas: formulaKind,
   savedRankings: savedRankingKind,
   ownFoods: ownFoodKind,
+  recipes: recipeKind,
   favourites: favouriteKind,
   recentViews: recentViewKind,
   profiles: profileKind,

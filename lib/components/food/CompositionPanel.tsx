@@ -14,7 +14,12 @@ import {
   type NutrientTableRow,
 } from '@/lib/nutrition/detail/nutrientTable';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
-import { formatQuantity, formatQuantityValue, MISSING_VALUE_TEXT } from '@/lib/nutrition/quantity';
+import {
+  formatQuantity,
+  formatQuantityPrefix,
+  formatQuantityValue,
+  MISSING_VALUE_TEXT,
+} from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { compositionColors } from '@/lib/theme/themes';
 import { radius, spacing } from '@/lib/theme/tokens';
@@ -42,6 +47,7 @@ function EnergyValue({ table }: { table: NutrientTable }): ReactNode {
     : describeMissingValue(row);
   return (
     <View accessible role="group" aria-label={`Energy, ${description}`} style={styles.energy}>
+      <Caption>{energy && formatQuantityPrefix(energy).trim()}</Caption>
       <AppText variant={valueText.length > 4 ? 'value' : 'largeValue'} tone="strong">
         {valueText}
       </AppText>

@@ -9,10 +9,11 @@ import { IconButton } from '../ui/IconButton';
 interface Props {
   onCompare: () => void;
   onFindSwaps: () => void;
+  onAddToRecipe: () => void;
   onExport: () => void;
 }
 
-export function FoodActions({ onCompare, onFindSwaps, onExport }: Props): ReactNode {
+export function FoodActions({ onCompare, onFindSwaps, onAddToRecipe, onExport }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.mainAction}>
@@ -24,6 +25,13 @@ export function FoodActions({ onCompare, onFindSwaps, onExport }: Props): ReactN
         caption="Swaps"
         label="Better swaps"
         onPress={onFindSwaps}
+      />
+      <IconButton
+        isOutlined
+        icon="add"
+        caption="Recipe"
+        label="Add to a recipe"
+        onPress={onAddToRecipe}
       />
       <IconButton
         isOutlined

@@ -67,6 +67,7 @@ export const NutrientLine = memo(function NutrientLine({
           shareTone={getShareTone(dailyShare)}
         />
       )}
+      <Caption>{row.lowerBoundNote}</Caption>
     </Touchable>
   );
 });

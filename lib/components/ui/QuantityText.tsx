@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatQuantityUnit, formatQuantityValue, type Quantity } from '@/lib/nutrition/quantity';
+import {
+  formatQuantityPrefix,
+  formatQuantityUnit,
+  formatQuantityValue,
+  type Quantity,
+} from '@/lib/nutrition/quantity';
 import { textStyles } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
@@ -23,6 +28,7 @@ export function QuantityText({ quantity, variant = 'value' }: Props): ReactNode 
   const { lineHeight } = textStyles[numberVariant];
   return (
     <AppText variant={numberVariant} tone="strong">
+      <Caption style={[styles.unit, { lineHeight }]}>{formatQuantityPrefix(quantity)}</Caption>
       {numberText}
       <Caption style={[styles.unit, { lineHeight }]}>{formatQuantityUnit(quantity)}</Caption>
     </AppText>

@@ -6,12 +6,13 @@ import {
   type CompareBasis,
 } from '@/lib/nutrition/compare/compareBasis';
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { formatPlainNumber, SOURCE_DIGITS } from '@/lib/nutrition/numbers';
 import type { Nutrient, NutrientUnit } from '@/lib/nutrition/nutrient';
 import { getDisplayUnit } from '@/lib/nutrition/quantity';
 import { convertEnergy, type EnergyUnit } from '@/lib/nutrition/units';
 
-import type { DataColumn } from './dataRequest';
-import type { AmountReader } from './loadAmounts';
+import type { DataColumn, DataRow } from './dataRequest';
+import type { AmountReader, LoadedAmounts } from './loadAmounts';
 
 export const FOOD_COLUMNS: readonly DataColumn[] = [
   { name: 'id', getCell: ({ food }) => food.id },
@@ -75,4 +76,32 @@ export function listWeightColumns(
     if (name === undefined) return [];
     return [{ name, getCell: ({ food }) => convertAmount(100, 'g', food, basis, readAmount) }];
   });
+}
+
+/**
+ * A lower bound's own cell is empty, so that no program reads it as exact. If any of `rows` has one,
+ * this returns a column that lists them as "<column name>=<value>".
+ */
+export function listLowerBoundColumns(
+  rows: readonly DataRow[],
+  { lowerBounds, readAmount }: LoadedAmounts,
+  listNutrientColumns: (readAmount: AmountReader) => DataColumn[]
+): DataColumn[] {
+  const exactColumns = listNutrientColumns(readAmount);
+  const minimumColumns = listNutrientColumns(
+    (food, nutrientId) => lowerBounds.get(food.id)?.get(nutrientId) ?? readAmount(food, nutrientId)
+  );
+
+  function getCell(row: DataRow): string | null {
+    if (!lowerBounds.has(row.food.id)) return null;
+    const entries = minimumColumns.flatMap((column, index) => {
+      const value = exactColumns[index].getCell(row) === null ? column.getCell(row) : null;
+      return typeof value === 'number'
+        ? `${column.name}=${formatPlainNumber(value, SOURCE_DIGITS)}`
+        : [];
+    });
+    return entries.join('; ') || null;
+  }
+
+  return rows.some(getCell) ? [{ name: 'at_least', getCell }] : [];
 }

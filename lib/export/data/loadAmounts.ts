@@ -5,8 +5,14 @@ export interface AmountSource extends ColumnSource {
   get(foodId: string): Promise<FoodProfile | null>;
 }
 
-/** Returns an amount per 100 g, or null if it is not measured. */
+/** Returns an amount per 100 g, or null if it is not measured or is only a lower bound. */
 export type AmountReader = (food: Food, nutrientId: string) => number | null;
+
+export interface LoadedAmounts {
+  readAmount: AmountReader;
+  /** The amounts per 100 g that `readAmount` omits, by food id and then nutrient id. */
+  lowerBounds: ReadonlyMap<string, ReadonlyMap<string, number>>;
+}
 
 export interface ProgressMonitor {
   signal: AbortSignal;
@@ -35,17 +41,39 @@ export async function loadAmounts(
   foodIds: readonly string[],
   nutrientIds: readonly string[],
   monitor: ProgressMonitor
-): Promise<AmountReader> {
+): Promise<LoadedAmounts> {
+  const lowerBounds = new Map<string, Map<string, number>>();
+  function addLowerBound(foodId: string, nutrientId: string, amount: number): void {
+    lowerBounds.set(foodId, (lowerBounds.get(foodId) ?? new Map()).set(nutrientId, amount));
+  }
+
   if (foodIds.length < nutrientIds.length) {
     const profiles = await loadSequentially(foodIds, (id) => source.get(id), monitor);
-    return (food, nutrientId) => {
-      const profile = profiles.get(food.id);
-      return profile ? getAmount(profile, nutrientId) : null;
+    for (const [foodId, profile] of profiles) {
+      for (const [nutrientId, { amount, isLowerBound }] of profile?.values ?? []) {
+        if (isLowerBound) addLowerBound(foodId, nutrientId, amount);
+      }
+    }
+    return {
+      lowerBounds,
+      readAmount(food, nutrientId) {
+        const profile = profiles.get(food.id);
+        return profile ? getAmount(profile, nutrientId) : null;
+      },
     };
   }
+
   const columns = await loadSequentially(nutrientIds, (id) => source.loadColumn(id), monitor);
-  return (food, nutrientId) => {
-    const column = columns.get(nutrientId);
-    return column ? readValue(column.amounts, food.index) : null;
+  for (const [nutrientId, column] of columns) {
+    for (const [index, amount] of column.lowerBounds ?? []) {
+      addLowerBound(source.listFoods()[index].id, nutrientId, amount);
+    }
+  }
+  return {
+    lowerBounds,
+    readAmount(food, nutrientId) {
+      const column = columns.get(nutrientId);
+      return column ? readValue(column.amounts, food.index) : null;
+    },
   };
 }

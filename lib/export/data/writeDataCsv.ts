@@ -2,7 +2,12 @@ import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../formatCsv';
-import { createNutrientColumn, FOOD_COLUMNS, listWeightColumns } from './dataColumns';
+import {
+  createNutrientColumn,
+  FOOD_COLUMNS,
+  listLowerBoundColumns,
+  listWeightColumns,
+} from './dataColumns';
 import {
   listSelectedColumns,
   type DataColumn,
@@ -10,7 +15,12 @@ import {
   type DataRow,
   type DataSelection,
 } from './dataRequest';
-import { loadAmounts, type AmountSource, type ProgressMonitor } from './loadAmounts';
+import {
+  loadAmounts,
+  type AmountReader,
+  type AmountSource,
+  type ProgressMonitor,
+} from './loadAmounts';
 
 /** Formatting yields after this long, which leaves time in each frame for touches and drawing. */
 const TIME_SLICE_MS = 10;
@@ -42,14 +52,17 @@ async function loadColumns(
   const nutrientIds = new Set(keys.map((key) => key.nutrientId));
   if (bases.includes('protein')) nutrientIds.add('protein');
   const foodIds = rows.map((row) => row.food.id);
-  const readAmount = await loadAmounts(source, foodIds, [...nutrientIds], monitor);
+  const amounts = await loadAmounts(source, foodIds, [...nutrientIds], monitor);
+  const listNutrientColumns = (readAmount: AmountReader): DataColumn[] =>
+    keys.map(({ nutrientId, basis }) =>
+      createNutrientColumn(getNutrient(nutrients, nutrientId), basis, energyUnit, readAmount)
+    );
   return [
     ...FOOD_COLUMNS,
     ...(request.extraColumns ?? []),
-    ...keys.map(({ nutrientId, basis }) =>
-      createNutrientColumn(getNutrient(nutrients, nutrientId), basis, energyUnit, readAmount)
-    ),
-    ...listWeightColumns(bases, readAmount),
+    ...listNutrientColumns(amounts.readAmount),
+    ...listWeightColumns(bases, amounts.readAmount),
+    ...listLowerBoundColumns(rows, amounts, listNutrientColumns),
   ];
 }
 

@@ -67,7 +67,9 @@ function renderRow(row: NutrientTableRow): Markup {
         <td class="number muted">${formatQuantity(per100g)}</td>
         <td class="number muted">${formatQuantity(dryMatter)}</td>`;
   return html`<tr>
-    <td>${nutrient.name}</td>
+    <td>
+      ${nutrient.name}${row.lowerBoundNote && html`<div class="muted small">${row.lowerBoundNote}</div>`}
+    </td>
     ${cells}
   </tr>`;
 }

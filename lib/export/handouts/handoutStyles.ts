@@ -151,6 +151,14 @@ export const HANDOUT_STYLES = html`<style>
     justify-content: space-between;
     margin: 5pt 0 1pt;
   }
+  .bar-grid {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    column-gap: 14pt;
+  }
+  .bar-grid > * {
+    break-inside: avoid;
+  }
   .notes {
     margin-top: 8pt;
   }

@@ -57,7 +57,7 @@ function listValueColumns({ subject, ranking }: RankingResult): RankingColumn[] 
 function listServingValueColumns({ subject, ranking, context }: RankingResult): RankingColumn[] {
   const { valueColumn, getServingShare } = ranking.metric;
   if (!valueColumn) return [];
-  const { nutrient, amounts, traceIndexes } = valueColumn;
+  const { nutrient, amounts, traceIndexes, lowerBounds } = valueColumn;
   const target = context.person.targets.byNutrientId.get(nutrient.id);
   const columns: RankingColumn[] = [];
   if (subject.basis !== 'serving') {
@@ -65,10 +65,17 @@ function listServingValueColumns({ subject, ranking, context }: RankingResult): 
       title: 'In a serving',
       className: 'number',
       renderCell({ food: { index, serving } }) {
-        const amount = scaleToPortion(amounts[index], serving.grams);
-        return formatQuantity(
-          createQuantity(amount, nutrient, 'serving', context.energyUnit, traceIndexes.has(index))
-        );
+        const amount = scaleToPortion(lowerBounds?.get(index) ?? amounts[index], serving.grams);
+        return formatQuantity({
+          ...createQuantity(
+            amount,
+            nutrient,
+            'serving',
+            context.energyUnit,
+            traceIndexes.has(index)
+          ),
+          isLowerBound: lowerBounds?.has(index),
+        });
       },
     });
   }

@@ -1,6 +1,4 @@
-import { scaleToPortion } from '../basis';
 import { getDailyShare, type DailyShare } from '../dailyShare';
-import { getAmount } from '../food';
 import { isTie } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import type { Person } from '../person/person';
@@ -15,7 +13,7 @@ export interface ComparisonCell {
   quantity: Quantity | null;
   /** The value ÷ the row's highest, or null without a value. */
   fraction: number | null;
-  /** True if no value in the row is higher and at least one is lower. */
+  /** True if no value in the row can be higher, and at least one is lower. */
   isHighest: boolean;
   /** Set if the value is an amount eaten, and the person has a target of their own for it. */
   dailyShare: DailyShare | null;
@@ -27,7 +25,7 @@ export interface ComparisonRow {
   unit: string;
   /** One for each food, in slot order. */
   cells: ComparisonCell[];
-  /** (max − min) ÷ max over the foods that have a value. Null if fewer than two have. */
+  /** (max − min) ÷ max over the foods that have an exact value. Null if fewer than two have. */
   differencePercent: number | null;
 }
 
@@ -44,10 +42,7 @@ function getCellShare(
   person: Person
 ): DailyShare | null {
   if (grams === null || basis === 'dry' || person.origin === 'default') return null;
-  return getDailyShare(person.targets, nutrientId, (inputId) => {
-    const amount = getAmount(profile, inputId);
-    return amount === null ? null : scaleToPortion(amount, grams);
-  });
+  return getDailyShare(person.targets, nutrientId, grams, (id) => profile.values.get(id));
 }
 
 export function createComparisonRow(
@@ -63,12 +58,18 @@ export function createComparisonRow(
   );
   const values = quantities.flatMap((quantity) => quantity?.value ?? []);
   const maxValue = Math.max(...values);
-  const differencePercent = computeSpreadPercent(values);
+  const lowerBounds = quantities.filter((quantity) => quantity?.isLowerBound);
+  const spreadPercent = computeSpreadPercent(values);
+  const differencePercent = computeSpreadPercent(
+    quantities.flatMap((quantity) => (quantity && !quantity.isLowerBound ? quantity.value : []))
+  );
   const cells = quantities.map((quantity, index) => ({
     quantity,
     dailyShare: quantity && getCellShare(foods[index], nutrient.id, basis, person),
     fraction: quantity && (maxValue === 0 ? 0 : quantity.value / maxValue),
-    isHighest: Boolean(quantity && differencePercent && isTie(quantity.value, maxValue)),
+    isHighest:
+      Boolean(quantity && spreadPercent && isTie(quantity.value, maxValue)) &&
+      lowerBounds.every((other) => other === quantity),
   }));
   const unit = getDisplayUnit(nutrient.unit, conversionBasis, energyUnit);
   return { nutrient, unit, cells, differencePercent };

@@ -1,5 +1,5 @@
 import { formatNumber } from '../numbers';
-import { MISSING_VALUE_TEXT, type Quantity } from '../quantity';
+import { LOWER_BOUND_SIGN, MISSING_VALUE_TEXT, type Quantity } from '../quantity';
 import { MIN_SLOT_COUNT } from './compareView';
 import type { ComparisonRow } from './comparisonRow';
 
@@ -29,7 +29,8 @@ function listCandidateUnits({ unit, cells }: ComparisonRow): string[] {
 function formatValue(quantity: Quantity | null, scale: number, suffix = ''): string {
   if (quantity === null) return MISSING_VALUE_TEXT;
   if (quantity.isTrace) return 'Trace';
-  return formatNumber(quantity.value * scale, quantity.significantDigits) + suffix;
+  const prefix = quantity.isLowerBound ? LOWER_BOUND_SIGN : '';
+  return prefix + formatNumber(quantity.value * scale, quantity.significantDigits) + suffix;
 }
 
 /** Formats a row in one unit: a smaller one if a value is tiny and that shortens the longest. */

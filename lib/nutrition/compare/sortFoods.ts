@@ -20,7 +20,11 @@ export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodCo
     return foods.map((food, index) => ({ food, index, rank: null }));
   }
 
-  const values = sortedRow.cells.flatMap((cell) => cell.quantity?.value ?? []);
+  // A lower bound cannot show that a food is low in something.
+  const quantities = sortedRow.cells.map(({ quantity }) =>
+    sort.order === 'asc' && quantity?.isLowerBound ? null : quantity
+  );
+  const values = quantities.flatMap((quantity) => quantity?.value ?? []);
   const countPreceding = (value: number): number =>
     values
       .filter((other) => !isTie(other, value))
@@ -28,7 +32,7 @@ export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodCo
   const lastRank = foods.length + 1;
   return foods
     .map((food, index) => {
-      const { quantity } = sortedRow.cells[index];
+      const quantity = quantities[index];
       return { food, index, rank: quantity && countPreceding(quantity.value) + 1 };
     })
     .sort(

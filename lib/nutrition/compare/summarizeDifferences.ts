@@ -30,6 +30,8 @@ interface Lead {
 }
 
 function findLead(foods: readonly ComparedFood[], nutrient: Nutrient): Lead | null {
+  // A food with only a lower bound may have any amount above it.
+  if (foods.some(({ profile }) => profile.values.get(nutrient.id)?.isLowerBound)) return null;
   const [first, second] = foods
     .flatMap((food) => {
       const amountPer100g = getAmount(food.profile, nutrient.id);

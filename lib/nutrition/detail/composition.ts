@@ -1,4 +1,4 @@
-import { getAmount, type FoodProfile } from '../food';
+import { getAmount, getMinimumAmount, type FoodProfile } from '../food';
 import { sumValues } from '../numbers';
 
 export const MACRO_IDS = ['protein', 'carbohydrate', 'fat'] as const;
@@ -26,10 +26,11 @@ export interface CompositionPart {
 export function getComposition(food: FoodProfile): CompositionPart[] {
   const parts = (['water', ...MACRO_IDS] as const).map((id) => ({
     id,
-    grams: getAmount(food, id),
+    grams: getMinimumAmount(food, id),
   }));
   const measuredGrams = parts.map((part) => part.grams).filter((grams) => grams !== null);
   const remainder = 100 - sumValues(measuredGrams);
-  const hasRemainder = measuredGrams.length === parts.length && remainder >= MIN_REMAINDER_G;
+  const isComplete = parts.every(({ id }) => getAmount(food, id) !== null);
+  const hasRemainder = isComplete && remainder >= MIN_REMAINDER_G;
   return hasRemainder ? [...parts, { id: 'other', grams: remainder }] : parts;
 }

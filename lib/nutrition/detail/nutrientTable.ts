@@ -1,7 +1,7 @@
 import { getParentId } from './nutrientParents';
 import { isBasisAllowed, scaleToPortion } from '../basis';
 import { getDailyShare, listDailyShareInputs, type DailyShare } from '../dailyShare';
-import { getAmount, type FoodProfile, type Serving } from '../food';
+import { getMinimumAmount, type FoodProfile, type Serving } from '../food';
 import { isAtLeast } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { listPortionMarks } from '../person/foodMarks';
@@ -30,6 +30,8 @@ export interface NutrientTableRow {
   portionAmount: number | null;
   /** The portion's share of the day, if the nutrient has a target. */
   dailyShare: DailyShare | null;
+  /** Says why the value is only a lower bound, if it is one. */
+  lowerBoundNote: string | null;
   withheld: { sourcePer100g: Quantity; reason: string } | null;
 }
 
@@ -54,13 +56,14 @@ export function createNutrientTable(
   { nutrients, person, energyUnit }: TableOptions
 ): NutrientTable {
   function readPortionAmount(nutrientId: string): number | null {
-    const amount = getAmount(food, nutrientId);
+    const amount = getMinimumAmount(food, nutrientId);
     return amount === null ? null : scaleToPortion(amount, portion.grams);
   }
 
   function createRow(nutrient: Nutrient): NutrientTableRow {
     const per100g = getFoodQuantity(food, nutrient, 'eaten', energyUnit);
     const inPortion = per100g && scaleQuantity(per100g, portion.grams);
+    const value = food.values.get(nutrient.id);
     const withheld = food.withheldValues.get(nutrient.id) ?? null;
     return {
       nutrient,
@@ -70,7 +73,10 @@ export function createNutrientTable(
         : null,
       portion: inPortion && alignUnit(inPortion, per100g),
       portionAmount: readPortionAmount(nutrient.id),
-      dailyShare: per100g && getDailyShare(person.targets, nutrient.id, readPortionAmount),
+      dailyShare:
+        per100g &&
+        getDailyShare(person.targets, nutrient.id, portion.grams, (id) => food.values.get(id)),
+      lowerBoundNote: (value?.isLowerBound && value.note) || null,
       withheld: withheld && {
         sourcePer100g: createQuantity(withheld.amount, nutrient, 'eaten', energyUnit),
         reason: withheld.reason,

@@ -47,6 +47,7 @@ const ORIGIN_DESCRIPTIONS: Record<ValueOrigin, OriginDescription> = {
     text: 'From the label that you typed or the file that you imported.',
   },
   estimated: { title: 'Estimated', text: 'It was not measured in this food.' },
+  recipe: { title: 'Added up from the ingredients', text: 'Losses in cooking are not modelled.' },
   unrecorded: {
     title: 'Published value',
     text: 'This edition does not record how it was obtained.',
@@ -61,6 +62,10 @@ export function describeOrigin(value: NutrientValue | undefined): OriginDescript
     };
   }
   const { title, text } = ORIGIN_DESCRIPTIONS[value.origin];
+  if (value.isLowerBound) {
+    const sentences = [value.note, 'The true amount may be higher.'];
+    return { title: 'At least this much', text: sentences.filter(Boolean).join(' ') };
+  }
   if (value.note) return { title, text: `${text} ${value.note}` };
   if (value.sampleCount === null) return { title, text };
   return { title: `${title}, from ${formatCount(value.sampleCount, 'sample')}`, text };

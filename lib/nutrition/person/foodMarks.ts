@@ -1,8 +1,8 @@
 import { listExcesses, listExcessMarks } from './excesses';
 import type { Person } from './person';
 import { listRestrictionMarks, type FoodMark } from './restrictions';
-import { readValue, type ColumnSource } from '../column';
-import { getAmount, type Food, type FoodProfile } from '../food';
+import { readBoundedAmount, type ColumnSource } from '../column';
+import { getMinimumAmount, type Food, type FoodProfile } from '../food';
 import type { Nutrient } from '../nutrient';
 
 /** Foods that are mostly seaweed, but belong to another family. */
@@ -33,7 +33,7 @@ export function listPortionMarks(
   portionName = 'This portion'
 ): FoodMark[] {
   const excesses = listExcesses(person.maximums, grams, (nutrientId) =>
-    getAmount(food, nutrientId)
+    getMinimumAmount(food, nutrientId)
   );
   return [
     ...listRestrictionMarks(food, person),
@@ -63,7 +63,7 @@ export async function loadMarkReader(
   return (foodIndex) => {
     const food = foods[foodIndex];
     const readAmount = (id: string): number | null =>
-      readValue(columns[nutrientIds.indexOf(id)].amounts, foodIndex);
+      readBoundedAmount(columns[nutrientIds.indexOf(id)], foodIndex)?.amount ?? null;
     const inServing = listExcesses(maximums, food.serving.grams * servingScale, readAmount);
     const in100g = listExcesses(shownMaximums, 100, readAmount).filter(
       ({ kind, maximum }) =>

@@ -18,6 +18,8 @@ export interface ScoreTerm {
 /** A term with its amounts per 100 g, indexed by `Food.index`. NaN is not measured. */
 export interface TermColumn extends ScoreTerm {
   amounts: Float64Array;
+  /** Has the index of each amount that is only a lower bound. */
+  lowerBounds?: ReadonlyMap<number, number>;
 }
 
 /** Lists the catalog's nutrients that have a target, without the equivalents that repeat one. */
@@ -89,7 +91,9 @@ export function computePersonalScores(
       const column = columns[columnIndex];
       const amount = column.amounts[foodIndex];
       score += computeTermPoints(column, amount * factor);
-      if (column.target.isCeiling && Number.isNaN(amount)) partialFlags[foodIndex] = 1;
+      if (column.target.isCeiling && (Number.isNaN(amount) || column.lowerBounds?.has(foodIndex))) {
+        partialFlags[foodIndex] = 1;
+      }
     }
     values[foodIndex] = score;
   }

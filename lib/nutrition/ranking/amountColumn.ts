@@ -21,14 +21,16 @@ export async function loadAmountColumn(
   energyUnit: EnergyUnit
 ): Promise<AmountColumn> {
   const column = await loadBasisColumn(source, nutrient.id, basis);
-  const { values, traceIndexes } = column;
+  const { minimumValues, traceIndexes, lowerBounds } = column;
   const unit = getDisplayUnit(nutrient.unit, basis, energyUnit);
   return {
     ...column,
     nutrient,
     basis,
     basisText: describeBasisOfUnit(basis, unit, energyUnit),
-    getQuantity: (index) =>
-      createQuantity(values[index], nutrient, basis, energyUnit, traceIndexes.has(index)),
+    getQuantity: (index) => ({
+      ...createQuantity(minimumValues[index], nutrient, basis, energyUnit, traceIndexes.has(index)),
+      isLowerBound: lowerBounds?.has(index),
+    }),
   };
 }

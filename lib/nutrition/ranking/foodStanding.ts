@@ -38,7 +38,7 @@ export async function loadFoodStanding(
   if (marks.length > 0) return { text: `Not ranked. ${joinMarks(marks)}.`, isListed: false };
 
   const evaluateMetric = await result.subject.loadMetric(source);
-  const { values, requiredInputs, exclusion } = evaluateMetric([food.index]);
+  const { values, requiredInputs, exclusion } = evaluateMetric([food.index], result.view.order);
   if (Number.isNaN(values[food.index])) {
     const [omission] = listOmissions([food], requiredInputs, exclusion);
     return { text: `Not ranked. ${omission.describeFood(food)}.`, isListed: false };

@@ -1,6 +1,7 @@
 import type { DailyShare } from '../dailyShare';
 import type { Quantity } from '../quantity';
 import type { AmountColumn } from './amountColumn';
+import type { SortOrder } from './rankingView';
 import type { ScoreBreakdown } from './scoreBreakdown';
 
 /** A nutrient without whose value a food cannot be ranked. */
@@ -8,6 +9,8 @@ export interface RequiredInput {
   name: string;
   /** Indexed by `Food.index`. NaN is not measured. */
   amounts: Float64Array;
+  /** By index, for the foods whose amount is NaN because it is only partly known. */
+  lowerBounds?: ReadonlyMap<number, number>;
 }
 
 /** A reason other than a missing input for which a metric gives a food no value. */
@@ -43,5 +46,8 @@ export interface Metric {
   getCaution?(foodIndexes: readonly number[]): string | null;
 }
 
-/** Evaluates a metric, whose columns are already loaded, for the foods at `foodIndexes`. */
-export type MetricEvaluator = (foodIndexes: readonly number[]) => Metric;
+/**
+ * Evaluates a metric, whose columns are already loaded, for the foods at `foodIndexes`. A lower bound
+ * counts as a value only if `order` is "desc", where it cannot rank a food too well.
+ */
+export type MetricEvaluator = (foodIndexes: readonly number[], order?: SortOrder) => Metric;

@@ -48,7 +48,30 @@ function createUnmeasuredOmission(
   };
 }
 
-/** Assigns each of `omittedFoods` to one reason: `exclusion`, or else a missing input. */
+function createLowerBoundOmission(
+  foods: readonly Food[],
+  inputs: readonly RequiredInput[]
+): Omission {
+  return {
+    summary: 'with only an “at least” value',
+    explanation: 'A part of each of these foods is not measured, so its true amount may be higher.',
+    foods,
+    describeFood: (food) =>
+      `Only an “at least” value for ${joinNames(listMissingNames(inputs, [food]), 'and')}`,
+  };
+}
+
+/** Tests whether `food` has a lower bound for some input, and lacks no input entirely. */
+function hasOnlyLowerBounds({ index }: Food, inputs: readonly RequiredInput[]): boolean {
+  return (
+    inputs.some(({ lowerBounds }) => lowerBounds?.has(index)) &&
+    inputs.every(
+      ({ amounts, lowerBounds }) => !Number.isNaN(amounts[index]) || lowerBounds?.has(index)
+    )
+  );
+}
+
+/** Assigns each of `omittedFoods` to one reason: `exclusion`, a missing input or a lower bound. */
 export function listOmissions(
   omittedFoods: readonly Food[],
   inputs: readonly RequiredInput[],
@@ -56,7 +79,14 @@ export function listOmissions(
 ): Omission[] {
   const isExcluded = (food: Food): boolean => exclusion?.appliesTo(food.index) ?? false;
   const unmeasuredFoods = omittedFoods.filter((food) => !isExcluded(food));
-  const omissions = [createUnmeasuredOmission(unmeasuredFoods, inputs)];
+  const boundedFoods = new Set(unmeasuredFoods.filter((food) => hasOnlyLowerBounds(food, inputs)));
+  const omissions = [
+    createUnmeasuredOmission(
+      unmeasuredFoods.filter((food) => !boundedFoods.has(food)),
+      inputs
+    ),
+    createLowerBoundOmission([...boundedFoods], inputs),
+  ];
   if (exclusion) {
     const { summary, explanation } = exclusion;
     const foods = omittedFoods.filter(isExcluded);

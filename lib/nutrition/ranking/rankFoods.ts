@@ -30,7 +30,7 @@ export async function rankFoods(
   const ranking = createRanking(
     scaleSourceServings(source, person).listFoods(),
     { ...selection, foodIndexes, restrictedIndexes, restrictionFlags, readMarks },
-    evaluateMetric(foodIndexes),
+    evaluateMetric(foodIndexes, query.view.order),
     query
   );
   return { ...query, ranking };

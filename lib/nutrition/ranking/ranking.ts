@@ -95,9 +95,10 @@ export function createRanking(
   omittedIndexes.forEach((index) =>
     (restrictionFlags[index] === 1 ? restrictedFoods : omittedFoods).push(foods[index])
   );
-  const limitInputs = limitColumns.map(({ nutrient, amounts }) => ({
+  const limitInputs = limitColumns.map(({ nutrient, amounts, lowerBounds }) => ({
     name: getShortName(nutrient),
     amounts,
+    lowerBounds,
   }));
   const inputs = [...metric.requiredInputs, ...limitInputs];
   return {

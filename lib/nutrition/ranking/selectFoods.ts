@@ -77,9 +77,12 @@ export async function selectFoods(
   filterByAttributes(foods, filters, context).forEach(({ index }) => {
     let isUnmeasured = false;
     for (let limitIndex = 0; limitIndex < limits.length; limitIndex++) {
-      const { amounts, values } = limitColumns[limitIndex];
-      if (Number.isNaN(amounts[index])) isUnmeasured = true;
-      else if (!meetsLimit(values[index], limits[limitIndex])) return;
+      const limit = limits[limitIndex];
+      const { amounts, minimumValues } = limitColumns[limitIndex];
+      const isMet = meetsLimit(minimumValues[index], limit);
+      // A lower bound can show that a minimum is met, and nothing else.
+      if (Number.isNaN(amounts[index])) isUnmeasured ||= !(isMet && limit.bound === 'min');
+      else if (!isMet) return;
     }
     (isUnmeasured ? selection.unmeasuredIndexes : selection.foodIndexes).push(index);
   });

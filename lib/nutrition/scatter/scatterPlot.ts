@@ -61,7 +61,10 @@ export async function loadScatterPlot(
   const { foods, metric, order, firstPosition, partialPosition } = ranking;
   const secondAxis = resolveSecondAxis(result);
   const rankedIndexes = ranking.foodIndexes.slice(firstPosition);
-  const secondMetric = (await secondAxis.subject.loadMetric(source))(rankedIndexes);
+  const secondMetric = (await secondAxis.subject.loadMetric(source))(
+    rankedIndexes,
+    secondAxis.order
+  );
 
   const hasSecondValue = (index: number): boolean => !Number.isNaN(secondMetric.values[index]);
   const foodIndexes = rankedIndexes.filter(hasSecondValue);

@@ -13,6 +13,8 @@ interface Options<T> {
   listContent(record: T): [key: string, value: unknown][];
   /** Points the record at the device's ids for the records that it refers to. */
   mapReferences?(record: T, getDeviceKey: GetDeviceKey): T;
+  /** The kind's own name, if a record can refer to one that precedes it in the incoming list. */
+  selfReferenceKind?: string;
   reservedNames?: readonly string[];
   maxNameLength?: number;
 }
@@ -24,6 +26,7 @@ interface Options<T> {
 export function createVersionMerge<T extends NamedRecord>({
   listContent,
   mapReferences = (record) => record,
+  selfReferenceKind,
   reservedNames = [],
   maxNameLength,
 }: Options<T>): MergeRule<T> {
@@ -48,8 +51,14 @@ export function createVersionMerge<T extends NamedRecord>({
     const usedNames = [...reservedNames, ...currentRecords.map(({ name }) => name)];
     const names = new NameAllocator(usedNames, maxNameLength);
 
-    return incomingRecords.map((incoming): MergeOutcome<T> => {
-      const mapped = mapReferences(incoming, getDeviceKey);
+    const outcomesById = new Map<string, MergeOutcome<T>>();
+    const getReferenceKey: GetDeviceKey = (kind, key) =>
+      kind === selfReferenceKind
+        ? (outcomesById.get(key)?.deviceKey ?? key)
+        : getDeviceKey(kind, key);
+
+    function mergeRecord(incoming: T): MergeOutcome<T> {
+      const mapped = mapReferences(incoming, getReferenceKey);
       const storeUnderId = (id: string): MergeOutcome<T> => {
         const stored = { ...mapped, id, name: names.allocateName(mapped.name) };
         return { incoming, stored, deviceKey: id };
@@ -76,6 +85,9 @@ export function createVersionMerge<T extends NamedRecord>({
         case 'skip':
           return { incoming, deviceKey: current.id, conflict };
       }
-    });
+    }
+
+    for (const incoming of incomingRecords) outcomesById.set(incoming.id, mergeRecord(incoming));
+    return [...outcomesById.values()];
   };
 }

@@ -5,7 +5,7 @@ import type { GetDeviceKey } from '../merge/mergeRule';
 const OWN_ID_PREFIX = formatOwnFoodId('');
 
 /** The kinds whose records are foods. */
-export const FOOD_KINDS = ['ownFoods'] as const;
+export const FOOD_KINDS = ['ownFoods', 'recipes'] as const;
 
 /** Returns the id that a file's food has on the device after a merge. */
 export function mapFoodId(foodId: string, getDeviceKey: GetDeviceKey): string {

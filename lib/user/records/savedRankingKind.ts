@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { formatNameList } from '@/lib/nutrition/formatNameList';
 import { storedNameSchema } from '@/lib/nutrition/recordName';
 
 import { linkParamsSchema, timestampSchema } from './fieldSchemas';
 import type { RecordKind } from './recordKind';
 import { repairNames } from './repairNames';
-import { formatNameList } from '../formatNameList';
 import { createVersionMerge } from '../merge/createVersionMerge';
 
 const schema = z.object({

@@ -1,5 +1,4 @@
-import { scaleToPortion } from '../../basis';
-import { readValue, type ColumnSource } from '../../column';
+import { readBoundedAmount, type ColumnSource } from '../../column';
 import {
   getDailyShare,
   listDailyShareInputs,
@@ -18,8 +17,7 @@ export async function loadDailyShareReader(
   const inputIds = listDailyShareInputs(nutrientId);
   const columns = await Promise.all(inputIds.map((id) => source.loadColumn(id)));
   return (foodIndex, grams) =>
-    getDailyShare(targets, nutrientId, (inputId) => {
-      const amount = readValue(columns[inputIds.indexOf(inputId)].amounts, foodIndex);
-      return amount === null ? null : scaleToPortion(amount, grams);
-    });
+    getDailyShare(targets, nutrientId, grams, (inputId) =>
+      readBoundedAmount(columns[inputIds.indexOf(inputId)], foodIndex)
+    );
 }

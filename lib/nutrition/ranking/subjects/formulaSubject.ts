@@ -49,14 +49,18 @@ async function loadFormulaMetric(
   ]);
   const termColumns = terms.map((term, termIndex) => ({
     ...term,
-    values: columns[termIndex]?.values ?? new Float64Array(foods.length).fill(NaN),
+    // A lower bound earns the points of its known part, but a penalty cannot rest on it.
+    values:
+      columns[termIndex]?.[term.weight > 0 ? 'minimumValues' : 'values'] ??
+      new Float64Array(foods.length).fill(NaN),
   }));
   const exclusion = createBasisExclusion(foods, basis);
 
   function listScoreParts(foodIndex: number, points: readonly number[]): ScorePart[] {
-    return termColumns.map(({ nutrientId, weight, values }, termIndex) => {
-      const column = Number.isNaN(values[foodIndex]) ? undefined : columns[termIndex];
-      const amount = column ? column.getQuantity(foodIndex) : null;
+    return termColumns.map(({ nutrientId, weight }, termIndex) => {
+      const column = columns[termIndex];
+      const hasAmount = column && !Number.isNaN(column.minimumValues[foodIndex]);
+      const amount = hasAmount ? column.getQuantity(foodIndex) : null;
       const label = getNutrientName(nutrients, nutrientId);
       return { label, amount, weight, points: points[termIndex] };
     });
@@ -67,6 +71,9 @@ async function loadFormulaMetric(
       ? foodIndexes.filter((index) => !exclusion.appliesTo(index))
       : foodIndexes;
     const result = computeCompositeScores(termColumns, scoredIndexes, foods.length);
+    for (const column of columns) {
+      for (const index of column?.lowerBounds?.keys() ?? []) result.partialFlags[index] = 1;
+    }
     return {
       values: result.scores,
       requiredInputs: [],

@@ -7,7 +7,7 @@ import {
   listAllowedBases,
   type Basis,
 } from '../../basis';
-import type { ColumnSource } from '../../column';
+import { readBoundedAmount, type ColumnSource } from '../../column';
 import type { DailyShare } from '../../dailyShare';
 import { isAtLeast } from '../../numbers';
 import type { Nutrient } from '../../nutrient';
@@ -50,11 +50,14 @@ async function loadNutrientMetric(
   const metric: Metric = {
     values: column.values,
     valueColumn: column,
-    requiredInputs: [{ name: getShortName(nutrient), amounts: column.amounts }],
+    requiredInputs: [
+      { name: getShortName(nutrient), amounts: column.amounts, lowerBounds: column.lowerBounds },
+    ],
     // An unmeasured food is counted as such on every basis.
     exclusion: basisExclusion && {
       ...basisExclusion,
-      appliesTo: (index) => !Number.isNaN(column.amounts[index]) && basisExclusion.appliesTo(index),
+      appliesTo: (index) =>
+        readBoundedAmount(column, index) !== undefined && basisExclusion.appliesTo(index),
     },
     getQuantity: column.getQuantity,
     getServingShare,
@@ -68,7 +71,7 @@ async function loadNutrientMetric(
       return `None of these foods is a useful source of ${name}: no serving gives ${USEFUL_SHARE_PERCENT}% of your day.`;
     },
   };
-  return () => metric;
+  return (_, order) => (order === 'desc' ? { ...metric, values: column.minimumValues } : metric);
 }
 
 export function createNutrientSubject(

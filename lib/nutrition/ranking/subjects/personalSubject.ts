@@ -1,6 +1,6 @@
 import { createBasisExclusion } from './basisExclusion';
 import { describeBasis, describeServing, type Basis } from '../../basis';
-import type { ColumnSource } from '../../column';
+import { getMinimumAmounts, type ColumnSource } from '../../column';
 import { describeDailyShare, listDailyShareInputs } from '../../dailyShare';
 import { getNutrientName, getShortName, joinNames } from '../../nutrientNames';
 import {
@@ -38,10 +38,13 @@ interface ScoreOptions extends ReturnType<typeof listScoreTerms> {
 /** Takes a food's equivalents where they are known, as `getDailyShare` does. */
 async function loadTermColumn(source: ColumnSource, term: ScoreTerm): Promise<TermColumn> {
   const inputIds = listDailyShareInputs(term.nutrient.id);
-  const [{ amounts }, equivalents] = await Promise.all(inputIds.map((id) => source.loadColumn(id)));
-  if (!equivalents) return { ...term, amounts };
+  const [column, equivalents] = await Promise.all(inputIds.map((id) => source.loadColumn(id)));
+  const { lowerBounds } = column;
+  const amounts = getMinimumAmounts(column);
+  if (!equivalents) return { ...term, lowerBounds, amounts };
   return {
     ...term,
+    lowerBounds,
     amounts: equivalents.amounts.map((amount, index) =>
       Number.isNaN(amount) ? amounts[index] : amount
     ),
@@ -51,6 +54,7 @@ async function loadTermColumn(source: ColumnSource, term: ScoreTerm): Promise<Te
 function createScorePart(
   column: TermColumn,
   amount: number,
+  isLowerBound: boolean,
   { energyUnit }: SubjectContext
 ): ScorePart {
   const { nutrient, target } = column;
@@ -66,11 +70,11 @@ function createScorePart(
   const shareText = describeDailyShare({
     percent,
     isCeiling: target.isCeiling,
-    isLowerBound: false,
+    isLowerBound,
   });
   return {
     ...part,
-    amount: createQuantity(amount, nutrient, 'serving', energyUnit),
+    amount: { ...createQuantity(amount, nutrient, 'serving', energyUnit), isLowerBound },
     note: percent > 100 && !target.isCeiling ? `${shareText}, counted as 100%` : shareText,
   };
 }
@@ -89,7 +93,12 @@ async function loadPersonalMetric(
   function listScoreParts(foodIndex: number): ScorePart[] {
     const factor = getPortionFactor(foods[foodIndex], basis);
     const parts = columns.map((column) =>
-      createScorePart(column, column.amounts[foodIndex] * factor, context)
+      createScorePart(
+        column,
+        column.amounts[foodIndex] * factor,
+        column.lowerBounds?.has(foodIndex) ?? false,
+        context
+      )
     );
     const getSortKey = ({ amount, points }: ScorePart): number => (amount ? points : -1);
     const goalParts = parts

@@ -56,9 +56,10 @@ async function loadRatioMetric(
   const metric: Metric = {
     values,
     inputColumns: columns,
-    requiredInputs: columns.map(({ nutrient, amounts }) => ({
+    requiredInputs: columns.map(({ nutrient, amounts, lowerBounds }) => ({
       name: getShortName(nutrient),
       amounts,
+      lowerBounds,
     })),
     exclusion: {
       summary: `left out: under ${thresholdText} of ${uncapitalizeName(getShortName(denominator))}`,

@@ -57,7 +57,7 @@ async function loadScoreMetric(
   ]);
   const amountsById = Object.fromEntries(inputIds.map((id, index) => [id, columns[index].amounts]));
   const requiredInputs = score.terms.flatMap(({ label, nutrientIds }) =>
-    nutrientIds.map((id) => ({ name: label, amounts: amountsById[id] }))
+    nutrientIds.map((id) => ({ name: label, ...columns[inputIds.indexOf(id)] }))
   );
 
   function createReader(foodIndex: number): AmountReader {

@@ -1,4 +1,4 @@
-import { formatInteger } from '@/lib/nutrition/numbers';
+import { formatInteger } from './numbers';
 
 /** Returns a text such as “A”, “B” and 3 more. */
 export function formatNameList(names: readonly string[], maxCount = 10): string {

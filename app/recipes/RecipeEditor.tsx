@@ -1,0 +1,93 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePastedList } from '@/hooks/usePastedList';
+import { useBalancePreload } from '@/hooks/useRecipeBalance';
+import { useRecipeForm } from '@/hooks/useRecipeForm';
+import { ActionButton } from '@/lib/components/ui/ActionButton';
+import { ButtonRow } from '@/lib/components/ui/ButtonRow';
+import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
+import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { FooterBar } from '@/lib/components/ui/FooterBar';
+import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
+import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
+import { TitleBar } from '@/lib/components/ui/TitleBar';
+import { formatOwnFoodId } from '@/lib/nutrition/own/ownTable';
+import type { RecipeDraft } from '@/lib/nutrition/recipes/recipe';
+import { listCircularFoodIds } from '@/lib/nutrition/recipes/recipeGraph';
+import { useUserDataStore } from '@/lib/state/userDataStore';
+import type { UserRecipe } from '@/lib/user/records/recipeKind';
+
+import { GapsSheet } from './GapsSheet';
+import { IngredientsField } from './IngredientsField';
+import { RecipeNutrients } from './RecipeNutrients';
+import { NameField, YieldFields } from './RecipeTextFields';
+import { SavedRecipeActions } from './SavedRecipeActions';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+interface Props {
+  id: string;
+  initialRecipe: RecipeDraft;
+  saved?: UserRecipe;
+}
+
+export function RecipeEditor({ id, initialRecipe, saved }: Props): ReactNode {
+  const { goBack, returnToFood } = useAppNavigation();
+  const recipes = useUserDataStore((data) => data.recipes);
+  const circularFoodIds = useMemo(() => listCircularFoodIds(recipes, id), [recipes, id]);
+  const form = useRecipeForm(id, initialRecipe);
+  const pastedList = usePastedList(circularFoodIds);
+  const [isGapsSheetOpen, setIsGapsSheetOpen] = useState(false);
+  const { resolved, isSaved } = form;
+  const hasIngredients = resolved.foods.length > 0;
+  const leaveRequest = useLeaveGuard(!isSaved && (form.isDirty || pastedList.text.trim() !== ''));
+  useBalancePreload();
+
+  useEffect(() => {
+    if (isSaved) returnToFood(formatOwnFoodId(id));
+  }, [isSaved, id, returnToFood]);
+
+  return (
+    <ScreenFrame hasBottomInset>
+      <TitleBar title={saved ? 'Edit recipe' : 'New recipe'} onBack={goBack} />
+      <ScrollColumn>
+        <NameField control={form.control} />
+        <IngredientsField form={form} pastedList={pastedList} circularFoodIds={circularFoodIds} />
+        <YieldFields form={form} />
+        {saved && <SavedRecipeActions recipe={saved} hasUnsavedChanges={form.isDirty} />}
+        {hasIngredients && <RecipeNutrients resolved={resolved} />}
+      </ScrollColumn>
+      <FooterBar>
+        <ErrorText message={form.saveError} />
+        <ButtonRow>
+          <ActionButton
+            emphasis="outlined"
+            label="Fill the gaps"
+            testID="fill-gaps"
+            disabled={!hasIngredients}
+            onPress={() => setIsGapsSheetOpen(true)}
+          />
+          <ActionButton label="Save" onPress={form.submitForm} />
+        </ButtonRow>
+      </FooterBar>
+      {isGapsSheetOpen && (
+        <GapsSheet
+          name={form.getName() || 'Recipe'}
+          resolved={resolved}
+          onChangeScope={form.setScope}
+          onAdd={form.addToFinishedDish}
+          onClose={() => setIsGapsSheetOpen(false)}
+        />
+      )}
+      {leaveRequest && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="This recipe has changes that are not saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          {...leaveRequest}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

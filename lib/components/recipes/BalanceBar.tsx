@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  getTargetFraction,
+  type BalanceRow,
+  type BalanceStatus,
+} from '@/lib/nutrition/recipes/balance';
+import {
+  describeRowAmount,
+  formatRowPercent,
+  getRowName,
+} from '@/lib/nutrition/recipes/describeBalance';
+import type { EnergyUnit } from '@/lib/nutrition/units';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { gradients, type Gradient, type Tone } from '@/lib/theme/themes';
+import { spacing } from '@/lib/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
+import { ValueBar } from '../ui/ValueBar';
+
+const PERCENT_TONES: Record<BalanceStatus, Tone> = {
+  lacking: 'strong',
+  met: 'good',
+  within: 'strong',
+  over: 'caution',
+  unknown: 'muted',
+};
+
+function getGradient({ kind, status }: BalanceRow): Gradient {
+  if (status === 'over') return gradients.negative;
+  return kind === 'ceiling' ? gradients.secondary : gradients.primary;
+}
+
+interface Props {
+  row: BalanceRow;
+  energyUnit: EnergyUnit;
+}
+
+/** A bar whose track is the row's target. */
+export function BalanceBar({ row, energyUnit }: Props): ReactNode {
+  const name = getRowName(row);
+  const percentText = formatRowPercent(row);
+  const amountText = describeRowAmount(row, energyUnit);
+  const note = row.status === 'unknown' ? row.note : null;
+  const label = [name, amountText, row.amount !== null && percentText, note]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View accessible role="group" aria-label={label} style={styles.bar}>
+      <View style={styles.heading}>
+        <AppText variant="bodyStrong" tone="strong" style={layoutStyles.fill}>
+          {name}
+        </AppText>
+        <AppText
+          variant="cellStrong"
+          tone={row.kind === 'reference' ? 'strong' : PERCENT_TONES[row.status]}
+        >
+          {percentText}
+        </AppText>
+      </View>
+      <ValueBar fraction={Math.min(1, getTargetFraction(row))} gradient={getGradient(row)} />
+      <Caption>{note ? `${amountText}. ${note}` : amountText}</Caption>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

@@ -1,0 +1,41 @@
+import {
+  appendIngredient,
+  MAX_INGREDIENT_COUNT,
+  recipeDraftSchema,
+  type RecipeDraft,
+  type RecipeIngredient,
+} from '@/lib/nutrition/recipes/recipe';
+import type { UserRecipe } from '@/lib/user/records/recipeKind';
+
+import { showToast, showUndoToast } from './toastStore';
+import { commitChanges, createTimestamp, useUserDataStore } from './userDataStore';
+
+export const FULL_RECIPE_MESSAGE = `A recipe holds at most ${MAX_INGREDIENT_COUNT} ingredients and 100 kg.`;
+
+/** Lists the names that the recipe `id` may not take. */
+export function listOtherRecipeNames(id: string): string[] {
+  const { recipes } = useUserDataStore.getState();
+  return recipes.filter((recipe) => recipe.id !== id).map((recipe) => recipe.name);
+}
+
+/** Creates or replaces the recipe `id`, so that a repeated call makes no second recipe. */
+export async function saveRecipe(id: string, draft: RecipeDraft): Promise<void> {
+  const existing = useUserDataStore.getState().recipes.find((recipe) => recipe.id === id);
+  const updatedAt = createTimestamp();
+  const createdAt = existing?.createdAt ?? updatedAt;
+  const record = { id, ...recipeDraftSchema.parse(draft), createdAt, updatedAt };
+  await commitChanges([{ type: 'put', kind: 'recipes', record }]);
+}
+
+/** Adds to a saved recipe, and offers Undo. */
+export async function addToRecipe(recipe: UserRecipe, ingredient: RecipeIngredient): Promise<void> {
+  const extendedRecipe = appendIngredient(recipe, ingredient);
+  if (!recipeDraftSchema.safeParse(extendedRecipe).success) {
+    showToast(FULL_RECIPE_MESSAGE);
+    return;
+  }
+  await saveRecipe(recipe.id, extendedRecipe);
+  showUndoToast(`Added ${ingredient.name} to “${recipe.name}”.`, () =>
+    saveRecipe(recipe.id, recipe)
+  );
+}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { pickFile, type PickedFile } from '@/lib/export/pickFile';
 import { assertBackupSize, InvalidBackupError } from '@/lib/user/backup/backupFormat';
+import { decodeBackup } from '@/lib/user/backup/decodeBackup';
 import { describeFileFault, type FileSubject } from '@/lib/user/backup/describeFileFault';
 import { parseBackup } from '@/lib/user/backup/parseBackup';
 import type { UserData } from '@/lib/user/userData';
@@ -24,7 +25,8 @@ interface BackupPicker {
 async function readBackup(file: PickedFile, subject: FileSubject): Promise<PickedBackup> {
   try {
     assertBackupSize(file.size);
-    return { status: 'valid', data: await parseBackup(await file.text()) };
+    const text = decodeBackup(new Uint8Array(await file.arrayBuffer()));
+    return { status: 'valid', data: await parseBackup(text) };
   } catch (error) {
     const isInvalid = error instanceof InvalidBackupError;
     const message = isInvalid ? describeFileFault(error.fault, subject) : READ_FAILURE_MESSAGE;

@@ -113,7 +113,7 @@ describe('pickFile', () => {
     );
   });
 
-  it("gives the file's size in bytes and its text", async () => {
+  it("gives the file's size and bytes", async () => {
     const source = new File(Paths.cache, 'backup.json');
     source.write('김치');
     const asset = { uri: source.uri, name: source.name, lastModified: 0 };
@@ -122,7 +122,7 @@ describe('pickFile', () => {
     const pickedFile = await pickFile();
 
     expect(pickedFile?.size).toBe(6);
-    expect(await pickedFile?.text()).toBe('김치');
+    expect(new TextDecoder().decode(await pickedFile?.arrayBuffer())).toBe('김치');
   });
 });
 

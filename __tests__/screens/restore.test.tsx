@@ -19,7 +19,8 @@ const LOCAL = createFormula(1, { name: 'Lean' });
 const EDITED = { ...LOCAL, terms: [{ nutrientId: 'protein', weight: 0.4 }] };
 
 function setPickedText(text: string): void {
-  jest.mocked(pickFile).mockResolvedValue({ size: text.length, text: async () => text });
+  const { length, buffer } = Uint8Array.from(Buffer.from(text));
+  jest.mocked(pickFile).mockResolvedValue({ size: length, arrayBuffer: async () => buffer });
 }
 
 function setPickedData(lists: Partial<UserData>): void {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { assertBackupSize, InvalidBackupError } from '@/lib/user/backup/backupFormat';
+import { decodeBackup } from '@/lib/user/backup/decodeBackup';
 import { describeFileFault, type FileSubject } from '@/lib/user/backup/describeFileFault';
 import { formatBackup } from '@/lib/user/backup/formatBackup';
 import { parseBackup } from '@/lib/user/backup/parseBackup';
@@ -15,31 +16,32 @@ const BACKUP = JSON.parse(BACKUP_TEXT);
 const editBackup = (changes: object) => JSON.stringify({ ...BACKUP, ...changes });
 const editFormula = (changes: object) =>
   editBackup({ formulas: [createFormula(1), createFormula(2, changes)] });
-const decodeAsUtf8 = (text: string, encoding: BufferEncoding) =>
-  Buffer.from(text, encoding).toString();
 
 function reverseKeys(_key: string, value: unknown): unknown {
   const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
-function describeRefusal(text: string, subject: FileSubject = 'backup') {
-  return parseBackup(text).catch(({ fault }: InvalidBackupError) =>
+async function readBackup(content: string | Buffer) {
+  return parseBackup(decodeBackup(Buffer.from(content)));
+}
+
+function describeRefusal(content: string | Buffer, subject: FileSubject = 'backup') {
+  return readBackup(content).catch(({ fault }: InvalidBackupError) =>
     describeFileFault(fault, subject)
   );
 }
 
 test('any data is equal after it is written to a backup and read back', async () => {
   const property = fc.asyncProperty(anyUserData, async (data) => {
-    const fileBytes = Buffer.from(formatBackup(data, new Date(0)));
-    expect(await parseBackup(fileBytes.toString())).toEqual(data);
+    expect(await readBackup(formatBackup(data, new Date(0)))).toEqual(data);
   });
   await fc.assert(property, { seed: 1 });
 });
 
-test('a stored name that contains U+FFFD is written so that it restores', async () => {
-  const data = createUserData({ formulas: [createFormula(1, { name: 'caf\uFFFD' })] });
-  expect(await parseBackup(formatBackup(data, new Date(0)))).toEqual(data);
+test('a name that contains U+FFFD as valid UTF-8 is restored', async () => {
+  const { formulas } = await readBackup(editFormula({ name: 'caf\uFFFD' }));
+  expect(formulas[1].name).toBe('caf\uFFFD');
 });
 
 test('data beyond the size limit is not written', () => {
@@ -64,18 +66,18 @@ test.each([
   ['an unknown key', editBackup({ comment: 'For Ana' })],
   ['a repeated record', editBackup({ formulas: [...BACKUP.formulas, ...BACKUP.formulas] })],
 ])('a backup re-saved with %s has the same data', async (_description, text) => {
-  expect(await parseBackup(text)).toEqual(await parseBackup(BACKUP_TEXT));
+  expect(await readBackup(text)).toEqual(await readBackup(BACKUP_TEXT));
 });
 
 describe.each([
   ['an empty file', /empty/, ''],
   ['a blank file', /empty/, '\uFEFF \r\n'],
   ['a CSV file', /not a Pith backup/, 'rank,food\r\n1,Kale'],
-  ['a PNG file', /not a Pith backup/, decodeAsUtf8('\x89PNG\r\n\x1a\n\0\0', 'latin1')],
+  ['a PNG file', /not a Pith backup/, Buffer.from('\x89PNG\r\n\x1a\n\0\0', 'latin1')],
   ["another app's JSON", /not a Pith backup/, '{"version":1,"formulas":[]}'],
   ['JSON null', /not a Pith backup/, 'null'],
-  ['a file in Latin-1', /text encoding/, decodeAsUtf8(editFormula({ name: 'café' }), 'latin1')],
-  ['a file in UTF-16', /text encoding/, decodeAsUtf8(BACKUP_TEXT, 'utf16le')],
+  ['a file in Latin-1', /text encoding/, Buffer.from(editFormula({ name: 'café' }), 'latin1')],
+  ['a file in UTF-16', /text encoding/, Buffer.from(BACKUP_TEXT, 'utf16le')],
   ['a newer version', /newer version/, '{"format":"pith-backup","version":999}'],
   ['a missing list', /list of favourites is missing/, editBackup({ favourites: undefined })],
   [
@@ -88,19 +90,19 @@ describe.each([
   ['a name of 41 characters', /^Formula 2 .*40 characters/, editFormula({ name: 'a'.repeat(41) })],
   ['an impossible date', /Its date is/, editFormula({ updatedAt: '2027-02-30T00:00:00Z' })],
   ['a five-digit UTC year', /Its date is/, editFormula({ updatedAt: '9999-12-31T23:59:59-05:00' })],
-])('%s', (_description, expectedCause, text) => {
+])('%s', (_description, expectedCause, content) => {
   test(`is refused with the cause ${expectedCause}`, async () => {
-    expect(await describeRefusal(text)).toMatch(expectedCause);
+    expect(await describeRefusal(content)).toMatch(expectedCause);
   });
 
   test('is refused by Import without a word of backups, JSON or paths', async () => {
-    expect(await describeRefusal(text, 'formula')).not.toMatch(/backup|JSON|›/i);
+    expect(await describeRefusal(content, 'formula')).not.toMatch(/backup|JSON|›/i);
   });
 });
 
 test('a backup truncated at any byte is refused as incomplete', async () => {
   const bytes = Buffer.from(BACKUP_TEXT.trimEnd());
   for (let length = 1; length < bytes.length; length++) {
-    expect(await describeRefusal(bytes.subarray(0, length).toString())).toContain('incomplete');
+    expect(await describeRefusal(bytes.subarray(0, length))).toContain('incomplete');
   }
 });

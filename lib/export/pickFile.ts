@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-export type PickedFile = Pick<Blob, 'size' | 'text'>;
+export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;
 
 /** Opens the system file picker. Resolves to null if the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {

@@ -14,8 +14,7 @@ export function formatBackup(data: UserData, exportedAt: Date): string {
     `"exportedAt": "${exportedAt.toISOString()}"`,
     ...KIND_NAMES.map((kind) => `"${kind}": ${formatList(data[kind])}`),
   ];
-  // `parseBackup` takes an unescaped U+FFFD for a decoding error.
-  const text = `{\n  ${members.join(',\n  ')}\n}\n`.replaceAll('\uFFFD', '\\ufffd');
+  const text = `{\n  ${members.join(',\n  ')}\n}\n`;
   assertBackupSize(new TextEncoder().encode(text).length);
   return text;
 }

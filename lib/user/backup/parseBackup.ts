@@ -15,19 +15,9 @@ const headerSchema = z.looseObject({
   version: z.coerce.number().int().min(1),
 });
 
-/** Decoding as UTF-8 leaves U+FFFD for invalid bytes, and U+0000 between the letters of UTF-16. */
-function assertDecoded(text: string): void {
-  if (!/[\0\uFFFD]/.test(text)) return;
-  const isBackup = text.replaceAll('\0', '').includes(BACKUP_FORMAT);
-  throw new InvalidBackupError({ type: isBackup ? 'encoding' : 'other-format' });
-}
-
 function parseJson(text: string): unknown {
-  // trim() also removes a byte order mark.
   const json = text.trim();
   if (json === '') throw new InvalidBackupError({ type: 'empty' });
-  // A file that is cut off within a character ends in U+FFFD, and is a syntax error.
-  assertDecoded(json.slice(0, -1));
   try {
     return JSON.parse(json);
   } catch {

@@ -34,6 +34,12 @@ it('ignores a second tap that lands on another control', () => {
   expect(onSecond).not.toHaveBeenCalled();
 });
 
+it('ignores a second tap that starts after 250 ms and lasts 100 ms', () => {
+  tapAfter(350, 'Second', 200);
+
+  expect(onSecond).not.toHaveBeenCalled();
+});
+
 it('ignores a second tap that lands on a switch', () => {
   fireEvent(screen.getByRole('switch'), 'startShouldSetResponderCapture', createTapEvent(200));
   fireEvent(screen.getByRole('switch'), 'valueChange', true);

@@ -1,7 +1,8 @@
 import { useId } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+/** Between two releases: Android's 300 ms between the taps, plus the second tap's own duration. */
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 const TOUCH_SLOP = 24;
 const MOUSE_SLOP = 3;
 
@@ -28,7 +29,8 @@ function isDoubleTap(first: Tap, second: Tap, event: TapEvent): boolean {
 }
 
 function acceptTap(controlId: string, event: TapEvent = {}): boolean {
-  const { pageX: x, pageY: y } = event;
+  // A browser's touch event has its position only in `touches`.
+  const { pageX: x, pageY: y } = event.touches?.[0] ?? event;
   // A press by keyboard or screen reader has no position.
   if (!x || !y) return true;
 

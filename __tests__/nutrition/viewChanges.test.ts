@@ -10,6 +10,7 @@ import {
   changeView,
   getClearingChanges,
   getPresetLimitChanges,
+  getRestoringChanges,
   getScopeChanges,
   selectTarget,
 } from '@/lib/nutrition/ranking/viewChanges';
@@ -84,6 +85,15 @@ describe('a preset', () => {
     );
   });
 
+  test('has its limits on if their removal is undone under another target', async () => {
+    const { activeFilters } = await loadRanking(catalog, presetView);
+    const [{ restoration }] = activeFilters.filter(({ label }) => label.startsWith('Preset'));
+
+    const restoredView = changeView(selectTarget(unlimitedView, FIBER), restoration);
+
+    expect(restoredView).toEqual(selectTarget(presetView, FIBER));
+  });
+
   test('passes on a basis that the user selects while it is ranked', () => {
     expect(selectTarget(changeView(presetView, { basis: 'dry' }), FIBER).basis).toBe('dry');
   });
@@ -107,5 +117,21 @@ describe('the Everyday switch', () => {
   test('is unchanged by clearing the filters', () => {
     const view = { ...INITIAL_VIEW, plantOnly: true, tableIds: ['rda'], limits: [SODIUM_LIMIT] };
     expect(changeView(view, getClearingChanges)).toEqual(INITIAL_VIEW);
+  });
+});
+
+describe('undoing "Clear all"', () => {
+  const previousView = selectTarget({ ...DEFAULT_VIEW, limits: [SODIUM_LIMIT] }, HEART_HEALTH);
+  const clearedView = changeView(previousView, getClearingChanges);
+
+  test("restores the user's filters and the preset's limits", () => {
+    const changes = getRestoringChanges(clearedView, previousView);
+    expect(changeView(clearedView, changes)).toEqual(previousView);
+  });
+
+  test('keeps a target that was selected in between', () => {
+    const fiberView = selectTarget(clearedView, FIBER);
+    const changes = getRestoringChanges(fiberView, previousView);
+    expect(changeView(fiberView, changes)).toEqual(selectTarget(previousView, FIBER));
   });
 });

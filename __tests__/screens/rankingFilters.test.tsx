@@ -40,6 +40,15 @@ describe('a limit', () => {
   });
 });
 
+it('offers Undo for a filter that is removed from an empty list', async () => {
+  await launchAndAcceptDisclaimer({ url: 'pith://rankings?limits=protein:min:99' });
+  await pressControl('Remove this filter');
+
+  await userEvent.press(await screen.findByText('Undo'));
+
+  expect(await screen.findByLabelText('Filters, 1 on')).toBeOnTheScreen();
+});
+
 describe('typing in a word filter', () => {
   let applyChanges: jest.SpyInstance;
 

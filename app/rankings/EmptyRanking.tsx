@@ -5,12 +5,14 @@ import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { formatCount } from '@/lib/nutrition/numbers';
 import type { BlockingFilter } from '@/lib/nutrition/ranking/blockingFilters';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+
+import { clearFilters } from './clearFilters';
+import { removeFilter } from './removeFilter';
 
 interface Advice {
   message: string;
   actionLabel: string;
-  update: ViewUpdate;
 }
 
 function describeCause({ subject, ranking }: RankingResult): string {
@@ -27,21 +29,17 @@ function getAdvice(filter: BlockingFilter | null): Advice {
     return {
       message: 'Remove some filters, or rank by something else.',
       actionLabel: 'Clear all filters',
-      update: getClearingChanges,
     };
   }
   const countText = formatCount(filter.foodCount, 'food');
-  const update = filter.removal;
   return filter.control === 'scope'
     ? {
         message: `Look beyond everyday foods to see ${countText}.`,
         actionLabel: 'Show all foods',
-        update,
       }
     : {
         message: `Loosen or remove “${filter.label}” to see up to ${countText}.`,
         actionLabel: 'Remove this filter',
-        update,
       };
 }
 
@@ -53,13 +51,15 @@ interface Props {
 export function EmptyRanking({ result, onChange }: Props): ReactNode {
   const { data: filter, isPending } = useBlockingFilter(result);
   if (filter === undefined || isPending) return null;
-  const { message, actionLabel, update } = getAdvice(filter);
+  const { message, actionLabel } = getAdvice(filter);
+  const applyAdvice = (): void =>
+    filter ? removeFilter(filter, onChange) : clearFilters(result.view, onChange);
   return (
     <StatusMessage
       icon="funnel-outline"
       title={describeCause(result)}
       message={message}
-      actions={[{ label: actionLabel, onPress: () => onChange(update) }]}
+      actions={[{ label: actionLabel, onPress: applyAdvice }]}
     />
   );
 }

@@ -19,10 +19,10 @@ import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { describeExclusions } from '@/lib/nutrition/person/diets';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { expandTableIds } from '@/lib/nutrition/ranking/selectFoods';
-import { getClearingChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
-import { showUndoToast } from '@/lib/state/toastStore';
+import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
+import { clearFilters } from './clearFilters';
 import { LimitsSection } from './LimitsSection';
 
 interface Props {
@@ -42,16 +42,14 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
     onClose();
   }
 
-  function clearFilters(): void {
-    const previousView = { ...view, ...draft.words };
+  function handleClear(): void {
     draft.discardWords();
-    onChange(getClearingChanges);
-    showUndoToast('Cleared the filters.', () => onChange(previousView));
+    clearFilters({ ...view, ...draft.words }, onChange);
   }
 
   const footer = (
     <ButtonRow>
-      <ActionButton emphasis="outlined" label="Clear all" onPress={clearFilters} />
+      <ActionButton emphasis="outlined" label="Clear all" onPress={handleClear} />
       <ActionButton
         label={
           result ? `Show ${formatCount(result.ranking.foodIndexes.length, 'food')}` : 'Show foods'

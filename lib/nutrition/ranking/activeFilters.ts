@@ -1,11 +1,11 @@
 import { FOOD_GROUP_LABELS } from '../food';
-import { describeExclusions, DIET_NAMES } from '../person/diets';
 import { OWN_TABLE } from '../own/ownTable';
 import type { TableDetails } from '../table';
 import { describeLimit, restoreLimit } from './limit';
 import type { RankingSubject, SubjectContext } from './rankingSubject';
 import { HOME_TABLES_ID, NO_FILTERS, type RankingFilters, type RankingView } from './rankingView';
 import { getPresetLimitChanges, getScopeChanges, type ViewUpdate } from './viewChanges';
+import { describeExclusions, DIET_NAMES } from '../person/diets';
 
 export interface ActiveFilter {
   /** The control that shows the filter: the Everyday switch, the group chips or the Filters sheet. */
@@ -42,6 +42,7 @@ function isHomeScope({ everydayOnly, tableIds }: RankingView): boolean {
 
 /** Lists a preset's own limits, which are one filter. */
 export function listPresetFilters(
+  presetId: string,
   { limits }: RankingSubject,
   { nutrients, energyUnit }: FilterLabelContext
 ): ActiveFilter[] {
@@ -52,8 +53,8 @@ export function listPresetFilters(
       control: 'sheet',
       label: `Preset: ${limitTexts.join(', ')}`,
       condition: { limits },
-      removal: (view) => getPresetLimitChanges(view, false),
-      restoration: (view) => getPresetLimitChanges(view, true),
+      removal: (view) => getPresetLimitChanges(view, false, presetId),
+      restoration: (view) => getPresetLimitChanges(view, true, presetId),
     },
   ];
 }
@@ -75,7 +76,9 @@ function describeTables(view: RankingView, tables: readonly TableDetails[]): str
   const isWholeCatalog = tables.length === 1 && view.tableIds.includes(HOME_TABLES_ID);
   if (isWholeCatalog || isHomeScope(view)) return '';
   return view.tableIds
-    .map((id) => [...tables, OWN_TABLE].find((table) => table.id === id)?.shortName ?? 'Home tables')
+    .map(
+      (id) => [...tables, OWN_TABLE].find((table) => table.id === id)?.shortName ?? 'Home tables'
+    )
     .join(', ');
 }
 

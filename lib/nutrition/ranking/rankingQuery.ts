@@ -61,7 +61,9 @@ export function createRankingQuery(view: RankingView, context: RankingContext): 
     }
     return createRankingQuery(selectTarget(view, DEFAULT_VIEW.target), context);
   }
-  const presetFilters = view.usesPresetLimits ? listPresetFilters(subject, context) : [];
+  const presetFilters = view.usesPresetLimits
+    ? listPresetFilters(view.target.id, subject, context)
+    : [];
   const presetLimits = presetFilters.flatMap((filter) => filter.condition.limits ?? []);
   return {
     view,

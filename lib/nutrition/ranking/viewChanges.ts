@@ -25,15 +25,16 @@ export function getScopeChanges(
   };
 }
 
-/** Returns the changes that switch the selected preset's own limits on or off. */
+/** Returns the changes that switch a preset's own limits on or off, by default the selected one's. */
 export function getPresetLimitChanges(
   { target, unlimitedPresetIds }: RankingView,
-  isEnabled: boolean
+  isEnabled: boolean,
+  presetId = target.id
 ): Partial<RankingControls> {
-  const otherIds = unlimitedPresetIds.filter((id) => id !== target.id);
+  const otherIds = unlimitedPresetIds.filter((id) => id !== presetId);
   return {
-    usesPresetLimits: isEnabled,
-    unlimitedPresetIds: isEnabled ? otherIds : [...otherIds, target.id],
+    ...(presetId === target.id && { usesPresetLimits: isEnabled }),
+    unlimitedPresetIds: isEnabled ? otherIds : [...otherIds, presetId],
   };
 }
 
@@ -45,6 +46,20 @@ export function getClearingChanges(view: RankingView): Partial<RankingControls> 
     ...clearedFilters,
     ...(hasSelectedTables && { tableIds: view.everydayOnly ? [HOME_TABLES_ID] : tableIds }),
     ...(view.usesPresetLimits && getPresetLimitChanges(view, false)),
+  };
+}
+
+/** Returns the changes that give `view` the filters that were cleared from `previousView`. */
+export function getRestoringChanges(
+  view: RankingView,
+  previousView: RankingView
+): Partial<RankingControls> {
+  const { usesPresetLimits, target } = previousView;
+  const clearedFilters = getClearingChanges({ ...previousView, usesPresetLimits: false });
+  const filterEntries = Object.entries(previousView).filter(([field]) => field in clearedFilters);
+  return {
+    ...Object.fromEntries(filterEntries),
+    ...(usesPresetLimits && getPresetLimitChanges(view, true, target.id)),
   };
 }
 

@@ -7,14 +7,17 @@ const SUSPEND_PATH = '/suspend-worker';
 function installWriteHook(allowedWriteCount: number, suspendPath: string): void {
   const { prototype } = Reflect.get(globalThis, 'FileSystemSyncAccessHandle');
   const writeBytes = prototype.write;
+  const headerByteCount = 4096;
   let writeCount = 0;
-  prototype.write = function (...parameters: unknown[]) {
-    if (writeCount++ >= allowedWriteCount) {
+  prototype.write = function (bytes: Uint8Array, options: { at: number }) {
+    // At launch expo-sqlite rewrites the header of each unused file in its pool.
+    const isPoolSetup = writeCount === 0 && options.at < headerByteCount;
+    if (!isPoolSetup && writeCount++ >= allowedWriteCount) {
       const request = new XMLHttpRequest();
       request.open('GET', suspendPath, false);
       request.send();
     }
-    return writeBytes.apply(this, parameters);
+    return writeBytes.call(this, bytes, options);
   };
 }
 

@@ -9,8 +9,7 @@ export async function writeServiceWorker(buildDirectory: string): Promise<void> 
     swDest: path.join(buildDirectory, 'service-worker.js'),
     globDirectory: buildDirectory,
     globPatterns: ['**/*'],
-    // Paper bundles an icon font that the app never draws.
-    globIgnores: ['metadata.json', '**/MaterialCommunityIcons*.ttf'],
+    globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
     // A file with a hash in its name can come from the HTTP cache, so it is downloaded once.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

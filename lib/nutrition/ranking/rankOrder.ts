@@ -46,13 +46,16 @@ function assignRanks(
   values: Float64Array,
   partialPosition: number | null
 ): Uint32Array {
-  const ranks = new Uint32Array(foodIndexes.length);
-  for (let position = 0; position < foodIndexes.length; position++) {
-    const sharesRank =
-      position > 0 &&
-      position !== partialPosition &&
-      isTie(values[foodIndexes[position]], values[foodIndexes[position - 1]]);
-    ranks[position] = sharesRank ? ranks[position - 1] : position + 1;
+  const count = foodIndexes.length;
+  const ranks = new Uint32Array(count);
+  let rank = 1;
+  let previousValue = values[foodIndexes[0]];
+  for (let position = 0; position < count; position++) {
+    const value = values[foodIndexes[position]];
+    const isTied = value === previousValue || isTie(value, previousValue);
+    if (!isTied || position === partialPosition) rank = position + 1;
+    ranks[position] = rank;
+    previousValue = value;
   }
   return ranks;
 }

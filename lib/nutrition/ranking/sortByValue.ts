@@ -1,10 +1,56 @@
 import { isTie } from '../numbers';
 import type { SortOrder } from './rankingView';
 
+const KEY_BITS = 30;
+const DIGIT_BITS = 10;
+const SIGN_BIT = 1 << 31;
+
+/** Returns integers that rise with `sign` × each food's value, rounded to about six digits. */
+function createSortKeys(
+  foodIndexes: readonly number[],
+  values: Float64Array,
+  sign: number
+): Int32Array {
+  const count = foodIndexes.length;
+  const roundedValues = new Float32Array(count);
+  const keys = new Int32Array(roundedValues.buffer);
+  for (let position = 0; position < count; position++) {
+    // Adding 0 turns −0 into 0. A float's bits rise with its magnitude.
+    roundedValues[position] = sign * values[foodIndexes[position]] + 0;
+    const bits = keys[position];
+    keys[position] = (bits < 0 ? ~bits : bits | SIGN_BIT) >>> (32 - KEY_BITS);
+  }
+  return keys;
+}
+
+/** One pass of a radix sort: a stable counting sort by the digit at `shift`. */
+function sortByDigit(positions: Int32Array, keys: Int32Array, shift: number): Int32Array {
+  const count = keys.length;
+  const mask = (1 << DIGIT_BITS) - 1;
+  const offsets = new Int32Array(mask + 2);
+  for (let index = 0; index < count; index++) offsets[((keys[index] >> shift) & mask) + 1]++;
+  for (let digit = 0; digit < mask; digit++) offsets[digit + 1] += offsets[digit];
+  const sortedPositions = new Int32Array(count);
+  for (let index = 0; index < count; index++) {
+    const position = positions[index];
+    sortedPositions[offsets[(keys[position] >> shift) & mask]++] = position;
+  }
+  return sortedPositions;
+}
+
+function sortPositions(keys: Int32Array): Int32Array {
+  const count = keys.length;
+  let positions: Int32Array = new Int32Array(count);
+  for (let position = 0; position < count; position++) positions[position] = position;
+  for (let shift = 0; shift < KEY_BITS; shift += DIGIT_BITS) {
+    positions = sortByDigit(positions, keys, shift);
+  }
+  return positions;
+}
+
 /**
- * Sorts `foodIndexes` by their `values`, keeping tied foods in input order. The values are sorted
- * without a comparator, which is several times faster, and each food then takes the next free
- * position in its value's tie.
+ * Sorts `foodIndexes` by their `values`, keeping tied foods in input order. A comparator is several
+ * times slower than a radix sort, so it orders only the runs of values too close for their keys.
  */
 export function sortByValue(
   foodIndexes: readonly number[],
@@ -12,30 +58,31 @@ export function sortByValue(
   order: SortOrder
 ): number[] {
   const count = foodIndexes.length;
-  const sortedValues = new Float64Array(count);
-  for (let position = 0; position < count; position++) {
-    sortedValues[position] = values[foodIndexes[position]];
-  }
-  sortedValues.sort();
-  if (order === 'desc') sortedValues.reverse();
+  const sign = order === 'desc' ? -1 : 1;
+  const keys = createSortKeys(foodIndexes, values, sign);
+  const positions = sortPositions(keys);
 
-  const tieStartByValue = new Map<number, number>();
-  let tieStart = 0;
-  for (let position = 1; position < count; position++) {
-    const value = sortedValues[position];
-    const previousValue = sortedValues[position - 1];
-    if (value === previousValue) continue;
-    if (!isTie(value, previousValue)) tieStart = position;
-    tieStartByValue.set(value, tieStart);
+  function comparePositions(first: number, second: number): number {
+    const firstValue = values[foodIndexes[first]];
+    const secondValue = values[foodIndexes[second]];
+    return isTie(firstValue, secondValue) ? first - second : sign * (firstValue - secondValue);
+  }
+
+  let runStart = 0;
+  let isRunUniform = true;
+  for (let index = 1; index <= count; index++) {
+    const position = positions[index];
+    const previousPosition = positions[index - 1];
+    if (index < count && keys[position] - keys[previousPosition] <= 1) {
+      isRunUniform &&= values[foodIndexes[position]] === values[foodIndexes[previousPosition]];
+      continue;
+    }
+    if (!isRunUniform) positions.subarray(runStart, index).sort(comparePositions);
+    runStart = index;
+    isRunUniform = true;
   }
 
   const sortedIndexes = foodIndexes.slice();
-  const filledCounts = new Uint32Array(count);
-  for (let position = 0; position < count; position++) {
-    const foodIndex = foodIndexes[position];
-    // The first value has no entry: its tie starts at 0.
-    const start = tieStartByValue.get(values[foodIndex]) ?? 0;
-    sortedIndexes[start + filledCounts[start]++] = foodIndex;
-  }
+  for (let index = 0; index < count; index++) sortedIndexes[index] = foodIndexes[positions[index]];
   return sortedIndexes;
 }

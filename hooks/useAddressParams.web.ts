@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
+import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 
 import { appliedRouteParams } from './useLinkParams';
 
@@ -26,14 +27,13 @@ export function useAddressParams(params: LinkParams): void {
     const nextParams = { ...params, ...omitEmptyParams({ foodId: routeParams?.foodId }) };
     if (!isFocused || shallow(nextParams, routeParams ?? {})) return;
 
+    const replaceParams = (): void => {
+      appliedRouteParams.add(nextParams);
+      navigation.replaceParams(nextParams);
+    };
     const isTyping = document.activeElement?.matches('input:not([type="checkbox"]), textarea');
-    const timeout = setTimeout(
-      () => {
-        appliedRouteParams.add(nextParams);
-        navigation.replaceParams(nextParams);
-      },
-      isTyping ? TYPING_DEBOUNCE_MS : 0
-    );
+    if (!isTyping) return runAfterPaint(replaceParams);
+    const timeout = setTimeout(replaceParams, TYPING_DEBOUNCE_MS);
     return () => clearTimeout(timeout);
   }, [navigation, routeParams, isFocused, params]);
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import type { FoodProfile } from '@/lib/nutrition/food';
 import type { Person } from '@/lib/nutrition/person/person';
 import { scaleFoodServing } from '@/lib/nutrition/person/servingScale';
+import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 import { recordFoodView } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
@@ -18,7 +19,7 @@ export function useFoodProfile(foodId: string, person: Person): FoodProfile | nu
   const { data, isPending } = useCatalogQuery(runQuery);
   const food = isPending ? undefined : data;
   useEffect(() => {
-    if (food) recordFoodView(food.id);
+    if (food) runAfterPaint(() => recordFoodView(food.id));
   }, [food]);
   return useMemo(() => food && scaleFoodServing(food, person), [food, person]);
 }

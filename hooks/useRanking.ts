@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 
 import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import { createRankingQuery, type RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
@@ -25,5 +25,8 @@ export function useRanking(view: RankingView, focusedFoodIndex?: number): Rankin
   );
   const loadResult = useCallback(() => rankFoods(repository, query), [repository, query]);
   const { data: result, isPending } = useCatalogQuery(loadResult);
-  return { query, result, isPending };
+  const state = useMemo(() => ({ query, result, isPending }), [query, result, isPending]);
+  // Most results arrive within the tap's own task, and the pending state is then never rendered.
+  const deferredState = useDeferredValue(state);
+  return isPending && deferredState.result === result ? deferredState : state;
 }

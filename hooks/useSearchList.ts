@@ -12,6 +12,7 @@ import {
 } from '@/lib/search/searchListItems';
 import { hasHangul } from '@/lib/search/words';
 import { useUserDataStore } from '@/lib/state/userDataStore';
+import { EMPTY_USER_DATA } from '@/lib/user/userData';
 
 import { useCatalog } from './useCatalog';
 import { useHomeTables } from './useHomeTables';
@@ -34,7 +35,8 @@ export function useSearchList({ criteria, foodResult }: SearchResults): SearchLi
   const { findFood, getSourceLabel, hasMixedCountries } = useCatalog();
   const { country } = useHomeTables();
   const favourites = useUserDataStore((data) => data.favourites);
-  const recentViews = useUserDataStore((data) => data.recentViews);
+  // Opening a result records a view, which must not render the covered results again.
+  const recentViews = useUserDataStore((data) => (foodResult ? EMPTY_USER_DATA : data).recentViews);
   const favouriteIds = useMemo(() => new Set(favourites.map(({ foodId }) => foodId)), [favourites]);
   const listKey = JSON.stringify(criteria);
   const [expansion, setExpansion] = useState<{ listKey: string; foodId: string } | null>(null);

@@ -27,6 +27,8 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 /** In screen heights. It spans the expanded table, so that a screen reader reaches every heading. */
 const EXPANDED_WINDOW_SIZE = 51;
+/** A heading and three rows, which can show under a short overview. */
+const INITIAL_ITEM_COUNT = 4;
 
 interface Props {
   table: NutrientTable;
@@ -108,7 +110,7 @@ export function NutrientList({
       testID="nutrient-list"
       sections={sections}
       stickySectionHeadersEnabled
-      initialNumToRender={1}
+      initialNumToRender={INITIAL_ITEM_COUNT}
       windowSize={showsAllNutrients ? EXPANDED_WINDOW_SIZE : undefined}
       // Android's view clipping fails on sticky headers whose indexes change.
       removeClippedSubviews={false}

@@ -25,7 +25,7 @@ export function TabNavigator(): ReactNode {
       )}
       tabBar={() => null}
       screenLayout={renderScreenBoundary}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Rankings" component={RankingsScreen} />
       <Tab.Screen name="Compare" component={CompareScreen} />

@@ -33,15 +33,16 @@ interface Props {
 
 /** A whole ranking screen, for whoever owns its view. */
 export const RankingPane = memo(function RankingPane({
-  view,
+  view: requestedView,
   onChange,
   focusedFood,
   onBack,
 }: Props): ReactNode {
   const { openFood } = useAppNavigation();
   const addToCompare = useAddToCompare();
-  const state = useRanking(view, focusedFood?.index);
+  const state = useRanking(requestedView, focusedFood?.index);
   const { query, result, isPending } = state;
+  const { view } = query;
   const foodLabels = useFoodLabels(result?.ranking.foodIndexes);
   const [sheet, setSheet] = useState<RankingSheetState | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);

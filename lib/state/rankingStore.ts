@@ -12,6 +12,7 @@ import {
 import { changeView, selectTarget, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { formatViewParams, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
 import { getChartChanges } from '@/lib/nutrition/scatter/chartView';
+import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 import { getSetting } from '@/lib/user/userData';
 
 import { selectCatalog, useServicesStore } from './services';
@@ -51,7 +52,7 @@ export function updateRankingView(update: ViewUpdate): void {
   const previousParams = getRankingParams();
   useRankingStore.setState(({ view }) => ({ view: changeView(view, update) }));
   const params = getRankingParams();
-  if (!shallow(params, previousParams)) saveSetting('rankingView', params);
+  if (!shallow(params, previousParams)) runAfterPaint(() => saveSetting('rankingView', params));
 }
 
 export function selectRankingTarget(target: RankingTarget): void {

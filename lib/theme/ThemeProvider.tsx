@@ -4,8 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -16,15 +15,17 @@ import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 import { fontFamilies } from './typography';
 import { LayoutContext, useWindowLayout } from './useLayout';
 
+/** Importing Paper's dark theme would bundle the whole library, so both themes extend its default. */
 function createPaperTheme(theme: Theme, isMotionReduced: boolean): MD3Theme {
-  const base = theme.isDark ? MD3DarkTheme : MD3LightTheme;
   const inverse = theme.isDark ? LIGHT_THEME : DARK_THEME;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: theme.isDark,
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
+      elevation: { ...DefaultTheme.colors.elevation, level3: theme.card },
       primary: theme.accentFill,
       background: theme.screen,
       surface: theme.card,

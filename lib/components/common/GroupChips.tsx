@@ -12,13 +12,17 @@ interface Props {
 
 export const GroupChips = memo(function GroupChips({ groups, onChange }: Props): ReactNode {
   // Groups selected elsewhere, as by a link, come first so that they show. A tap moves no chip.
-  const [lastTap, setLastTap] = useState<{ groups: FoodGroup[]; order: FoodGroup[] }>();
-  const order =
-    lastTap?.groups === groups ? lastTap.order : [...new Set([...groups, ...FOOD_GROUPS])];
+  const [lastTap, setLastTap] = useState<{
+    selections: (readonly FoodGroup[])[];
+    order: FoodGroup[];
+  }>();
+  const order = lastTap?.selections.includes(groups)
+    ? lastTap.order
+    : [...new Set([...groups, ...FOOD_GROUPS])];
 
   function toggleGroup(group: FoodGroup): void {
     const nextGroups = toggleItem(groups, group);
-    setLastTap({ groups: nextGroups, order });
+    setLastTap({ selections: [groups, nextGroups], order });
     onChange({ groups: nextGroups });
   }
 

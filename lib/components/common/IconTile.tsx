@@ -21,12 +21,22 @@ interface Props {
 /** A decorative icon on a tinted, rounded square. */
 export function IconTile({ name, group, size = 40 }: Props): ReactNode {
   const color = GROUP_COLORS[group][useTheme().isDark ? 'dark' : 'light'];
-  const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  const style = {
+    width: size,
+    height: size,
+    lineHeight: size,
+    borderRadius: size * 0.3,
+    backgroundColor: getTint(color),
+  };
   return (
-    <View aria-hidden style={[styles.tile, shape, { backgroundColor: getTint(color) }]}>
-      <MaterialCommunityIcons name={name} size={size * 0.6} color={color} />
-    </View>
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size * 0.6}
+      color={color}
+      style={[styles.tile, style]}
+    />
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ tile: { flexShrink: 0, textAlign: 'center' } });

@@ -34,16 +34,16 @@ export function WeightSlider({ weight, onChange }: Props): ReactNode {
   // The slider moves its own thumb, and only a remount puts it back at an unchanged `value`.
   const [resetCount, setResetCount] = useState(0);
 
-  function startTouch(event: GestureResponderEvent): void {
-    const { pageX, pageY } = event.nativeEvent.touches[0];
-    touch.current = { startX: pageX, startY: pageY, intent: 'unknown' };
-    if (!acceptTap(event)) setIntent('ignore');
-  }
-
   function setIntent(intent: 'slide' | 'ignore'): void {
     if (touch.current.intent !== 'unknown') return;
     touch.current.intent = intent;
     if (intent === 'ignore') setResetCount(resetCount + 1);
+  }
+
+  function startTouch(event: GestureResponderEvent): void {
+    const { pageX, pageY } = event.nativeEvent.touches[0];
+    touch.current = { startX: pageX, startY: pageY, intent: 'unknown' };
+    if (!acceptTap(event)) setIntent('ignore');
   }
 
   function trackTouch({ nativeEvent: { touches } }: GestureResponderEvent): void {

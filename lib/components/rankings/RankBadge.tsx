@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { formatInteger } from '@/lib/nutrition/numbers';
@@ -24,9 +23,9 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
   const style = [styles.badge, isSingleColumn ? styles.inFlow : styles.onCorner];
   if (medal === null) {
     return (
-      <View style={style}>
-        <AppText variant="captionStrong">{formatInteger(rank)}</AppText>
-      </View>
+      <AppText variant="captionStrong" style={[style, styles.number]}>
+        {formatInteger(rank)}
+      </AppText>
     );
   }
   return (
@@ -57,6 +56,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radius.pill,
     backgroundColor: theme.card,
   },
+  number: { textAlign: 'center' },
   medal: { borderWidth: 2, borderColor: theme.card },
   onCorner: { position: 'absolute', top: 3, left: spacing.xs, zIndex: 1 },
   inFlow: { alignSelf: 'flex-start' },

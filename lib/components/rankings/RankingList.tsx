@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -12,14 +12,16 @@ import {
 import type { Food } from '@/lib/nutrition/food';
 import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { listRankingItems, type RankingItem } from './listRankingItems';
 import { RankingRow, type RankingRowActions } from './RankingRow';
 import { Section } from '../ui/Section';
 import { VirtualList } from '../ui/VirtualList';
 
-/** A new ranking starts at the top. Lower bars would only animate when scrolling recycles them. */
-const ANIMATED_ROW_COUNT = 8;
+/** Lower bounds, with unscaled text. The controls are those above the first row. */
+const MIN_ROW_HEIGHT = 78;
+const MIN_CONTROLS_HEIGHT = 220;
 const PARTIAL_NOTE =
   'These foods lack a value that the formula needs. It counts as halfway, so their scores are less sure.';
 
@@ -44,15 +46,15 @@ interface Props extends RankingRowActions {
 
 export function RankingList({
   result,
-  isStale,
   header,
+  onScroll,
+  ref,
   getSourceLabel,
   showsLocalName,
+  isStale,
   onOpen,
   onOpenForms,
   onAddToCompare,
-  onScroll,
-  ref,
 }: Props): ReactNode {
   const listRef = useRef<FlashListRef<RankingItem>>(null);
   const items = useMemo(() => (result ? listRankingItems(result.ranking) : []), [result]);
@@ -64,29 +66,27 @@ export function RankingList({
     },
   }));
 
-  const renderItem = useCallback(
-    (item: RankingItem) => {
-      if (!result) return null;
-      if (item === 'partial-heading') {
-        return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
-      }
-      const row = getRankedRow(result.ranking, item);
-      return (
-        <RankingRow
-          row={row}
-          result={result}
-          sourceLabel={getSourceLabel(row.food)}
-          showsLocalName={showsLocalName}
-          isAnimated={item < ANIMATED_ROW_COUNT}
-          isStale={isStale}
-          onOpen={onOpen}
-          onOpenForms={onOpenForms}
-          onAddToCompare={onAddToCompare}
-        />
-      );
-    },
-    [result, isStale, getSourceLabel, showsLocalName, onOpen, onOpenForms, onAddToCompare]
-  );
+  const rowProps = result && {
+    result,
+    getSourceLabel,
+    showsLocalName,
+    isStale,
+    onOpen,
+    onOpenForms,
+    onAddToCompare,
+  };
+  // A new ranking starts at the top, so the mounted rows below the viewport update after it.
+  const deferredRowProps = useDeferredValue(rowProps);
+  const deferredRowCount = deferredRowProps?.result.ranking.foodIndexes.length ?? 0;
+  const visibleRowCount = Math.ceil((useLayout().height - MIN_CONTROLS_HEIGHT) / MIN_ROW_HEIGHT);
+
+  function renderItem(item: RankingItem): ReactNode {
+    if (item === 'partial-heading') return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
+    const isInFirstViewport = item - (result?.ranking.firstPosition ?? 0) < visibleRowCount;
+    const props = isInFirstViewport || item >= deferredRowCount ? rowProps : deferredRowProps;
+    // Lower bars would animate whenever scrolling recycles them.
+    return props && <RankingRow position={item} isAnimated={item < visibleRowCount} {...props} />;
+  }
 
   return (
     <VirtualList

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { formatDailyShare, type DailyShare } from '@/lib/nutrition/dailyShare';
 import type { Food } from '@/lib/nutrition/food';
 import type { Person } from '@/lib/nutrition/person/person';
-import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH, DENSE_PADDING, spacing } from '@/lib/theme/tokens';
@@ -31,9 +30,9 @@ export interface RankingRowActions {
 }
 
 interface Props extends RankingRowActions {
-  row: RankedRow;
   result: RankingResult;
-  sourceLabel: string | null;
+  position: number;
+  getSourceLabel: (food: Food) => string | null;
   showsLocalName: boolean;
   isAnimated: boolean;
   isStale: boolean;
@@ -44,9 +43,21 @@ function abbreviateDailyShare(share: DailyShare, { origin }: Person): string {
   return `${formatDailyShare(share)} of ${possessive}${share.isCeiling ? 'limit' : 'day'}`;
 }
 
-export function RankingRow({ row, result, sourceLabel, ...props }: Props): ReactNode {
+export function RankingRow({
+  result,
+  position,
+  getSourceLabel,
+  showsLocalName,
+  isAnimated,
+  isStale,
+  onOpen,
+  onOpenForms,
+  onAddToCompare,
+}: Props): ReactNode {
   const styles = useStyles();
+  const row = getRankedRow(result.ranking, position);
   const { food, formCount } = row;
+  const sourceLabel = getSourceLabel(food);
   const { view, subject, context } = result;
   const isFocused = food.index === context.focusedFoodIndex;
   const { isSingleColumn, fontScale, width } = useLayout();
@@ -56,41 +67,40 @@ export function RankingRow({ row, result, sourceLabel, ...props }: Props): React
   return (
     <Panel
       isFlush
-      style={[styles.card, isFocused && styles.focused, props.isStale && pendingStyles.stale]}
+      style={[styles.card, isFocused && styles.focused, isStale && pendingStyles.stale]}
     >
       <LongPressTouchable
         label={`Rank ${row.rank}, ${describeRow(row, subject, sourceLabel)}`}
         testID={`ranking-row-${food.id}`}
-        onPress={() => props.onOpen(food)}
+        onPress={() => onOpen(food)}
         longPressLabel="Add to Compare"
         shortcutKey="c"
-        onLongPress={() => props.onAddToCompare(food)}
+        onLongPress={() => onAddToCompare(food)}
+        style={styles.content}
       >
-        <View style={styles.content}>
-          <RankBadge rank={row.rank} medal={row.medal} />
-          <FoodLine
-            food={food}
-            quantity={row.quantity}
-            note={joinDetails([
-              row.dailyShare && abbreviateDailyShare(row.dailyShare, context.person),
-              describeRowServing(row, subject),
-            ])}
-            badge={sourceLabel}
-            showsLocalName={props.showsLocalName}
-            maxDetailLines={2}
-            maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
-            detailsStyle={{ marginRight: detailsMargin }}
-          >
-            <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
-          </FoodLine>
-          <ValueBar fraction={row.barFraction} isAnimated={props.isAnimated} />
-        </View>
+        <RankBadge rank={row.rank} medal={row.medal} />
+        <FoodLine
+          food={food}
+          quantity={row.quantity}
+          note={joinDetails([
+            row.dailyShare && abbreviateDailyShare(row.dailyShare, context.person),
+            describeRowServing(row, subject),
+          ])}
+          badge={sourceLabel}
+          showsLocalName={showsLocalName}
+          maxDetailLines={2}
+          maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
+          detailsStyle={{ marginRight: detailsMargin }}
+        >
+          <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
+        </FoodLine>
+        <ValueBar fraction={row.barFraction} isAnimated={isAnimated} />
       </LongPressTouchable>
       {formCount > 1 && (
         <FormsButton
           foodTitle={food.title}
           formCount={formCount}
-          onPress={() => props.onOpenForms(food)}
+          onPress={() => onOpenForms(food)}
         />
       )}
     </Panel>

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 
 import { radius } from '@/lib/theme/tokens';
@@ -19,6 +19,7 @@ interface Props {
   shortcutKey: string;
   onLongPress: () => void;
   testID: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function LongPressTouchable({
   longPressLabel,
   shortcutKey,
   onLongPress,
+  style,
   ...touchableProps
 }: Props): ReactNode {
   // A browser also reports a press when a long press ends.
@@ -58,7 +60,7 @@ export function LongPressTouchable({
         }}
         accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
         onAccessibilityAction={onLongPress}
-        style={styles.target}
+        style={[styles.target, style]}
         {...getKeyProps(shortcutKey, onLongPress)}
         {...touchableProps}
       />

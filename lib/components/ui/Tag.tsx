@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/lib/theme/themeContext';
 import { getTint, type Tone } from '@/lib/theme/themes';
@@ -15,11 +15,9 @@ interface Props {
 export function Tag({ text, tone = 'accent' }: Props): ReactNode {
   const backgroundColor = getTint(useTheme().text[tone]);
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
-      <AppText variant="captionStrong" tone={tone}>
-        {text}
-      </AppText>
-    </View>
+    <AppText variant="captionStrong" tone={tone} style={[styles.tag, { backgroundColor }]}>
+      {text}
+    </AppText>
   );
 }
 

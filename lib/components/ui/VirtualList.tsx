@@ -2,6 +2,7 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
+  startTransition,
   useCallback,
   useContext,
   useLayoutEffect,
@@ -13,6 +14,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH } from '@/lib/theme/tokens';
@@ -20,7 +22,7 @@ import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 import { revealFocusedInput } from './keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
 import { SheetPhaseContext } from './overlay/sheetContext';
-import { RecyclingList } from './RecyclingList';
+import { DEFAULT_DRAW_DISTANCE, RecyclingList } from './RecyclingList';
 
 /**
  * FlashList assumes rows 200 high until it has measured some, and a jump into a list laid out that
@@ -56,6 +58,7 @@ export function VirtualList<T>({
   renderItem,
   keyExtractor,
   maxWidth = CONTENT_WIDTH,
+  drawDistance = DEFAULT_DRAW_DISTANCE,
   header,
   footer,
   scrollResetKey,
@@ -66,14 +69,19 @@ export function VirtualList<T>({
   const isInSheet = useContext(SheetPhaseContext) !== null;
   const SheetScrollView = useBottomSheetScrollableCreator();
   const [isMeasured, setIsMeasured] = useState(false);
-  const data = useMemo(
-    () => (isMeasured ? items : items.slice(0, INITIAL_ITEM_COUNT)),
-    [isMeasured, items]
-  );
+  // A list that grows paints its viewport first, and only then lays out and mounts further rows.
+  const paintedCount = useValueAfterPaint(isMeasured ? items.length : 0, 0);
+  const dataCount = Math.min(items.length, Math.max(INITIAL_ITEM_COUNT, paintedCount));
+  const data = dataCount < items.length ? items.slice(0, dataCount) : items;
+  const isFilling = paintedCount < dataCount;
   const ownRef = useRef<FlashListRef<T>>(null);
   const ref = listRef ?? ownRef;
   useScrollToTop(ref);
+  const appliedResetKey = useRef(scrollResetKey);
   useLayoutEffect(() => {
+    // The effect also runs when a frozen tab is shown again.
+    if (appliedResetKey.current === scrollResetKey) return;
+    appliedResetKey.current = scrollResetKey;
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [ref, scrollResetKey]);
 
@@ -93,6 +101,11 @@ export function VirtualList<T>({
     [renderItem, columnStyle, styles]
   );
 
+  const hasItems = items.length > 0;
+  function markMeasured(): void {
+    if (!isMeasured && hasItems) startTransition(() => setIsMeasured(true));
+  }
+
   return (
     // FlashList 2.0.2 subtracts its own y in its parent from the scroll offset, so y must be 0.
     <View
@@ -103,7 +116,8 @@ export function VirtualList<T>({
         ref={ref}
         data={data}
         keyExtractor={keyExtractor && getItemKey}
-        onCommitLayoutEffect={isMeasured ? undefined : () => setIsMeasured(items.length > 0)}
+        drawDistance={isFilling ? 0 : drawDistance}
+        onCommitLayoutEffect={markMeasured}
         renderItem={renderColumnItem}
         ListHeaderComponent={<View style={columnStyle}>{header}</View>}
         ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}

@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -43,7 +44,7 @@ export function ComparisonList({
   ...listProps
 }: Props): ReactNode {
   // The rows start below the first screen, so they render after the header has been painted.
-  const deferredTable = useDeferredValue<ComparisonTable | null>(latestTable, null);
+  const deferredTable = useValueAfterPaint<ComparisonTable | null>(latestTable, null);
   const table = latestTable && deferredTable;
   const comparison = table?.comparison;
   // Evaluated once for all rows, so that a quick query renders each of them only once.

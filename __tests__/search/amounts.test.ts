@@ -43,8 +43,13 @@ describe('resolveAmount', () => {
       measures: [{ label: '1 large', grams: 50 }],
       serving: { label: null, grams: 60 },
     },
-    { name: 'Egg, dried', measures: [{ label: '1 cup', grams: 85 }], formTags: ['dried'] as const },
-    { name: 'Egg, poached', measures: [{ label: '1 cup', grams: 240 }] },
+    {
+      name: 'Egg, dried',
+      tableId: 'fndds',
+      measures: [{ label: '1 cup', grams: 85 }],
+      formTags: ['dried'] as const,
+    },
+    { name: 'Egg, poached', tableId: 'fndds', measures: [{ label: '1 cup', grams: 240 }] },
   ].map(createFood);
   const repository = { get: async (id: string) => forms.find((form) => form.id === id) ?? null };
 
@@ -64,5 +69,15 @@ describe('resolveAmount', () => {
     );
 
     expect(portion?.grams).toBe(expectedGrams);
+  });
+
+  it('does not read a count as a number of cups', async () => {
+    const cup = { label: '1 cup', grams: 150 };
+    const food = createFood({ name: 'Strawberries', measures: [cup], serving: cup }, 0);
+    const amount = { numberText: '5', unit: '' };
+
+    expect(
+      await resolveAmount({ get: async () => food }, { food, forms: [] }, amount, UNKNOWN_LOCALE)
+    ).toBeNull();
   });
 });

@@ -7,6 +7,7 @@ import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { ToggleChip } from '@/lib/components/ui/ToggleChip';
 import { useAnnouncement } from '@/lib/components/ui/useAnnouncement';
 import { formatCount } from '@/lib/nutrition/numbers';
+import { NUTRIENT_ROLES } from '@/lib/nutrition/nutrientRoles';
 import { formatAmount } from '@/lib/search/extractAmount';
 import { EMPTY_CRITERIA, type SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodSearchResult } from '@/lib/search/searchFoods';
@@ -125,6 +126,11 @@ export function SearchStatus(props: Props): ReactNode {
   return (
     <View aria-live="polite">
       {!foodResult && isListEmpty && renderEmptyList(props)}
+      {isRankingOnly && (
+        <AppText tone="muted" style={styles.count}>
+          {NUTRIENT_ROLES.get(nutrientRequest.nutrient.id)}
+        </AppText>
+      )}
       {hasMatches && (
         <AppText variant="small" tone="muted" style={styles.count}>
           {summary}

@@ -29,7 +29,7 @@ const EMPTY_RESULT: FoodSearchResult = {
 
 /** The start of a question about a food, such as "how many calories are in". */
 const QUESTION_START =
-  /^(how (many|much) .+?|calories|carbs|protein|nutrition|nutrients) (in|of) /i;
+  /^(how (many|much) .+?|calories|carbs|protein|fat|fiber|iron|\w+ium|vitamin \w+|nutri\w+) (in|of) /i;
 
 function getCorrectedQuery({ query, matches, isRespelled }: Interpretation): string | null {
   const { omittedMask, name } = matches[0];

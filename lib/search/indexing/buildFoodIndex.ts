@@ -1,3 +1,4 @@
+import type { AddedSugarsRule } from '@/lib/nutrition/derivedNutrients';
 import type { FoodProfile } from '@/lib/nutrition/food';
 import type { FormTag } from '@/lib/nutrition/foodLabels';
 
@@ -18,6 +19,7 @@ type IndexedField =
 export interface IndexedFood extends Pick<FoodProfile, IndexedField> {
   /** The generic food's other names. */
   otherNames: readonly string[];
+  addedSugarsRule?: AddedSugarsRule;
 }
 
 const UNSEARCHABLE_TAGS: readonly FormTag[] = ['branded', 'unusual', 'vague'];
@@ -41,7 +43,8 @@ function splitDetails(name: string): DetailText[] {
 }
 
 function listDetails(food: IndexedFood): DetailText[] {
-  const tags = food.formTags.filter((tag) => !UNSEARCHABLE_TAGS.includes(tag));
+  const tags: string[] = food.formTags.filter((tag) => !UNSEARCHABLE_TAGS.includes(tag));
+  if (food.addedSugarsRule === 'none') tags.push('unsweetened');
   return [
     ...[food.name, food.subtitle, food.localName ?? '', ...tags].flatMap(splitDetails),
     ...food.aliasList.map((text) => ({ kind: DETAIL_KINDS.alias, text })),

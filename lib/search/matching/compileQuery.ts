@@ -1,5 +1,5 @@
-import { COSTS } from './costs';
-import { FIELDS, findPartialTerms, isName, type Field } from './findTerms';
+import { buildPatterns, PERCENTAGE, type Pattern, type Phrase } from './buildPatterns';
+import { isName } from './findTerms';
 import type { SearchIndex, WordRule } from '../indexing/searchIndex';
 import { listInflections, splitWords, STOP_WORDS } from '../words';
 
@@ -9,17 +9,7 @@ const MAX_WORD_COUNT = 30;
 const MAX_PHRASE_LENGTH = 3;
 /** Two words meet by chance, as "coconut sugar" does in "coconut, sugar free". */
 const MIN_EXCERPT_WORD_COUNT = 3;
-const PERCENTAGE = /^[\d.]+%$/;
 const CLAUSE_WORDS = ['with', 'w', 'in', 'without', 'no', 'not', 'made', 'prepared'];
-
-/** One way in which a term, or a sequence that starts with it, matches words of the query. */
-export interface Pattern {
-  wordMask: number;
-  cost: number;
-  /** The accepted term ids at each following position. */
-  nextTermIds: readonly number[][];
-  fields: readonly Field[];
-}
 
 export interface QueryWord extends Pick<WordRule, 'groups'> {
   text: string;
@@ -38,13 +28,6 @@ export interface Query {
   stopWordIds: ReadonlySet<number>;
   /** Tests for the words in sequence, across punctuation. Null for a query that is too short. */
   isInSourceName: ((food: { name: string }) => boolean) | null;
-}
-
-interface Phrase {
-  words: readonly string[];
-  wordMask: number;
-  isLast: boolean;
-  rule: WordRule | undefined;
 }
 
 export function truncateQuery(text: string): string {
@@ -112,65 +95,15 @@ function createExcerptTest(texts: readonly string[]): Query['isInSourceName'] {
 
 /** Resolves normalized `texts`, of which there must be at least one, to the terms that they match. */
 export function compileQuery(index: SearchIndex, texts: readonly string[]): Query {
-  const { vocabulary } = index;
   const phrases = listPhrases(index, texts);
   const words = assignRoles(texts, phrases);
   const requiredMask = combineMasks(words.filter((word) => word.role === 'required'));
-  const patternsByTermId = new Map<number, Pattern[]>();
-
-  function addPattern(termIds: readonly number[], pattern: Pattern): void {
-    termIds.forEach((termId) => {
-      const patterns = patternsByTermId.get(termId);
-      if (patterns) patterns.push(pattern);
-      else patternsByTermId.set(termId, [pattern]);
-    });
-  }
-
-  for (const { words: phraseWords, wordMask, isLast, rule } of phrases) {
-    const text = phraseWords.join('');
-    const isJoined = phraseWords.length > 1;
-    const pattern = {
-      wordMask,
-      cost: isJoined ? COSTS.joinedWords : 0,
-      nextTermIds: [],
-      fields: FIELDS,
-    };
-    for (const inflection of listInflections(text)) {
-      const cost = pattern.cost + (inflection === text ? 0 : COSTS.inflection);
-      addPattern(vocabulary.findTerm(inflection), { ...pattern, cost });
-    }
-    if (isJoined) {
-      if (isLast)
-        addPattern(vocabulary.findByPrefix(text), { ...pattern, cost: COSTS.prefixOfLongerName });
-    } else if (wordMask & requiredMask) {
-      for (const { termIds, ...overrides } of findPartialTerms(index, text, isLast)) {
-        addPattern(termIds, { ...pattern, ...overrides });
-      }
-    }
-
-    // A source writes a range as "70-85%".
-    if (PERCENTAGE.test(text))
-      addPattern(vocabulary.findWord(text.slice(0, -1)), {
-        ...pattern,
-        cost: COSTS.omittedNameWord,
-        fields: ['detail'],
-      });
-
-    const isDescriptor = rule?.role !== 'required';
-    if (isDescriptor && wordMask & requiredMask) continue;
-    // A descriptor's synonyms only select a form: "raw pasta" is dry, but "raw milk" is not "dry milk".
-    const fields = isDescriptor ? (['detail'] as const) : FIELDS;
-    rule?.synonyms.forEach((synonym, rank) => {
-      const [termIds, ...nextTermIds] = synonym.split(' ').map((word) => vocabulary.findWord(word));
-      addPattern(termIds, { wordMask, cost: COSTS.synonym * (rank + 1), nextTermIds, fields });
-    });
-  }
   return {
     words,
     requiredMask,
     ...locateSubject(index, words),
-    patternsByTermId,
-    stopWordIds: vocabulary.stopWordIds,
+    patternsByTermId: buildPatterns(index, phrases, requiredMask),
+    stopWordIds: index.vocabulary.stopWordIds,
     isInSourceName: createExcerptTest(texts),
   };
 }

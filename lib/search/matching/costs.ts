@@ -10,7 +10,7 @@ export const COSTS = {
   prefix: 32,
   /** For a word that is a name itself: "egg" means egg whites before eggplant. */
   prefixOfLongerName: 60,
-  compoundSuffix: 50,
+  compoundSuffix: 44,
   substring: 62,
 
   // A query against a document's names.
@@ -23,6 +23,8 @@ export const COSTS = {
   reorderedName: 8,
   /** Only one side has it: "turkey gravy" is not quite "turkey with gravy". */
   unmatchedStopWord: 8,
+  /** The name joins words that the query separates: "pineapple in juice". */
+  skippedClauseWord: 30,
   wordOutsideName: 24,
   /** The query has neither all words of a name nor only words of it. */
   overlappingName: 40,
@@ -42,6 +44,6 @@ export const COSTS = {
   // The form and its food, whatever the query.
   atypicalForm: 1.5,
   foreignForm: 24,
-  formTags: { unusual: 20, branded: 12, restaurant: 8, vague: 4 },
+  formTags: { unusual: 20, branded: 12, restaurant: 8, vague: 4, frozen: 3, canned: 3 },
   commonness: { staple: 0, familiar: 5, ingredient: 5, rare: 18 },
 } as const;

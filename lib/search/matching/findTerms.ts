@@ -2,11 +2,12 @@ import { COSTS } from './costs';
 import type { SearchIndex } from '../indexing/searchIndex';
 import { getStem, hasHangul, isLatinWord, listInflections } from '../words';
 
-export const FIELDS = ['title', 'otherName', 'detail'] as const;
+export const NAME_FIELDS = ['title', 'otherName'] as const;
+export const FIELDS = [...NAME_FIELDS, 'detail'] as const;
 
 export type Field = (typeof FIELDS)[number];
 
-interface TermMatches {
+export interface TermMatches {
   termIds: number[];
   cost: number;
   fields?: readonly Field[];
@@ -40,20 +41,23 @@ function findCompounds({ vocabulary }: SearchIndex, word: string): number[] {
 export function findPartialTerms(index: SearchIndex, word: string, isLast: boolean): TermMatches[] {
   const { vocabulary } = index;
   const matches: TermMatches[] = [];
+  const isTerm = vocabulary.findWord(word).length > 0;
   if (!isName(index, word)) {
-    matches.push({ termIds: vocabulary.findByPrefix(word), cost: COSTS.prefix });
+    const fields =
+      isTerm && !isLast && isLatinWord(word) && !/\d/.test(word) ? NAME_FIELDS : FIELDS;
+    matches.push({ termIds: vocabulary.findByPrefix(word), cost: COSTS.prefix, fields });
   } else if (isLast) {
     matches.push({ termIds: vocabulary.findByPrefix(word), cost: COSTS.prefixOfLongerName });
   }
   const isAlphabetic = isLatinWord(word) || hasHangul(word);
   if (isAlphabetic && word.length < MIN_SUBSTRING_LENGTH) return matches;
 
-  if (isLatinWord(word) && vocabulary.findWord(word).length > 0) {
+  if (isLatinWord(word) && isTerm) {
     matches.push({ termIds: findCompounds(index, word), cost: COSTS.compoundSuffix });
   } else {
-    // The shortest substrings occur by chance in names that a row does not show: "ube", "aubergine".
+    // A short substring occurs by chance in names that a row does not show: "ube", "aubergine".
     const fields =
-      isAlphabetic && word.length === MIN_SUBSTRING_LENGTH ? (['title'] as const) : FIELDS;
+      isLatinWord(word) && word.length < MIN_DISTINCTIVE_LENGTH ? (['title'] as const) : FIELDS;
     matches.push({ termIds: vocabulary.findBySubstring(word), cost: COSTS.substring, fields });
   }
   return matches;

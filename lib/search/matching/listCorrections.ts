@@ -46,11 +46,13 @@ function correctWords(
     wrongWords.includes(word)
       ? [
           ...listSplits(index, word),
-          ...listRespellings(index, word).map(({ word: term, cost }) => ({
-            words: [term],
-            cost,
-            respelledWords: [term],
-          })),
+          ...(isName(index, word) ? [] : listRespellings(index, word)).map(
+            ({ word: term, cost }) => ({
+              words: [term],
+              cost,
+              respelledWords: [term],
+            })
+          ),
         ]
       : [{ words: [word], cost: 0, respelledWords: [] }];
   return words.map(listOptions).reduce((heads, tails) =>
@@ -68,7 +70,7 @@ function correctWords(
 
 /**
  * Lists the likeliest corrections of all unknown `words`. If all are known, as in "wheat flower",
- * one word is corrected, but never a name: "beet jerky" does not mean beef.
+ * one word is corrected. A name is never respelled: "beet jerky" does not mean beef.
  */
 export function listCorrections(index: SearchIndex, words: readonly string[]): Correction[] {
   if (words.length > MAX_WORD_COUNT) return [];
@@ -77,7 +79,7 @@ export function listCorrections(index: SearchIndex, words: readonly string[]): C
   const wordSets =
     unknownWords.length > 0
       ? [unknownWords, unknownWords.slice(0, -1)].filter((wrongWords) => wrongWords.length > 0)
-      : words.filter((word) => !isName(index, word)).map((word) => [word]);
+      : words.map((word) => [word]);
   const corrections = wordSets.flatMap((wrongWords) => correctWords(index, words, wrongWords));
   const replacesKnownWord = unknownWords.length === 0;
   return selectCheapest(corrections).map((correction) => ({ ...correction, replacesKnownWord }));

@@ -81,7 +81,8 @@ export function listRespellings(index: SearchIndex, word: string): Respelling[] 
   const stem = getStem(word);
   const isNear = (term: string): boolean =>
     Math.abs(term.length - word.length) <= MAX_EDIT_DISTANCE &&
-    getEditDistance(word, term) <= Math.min(MAX_EDIT_DISTANCE, word.length / 3) + 1;
+    getEditDistance(word, term.slice(0, word.length + 1)) <=
+      Math.min(MAX_EDIT_DISTANCE, word.length / 3) + 1;
   const initials = SIMILAR_INITIALS.find((letters) => letters.includes(word[0])) ?? word[0];
   const nameWords = [...initials]
     .flatMap((initial) =>

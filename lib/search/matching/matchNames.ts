@@ -39,6 +39,12 @@ function getRemainderCost({ words }: Query, wordMask: number): number {
   );
 }
 
+function getClauseCost({ words, clauseMask }: Query, wordMask: number): number {
+  const clauseWord = words.find(({ mask }) => mask & clauseMask);
+  const spansClause = wordMask & clauseMask && wordMask & ~clauseMask;
+  return spansClause && clauseWord && !(clauseWord.mask & wordMask) ? COSTS.skippedClauseWord : 0;
+}
+
 /** Matches `query` against a document's `names`, of which the first is the title. */
 export function matchNames(names: readonly number[][], query: Query): NameMatch {
   const result: NameMatch = {
@@ -69,7 +75,11 @@ export function matchNames(names: readonly number[][], query: Query): NameMatch 
     const remainderCost = getRemainderCost(query, match.wordMask);
     const overlapCost =
       !isComplete && remainderCost >= COSTS.wordOutsideName ? COSTS.overlappingName : 0;
-    const cost = getNameCost(match, isTitle, result.titleMask) + remainderCost + overlapCost;
+    const cost =
+      getNameCost(match, isTitle, result.titleMask) +
+      remainderCost +
+      overlapCost +
+      getClauseCost(query, match.wordMask);
     if (requiredMask === 0 || cost >= result.cost) return;
     result.cost = cost;
     result.isAtWordStart = isAtWordStart;

@@ -1,4 +1,5 @@
-import type { Pattern, Query } from './compileQuery';
+import type { Pattern } from './buildPatterns';
+import type { Query } from './compileQuery';
 import type { Field } from './findTerms';
 
 export interface PhraseMatch {

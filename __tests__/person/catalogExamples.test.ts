@@ -14,8 +14,6 @@ import { loadNutrientTable } from '../support/loadNutrientTable';
 import { loadNutrientRanking, loadRanking, type ViewChanges } from '../support/loadViews';
 import { createTestPerson } from '../support/testPerson';
 
-const PREGNANT_VEGAN = createTestPerson({ maternalStatus: 'pregnancy', diet: 'vegan' });
-
 let catalog: FoodRepository;
 beforeAll(async () => {
   catalog = await openBuiltCatalog();
@@ -103,14 +101,14 @@ describeFullEdition('the upper level of vitamin A', () => {
   });
 });
 
-describeKoreanTable('iodine in wakame for a pregnant vegan', () => {
+describeKoreanTable('iodine in wakame in pregnancy', () => {
+  const person = createTestPerson({ maternalStatus: 'pregnancy' });
+
   test.each([
     ['eaten', '100 g is over the daily upper level for iodine'],
     ['serving', 'A serving nearly reaches the daily upper level for iodine'],
   ] as const)('is marked on the basis %s', async (basis, expected) => {
-    expect(await listWarnings('rda-2788', 'iodine', { person: PREGNANT_VEGAN, basis })).toEqual([
-      expected,
-    ]);
+    expect(await listWarnings('rda-2788', 'iodine', { person, basis })).toEqual([expected]);
   });
 });
 

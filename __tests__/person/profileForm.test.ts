@@ -2,6 +2,7 @@ import {
   createEmptyFormValues,
   createFormValues,
   createProfileFormSchema,
+  getCoverageWarning,
   type ProfileFormContext,
   type ProfileFormValues,
 } from '@/lib/nutrition/person/profileForm';
@@ -52,4 +53,12 @@ test('an energy need in kJ reopens as it was typed', () => {
   expect(
     createFormValues(parseForm({ energyKcal: '8700' }, context).data!, context).energyKcal
   ).toBe('8700');
+});
+
+test.each([
+  ['korea', expect.stringContaining('no Korean reference intakes for breastfeeding')],
+  ['us', null],
+] as const)('the coverage warning for breastfeeding on the standard %s', (standardId, expected) => {
+  const values = { age: '30', sex: 'female', maternalStatus: 'lactation', standardId } as const;
+  expect(getCoverageWarning(values, CONTEXT.locale)).toEqual(expected);
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import type { ProfileControl } from '@/hooks/useProfileForm';
 import { useSetting } from '@/hooks/useSetting';
+import { Notice } from '@/lib/components/common/Notice';
 import { DietaryFields } from '@/lib/components/person/DietaryFields';
 import { AppText } from '@/lib/components/ui/AppText';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
@@ -16,7 +17,7 @@ import {
   SEX_NAMES,
   SEXES,
 } from '@/lib/nutrition/person/profile';
-import { asksMaternalStatus } from '@/lib/nutrition/person/profileForm';
+import { asksMaternalStatus, getCoverageWarning } from '@/lib/nutrition/person/profileForm';
 import { INTAKE_STANDARDS, STANDARD_IDS } from '@/lib/nutrition/person/standards/intakeStandards';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
@@ -53,7 +54,11 @@ function ProfileChoice({ control, name, label }: ChoiceProps): ReactNode {
 export function ProfileFields({ control }: { control: ProfileControl }): ReactNode {
   const locale = useNumberLocale();
   const energyUnit = useSetting('energyUnit');
-  const [sex, ageText] = useWatch({ control, name: ['sex', 'age'] });
+  const [sex, age, maternalStatus, standardId] = useWatch({
+    control,
+    name: ['sex', 'age', 'maternalStatus', 'standardId'],
+  });
+  const coverageWarning = getCoverageWarning({ sex, age, maternalStatus, standardId }, locale);
   const { field: diet } = useController({ control, name: 'diet' });
   const { field: ingredients } = useController({ control, name: 'excludedIngredients' });
   return (
@@ -68,9 +73,10 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactNo
       />
       <ProfileTextField isAmount control={control} name="age" label="Age" unit="years" />
       <ProfileChoice control={control} name="sex" label="Sex" />
-      {asksMaternalStatus(sex, ageText, locale) && (
+      {asksMaternalStatus(sex, age, locale) && (
         <ProfileChoice control={control} name="maternalStatus" label="Pregnant or breastfeeding" />
       )}
+      {coverageWarning !== null && <Notice tone="caution" text={coverageWarning} />}
       <DietaryFields
         diet={diet.value}
         excludedIngredients={ingredients.value}

@@ -65,17 +65,17 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
       <Section title="Foods">
         <FilterSwitches filters={view} onChange={onChange} />
       </Section>
+      {person.excludedIngredients.length > 0 && (
+        <Notice
+          text={`Always on for this person: ${uncapitalizeName(describeExclusions(person.excludedIngredients))}.`}
+        />
+      )}
       <DietaryFields
         diet={view.diet}
         excludedIngredients={view.excludedIngredients}
         onChangeDiet={(diet) => onChange({ diet })}
         onChangeIngredients={(excludedIngredients) => onChange({ excludedIngredients })}
       />
-      {person.excludedIngredients.length > 0 && (
-        <Notice
-          text={`Always on for this person: ${uncapitalizeName(describeExclusions(person.excludedIngredients))}.`}
-        />
-      )}
       <WordFilterFields
         words={draft.words}
         onChange={draft.editWords}

@@ -23,7 +23,10 @@ export function RestrictionsPanel({
   if (excludedIngredients.length + avoidedHazards.length === 0) return null;
   const hazardNames = avoidedHazards.map((hazard) => HAZARD_ADVICE[hazard].name);
   return (
-    <Section title="Never suggested" footnote={EXCLUSION_NOTE}>
+    <Section
+      title="Never suggested"
+      footnote={excludedIngredients.length > 0 ? EXCLUSION_NOTE : null}
+    >
       <Panel>
         {excludedIngredients.length > 0 && (
           <View style={layoutStyles.tags}>

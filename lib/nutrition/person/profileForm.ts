@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { canBePregnant, profileDraftSchema, type ProfileDraft } from './profile';
+import { describeCoverage } from './targetRows';
 import { parseAmount, splitAmount } from '../parseAmount';
 import {
   formatEditableNumber,
@@ -77,6 +78,20 @@ export function createProfileFormSchema(
 /** Tests whether the editor asks about pregnancy. It does until an age rules that out. */
 export function asksMaternalStatus(sex: string, ageText: string, locale: NumberLocale): boolean {
   return canBePregnant(sex, parseAge(ageText, locale).value ?? Infinity);
+}
+
+/** Returns a warning if the selected standard has no values for the life stage entered so far. */
+export function getCoverageWarning(
+  values: Pick<ProfileFormValues, 'age' | 'sex' | 'maternalStatus' | 'standardId'>,
+  locale: NumberLocale
+): string | null {
+  const { maternalStatus, standardId } = values;
+  const age = parseAge(values.age, locale).value;
+  // Only pregnancy and lactation have gaps.
+  if (age === undefined || maternalStatus === 'none' || !canBePregnant(values.sex, age))
+    return null;
+  const { text, isCovered } = describeCoverage({ age, sex: 'female', maternalStatus, standardId });
+  return isCovered ? null : text;
 }
 
 export function createEmptyFormValues(standardId: StandardId): ProfileFormValues {

@@ -8,7 +8,8 @@ import type { NumberLocale, ParsedNumber } from '../parseNumber';
 import { createQuantity } from '../quantity';
 import type { EnergyUnit } from '../units';
 import { INTAKE_STANDARDS } from './standards/intakeStandards';
-import { describeLifeStage } from './standards/lifeStages';
+import { loadIntakeTable } from './standards/intakeTable';
+import { describeLifeStage, findStageIndex, type StageDetails } from './standards/lifeStages';
 import { getRecommendations } from './standards/recommendations';
 
 const TARGET_DIGITS = 5;
@@ -66,8 +67,12 @@ export function formatTargetAmount(
 }
 
 /** Returns a sentence on which values apply, and whether the standard has any for `profile`. */
-export function describeCoverage(profile: ProfileDraft): { text: string; isCovered: boolean } {
-  const { stageId } = getRecommendations(profile);
+export function describeCoverage(profile: StageDetails & Pick<ProfileDraft, 'standardId'>): {
+  text: string;
+  isCovered: boolean;
+} {
+  const { lifeStages } = loadIntakeTable(profile.standardId);
+  const stageId = lifeStages[findStageIndex(lifeStages, profile)] ?? null;
   const { description } = INTAKE_STANDARDS[profile.standardId];
   if (stageId !== null) {
     return {

@@ -10,6 +10,8 @@ const GROUP_NAMES = {
   lactation: 'Breastfeeding',
 };
 
+export type StageDetails = Pick<ProfileDraft, 'age' | 'sex' | 'maternalStatus'>;
+
 interface LifeStage {
   group: keyof typeof GROUP_NAMES;
   minAge: number;
@@ -33,7 +35,7 @@ export function describeLifeStage(stageId: string): string {
 /** Returns −1 if none of `stageIds` covers the profile. */
 export function findStageIndex(
   stageIds: readonly string[],
-  { age, sex, maternalStatus }: ProfileDraft
+  { age, sex, maternalStatus }: StageDetails
 ): number {
   const groups = maternalStatus === 'none' ? ['child', sex] : [maternalStatus];
   return stageIds

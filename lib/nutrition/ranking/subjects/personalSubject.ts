@@ -26,7 +26,8 @@ const METHOD = [
 
 const NO_GOAL_EXCLUSION: Exclusion = {
   summary: 'without a target to meet',
-  explanation: 'This person has no target for any of the chosen nutrients.',
+  explanation:
+    'This person has no target for any of these nutrients. Set some in the profile, or choose another standard there.',
   appliesTo: () => true,
 };
 
@@ -129,7 +130,7 @@ async function loadPersonalMetric(
         note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods[index].serving)}.`,
       }),
       getWarnings,
-      getCaution: () => caution,
+      getCaution: () => (goals.length === 0 ? NO_GOAL_EXCLUSION.explanation : caution),
     };
   };
 }

@@ -23,6 +23,16 @@ test('the energy unit applies after a restart', async ({ page }) => {
   await expect(page.getByTestId('nutrient-row-energy')).toContainText('598 kJ');
 });
 
+test('the kJ basis label leaves "Serving" on one line', async ({ page }) => {
+  const servingText = page.getByText('Serving', { exact: true });
+  const lineHeight = await servingText.evaluate((text) => getComputedStyle(text).lineHeight);
+
+  await page.getByRole('radio', { name: 'kJ', exact: true }).click();
+  await page.getByRole('radio', { name: '100 kcal (418 kJ)' }).waitFor();
+
+  await expect(servingText).toHaveCSS('height', lineHeight);
+});
+
 test('the European CSV format has semicolons and decimal commas', async ({ page }) => {
   const semicolonOption = page.getByRole('radio', { name: 'Semicolons' });
   await semicolonOption.click();

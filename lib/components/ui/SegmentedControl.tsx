@@ -25,6 +25,11 @@ interface Props<T> {
   onChange: (value: T) => void;
 }
 
+/** On one line, "100 kcal (418 kJ)" narrows the other segments until their words break. */
+function wrapParenthetical(text: string): string {
+  return text.replace(' (', '\n(');
+}
+
 export function SegmentedControl<T extends string>({
   label,
   segments,
@@ -60,7 +65,7 @@ export function SegmentedControl<T extends string>({
             tone={segment.value === value ? 'strong' : 'muted'}
             style={styles.text}
           >
-            {segment.text}
+            {wrapParenthetical(segment.text)}
           </AppText>
         </Touchable>
       ))}

@@ -26,6 +26,17 @@ test('Back to another tab leaves no sheet over it', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('Back returns from an applied preset to the list of formulas', async ({ page }) => {
+  await openRanking(page);
+  await openTab(page, 'Formulas');
+  await getButton(page, 'Apply Lean Diet').click();
+  await expect(page).toHaveURL(/preset=lean-diet/);
+
+  await page.goBack();
+
+  await expect(getButton(page, 'Apply Lean Diet')).toBeVisible();
+});
+
 test.describe('a ranking opened from a food', () => {
   test.beforeEach(async ({ page }) => {
     await page.goto(`/food/${SPINACH.id}`);

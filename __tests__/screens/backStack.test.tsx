@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { findNutrientRow } from './findNutrientRow';
 import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
@@ -37,3 +38,16 @@ describe.each([
     expect(screen.getByTestId('search-input')).toHaveDisplayValue('kale');
   });
 });
+
+// iOS has no Back between tabs.
+if (Platform.OS === 'android') {
+  it("Android's Back returns from an applied preset to the list of formulas", async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://formulas' });
+    await pressControl('Apply Lean Diet');
+    await screen.findByTestId('ranked-count');
+
+    await sendSystemBack();
+
+    expect(screen.getByRole('tab', { name: 'Formulas' })).toBeSelected();
+  });
+}

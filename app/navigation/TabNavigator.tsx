@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
@@ -13,9 +13,13 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** Back returns to the previous tab. Android visits each tab once; a browser retraces every switch. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
+
 export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
+      backBehavior={BACK_BEHAVIOR}
       // The bar precedes the screens in focus order, so that a long list does not bury it.
       layout={({ state, navigation, children }) => (
         <View style={styles.reversedColumn}>

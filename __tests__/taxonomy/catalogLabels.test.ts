@@ -89,6 +89,8 @@ test.each([
   ['dry gelatin', 'usda-19177'],
   ['baking powder', 'usda-18369'],
   ['dry lentils', 'usda-16069'],
+  ['parsley', 'usda-11297'],
+  ['cilantro', 'usda-11165'],
   ['raw chicken breast', 'usda-05062'],
 ])('%s (%s) is not an everyday food', (_, id) => {
   expect(findFood(id).isEveryday).toBe(false);

@@ -26,6 +26,11 @@ test.each([
   ['Pork, fresh, loin, tenderloin, cooked, roasted', 'Pork tenderloin', 'Roasted, loin'],
   ['Cabbage, chinese (pak-choi), raw', 'Bok choy', 'Raw, cabbage, Chinese (pak-choi)'],
   ['Pacific cod, roasted', 'Cod', 'Roasted, Pacific cod'],
+  ['Nuts, pistachio nuts, raw', 'Pistachios', 'Raw'],
+  ['Sloppy joe sandwich, on white bun', 'Sloppy joe', 'On white bun'],
+  ['Chickpeas, dried, boiled', 'Chickpeas', 'Boiled, from dried'],
+  ['Soybeans, mature cooked, boiled, without salt', 'Soybeans', 'Boiled, unsalted'],
+  ['Yam, cooked, boiled, drained, or baked, without salt', 'Yams', 'Boiled or baked, unsalted'],
 ])('%p under the title %p reads %p', (name, title, expected) => {
   expect(createSubtitle(name, title)).toBe(expected);
 });

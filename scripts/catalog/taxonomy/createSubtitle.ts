@@ -4,6 +4,7 @@ import {
   DETAIL_RANKS,
   NAME_REWRITES,
   NOISE_SEGMENT,
+  REDUNDANT_NOUN,
   SHELF_HEADING,
   SUBJECT_RANK,
 } from './subtitleWording';
@@ -33,6 +34,8 @@ function listWordStems(text: string): string[] {
 function isInTitle(segment: string, title: string): boolean {
   const text = segment.replace(/ \(.*\)/, '');
   const titleStems = listWordStems(`${title} ${title.replace(/[ -]/g, '')}`);
+  const shortText = text.trim().replace(REDUNDANT_NOUN, '');
+  if (listWordStems(shortText).join() === listWordStems(title).join()) return true;
   return [text, text.replace(/[ -]/g, '')].some((spelling) =>
     listWordStems(spelling).every((stem) => titleStems.includes(stem))
   );

@@ -12,20 +12,26 @@ const SHELF_HEADINGS = listAlternatives(`alcoholic beverages?, beef, beverages?,
   (beef|chicken|duck|lamb|pork) meat, [a-z ]+ edible offal`);
 
 const NOISE_SEGMENTS = listAlternatives(`all (grades|varieties|commercial varieties|types|areas),
-  all classes, broilers? or fryers?, broiler, commercial, common, composite of cuts, domesticated,
+  all classes, broilers? or fryers?, broiler, chopped and formed, commercial, common,
+  composite( of cuts)?, domesticated, extruded, pasteurized process, ready.to.bake or .fry,
   (dry|moist) heat, fluid, imported, includes .*, industrial and retail, lip.o(n|ff),
   mature seeds, mixed species, ready.to.(heat|serve), regular pack, (all purpose )?salad or cooking,
-  single brand, sulfured, total edible, variety meats and by-products,
+  single brand, sulfured, total edible, USDA commodity, variety meats and by-products,
   with ca(lcium)? prop(ionate)?, year round average`);
 
 const PROPER_ADJECTIVES = `Alaska, American, Asian, Atlantic, Boston, Chinese, Cornish, English,
-  French, Italian, Japanese, Korean, Mexican, New England, Pacific, Spanish, Swiss`.split(/,\s*/);
+  European, French, Italian, Japanese, Korean, Mexican, New England, Pacific, Spanish, Swiss`.split(
+  /,\s*/
+);
 
 /** A first segment that only says where a source files the food. */
 export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( (fresh|cured),)?`, 'i');
 
 /** A segment that tells a shopper nothing. */
 export const NOISE_SEGMENT = new RegExp(`^(${NOISE_SEGMENTS})$`, 'i');
+
+/** A last noun that adds nothing to a title, as in "Pistachio nuts" and "Tzatziki dip". */
+export const REDUNDANT_NOUN = / (dip|groats|kernels|meat|nuts|root|sandwich( or sub)?|sauce)$/i;
 
 /** Replacements of the sources' jargon, applied in order. */
 export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
@@ -36,6 +42,10 @@ export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\bNFS\b/g, 'any kind'],
   [new RegExp(`cooked, (?=(pan-|hard-|stir-)?(${COOKING_METHODS}))`, 'i'), ''],
   [/boiled[,.] drained/i, 'boiled'],
+  [/mature boiled/i, 'boiled'],
+  [/dried, boiled$/i, 'boiled, from dried'],
+  [/baked in skin, flesh/i, 'baked, peeled'],
+  [/prepared with equal volume (of )?/i, 'prepared with '],
   [/(separable )?lean only/i, 'lean'],
   [/separable /gi, ''],
   [/trimmed to (\S+?) ?"? ?fat/i, '$1" trim'],
@@ -72,7 +82,7 @@ export const DETAIL_RANKS: readonly (readonly [RegExp, number])[] = [
   [/^(choice|select|prime|australian|new zealand|prepared with calcium|.*" trim$)/i, 1],
   [
     new RegExp(
-      `^([a-z]+-)?(${COOKING_METHODS}|blanched|raw|cooked|dried|dry|canned|frozen|smoked)$`,
+      `^([a-z]+-)?(${COOKING_METHODS}|blanched|raw|cooked|dried|dry|canned|frozen|smoked)( or (${COOKING_METHODS}))?$`,
       'i'
     ),
     -3,

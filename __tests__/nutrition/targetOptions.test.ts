@@ -38,6 +38,12 @@ test.each(['US', 'KR'] as const)(
   }
 );
 
+test.each(['US', 'KR'] as const)('"Best all-round" is offered once in %s', (country) => {
+  const homeTables = resolveHomeTables(catalog.getDetails().tables, country, null);
+  const questionIds = listQuestionIds({ ...getContext(catalog), homeTables });
+  expect(questionIds.filter((id) => QUESTIONS[id].title === 'Best all-round')).toHaveLength(1);
+});
+
 test('"Strong bones" has mostly dairy foods in its top ten', async () => {
   const topRows = listRows(await loadRanking(catalog, getAnswerView(QUESTIONS.bones))).slice(0, 10);
   expect(topRows.filter((row) => row.food.group === 'dairy').length).toBeGreaterThan(5);

@@ -15,6 +15,7 @@ import { Touchable } from '../ui/Touchable';
 const ICONS: Record<QuestionId, { name: TileIconName; group: FoodGroup }> = {
   'for-you': { name: 'account-heart', group: 'other' },
   'all-round': { name: 'trophy', group: 'grain' },
+  'all-round-korea': { name: 'trophy', group: 'grain' },
   'lean-protein': { name: 'scale-balance', group: 'other' },
   iron: { name: 'water', group: 'meat' },
   bones: { name: 'bone', group: 'dairy' },

@@ -41,6 +41,13 @@ export const QUESTIONS = {
     country: 'US',
     origins: ['default'],
   },
+  // NRF9.3 needs vitamin A in IU, which Korea's table lacks.
+  'all-round-korea': {
+    title: 'Best all-round',
+    target: createPersonalTarget([]),
+    country: 'KR',
+    origins: ['default'],
+  },
   'lean-protein': createNutrientQuestion('Most protein for the calories', 'protein', {
     basis: 'kcal',
   }),

@@ -1,3 +1,4 @@
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { formatQuantity, formatQuantityRange, type Quantity } from '@/lib/nutrition/quantity';
 
 function createAmount(value: number, unit: string): Quantity {
@@ -26,4 +27,17 @@ test.each([
   expect(formatQuantityRange(createAmount(minimum, 'g'), createAmount(maximum, 'g'))).toBe(
     expected
   );
+});
+
+test.each([
+  [33.92, 'g', '33.9 g'],
+  [19.903, 'mg', '19.9 mg'],
+  [7744, 'mcg', '7,744 mcg'],
+  [0.0208, 'g', '21 mg'],
+  [0.00124, 'g', '1.2 mg'],
+  [0.00000373, '%', '0.00000373%'],
+  [2.43, 'score', '2.43'],
+])('a list displays %d %s as %s', (value, unit, expected) => {
+  const quantity = { ...createAmount(value, unit), significantDigits: 6 };
+  expect(formatQuantity(abbreviateQuantity(quantity))).toBe(expected);
 });

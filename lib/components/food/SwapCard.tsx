@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeIncrease } from '@/lib/nutrition/compare/difference';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import type { PersonalSwap } from '@/lib/nutrition/detail/personalSwaps';
@@ -64,7 +65,7 @@ export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: P
     >
       <FoodLine
         food={swap.food}
-        quantity={quantity}
+        quantity={abbreviateQuantity(quantity)}
         quantityNote={describeChange(swap.originalAmount, swap.amount)}
         note={shareText}
         badge={sourceLabel}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
@@ -56,7 +57,7 @@ export function FormRow({
           <RowFacts row={row} subject={subject} />
           {isListed && <Caption tone="accent">Shown in the ranking</Caption>}
         </View>
-        <QuantityText quantity={row.quantity} />
+        <QuantityText quantity={abbreviateQuantity(row.quantity)} />
       </View>
       <ValueBar fraction={row.barFraction} />
     </FoodCard>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { formatDailyShare, type DailyShare } from '@/lib/nutrition/dailyShare';
 import type { Food } from '@/lib/nutrition/food';
 import type { Person } from '@/lib/nutrition/person/person';
@@ -81,7 +82,7 @@ export function RankingRow({
         <RankBadge rank={row.rank} medal={row.medal} />
         <FoodLine
           food={food}
-          quantity={row.quantity}
+          quantity={abbreviateQuantity(row.quantity)}
           note={joinDetails([
             row.dailyShare && abbreviateDailyShare(row.dailyShare, context.person),
             describeRowServing(row, subject),

@@ -1,3 +1,4 @@
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { explainDailyShares } from '@/lib/nutrition/dailyShare';
 import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
 import { formatCount } from '@/lib/nutrition/numbers';
@@ -114,7 +115,7 @@ export function createRankingHandoutContent(result: RankingResult): HandoutConte
       id: food.id,
       title: food.title,
       detail: food.subtitle,
-      value: formatQuantity(quantity),
+      value: formatQuantity(abbreviateQuantity(quantity)),
     })),
     renderBody(isIncluded) {
       const rows = topRows.filter((row) => isIncluded(row.food.id));

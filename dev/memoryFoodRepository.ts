@@ -1,5 +1,6 @@
 import { createQueryMethods, type FoodRepository } from '@/lib/catalog/foodRepository';
 import { createColumn, type ColumnSource } from '@/lib/nutrition/column';
+import { createFoodList } from '@/lib/nutrition/foodList';
 import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 import { mergeFoods } from '@/scripts/catalog/database/mergeFoods';
 import { listNutrients } from '@/scripts/catalog/nutrients/listNutrients';
@@ -11,7 +12,7 @@ export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   const indexParts = buildFoodIndex(foods);
 
   const source: ColumnSource = {
-    listFoods: () => foods,
+    foods: createFoodList(foods),
     nutrients: () => nutrients,
     loadColumn: async (id) => createColumn(foods.map((food) => food.values.get(id))),
   };

@@ -15,10 +15,11 @@ export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodL
   const catalog = useCatalog();
   const { country } = useHomeTables();
   return useMemo(() => {
-    const foods = catalog.repository.listFoods();
-    // A pending list can still hold the index of a food that the user has deleted.
-    const listedFoods = foodIndexes?.map((index) => foods[index]).filter(Boolean) ?? [];
-    const isMixed = catalog.hasMixedCountries(listedFoods);
+    const tableIds = catalog.repository.foods.getField('tableId');
+    const listedTables = catalog.tables.filter(({ id }) =>
+      foodIndexes?.some((index) => tableIds[index] === id)
+    );
+    const isMixed = catalog.hasMixedCountries(listedTables.map(({ id }) => ({ tableId: id })));
     return {
       getSourceLabel: (food) => catalog.getSourceLabel(food, isMixed),
       showsLocalName: country === 'KR',

@@ -15,7 +15,7 @@ export function useMarkReader(): MarkReader {
     useCallback(() => loadMarkReader(repository, person), [repository, person])
   );
   const readRestrictions = useCallback(
-    (foodIndex: number) => listRestrictionMarks(repository.listFoods()[foodIndex], person),
+    (foodIndex: number) => listRestrictionMarks(repository.foods.get(foodIndex), person),
     [repository, person]
   );
   return readMarks && !isPending && person.maximums.length > 0 ? readMarks : readRestrictions;

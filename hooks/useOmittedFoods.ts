@@ -21,7 +21,7 @@ export function useOmittedFoods(omissions: readonly Omission[], query: string): 
   return useMemo(() => {
     const fragments = splitWords(deferredQuery);
     return omissions
-      .flatMap((omission) => omission.foods.map((food) => ({ food, omission })))
+      .flatMap((omission) => omission.listFoods().map((food) => ({ food, omission })))
       .filter(({ food }) => hasAllFragments(food, fragments))
       .sort((first, second) => compareFoodNames(first.food, second.food));
   }, [omissions, deferredQuery]);

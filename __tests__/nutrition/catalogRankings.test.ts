@@ -32,7 +32,7 @@ function matchesRows({ foods, foodIndexes, ranks, metric }: Ranking, rows: Expec
     const foodIndex = foodIndexes[position];
     const actualValue = metric.values[foodIndex];
     const isClose = actualValue >= value * (1 - 1e-8) && actualValue <= value * (1 + 1e-8);
-    return foods[foodIndex].id === id && ranks[position] === expectedRank && isClose;
+    return foods.get(foodIndex).id === id && ranks[position] === expectedRank && isClose;
   });
 }
 
@@ -99,7 +99,7 @@ test('vitamin B12 in raw egg reads 0.00000373% of dry matter', async () => {
 
 test('whey protein powder is listed as not measured for leucine', async () => {
   const { ranking } = await loadNutrientRanking(catalog, 'leucine');
-  const names = ranking.omissions[0].foods.map((food) => food.name);
+  const names = ranking.omissions[0].listFoods().map((food) => food.name);
   expect(names).toContain('Beverages, Whey protein powder isolate');
 });
 

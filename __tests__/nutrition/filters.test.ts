@@ -72,7 +72,7 @@ describe('limits', () => {
   test('report a food without the value as not measured', async () => {
     const limits = [createSodiumLimit('max', 140, 'eaten')];
     const { ranking } = await loadRanking(catalog, { limits });
-    expect(ranking.omissions[0].foods.map((food) => food.name)).toEqual(['Cherries, raw']);
+    expect(ranking.omissions[0].listFoods().map((food) => food.name)).toEqual(['Cherries, raw']);
   });
 
   test("show a limited nutrient's amount once in each row", async () => {

@@ -72,7 +72,7 @@ describe.each(Object.keys(EXPECTED_WEIGHTS))('%s', (presetId) => {
     const expectedScores = await computeExpectedScores(EXPECTED_WEIGHTS[presetId], basis);
     const { foods, foodIndexes, metric } = (await loadPresetRanking(presetId, { basis })).ranking;
     const errors = foodIndexes.map(
-      (index) => metric.values[index] - expectedScores.get(foods[index].id)!
+      (index) => metric.values[index] - expectedScores.get(foods.get(index).id)!
     );
     expect(foodIndexes.length).toBe(expectedScores.size);
     expect(Math.max(...errors.map(Math.abs))).toBeLessThan(1e-9);

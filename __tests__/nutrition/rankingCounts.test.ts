@@ -25,7 +25,7 @@ test('each reason for leaving a food out has its own count', async () => {
 test('each unmeasured food names the nutrient that it lacks', async () => {
   const limits = [{ nutrientId: 'iron', bound: 'min', amount: 0, basis: 'eaten' }] as const;
   const [omission] = (await loadNutrientRanking(catalog, 'sodium', { limits })).ranking.omissions;
-  const entries = omission.foods.map((food) => [food.name, omission.describeFood(food)]);
+  const entries = omission.listFoods().map((food) => [food.name, omission.describeFood(food)]);
   expect(Object.fromEntries(entries)).toEqual({
     Plum: 'No value for sodium',
     Salt: 'No value for iron',
@@ -35,7 +35,9 @@ test('each unmeasured food names the nutrient that it lacks', async () => {
 test("a published score names a food's missing inputs", async () => {
   const { ranking } = await loadRanking(catalog, { target: { kind: 'score', id: 'nrf' } });
   const [omission] = ranking.omissions;
-  expect(omission.describeFood(omission.foods[0])).toMatch(/^No value for fiber, vitamin A, /);
+  expect(omission.describeFood(omission.listFoods()[0])).toMatch(
+    /^No value for fiber, vitamin A, /
+  );
 });
 
 test('ranked and omitted foods add up to the catalog, counted in the same unit', async () => {
@@ -56,7 +58,7 @@ test('ranked and omitted foods add up to the catalog, counted in the same unit',
   });
   const property = fc.asyncProperty(anyView, async (view) => {
     const { foodIndexes, omissions } = (await loadRanking(builtCatalog, view)).ranking;
-    const total = foodIndexes.length + omissions.flatMap((omission) => omission.foods).length;
+    const total = foodIndexes.length + omissions.flatMap((omission) => omission.listFoods()).length;
     expect(total).toBe(view.groupVariants ? groupCount : foods.length);
   });
   await fc.assert(property, { seed: 1, numRuns: 24 });

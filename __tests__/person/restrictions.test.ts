@@ -88,7 +88,7 @@ test('the chart plots only allowed foods', async () => {
     catalog,
     await loadRanking(catalog, { person, againstId: 'sodium' })
   );
-  expect(plot.foodIndexes.map((index) => plot.foods[index].name)).toEqual(ALLOWED_NAMES);
+  expect(plot.foodIndexes.map((index) => plot.foods.get(index).name)).toEqual(ALLOWED_NAMES);
 });
 
 test('swaps offer only allowed foods', async () => {

@@ -108,7 +108,7 @@ describe('in a ranking, a lower bound', () => {
       catalog,
       await loadRanking(catalog, { againstId: 'sodium' })
     );
-    expect(plot.foodIndexes.map((index) => plot.foods[index].name)).toEqual(['Kale', 'Peas']);
+    expect(plot.foodIndexes.map((index) => plot.foods.get(index).name)).toEqual(['Kale', 'Peas']);
   });
 });
 

@@ -10,9 +10,9 @@ export async function loadTestPlot(foods: TestFood[], changes?: ViewChanges): Pr
 }
 
 export function listFrontNames({ foods, frontIndexes }: ScatterPlot): string[] {
-  return frontIndexes.map((index) => foods[index].name);
+  return frontIndexes.map((index) => foods.get(index).name);
 }
 
 export function getFood({ foods }: ScatterPlot, name: string) {
-  return foods.find((food) => food.name === name)!;
+  return foods.get(foods.getField('name').indexOf(name));
 }

@@ -80,7 +80,7 @@ describe('the plotted foods', () => {
   it('exclude a skipped leading tie', async () => {
     const plot = await loadTestPlot(FOODS, { order: 'asc', skipLeadingTie: true });
 
-    expect(plot.foodIndexes.map((index) => plot.foods[index].name)).toEqual(['Ham', 'Tuna']);
+    expect(plot.foodIndexes.map((index) => plot.foods.get(index).name)).toEqual(['Ham', 'Tuna']);
   });
 
   it('can be listed for one point', async () => {

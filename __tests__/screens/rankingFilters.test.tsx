@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createStandInProviders } from '@/dev/createStandInProviders';
 import { createMemoryUserStore } from '@/dev/memoryUserStore';
@@ -70,6 +70,6 @@ describe('typing in a word filter', () => {
     await pressControl('Close');
 
     await screen.findByText('2 foods ranked');
-    expect(applyChanges).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(applyChanges).toHaveBeenCalledTimes(1));
   });
 });

@@ -1,4 +1,5 @@
 import { SAMPLE_TABLE } from '@/dev/sampleTable';
+import { createFoodList } from '@/lib/nutrition/foodList';
 import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 import { openIndex, type Lexicon } from '@/lib/search/indexing/searchIndex';
 import { searchFoods } from '@/lib/search/searchFoods';
@@ -39,7 +40,10 @@ export function searchFixtures(
 ) {
   const foods = fixtures.map(createFood);
   const index = openIndex(buildFoodIndex(foods, { wordRules, missingFoods }));
-  return searchFoods({ index, foods, isIncluded: () => true, preferredTableIds: ['usda'] }, query);
+  return searchFoods(
+    { index, foods: createFoodList(foods), isIncluded: () => true, preferredTableIds: ['usda'] },
+    query
+  );
 }
 
 /** Returns the names of the `fixtures` that `query` lists, best first. */

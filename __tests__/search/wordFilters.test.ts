@@ -35,8 +35,8 @@ describe('in the built catalog', () => {
   });
 
   async function listFoodIds(requiredWords: string, excludedWords: string) {
-    const foods = await catalog.filterByWords({ requiredWords, excludedWords });
-    return foods.map((food) => food.id);
+    const foodIndexes = await catalog.filterByWords({ requiredWords, excludedWords });
+    return foodIndexes.map((index) => catalog.foods.get(index).id);
   }
 
   describe.each([

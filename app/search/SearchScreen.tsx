@@ -18,7 +18,7 @@ export function SearchScreen(): ReactNode {
     formatSearchParams
   );
 
-  const subtitle = `${formatCount(repository.listFoods().length, 'food')}, with values per 100 g`;
+  const subtitle = `${formatCount(repository.foods.length, 'food')}, with values per 100 g`;
   return (
     <ScreenFrame>
       <FoodFinder

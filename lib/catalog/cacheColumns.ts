@@ -5,7 +5,7 @@ import type { ColumnSource, NutrientColumn } from '@/lib/nutrition/column';
 type LoadColumn = ColumnSource['loadColumn'];
 
 /** QuickLRU retains at least this many entries, and at most twice as many. */
-const COLUMN_CACHE_SIZE = 32;
+const COLUMN_CACHE_SIZE = 48;
 
 /** Puts a bounded cache before `loadColumn`. A failed load is not cached. */
 export function cacheColumns(loadColumn: LoadColumn): LoadColumn {

@@ -1,6 +1,6 @@
-import { compareFoodNames } from '@/lib/nutrition/assembleFood';
 import { concatColumns } from '@/lib/nutrition/column';
 import type { Food } from '@/lib/nutrition/food';
+import { concatFoodLists, createFoodList, listAllFoods } from '@/lib/nutrition/foodList';
 import { mergeByName } from '@/lib/nutrition/mergeByName';
 import { createLayerFood, type FoodLayer } from '@/lib/nutrition/own/foodLayer';
 import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
@@ -26,11 +26,11 @@ function buildLayerIndex(foods: readonly Food[]): SearchIndex {
  */
 export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRepository {
   if (layer.foods.length === 0) return base;
-  const baseFoods = base.listFoods();
-  const offset = baseFoods.length;
+  const offset = base.foods.length;
   const layerFoods = layer.foods.map((food, position) => createLayerFood(food, offset + position));
-  const foods = baseFoods.concat(layerFoods);
-  let foodsByName: readonly Food[] | undefined;
+  const layerList = createFoodList(layerFoods);
+  const foods = concatFoodLists(base.foods, layerList);
+  let indexesByName: readonly number[] | undefined;
   let layerIndex: SearchIndex | undefined;
 
   async function loadLayerIndex(): Promise<SearchIndex> {
@@ -39,24 +39,24 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
   }
 
   const source: RankingSource = {
-    listFoods: () => foods,
+    foods,
     nutrients: base.nutrients,
     loadColumn: cacheColumns(async (id) =>
       concatColumns(...(await Promise.all([base.loadColumn(id), layer.loadColumn(id)])))
     ),
     async filterByWords(filters) {
       const baseMatches = await base.filterByWords(filters);
-      const layerMatches = await filterByWords(layerFoods, loadLayerIndex, filters);
-      const mergeMatches = (): Food[] =>
-        mergeByName(baseMatches, [...layerMatches].sort(compareFoodNames));
+      const layerMatches = await filterByWords(layerList, loadLayerIndex, filters);
+      const mergeMatches = (): number[] => mergeByName(foods, baseMatches, layerMatches);
       const isUnfiltered = baseMatches.length + layerMatches.length === foods.length;
-      return isUnfiltered ? (foodsByName ??= mergeMatches()) : mergeMatches();
+      return isUnfiltered ? (indexesByName ??= mergeMatches()) : mergeMatches();
     },
   };
 
   return {
     ...base,
     ...source,
+    listFoods: () => listAllFoods(foods),
     rank: createRankMethod(source),
     async search(query, groups, options) {
       const baseResult = await base.search(query, groups, options);

@@ -1,114 +1,106 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { Family } from '@/lib/nutrition/families';
-import type { Food, FoodGroup, FoodProfile } from '@/lib/nutrition/food';
-import { FORM_TAGS, HAZARDS, INGREDIENTS, type Commonness } from '@/lib/nutrition/foodLabels';
-import { createLabelMaskDecoder } from '@/lib/nutrition/labelMasks';
+import type { Food, FoodProfile } from '@/lib/nutrition/food';
+import { createLazyFoodList, type FoodList } from '@/lib/nutrition/foodList';
 import type { WithheldValue } from '@/lib/nutrition/nutrient';
 
+import { FIRST_VALUE_CODE, type STORED_FOOD_FIELDS } from './schema';
 import { readFoodValues } from './valueQueries';
 
-type GenericFoodRow = [id: string, title: string, localTitle: string | null, family: Family];
+interface FieldRow {
+  name: string;
+  field_values: string;
+  codes: string | null;
+}
 
-type FoodRow = [
-  tableId: string,
-  sourceCode: string,
-  name: string,
-  subtitle: string,
-  localName: string | null,
-  group: FoodGroup,
-  category: string,
-  variantGroup: number,
-  formOrder: number,
-  commonness: Commonness,
-  formTags: number,
-  contains: number,
-  mayContain: number,
-  hazards: number,
-  moistureG: number | null,
-  energyKcal: number | null,
-  servingLabel: string | null,
-  servingG: number,
-  isEveryday: number,
-  isPlant: number,
-  isFortified: number,
-  isProduce: number,
-];
+interface ProfileRow {
+  food_index: number;
+  alias_list: string;
+  measures: string;
+  withheld_values: string;
+}
 
-// One JSON text crosses from SQLite to JavaScript several times faster than thousands of rows.
-const FOODS_QUERY = `
-  SELECT (
-    SELECT json_group_array(json_array(id, title, local_title, family))
-    FROM (SELECT * FROM generic_food ORDER BY variant_group)
-  ) AS generic_foods, (
-    SELECT json_group_array(json_array(
-      table_id, source_code, name, subtitle, local_name, food_group, category, variant_group,
-      form_order, commonness, form_tags, contains, may_contain, hazards, moisture_g, energy_kcal,
-      serving_label, serving_g, is_everyday, is_plant, is_fortified, is_produce
-    ))
-    FROM (SELECT * FROM food ORDER BY food_index)
-  ) AS foods`;
+type FieldReaders = { [Key in (typeof STORED_FOOD_FIELDS)[number]]: (index: number) => Food[Key] };
 
-const decodeFormTags = createLabelMaskDecoder(FORM_TAGS);
-const decodeIngredients = createLabelMaskDecoder(INGREDIENTS);
-const decodeHazards = createLabelMaskDecoder(HAZARDS);
-
-function createFood(row: FoodRow, generic: GenericFoodRow, index: number): Food {
+function createFood(readers: FieldReaders, index: number): Food {
   return {
-    id: `${row[0]}-${row[1]}`,
     index,
-    genericId: generic[0],
-    title: generic[1],
-    localTitle: generic[2],
-    family: generic[3],
-    tableId: row[0],
-    sourceCode: row[1],
-    name: row[2],
-    subtitle: row[3],
-    localName: row[4],
-    group: row[5],
-    category: row[6],
-    variantGroup: row[7],
-    formOrder: row[8],
-    commonness: row[9],
-    formTags: decodeFormTags(row[10]),
-    contains: decodeIngredients(row[11]),
-    mayContain: decodeIngredients(row[12]),
-    hazards: decodeHazards(row[13]),
-    moistureG: row[14],
-    energyKcal: row[15],
-    serving: { label: row[16], grams: row[17] },
-    isEveryday: row[18] === 1,
-    isPlant: row[19] === 1,
-    isFortified: row[20] === 1,
-    isProduce: row[21] === 1,
+    id: readers.id(index),
+    tableId: readers.tableId(index),
+    sourceCode: readers.sourceCode(index),
+    name: readers.name(index),
+    genericId: readers.genericId(index),
+    title: readers.title(index),
+    localTitle: readers.localTitle(index),
+    subtitle: readers.subtitle(index),
+    localName: readers.localName(index),
+    group: readers.group(index),
+    category: readers.category(index),
+    family: readers.family(index),
+    commonness: readers.commonness(index),
+    variantGroup: readers.variantGroup(index),
+    formOrder: readers.formOrder(index),
+    formTags: readers.formTags(index),
+    contains: readers.contains(index),
+    mayContain: readers.mayContain(index),
+    hazards: readers.hazards(index),
+    moistureG: readers.moistureG(index),
+    energyKcal: readers.energyKcal(index),
+    serving: readers.serving(index),
+    isEveryday: readers.isEveryday(index),
+    isPlant: readers.isPlant(index),
+    isFortified: readers.isFortified(index),
+    isProduce: readers.isProduce(index),
   };
 }
 
-export async function readFoods(database: SQLiteDatabase): Promise<Food[]> {
-  const [json] = await database.getAllAsync<{ generic_foods: string; foods: string }>(FOODS_QUERY);
-  const genericRows = JSON.parse(json.generic_foods) as GenericFoodRow[];
-  const foodRows = JSON.parse(json.foods) as FoodRow[];
-  return foodRows.map((row, index) => createFood(row, genericRows[row[7]], index));
+function parseField({ name, field_values, codes }: FieldRow): {
+  name: string;
+  foodCount: number;
+  readValue: (index: number) => unknown;
+} {
+  const values = JSON.parse(field_values) as unknown[];
+  return {
+    name,
+    foodCount: (codes ?? values).length,
+    readValue: (index) =>
+      values[codes === null ? index : codes.charCodeAt(index) - FIRST_VALUE_CODE],
+  };
+}
+
+export async function readFoods(database: SQLiteDatabase): Promise<FoodList> {
+  const rows = await database.getAllAsync<FieldRow>('SELECT * FROM food_field');
+  const fields = rows.map(parseField);
+  const readers = Object.fromEntries(
+    fields.map((field) => [field.name, field.readValue])
+  ) as FieldReaders;
+  const indexes: number[] = [];
+  for (let index = 0; index < fields[0].foodCount; index++) indexes[index] = index;
+  return createLazyFoodList(
+    indexes.length,
+    (index) => createFood(readers, index),
+    (key) => (key === 'index' ? indexes : indexes.map<Food[keyof Food]>(readers[key]))
+  );
 }
 
 export async function readFoodProfile(
   database: SQLiteDatabase,
-  foods: readonly Food[],
+  foods: FoodList,
   id: string
 ): Promise<FoodProfile | null> {
-  const row = await database.getFirstAsync<{
-    food_index: number;
-    alias_list: string;
-    measures: string;
-    withheld_values: string;
-  }>('SELECT food_index, alias_list, measures, withheld_values FROM food WHERE id = ?', id);
+  const [row, values] = await Promise.all([
+    database.getFirstAsync<ProfileRow>(
+      'SELECT food_index, alias_list, measures, withheld_values FROM food WHERE id = ?',
+      id
+    ),
+    readFoodValues(database, id),
+  ]);
   if (!row) return null;
   return {
-    ...foods[row.food_index],
+    ...foods.get(row.food_index),
     aliasList: JSON.parse(row.alias_list) as FoodProfile['aliasList'],
     measures: JSON.parse(row.measures) as FoodProfile['measures'],
-    values: await readFoodValues(database, row.food_index),
+    values,
     withheldValues: new Map(JSON.parse(row.withheld_values) as [string, WithheldValue][]),
   };
 }

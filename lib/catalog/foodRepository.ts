@@ -1,6 +1,7 @@
 import type { Basis } from '@/lib/nutrition/basis';
 import type { ColumnSource } from '@/lib/nutrition/column';
 import type { Food, FoodGroup, FoodProfile } from '@/lib/nutrition/food';
+import { listAllFoods } from '@/lib/nutrition/foodList';
 import { resolveHomeTables } from '@/lib/nutrition/homeTables';
 import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
@@ -33,6 +34,8 @@ export interface FoodRepository extends RankingSource {
   rank(nutrientId: string, basis: Basis, groups: readonly FoodGroup[]): Promise<Ranking>;
   /** Resolves to null for an unknown id. */
   get(id: string): Promise<FoodProfile | null>;
+  /** Creates an object for every food, which `foods` avoids. */
+  listFoods(): readonly Food[];
   getDetails(): CatalogDetails;
   /** Resolves to the synonyms and descriptors that search knows. */
   loadWordRules(): Promise<SearchIndex['wordRules']>;
@@ -60,24 +63,25 @@ export function createQueryMethods(
   source: ColumnSource,
   tables: readonly TableDetails[],
   readIndexPart: ReadIndexPart
-): Pick<FoodRepository, 'search' | 'rank' | 'filterByWords' | 'loadWordRules'> {
+): Pick<FoodRepository, 'search' | 'rank' | 'listFoods' | 'filterByWords' | 'loadWordRules'> {
   const getIndex = createIndexLoader(readIndexPart);
   const rankingSource: RankingSource = {
     ...source,
-    filterByWords: (filters) => filterByWords(source.listFoods(), getIndex, filters),
+    filterByWords: (filters) => filterByWords(source.foods, getIndex, filters),
   };
   return {
     async search(query, groups, options) {
       const country = hasHangul(query) ? 'KR' : (options?.country ?? 'US');
       const scope = {
         index: await getIndex(),
-        foods: source.listFoods(),
+        foods: source.foods,
         isIncluded: createSearchFilter(groups, options),
         preferredTableIds: resolveHomeTables(tables, country, null).tableIds,
       };
       return searchFoods(scope, query);
     },
     rank: createRankMethod(rankingSource),
+    listFoods: () => listAllFoods(source.foods),
     loadWordRules: async () => (await getIndex()).wordRules,
     filterByWords: rankingSource.filterByWords,
   };

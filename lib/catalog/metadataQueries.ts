@@ -6,6 +6,7 @@ import type { CatalogDetails, TableDetails } from '@/lib/nutrition/table';
 interface NutrientRow extends Pick<Nutrient, 'id' | 'name' | 'category' | 'unit' | 'derivation'> {
   synonyms: string;
   is_radar_axis: number;
+  radar_scales: string | null;
   is_compare_core: number;
   food_count: number;
 }
@@ -21,6 +22,9 @@ export async function readNutrients(database: SQLiteDatabase): Promise<Nutrient[
     unit: row.unit,
     synonyms: JSON.parse(row.synonyms) as string[],
     isRadarAxis: row.is_radar_axis === 1,
+    radarScales: row.radar_scales
+      ? (JSON.parse(row.radar_scales) as Nutrient['radarScales'])
+      : undefined,
     isCompareCore: row.is_compare_core === 1,
     derivation: row.derivation,
     foodCount: row.food_count,

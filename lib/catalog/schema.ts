@@ -1,3 +1,4 @@
+import type { Food } from '@/lib/nutrition/food';
 import { VALUE_ORIGINS, type ValueOrigin } from '@/lib/nutrition/nutrient';
 
 /**
@@ -23,6 +24,18 @@ export function decodeOrigin(character: string): ValueOrigin {
 export function formatValuePath(offsetSql: string): string {
   return `'$[' || length(replace(substr(origins, 1, ${offsetSql}), '${NO_VALUE_ORIGIN}', '')) || ']'`;
 }
+
+// prettier-ignore
+export const STORED_FOOD_FIELDS = [
+  'id', 'tableId', 'sourceCode', 'name', 'genericId', 'title', 'localTitle', 'subtitle',
+  'localName', 'group', 'category', 'family', 'commonness', 'variantGroup', 'formOrder', 'formTags',
+  'contains', 'mayContain', 'hazards', 'moistureG', 'energyKcal', 'serving', 'isEveryday',
+  'isPlant', 'isFortified', 'isProduce',
+] as const satisfies (keyof Food)[];
+
+/** The characters of `food_field.codes` lie between the control characters and the surrogates. */
+export const FIRST_VALUE_CODE = 0x20;
+export const MAX_CODED_VALUE_COUNT = 0xd800 - FIRST_VALUE_CODE;
 
 export const CATALOG_SCHEMA = `
 PRAGMA page_size = 16384;
@@ -70,6 +83,13 @@ CREATE TABLE food (
   id TEXT NOT NULL UNIQUE
 );
 
+-- The two tables above by column, which the app reads at launch in place of a row for each food.
+CREATE TABLE food_field (
+  name TEXT NOT NULL, -- one of STORED_FOOD_FIELDS
+  field_values TEXT NOT NULL, -- JSON array: the distinct values or, without codes, each food's
+  codes TEXT -- one character per food: ${FIRST_VALUE_CODE} + the index of its value
+);
+
 CREATE TABLE nutrient (
   display_order INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
@@ -78,6 +98,7 @@ CREATE TABLE nutrient (
   unit TEXT NOT NULL,
   synonyms TEXT NOT NULL, -- JSON array of strings
   is_radar_axis INTEGER NOT NULL,
+  radar_scales TEXT, -- JSON object by basis
   is_compare_core INTEGER NOT NULL,
   derivation TEXT,
   food_count INTEGER NOT NULL

@@ -17,7 +17,7 @@ export async function createSqliteFoodRepository(
     readDetails(database),
   ]);
   const loadColumn = cacheColumns((nutrientId) => readColumn(database, nutrientId, foods.length));
-  const source: ColumnSource = { listFoods: () => foods, nutrients: () => nutrients, loadColumn };
+  const source: ColumnSource = { foods, nutrients: () => nutrients, loadColumn };
   return {
     ...source,
     ...createQueryMethods(source, details.tables, (partKey) => readIndexPart(database, partKey)),

@@ -15,14 +15,16 @@ const COLUMN_QUERY = `
   SELECT group_concat('[' || block_index || ',"' || origins || '",' || amounts || ']') AS blocks
   FROM value_block WHERE nutrient_id = ?`;
 
+const OFFSET_SQL = `food_index % ${BLOCK_SIZE}`;
+
 const FOOD_VALUES_QUERY = `
   SELECT nutrient_id,
-    json_extract(amounts, ${formatValuePath('$offset')}) AS amount,
-    substr(origins, $offset + 1, 1) AS origin,
-    json_extract(sample_counts, ${formatValuePath('$offset')}) AS sample_count
-  FROM value_block
-  WHERE block_index = $block AND nutrient_id IN (SELECT id FROM nutrient)
-    AND origin <> '${NO_VALUE_ORIGIN}'`;
+    json_extract(amounts, ${formatValuePath(OFFSET_SQL)}) AS amount,
+    substr(origins, ${OFFSET_SQL} + 1, 1) AS origin,
+    json_extract(sample_counts, ${formatValuePath(OFFSET_SQL)}) AS sample_count
+  FROM food CROSS JOIN value_block
+  WHERE food.id = ? AND block_index = food_index / ${BLOCK_SIZE}
+    AND nutrient_id IN (SELECT id FROM nutrient) AND origin <> '${NO_VALUE_ORIGIN}'`;
 
 export async function readColumn(
   database: SQLiteDatabase,
@@ -53,17 +55,14 @@ export async function readColumn(
 
 export async function readFoodValues(
   database: SQLiteDatabase,
-  foodIndex: number
+  foodId: string
 ): Promise<Map<string, NutrientValue>> {
   const rows = await database.getAllAsync<{
     nutrient_id: string;
     amount: number;
     origin: string;
     sample_count: number | null;
-  }>(FOOD_VALUES_QUERY, {
-    $block: Math.floor(foodIndex / BLOCK_SIZE),
-    $offset: foodIndex % BLOCK_SIZE,
-  });
+  }>(FOOD_VALUES_QUERY, foodId);
   return new Map(
     rows.map((row) => [
       row.nutrient_id,

@@ -1,4 +1,4 @@
-import { convertToBasis, type Basis } from './basis';
+import { createBasisConverter, type Basis } from './basis';
 import { getMinimumAmounts, type ColumnSource, type NutrientColumn } from './column';
 import { findNutrient } from './nutrientNames';
 
@@ -21,15 +21,11 @@ export async function loadBasisColumn(
     return { ...column, values: column.amounts, minimumValues: minimumAmounts };
   }
 
-  const foods = source.listFoods();
-  const minimumValues = new Float64Array(foods.length);
-  for (let index = 0; index < foods.length; index++) {
-    minimumValues[index] = convertToBasis(
-      minimumAmounts[index],
-      nutrient.unit,
-      foods[index],
-      basis
-    );
+  const convertAmount = createBasisConverter(source.foods, nutrient.unit, basis);
+  const foodCount = minimumAmounts.length;
+  const minimumValues = new Float64Array(foodCount);
+  for (let index = 0; index < foodCount; index++) {
+    minimumValues[index] = convertAmount(minimumAmounts[index], index);
   }
   const values = column.lowerBounds?.size ? minimumValues.slice() : minimumValues;
   for (const index of column.lowerBounds?.keys() ?? []) values[index] = NaN;

@@ -1,4 +1,4 @@
-import type { Food } from './food';
+import type { FoodList } from './foodList';
 import type { BoundedAmount, Nutrient, NutrientValue } from './nutrient';
 
 /** One nutrient's values for every food, indexed by `Food.index`. */
@@ -16,7 +16,7 @@ export interface NutrientColumn {
 /** The part of the food repository that whole-catalog calculations read. */
 export interface ColumnSource {
   /** All foods, by `Food.index`. */
-  listFoods(): readonly Food[];
+  foods: FoodList;
   /** The listed nutrients, in display order. */
   nutrients(): readonly Nutrient[];
   /** An unknown `nutrientId` gives a column in which nothing is measured. */

@@ -29,6 +29,8 @@ export interface Nutrient {
   unit: NutrientUnit;
   synonyms: readonly string[];
   isRadarAxis: boolean;
+  /** For a radar axis, the value at its outer edge on each comparison basis. */
+  radarScales?: Record<string, number>;
   isCompareCore: boolean;
   /** For a derived nutrient, one sentence for users on how it is calculated. */
   derivation: string | null;

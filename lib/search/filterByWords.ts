@@ -1,4 +1,4 @@
-import type { Food } from '@/lib/nutrition/food';
+import type { FoodList } from '@/lib/nutrition/foodList';
 import type { WordFilters } from '@/lib/nutrition/ranking/rankingView';
 
 import type { SearchIndex } from './indexing/searchIndex';
@@ -9,7 +9,7 @@ const MIN_PREFIX_LENGTH = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
 
 interface MatchContext {
-  foods: readonly Food[];
+  foods: FoodList;
   searchIndex: SearchIndex;
   canBePrefix: boolean;
 }
@@ -34,9 +34,16 @@ function createWordPattern(word: string, canBePrefix: boolean): RegExp {
 /** Returns the indexes of the foods that have `word` in their own name. */
 function findByName(word: string, { foods, canBePrefix }: MatchContext): number[] {
   const pattern = createWordPattern(word, canBePrefix);
-  const hasWord = ({ name, title, localName }: Food): boolean =>
-    pattern.test(name) || pattern.test(title) || (localName !== null && pattern.test(localName));
-  return foods.filter(hasWord).map((food) => food.index);
+  const names = foods.getField('name');
+  const titles = foods.getField('title');
+  const localNames = foods.getField('localName');
+  const hasWord = (text: string | null): boolean => text !== null && pattern.test(text);
+  return foods
+    .getField('index')
+    .filter(
+      (_, position) =>
+        hasWord(names[position]) || hasWord(titles[position]) || hasWord(localNames[position])
+    );
 }
 
 /** Returns the indexes of the foods that Search knows by the name `words`. */
@@ -77,25 +84,27 @@ function findByPhrase(words: readonly string[], context: MatchContext): number[]
 }
 
 /**
- * Returns the `foods` that match any required phrase and no excluded one. `foods` must be in the
- * order that the index was built in. The index is loaded only if a filter has a word.
+ * Returns the indexes of the `foods` that match any required phrase and no excluded one. Their
+ * search index is loaded only if a filter has a word.
  */
 export async function filterByWords(
-  foods: readonly Food[],
+  foods: FoodList,
   getIndex: () => Promise<SearchIndex>,
   { requiredWords, excludedWords }: WordFilters
-): Promise<readonly Food[]> {
+): Promise<readonly number[]> {
   const requiredPhrases = parsePhrases(requiredWords);
   const excludedPhrases = parsePhrases(excludedWords);
-  if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foods;
+  if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foods.getField('index');
 
   const searchIndex = await getIndex();
   const findMatches = (phrases: string[][], canBePrefix: boolean): Set<number> =>
     new Set(phrases.flatMap((words) => findByPhrase(words, { foods, searchIndex, canBePrefix })));
   const requiredIndexes = findMatches(requiredPhrases, true);
   const excludedIndexes = findMatches(excludedPhrases, false);
-  return foods.filter(
-    ({ index }) =>
-      (requiredPhrases.length === 0 || requiredIndexes.has(index)) && !excludedIndexes.has(index)
-  );
+  return foods
+    .getField('index')
+    .filter(
+      (index) =>
+        (requiredPhrases.length === 0 || requiredIndexes.has(index)) && !excludedIndexes.has(index)
+    );
 }

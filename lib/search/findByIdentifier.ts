@@ -1,24 +1,29 @@
 import type { Food } from '@/lib/nutrition/food';
+import { filterByField, type FoodList } from '@/lib/nutrition/foodList';
 
 /** A source code with an optional table id, such as "1123" or "usda-01123". */
 const FOOD_NUMBER = /^([a-z]*)[ -]?(\d+)$/;
 
 /** Finds foods by id, by source code with or without its leading zeros, or by full source name. */
-export function findByIdentifier(foods: readonly Food[], query: string): Food[] {
+export function findByIdentifier(foods: FoodList, query: string): Food[] {
   const text = query.toLowerCase();
   // Without punctuation, a source name such as "Milk" means the generic food.
   if (/[,(]/.test(text)) {
-    return foods.filter(
-      ({ name, localName }) =>
-        localName === query || (name.length === text.length && name.toLowerCase() === text)
+    const localNames = foods.getField('localName');
+    return filterByField(
+      foods,
+      'name',
+      (name, index) =>
+        localNames[index] === query || (name.length === text.length && name.toLowerCase() === text)
     );
   }
   const match = FOOD_NUMBER.exec(text);
   if (match === null) return [];
   const [, tableId, digits] = match;
-  return foods.filter(
-    (food) =>
-      (tableId === '' || food.tableId === tableId) &&
-      food.sourceCode === digits.padStart(food.sourceCode.length, '0')
+  const numberedFoods = filterByField(
+    foods,
+    'sourceCode',
+    (code) => code === digits.padStart(code.length, '0')
   );
+  return numberedFoods.filter((food) => tableId === '' || food.tableId === tableId);
 }

@@ -4,6 +4,7 @@ import type { CatalogInstaller } from '@/lib/catalog/catalogInstaller';
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import type { AcquireStorage } from '@/lib/catalog/storageAccess';
 import type { Food } from '@/lib/nutrition/food';
+import type { FoodList } from '@/lib/nutrition/foodList';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { COUNTRIES, type Country, type TableDetails } from '@/lib/nutrition/table';
@@ -32,7 +33,7 @@ export interface Catalog {
   /** Returns "Mine" for the user's food, and for another its table's name if `showsTables`. */
   getSourceLabel(food: Food, showsTables?: boolean): string | null;
   /** A list names tables only if this is true of its foods. */
-  hasMixedCountries(foods: readonly Food[]): boolean;
+  hasMixedCountries(foods: readonly Pick<Food, 'tableId'>[]): boolean;
 }
 
 interface ServicesState {
@@ -43,13 +44,18 @@ interface ServicesState {
 export const useServicesStore = create<ServicesState>(() => ({ catalog: null, user: null }));
 
 function mapCategoriesToTables(
-  foods: readonly Food[],
+  foods: FoodList,
   tables: readonly TableDetails[]
 ): Map<string, string[]> {
+  const categoriesByTableId = new Map(tables.map(({ id }) => [id, new Set<string>()]));
+  const categories = foods.getField('category');
+  foods
+    .getField('tableId')
+    .forEach((id, index) => categoriesByTableId.get(id)?.add(categories[index]));
+
   const tableNamesByCategory = new Map<string, string[]>();
   for (const { id, shortName } of tables) {
-    const categories = foods.filter((food) => food.tableId === id).map((food) => food.category);
-    for (const category of [...new Set(categories)].sort()) {
+    for (const category of [...(categoriesByTableId.get(id) ?? [])].sort()) {
       tableNamesByCategory.set(category, [
         ...(tableNamesByCategory.get(category) ?? []),
         shortName,
@@ -59,11 +65,17 @@ function mapCategoriesToTables(
   return tableNamesByCategory;
 }
 
+function mapIdsToIndexes(foods: FoodList): Map<string, number> {
+  const indexesById = new Map<string, number>();
+  foods.getField('id').forEach((id, index) => indexesById.set(id, index));
+  return indexesById;
+}
+
 export function createCatalog(repository: FoodRepository, baseRepository = repository): Catalog {
-  const foods = repository.listFoods();
+  const { foods } = repository;
   const { tables } = repository.getDetails();
   const countriesByTableId = new Map(tables.map((table) => [table.id, table.country]));
-  let foodsById: Map<string, Food> | undefined;
+  let indexesById: Map<string, number> | undefined;
   return {
     repository,
     baseRepository,
@@ -72,8 +84,9 @@ export function createCatalog(repository: FoodRepository, baseRepository = repos
     tableOptions: repository === baseRepository ? tables : [...tables, OWN_TABLE],
     tableNamesByCategory: mapCategoriesToTables(foods, tables),
     findFood(foodId) {
-      foodsById ??= new Map(foods.map((food) => [food.id, food]));
-      return foodsById.get(foodId);
+      indexesById ??= mapIdsToIndexes(foods);
+      const index = indexesById.get(foodId);
+      return index === undefined ? undefined : foods.get(index);
     },
     getSourceLabel(food, showsTables = true) {
       if (isOwnFood(food)) return OWN_TABLE.shortName;

@@ -33,7 +33,7 @@ export function PointFacts({
   const { isSingleColumn } = useLayout();
   const details = joinDetails([
     y.metric.partialFlags?.[food.index] === 1 && 'Partial data',
-    x.subject.basis === 'serving' && describeServing(foods[food.index].serving),
+    x.subject.basis === 'serving' && describeServing(foods.get(food.index).serving),
     describeFood(food, showsLocalName),
     FOOD_GROUP_LABELS[food.group],
     getSourceLabel(food),

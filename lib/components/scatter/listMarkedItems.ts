@@ -14,7 +14,7 @@ function listSection(title: string, foods: readonly Food[], note?: string): Mark
 }
 
 export function listMarkedItems(plot: ScatterPlot, favourites: readonly Food[]): MarkedItem[] {
-  const front = plot.frontIndexes.map((index) => plot.foods[index]);
+  const front = plot.frontIndexes.map((index) => plot.foods.get(index));
   return [
     ...listSection('Best on both', front, `${describeFront(plot)} ${GESTURE_HINT}`),
     ...listSection('Your favourites', favourites),

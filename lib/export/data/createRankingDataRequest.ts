@@ -26,7 +26,7 @@ export function createRankingDataRequest(result: RankingResult): DataRequest {
     rowCount: foodIndexes.length - firstPosition,
     listRows: () =>
       foodIndexes
-        .map((index, position) => ({ food: foods[index], rank: ranks[position] }))
+        .map((index, position) => ({ food: foods.get(index), rank: ranks[position] }))
         .slice(firstPosition),
     bases: BASES,
     basis,

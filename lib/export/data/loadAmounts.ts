@@ -66,7 +66,7 @@ export async function loadAmounts(
   const columns = await loadSequentially(nutrientIds, (id) => source.loadColumn(id), monitor);
   for (const [nutrientId, column] of columns) {
     for (const [index, amount] of column.lowerBounds ?? []) {
-      addLowerBound(source.listFoods()[index].id, nutrientId, amount);
+      addLowerBound(source.foods.get(index).id, nutrientId, amount);
     }
   }
   return {

@@ -10,7 +10,7 @@ import { describeCompareBasis, getConversionBasis, type CompareBasis } from './c
 import { listComparedFoods, type ComparedFood, type FilledSlot } from './comparedFood';
 import { MIN_SLOT_COUNT } from './compareView';
 import { createComparisonRow, type ComparisonRow } from './comparisonRow';
-import { loadRadarAxes, type RadarAxis } from './radar';
+import { listRadarAxes, type RadarAxis } from './radar';
 import { summarizeDifferences, type DifferenceStatement } from './summarizeDifferences';
 
 export interface Comparison {
@@ -86,7 +86,7 @@ export async function loadComparison(
     basis,
     basisText: describeCompareBasis(basis, energyUnit),
     rows,
-    radarAxes: await loadRadarAxes(source, rows, basis),
+    radarAxes: listRadarAxes(rows, basis),
     summary: summarizeDifferences(foods, rows),
   };
 }

@@ -1,3 +1,4 @@
+import { filterByField } from '../foodList';
 import { findCloseRelatives, findSimilarFoods } from './similarFoods';
 import type { SwapGoal } from './swapGoals';
 import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swapTradeOff';
@@ -48,9 +49,11 @@ export async function loadSwaps(
     );
   }
 
-  const familyFoods = source
-    .listFoods()
-    .filter((other) => other.family === food.family && canOffer(other));
+  const familyFoods = filterByField(
+    source.foods,
+    'family',
+    (family) => family === food.family
+  ).filter(canOffer);
   const { ownForms, otherFoods } = findSimilarFoods(food, familyFoods);
   // Forms with one amount, such as the salted and the unsalted, are one swap.
   const isFirstWithAmount = (form: Food): boolean =>

@@ -1,12 +1,12 @@
-import type { Food } from '../food';
+import type { FoodList } from '../foodList';
 
 /** Returns a cache with one entry for each food list and key, which lives as long as both do. */
 export function createFoodListCache<Value>(): (
-  foods: readonly Food[],
+  foods: FoodList,
   key: object,
   computeValue: () => Value
 ) => Value {
-  const cachesByFoods = new WeakMap<readonly Food[], WeakMap<object, Value>>();
+  const cachesByFoods = new WeakMap<FoodList, WeakMap<object, Value>>();
   return (foods, key, computeValue) => {
     const cache = cachesByFoods.get(foods) ?? new WeakMap<object, Value>();
     const value = cache.get(key) ?? computeValue();

@@ -54,14 +54,14 @@ export async function loadMarkReader(
   person: Person,
   per100gNutrientId?: string
 ): Promise<MarkReader> {
-  const foods = source.listFoods();
+  const { foods } = source;
   const { maximums, servingScale } = person;
   const nutrientIds = maximums.map((maximum) => maximum.nutrientId);
   const columns = await Promise.all(nutrientIds.map((id) => source.loadColumn(id)));
   const shownMaximums = maximums.filter(({ nutrientId }) => nutrientId === per100gNutrientId);
 
   return (foodIndex) => {
-    const food = foods[foodIndex];
+    const food = foods.get(foodIndex);
     const readAmount = (id: string): number | null =>
       readBoundedAmount(columns[nutrientIds.indexOf(id)], foodIndex)?.amount ?? null;
     const inServing = listExcesses(maximums, food.serving.grams * servingScale, readAmount);

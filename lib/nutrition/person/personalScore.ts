@@ -1,6 +1,7 @@
-import { scaleTo100Kcal, scaleToPortion } from '../basis';
+import { createBasisConverter, scaleTo100Kcal, scaleToPortion } from '../basis';
 import { listDailyShareInputs, type DailyTarget, type DailyTargets } from '../dailyShare';
 import type { Food } from '../food';
+import type { FoodList } from '../foodList';
 import type { Nutrient } from '../nutrient';
 
 export const PERSONAL_SCORE_ID = 'best-for-you';
@@ -77,15 +78,16 @@ export function computeTermPoints({ target, fullPoints }: ScoreTerm, amount: num
 
 /** Both results are indexed by `Food.index`. A food is partial if it lacks a ceiling's value. */
 export function computePersonalScores(
-  foods: readonly Food[],
+  foods: FoodList,
   foodIndexes: readonly number[],
   columns: readonly TermColumn[],
   basis: 'kcal' | 'serving'
 ): { values: Float64Array; partialFlags: Uint8Array } {
   const values = new Float64Array(foods.length);
   const partialFlags = new Uint8Array(foods.length);
+  const convertAmount = createBasisConverter(foods, 'g', basis);
   for (const foodIndex of foodIndexes) {
-    const factor = getPortionFactor(foods[foodIndex], basis);
+    const factor = convertAmount(1, foodIndex);
     let score = Number.isNaN(factor) ? NaN : 0;
     for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
       const column = columns[columnIndex];

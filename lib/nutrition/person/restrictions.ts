@@ -1,3 +1,4 @@
+import type { FoodList } from '../foodList';
 import { createFoodListCache } from './createFoodListCache';
 import { INGREDIENT_NAMES } from './diets';
 import { HAZARD_ADVICE } from './hazardAdvice';
@@ -24,7 +25,10 @@ export function joinMarks(marks: readonly FoodMark[]): string {
 }
 
 /** Tests whether rankings, swaps and other suggestions may offer `food` to `person`. */
-export function canSuggestFood(food: Food, person: Person): boolean {
+export function canSuggestFood(
+  food: Pick<Food, 'contains' | 'mayContain' | 'hazards' | 'genericId'>,
+  person: Person
+): boolean {
   return (
     isFreeOf(food, person.excludedIngredients) &&
     !food.hazards.some((hazard) => person.avoidedHazards.includes(hazard)) &&
@@ -43,11 +47,22 @@ export function hasRestrictions({
 const getCachedFlags = createFoodListCache<Uint8Array>();
 
 /** Returns 1 at the index of each of `foods` that may not be suggested to `person`. */
-export function getRestrictionFlags(foods: readonly Food[], person: Person): Uint8Array {
+export function getRestrictionFlags(foods: FoodList, person: Person): Uint8Array {
   return getCachedFlags(foods, person, () => {
     const flags = new Uint8Array(foods.length);
     if (!hasRestrictions(person)) return flags;
-    return flags.map((_, index) => (canSuggestFood(foods[index], person) ? 0 : 1));
+    const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
+    const hazards = foods.getField('hazards');
+    foods.getField('genericId').forEach((genericId, index) => {
+      const food = {
+        genericId,
+        contains: contains[index],
+        mayContain: mayContain[index],
+        hazards: hazards[index],
+      };
+      if (!canSuggestFood(food, person)) flags[index] = 1;
+    });
+    return flags;
   });
 }
 

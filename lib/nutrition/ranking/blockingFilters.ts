@@ -37,9 +37,9 @@ async function listSolelyBlockedIndexes(
   source: RankingSource,
   query: RankingQuery
 ): Promise<number[][]> {
-  const allIndexes = source.listFoods().map((food) => food.index);
+  const allIndexes = source.foods.getField('index');
   const { values } = (await query.subject.loadMetric(source))(allIndexes);
-  const restrictionFlags = getRestrictionFlags(source.listFoods(), query.context.person);
+  const restrictionFlags = getRestrictionFlags(source.foods, query.context.person);
   let passingIndexes = allIndexes.filter(
     (index) => !Number.isNaN(values[index]) && restrictionFlags[index] === 0
   );
@@ -65,12 +65,12 @@ export async function findBlockingFilter(
   source: RankingSource,
   query: RankingQuery
 ): Promise<BlockingFilter | null> {
-  const foods = source.listFoods();
+  const variantGroups = source.foods.getField('variantGroup');
   const blockedLists = await listSolelyBlockedIndexes(source, query);
   const candidates = query.activeFilters.map((filter, filterIndex) => {
     const indexes = blockedLists[filterIndex];
     const foodCount = changeView(query.view, filter.removal).groupVariants
-      ? new Set(indexes.map((index) => foods[index].variantGroup)).size
+      ? new Set(indexes.map((index) => variantGroups[index])).size
       : indexes.length;
     return { ...filter, foodCount };
   });

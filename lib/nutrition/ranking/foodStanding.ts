@@ -40,7 +40,7 @@ export async function loadFoodStanding(
   const evaluateMetric = await result.subject.loadMetric(source);
   const { values, requiredInputs, exclusion } = evaluateMetric([food.index], result.view.order);
   if (Number.isNaN(values[food.index])) {
-    const [omission] = listOmissions([food], requiredInputs, exclusion);
+    const [omission] = listOmissions(source.foods, [food.index], requiredInputs, exclusion);
     return { text: `Not ranked. ${omission.describeFood(food)}.`, isListed: false };
   }
 

@@ -1,5 +1,6 @@
 import { capitalizeFirst } from '../capitalizeFirst';
 import type { Food } from '../food';
+import type { FoodList } from '../foodList';
 import { formatInteger } from '../numbers';
 import { joinNames } from '../nutrientNames';
 import type { Exclusion, RequiredInput } from './metric';
@@ -12,57 +13,67 @@ export interface Omission {
   /** Follows the count of foods, such as "not measured for sodium". */
   summary: string;
   explanation: string;
-  foods: readonly Food[];
+  foodCount: number;
+  listFoods(): Food[];
   /** Gives one food's own reason, such as "No value for vitamin K". */
   describeFood(food: Food): string;
 }
 
+type OmissionReason = Omit<Omission, 'foodCount' | 'listFoods'>;
+
 /** Returns text such as "518 not measured for sodium". */
-export function describeOmission({ foods, summary }: Omission): string {
-  return `${formatInteger(foods.length)} ${summary}`;
+export function describeOmission({ foodCount, summary }: Omission): string {
+  return `${formatInteger(foodCount)} ${summary}`;
 }
 
-/** Names the inputs that any of `foods` lacks, the most often missing first. */
-function listMissingNames(inputs: readonly RequiredInput[], foods: readonly Food[]): string[] {
+export function createOmission(
+  foods: FoodList,
+  foodIndexes: readonly number[],
+  reason: OmissionReason
+): Omission {
+  return { ...reason, foodCount: foodIndexes.length, listFoods: () => foodIndexes.map(foods.get) };
+}
+
+/** Names the inputs that any food at `foodIndexes` lacks, the most often missing first. */
+function listMissingNames(
+  inputs: readonly RequiredInput[],
+  foodIndexes: readonly number[]
+): string[] {
   const missingInputs = inputs
     .map(({ name, amounts }) => ({
       name,
-      count: foods.filter((food) => Number.isNaN(amounts[food.index])).length,
+      count: foodIndexes.filter((index) => Number.isNaN(amounts[index])).length,
     }))
     .filter(({ count }) => count > 0)
     .sort((first, second) => second.count - first.count);
   return [...new Set(missingInputs.map((input) => input.name))];
 }
 
-function createUnmeasuredOmission(
-  foods: readonly Food[],
+function describeUnmeasured(
+  foodIndexes: readonly number[],
   inputs: readonly RequiredInput[]
-): Omission {
-  const names = listMissingNames(inputs, foods);
+): OmissionReason {
+  const names = listMissingNames(inputs, foodIndexes);
   const summaryNames = names.length > MAX_SUMMARY_NAME_COUNT ? [names[0], 'others'] : names;
   return {
     summary: `not measured for ${joinNames(summaryNames, 'or')}`,
     explanation: `These foods have no value for ${joinNames(names, 'or')}. That does not mean they have none.`,
-    foods,
-    describeFood: (food) => `No value for ${joinNames(listMissingNames(inputs, [food]), 'or')}`,
+    describeFood: ({ index }) =>
+      `No value for ${joinNames(listMissingNames(inputs, [index]), 'or')}`,
   };
 }
 
-function createLowerBoundOmission(
-  foods: readonly Food[],
-  inputs: readonly RequiredInput[]
-): Omission {
+function describeLowerBounds(inputs: readonly RequiredInput[]): OmissionReason {
   return {
     summary: 'with only an “at least” value',
     explanation: 'A part of each of these foods is not measured, so its true amount may be higher.',
-    foods,
-    describeFood: (food) =>
-      `Only an “at least” value for ${joinNames(listMissingNames(inputs, [food]), 'and')}`,
+    describeFood: ({ index }) =>
+      `Only an “at least” value for ${joinNames(listMissingNames(inputs, [index]), 'and')}`,
   };
 }
 
-/** Tests whether `food` has a lower bound for some input, and lacks no input entirely. */
-function hasOnlyLowerBounds({ index }: Food, inputs: readonly RequiredInput[]): boolean {
+/** Tests whether the food at `index` has a lower bound for some input, and lacks no input entirely. */
+function hasOnlyLowerBounds(index: number, inputs: readonly RequiredInput[]): boolean {
   return (
     inputs.some(({ lowerBounds }) => lowerBounds?.has(index)) &&
     inputs.every(
@@ -71,26 +82,29 @@ function hasOnlyLowerBounds({ index }: Food, inputs: readonly RequiredInput[]): 
   );
 }
 
-/** Assigns each of `omittedFoods` to one reason: `exclusion`, a missing input or a lower bound. */
+/** Assigns each of `omittedIndexes` to one reason: `exclusion`, a missing input or a lower bound. */
 export function listOmissions(
-  omittedFoods: readonly Food[],
+  foods: FoodList,
+  omittedIndexes: readonly number[],
   inputs: readonly RequiredInput[],
   exclusion: Exclusion | null
 ): Omission[] {
-  const isExcluded = (food: Food): boolean => exclusion?.appliesTo(food.index) ?? false;
-  const unmeasuredFoods = omittedFoods.filter((food) => !isExcluded(food));
-  const boundedFoods = new Set(unmeasuredFoods.filter((food) => hasOnlyLowerBounds(food, inputs)));
+  const excludedIndexes: number[] = [];
+  const boundedIndexes: number[] = [];
+  const unmeasuredIndexes: number[] = [];
+  omittedIndexes.forEach((index) => {
+    if (exclusion?.appliesTo(index)) excludedIndexes.push(index);
+    else if (hasOnlyLowerBounds(index, inputs)) boundedIndexes.push(index);
+    else unmeasuredIndexes.push(index);
+  });
   const omissions = [
-    createUnmeasuredOmission(
-      unmeasuredFoods.filter((food) => !boundedFoods.has(food)),
-      inputs
-    ),
-    createLowerBoundOmission([...boundedFoods], inputs),
+    createOmission(foods, unmeasuredIndexes, describeUnmeasured(unmeasuredIndexes, inputs)),
+    createOmission(foods, boundedIndexes, describeLowerBounds(inputs)),
   ];
   if (exclusion) {
     const { summary, explanation } = exclusion;
-    const foods = omittedFoods.filter(isExcluded);
-    omissions.push({ summary, explanation, foods, describeFood: () => capitalizeFirst(summary) });
+    const describeFood = (): string => capitalizeFirst(summary);
+    omissions.push(createOmission(foods, excludedIndexes, { summary, explanation, describeFood }));
   }
-  return omissions.filter((omission) => omission.foods.length > 0);
+  return omissions.filter((omission) => omission.foodCount > 0);
 }

@@ -3,7 +3,7 @@ import type { RankingQuery } from './rankingQuery';
 import type { RankingResult } from './rankingResult';
 import { selectFoods, type RankingSource } from './selectFoods';
 import { loadMarkReader } from '../person/foodMarks';
-import { getRestrictionFlags } from '../person/restrictions';
+import { getRestrictionFlags, hasRestrictions } from '../person/restrictions';
 import { scaleSourceServings } from '../person/servingScale';
 
 export async function rankFoods(
@@ -20,15 +20,17 @@ export async function rankFoods(
   ]);
 
   // The person's restrictions are not filters, so nothing that changes a view can lift them.
-  const restrictionFlags = getRestrictionFlags(source.listFoods(), person);
-  const foodIndexes: number[] = [];
-  const restrictedIndexes: number[] = [];
-  selection.foodIndexes.forEach((index) =>
-    (restrictionFlags[index] === 1 ? restrictedIndexes : foodIndexes).push(index)
-  );
+  const restrictionFlags = getRestrictionFlags(source.foods, person);
+  const restrictedIndexes = hasRestrictions(person)
+    ? selection.foodIndexes.filter((index) => restrictionFlags[index] === 1)
+    : [];
+  const foodIndexes =
+    restrictedIndexes.length > 0
+      ? selection.foodIndexes.filter((index) => restrictionFlags[index] === 0)
+      : selection.foodIndexes;
 
   const ranking = createRanking(
-    scaleSourceServings(source, person).listFoods(),
+    scaleSourceServings(source, person).foods,
     { ...selection, foodIndexes, restrictedIndexes, restrictionFlags, readMarks },
     evaluateMetric(foodIndexes, query.view.order),
     query

@@ -53,7 +53,7 @@ export function getValueRow(
   valueRange: ValueRange
 ): ValueRow {
   return {
-    food: foods[foodIndex],
+    food: foods.get(foodIndex),
     quantity: metric.getQuantity(foodIndex),
     dailyShare: metric.getDailyShare?.(foodIndex) ?? null,
     amounts: amountColumns.map(({ nutrient, basis, basisText, getQuantity }) => ({

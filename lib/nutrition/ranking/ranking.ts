@@ -1,4 +1,4 @@
-import type { Food } from '../food';
+import type { FoodList } from '../foodList';
 import { getShortName } from '../nutrientNames';
 import type { AmountColumn } from './amountColumn';
 import type { Metric } from './metric';
@@ -14,7 +14,7 @@ import { listB12Marks, type MarkReader } from '../person/foodMarks';
 /** With grouped variants, both `foodIndexes` and `omissions` hold one form of each food. */
 export interface Ranking extends RankOrder {
   /** The whole catalog, with the person's servings. */
-  foods: readonly Food[];
+  foods: FoodList;
   metric: Metric;
   order: SortOrder;
   /** How many forms pass the filters, with or without a value. */
@@ -42,10 +42,13 @@ interface PersonalSelection extends FoodSelection {
   readMarks: MarkReader;
 }
 
-function groupForms(foods: readonly Food[], foodIndexes: readonly number[]): Map<number, number[]> {
+function groupForms(
+  variantGroups: readonly number[],
+  foodIndexes: readonly number[]
+): Map<number, number[]> {
   const formsByGroup = new Map<number, number[]>();
   foodIndexes.forEach((foodIndex) => {
-    const { variantGroup } = foods[foodIndex];
+    const variantGroup = variantGroups[foodIndex];
     const forms = formsByGroup.get(variantGroup);
     if (forms) forms.push(foodIndex);
     else formsByGroup.set(variantGroup, [foodIndex]);
@@ -65,36 +68,35 @@ function listAmountColumns(
 }
 
 export function createRanking(
-  foods: readonly Food[],
+  foods: FoodList,
   selection: PersonalSelection,
   metric: Metric,
   { view, context, subject }: RankingQuery
 ): Ranking {
   const { foodIndexes, limitColumns, restrictionFlags, readMarks } = selection;
   const { values, partialFlags } = metric;
-  let rowIndexes: number[] = [];
-  let omittedIndexes = selection.unmeasuredIndexes.concat(selection.restrictedIndexes);
-  foodIndexes.forEach((index) =>
-    (Number.isNaN(values[index]) ? omittedIndexes : rowIndexes).push(index)
+  let rowIndexes = foodIndexes.filter((index) => !Number.isNaN(values[index]));
+  let omittedIndexes = selection.unmeasuredIndexes.concat(
+    selection.restrictedIndexes,
+    foodIndexes.filter((index) => Number.isNaN(values[index]))
   );
 
-  const formsByGroup = groupForms(foods, view.groupVariants ? rowIndexes : []);
+  let formsByGroup = new Map<number, number[]>();
   if (view.groupVariants) {
+    const variantGroups = foods.getField('variantGroup');
+    formsByGroup = groupForms(variantGroups, rowIndexes);
     // A form with all of a formula's values is preferred to one with partial data.
     rowIndexes = selectTypicalForms(foods, rowIndexes, (index) =>
       index === context.focusedFoodIndex ? -1 : (partialFlags?.[index] ?? 0)
     );
     omittedIndexes = selectTypicalForms(
       foods,
-      omittedIndexes.filter((index) => !formsByGroup.has(foods[index].variantGroup))
+      omittedIndexes.filter((index) => !formsByGroup.has(variantGroups[index]))
     );
   }
 
-  const omittedFoods: Food[] = [];
-  const restrictedFoods: Food[] = [];
-  omittedIndexes.forEach((index) =>
-    (restrictionFlags[index] === 1 ? restrictedFoods : omittedFoods).push(foods[index])
-  );
+  const restrictedIndexes = omittedIndexes.filter((index) => restrictionFlags[index] === 1);
+  const unrankedIndexes = omittedIndexes.filter((index) => restrictionFlags[index] === 0);
   const limitInputs = limitColumns.map(({ nutrient, amounts, lowerBounds }) => ({
     name: getShortName(nutrient),
     amounts,
@@ -111,13 +113,13 @@ export function createRanking(
     formsByGroup,
     amountColumns: listAmountColumns(metric, limitColumns.slice(0, view.limits.length)),
     omissions: [
-      ...listRestrictedOmissions(restrictedFoods, context.person),
-      ...listOmissions(omittedFoods, inputs, metric.exclusion),
+      ...listRestrictedOmissions(foods, restrictedIndexes, context.person),
+      ...listOmissions(foods, unrankedIndexes, inputs, metric.exclusion),
     ],
     caution: metric.getCaution?.(rowIndexes) ?? null,
     readMarks,
     getWarnings(index) {
-      const marks = [...readMarks(index), ...listB12Marks(foods[index], subject.inputIds)];
+      const marks = [...readMarks(index), ...listB12Marks(foods.get(index), subject.inputIds)];
       return [...marks.map((mark) => mark.text), ...(metric.getWarnings?.(index) ?? [])];
     },
   };

@@ -1,6 +1,7 @@
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
 import { isFreeOf } from '../foodLabels';
+import type { FoodList } from '../foodList';
 import { getNutrient } from '../nutrientNames';
 import { loadAmountColumn, type AmountColumn } from './amountColumn';
 import { meetsLimit } from './limit';
@@ -11,13 +12,13 @@ import { scaleSourceServings } from '../person/servingScale';
 
 /** The part of the food repository that a ranking reads. */
 export interface RankingSource extends ColumnSource {
-  /** Resolves to the foods that pass both word filters, in name order. */
-  filterByWords(filters: WordFilters): Promise<readonly Food[]>;
+  /** Resolves to the indexes of the foods that pass both word filters, in name order. */
+  filterByWords(filters: WordFilters): Promise<readonly number[]>;
 }
 
 export interface FoodSelection {
   /** Indexes of the foods that pass every filter, in name order. */
-  foodIndexes: number[];
+  foodIndexes: readonly number[];
   /** Indexes of the foods that fail only because a limit's nutrient is not measured. */
   unmeasuredIndexes: number[];
   /** One for each limit. */
@@ -25,24 +26,38 @@ export interface FoodSelection {
 }
 
 function filterByAttributes(
-  allFoods: readonly Food[],
+  foods: FoodList,
+  foodIndexes: readonly number[],
   filters: RankingFilters,
   { favouriteIds, homeTables }: RankingContext
-): readonly Food[] {
+): readonly number[] {
   const { groups, categories } = filters;
   const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
   const ingredients = listExcludedIngredients(filters);
-  let foods = allFoods;
-  if (filters.everydayOnly) foods = foods.filter((food) => food.isEveryday);
-  if (filters.basicOnly) foods = foods.filter((food) => food.group !== 'other');
-  if (filters.plantOnly) foods = foods.filter((food) => food.isPlant);
-  if (filters.hideFortified) foods = foods.filter((food) => !food.isFortified);
-  if (filters.favouritesOnly) foods = foods.filter((food) => favouriteIds.has(food.id));
-  if (groups.length > 0) foods = foods.filter((food) => groups.includes(food.group));
-  if (tableIds.length > 0) foods = foods.filter((food) => tableIds.includes(food.tableId));
-  if (categories.length > 0) foods = foods.filter((food) => categories.includes(food.category));
-  if (ingredients.length > 0) foods = foods.filter((food) => isFreeOf(food, ingredients));
-  return foods;
+  let indexes = foodIndexes;
+
+  function applyFilter<Key extends keyof Food>(
+    key: Key,
+    isIncluded: (value: Food[Key]) => boolean
+  ): void {
+    const field = foods.getField(key);
+    indexes = indexes.filter((index) => isIncluded(field[index]));
+  }
+
+  if (filters.everydayOnly) applyFilter('isEveryday', (isEveryday) => isEveryday);
+  if (filters.basicOnly) applyFilter('group', (group) => group !== 'other');
+  if (filters.plantOnly) applyFilter('isPlant', (isPlant) => isPlant);
+  if (filters.hideFortified) applyFilter('isFortified', (isFortified) => !isFortified);
+  if (filters.favouritesOnly) applyFilter('id', (id) => favouriteIds.has(id));
+  if (groups.length > 0) applyFilter('group', (group) => groups.includes(group));
+  if (tableIds.length > 0) applyFilter('tableId', (tableId) => tableIds.includes(tableId));
+  if (categories.length > 0) applyFilter('category', (category) => categories.includes(category));
+  if (ingredients.length === 0) return indexes;
+
+  const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
+  return indexes.filter((index) =>
+    isFreeOf({ contains: contains[index], mayContain: mayContain[index] }, ingredients)
+  );
 }
 
 /** Replaces the id that stands for the home tables with their own ids. */
@@ -68,13 +83,17 @@ export async function selectFoods(
       context.energyUnit
     )
   );
-  const [foods, limitColumns] = await Promise.all([
+  const [matchingIndexes, limitColumns] = await Promise.all([
     source.filterByWords(filters),
     Promise.all(pendingColumns),
   ]);
-  const selection: FoodSelection = { foodIndexes: [], unmeasuredIndexes: [], limitColumns };
+  const candidateIndexes = filterByAttributes(source.foods, matchingIndexes, filters, context);
+  if (limits.length === 0)
+    return { foodIndexes: candidateIndexes, unmeasuredIndexes: [], limitColumns };
 
-  filterByAttributes(foods, filters, context).forEach(({ index }) => {
+  const foodIndexes: number[] = [];
+  const unmeasuredIndexes: number[] = [];
+  candidateIndexes.forEach((index) => {
     let isUnmeasured = false;
     for (let limitIndex = 0; limitIndex < limits.length; limitIndex++) {
       const limit = limits[limitIndex];
@@ -84,7 +103,7 @@ export async function selectFoods(
       if (Number.isNaN(amounts[index])) isUnmeasured ||= !(isMet && limit.bound === 'min');
       else if (!isMet) return;
     }
-    (isUnmeasured ? selection.unmeasuredIndexes : selection.foodIndexes).push(index);
+    (isUnmeasured ? unmeasuredIndexes : foodIndexes).push(index);
   });
-  return selection;
+  return { foodIndexes, unmeasuredIndexes, limitColumns };
 }

@@ -1,3 +1,4 @@
+import { filterByField } from '../foodList';
 import { createFallbackProfile } from './foodSnapshot';
 import type { Recipe } from './recipe';
 import { createRecipeFood, UNLISTED_INDEX } from './recipeFood';
@@ -14,7 +15,7 @@ function findIngredientFoods(recipes: readonly Recipe[], source: ColumnSource): 
   const foodIds = new Set<string>();
   for (const { ingredients } of recipes) ingredients.forEach(({ foodId }) => foodIds.add(foodId));
   if (foodIds.size === 0) return new Map();
-  const foods = source.listFoods().filter(({ id }) => foodIds.has(id));
+  const foods = filterByField(source.foods, 'id', (id) => foodIds.has(id));
   return new Map(foods.map((food) => [food.id, food]));
 }
 

@@ -167,8 +167,8 @@ export async function fillGaps(
   const { foods } = candidates;
   const restrictionFlags = getRestrictionFlags(foods, person);
   const usedGenericIds = new Set(resolved.foods.map(({ genericId }) => genericId));
-  const eligiblePositions = [...foods.keys()].filter((position) => {
-    const { tableId, genericId } = foods[position];
+  const eligiblePositions = [...restrictionFlags.keys()].filter((position) => {
+    const { tableId, genericId } = foods.get(position);
     return (
       restrictionFlags[position] === 0 &&
       homeTableIds.includes(tableId) &&
@@ -178,7 +178,7 @@ export async function fillGaps(
 
   const options = selectTypicalForms(foods, eligiblePositions).flatMap(
     (position): ScoredFood | [] => {
-      const food = foods[position];
+      const food = foods.get(position);
       const grams = food.serving.grams * person.servingScale;
       if (!maximums.every((maximum) => isWithinMaximum(maximum, position, grams))) return [];
       const closedShare = gaps.reduce((sum, gap) => sum + getClosedShare(gap, position, grams), 0);

@@ -2,6 +2,7 @@ import type { ColumnSource } from '../column';
 import type { Family } from '../families';
 import type { Food } from '../food';
 import type { FormTag, Hazard } from '../foodLabels';
+import { createFoodList, filterByField, type FoodList } from '../foodList';
 import type { Nutrient } from '../nutrient';
 import { isOwnFood } from '../own/ownTable';
 
@@ -58,16 +59,13 @@ const EXCLUDED_HAZARDS: readonly Hazard[] = ['raw-meat', 'raw-seafood', 'raw-egg
 
 /** The foods that can be suggested to anyone, with columns that hold only those foods. */
 export interface GapCandidates {
-  foods: readonly Food[];
+  foods: FoodList;
   /** Amounts per 100 g, by position in `foods`. NaN is not measured. */
   loadAmounts(nutrientId: string): Promise<Float64Array>;
 }
 
 function isCandidate(food: Food): boolean {
   return (
-    food.isEveryday &&
-    food.commonness === 'staple' &&
-    SUGGESTED_FAMILIES.has(food.family) &&
     !EXCLUDED_GENERIC_IDS.has(food.genericId) &&
     food.energyKcal !== null &&
     !isOwnFood(food) &&
@@ -76,16 +74,28 @@ function isCandidate(food: Food): boolean {
   );
 }
 
+function listCandidates(foods: FoodList): FoodList {
+  const everydayFlags = foods.getField('isEveryday');
+  const commonnesses = foods.getField('commonness');
+  const staples = filterByField(
+    foods,
+    'family',
+    (family, index) =>
+      everydayFlags[index] && commonnesses[index] === 'staple' && SUGGESTED_FAMILIES.has(family)
+  );
+  return createFoodList(staples.filter(isCandidate));
+}
+
 /** A catalog's nutrient list and food indexes stay the same when the user's foods change. */
 const cachesByNutrients = new WeakMap<
   readonly Nutrient[],
-  { foods: readonly Food[]; amountsById: Map<string, Float64Array> }
+  { foods: FoodList; amountsById: Map<string, Float64Array> }
 >();
 
 /** Suggestions read more columns than the repository caches, so these short ones are kept. */
 export function getGapCandidates(source: ColumnSource): GapCandidates {
   const cache = cachesByNutrients.get(source.nutrients()) ?? {
-    foods: source.listFoods().filter(isCandidate),
+    foods: listCandidates(source.foods),
     amountsById: new Map<string, Float64Array>(),
   };
   cachesByNutrients.set(source.nutrients(), cache);
@@ -95,7 +105,7 @@ export function getGapCandidates(source: ColumnSource): GapCandidates {
     const cachedAmounts = amountsById.get(nutrientId);
     if (cachedAmounts) return cachedAmounts;
     const column = await source.loadColumn(nutrientId);
-    const amounts = Float64Array.from(foods, ({ index }) => column.amounts[index]);
+    const amounts = Float64Array.from(foods.getField('index'), (index) => column.amounts[index]);
     amountsById.set(nutrientId, amounts);
     return amounts;
   }

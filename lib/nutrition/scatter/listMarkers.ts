@@ -19,7 +19,7 @@ export function listMarkers(
   favourites: readonly Food[],
   focusedFood?: Food
 ): Marker[] {
-  const front = frontIndexes.map((index) => foods[index]);
+  const front = frontIndexes.map((index) => foods.get(index));
   const [frontSet, favouriteSet] = [new Set(front), new Set(favourites)];
   const markedFoods = new Set([
     ...(focusedFood ? [focusedFood] : []),

@@ -1,13 +1,14 @@
 import type { ColumnSource } from '../column';
 import type { Food } from '../food';
+import type { FoodList } from '../foodList';
+import { createAxisScale, type AxisScale } from './axisScale';
+import { findParetoFront } from './findParetoFront';
 import type { Metric } from '../ranking/metric';
 import { listOmissions, type Omission } from '../ranking/omissions';
 import type { RankingResult } from '../ranking/rankingResult';
 import type { RankingSubject } from '../ranking/rankingSubject';
 import type { SortOrder } from '../ranking/rankingView';
 import { convertEnergy } from '../units';
-import { createAxisScale, type AxisScale } from './axisScale';
-import { findParetoFront } from './findParetoFront';
 import { resolveSecondAxis } from './secondAxis';
 
 export interface PlotAxis {
@@ -23,7 +24,7 @@ export interface PlotAxis {
 /** A ranking's foods, with the ranked value on `y` and a second nutrient on `x`. */
 export interface ScatterPlot {
   /** The whole catalog, with the person's servings. */
-  foods: readonly Food[];
+  foods: FoodList;
   /** The plotted foods, in the ranking's order. */
   foodIndexes: readonly number[];
   /** The Pareto front, in the ranking's order. */
@@ -68,9 +69,7 @@ export async function loadScatterPlot(
 
   const hasSecondValue = (index: number): boolean => !Number.isNaN(secondMetric.values[index]);
   const foodIndexes = rankedIndexes.filter(hasSecondValue);
-  const omittedFoods = rankedIndexes
-    .filter((index) => !hasSecondValue(index))
-    .map((index) => foods[index]);
+  const omittedIndexes = rankedIndexes.filter((index) => !hasSecondValue(index));
   // Foods in a separate partial-data list take no medals, and no place on the front either.
   const candidateIndexes =
     partialPosition === null
@@ -88,7 +87,12 @@ export async function loadScatterPlot(
     ),
     x: createAxis({ ...secondAxis, metric: secondMetric }, foodIndexes),
     y: createAxis({ subject, metric, order }, foodIndexes),
-    omissions: listOmissions(omittedFoods, secondMetric.requiredInputs, secondMetric.exclusion),
+    omissions: listOmissions(
+      foods,
+      omittedIndexes,
+      secondMetric.requiredInputs,
+      secondMetric.exclusion
+    ),
     getWarnings: ranking.getWarnings,
   };
 }
@@ -105,5 +109,5 @@ export function listCoincidentFoods({ foods, foodIndexes, x, y }: ScatterPlot, f
         x.fractions[index] === x.fractions[food.index] &&
         y.fractions[index] === y.fractions[food.index]
     )
-    .map((index) => foods[index]);
+    .map((index) => foods.get(index));
 }

@@ -31,7 +31,10 @@ const AMINO_ACID_IDS = [
   'serine',
 ];
 
-export function isProteinSource({ energyKcal }: Food, proteinG: number): boolean {
+export function isProteinSource(
+  { energyKcal }: Pick<Food, 'energyKcal'>,
+  proteinG: number
+): boolean {
   return (
     energyKcal !== null &&
     proteinG >= MIN_PROTEIN_G &&

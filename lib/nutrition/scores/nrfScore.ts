@@ -1,4 +1,4 @@
-import { hasBasis, scaleTo100Kcal } from '../basis';
+import { scaleTo100Kcal } from '../basis';
 import type { PublishedScore, PublishedTerm } from './publishedScore';
 
 type Input = [id: string, label: string, unit: string, referenceValue: number];
@@ -53,5 +53,5 @@ export const NRF_SCORE: PublishedScore = {
   penalisedNutrientIds: LIMITED_INPUTS.map(([id]) => id),
   scopeNutrientIds: [],
   scopeNote: 'The score is per 100 kcal, and these foods have no energy.',
-  isInScope: (food) => hasBasis(food, 'kcal'),
+  isInScope: (food) => Boolean(food.energyKcal),
 };

@@ -1,4 +1,4 @@
-import { hasBasis, scaleTo100Kcal } from '../basis';
+import { scaleTo100Kcal } from '../basis';
 import type { PublishedScore } from './publishedScore';
 
 type Input = [id: string, label: string, unit: string, dailyValue: number, bioavailability: number];
@@ -49,5 +49,5 @@ export const POWERHOUSE_SCORE: PublishedScore = {
   penalisedNutrientIds: [],
   scopeNutrientIds: [],
   scopeNote: 'The score was published for USDA’s fruits and vegetables only.',
-  isInScope: (food) => food.isProduce && hasBasis(food, 'kcal'),
+  isInScope: (food) => food.isProduce && Boolean(food.energyKcal),
 };

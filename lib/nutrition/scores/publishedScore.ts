@@ -31,7 +31,7 @@ export interface PublishedScore {
   scopeNutrientIds: readonly string[];
   /** Tells users which foods `isInScope` accepts. */
   scopeNote: string;
-  isInScope(food: Food, readAmount: AmountReader): boolean;
+  isInScope(food: Pick<Food, 'energyKcal' | 'isProduce'>, readAmount: AmountReader): boolean;
 }
 
 export interface TermResult {

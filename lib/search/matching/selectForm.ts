@@ -47,7 +47,7 @@ function findFirstForm(
 ): number {
   let foreignOffset = -1;
   for (let offset = 0; offset < formIndexes.length; offset += 1) {
-    const food = scope.foods[formIndexes[offset]];
+    const food = scope.foods.get(formIndexes[offset]);
     if (!scope.isIncluded(food) || isAccepted?.(food) === false) continue;
     if (getTableCost(scope, food) === 0) return offset;
     if (foreignOffset < 0) foreignOffset = offset;
@@ -64,7 +64,7 @@ export function selectForm(
 ): FormSelection | null {
   const { index, foods, isIncluded } = scope;
   const formIndexes = index.getHead(documentIndex)[1];
-  const getForm = (offset: number): Food => foods[formIndexes[offset]];
+  const getForm = (offset: number): Food => foods.get(formIndexes[offset]);
   const typicalOffset = findFirstForm(scope, formIndexes);
   if (typicalOffset < 0) return null;
 

@@ -6,6 +6,7 @@ import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
 
 import { assertValidValues } from './assertValidValues';
 import {
+  createFoodFieldRows,
   createFoodRows,
   createGenericFoodRows,
   createNutrientRows,
@@ -56,6 +57,7 @@ function insertContent(database: Database, tables: readonly SourceTable[]): void
 
   insertRows(database, 'generic_food', createGenericFoodRows(foods));
   insertRows(database, 'food', createFoodRows(foods));
+  insertRows(database, 'food_field', createFoodFieldRows(foods));
   insertRows(database, 'nutrient', createNutrientRows(nutrients));
   for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {
     insertRows(database, 'value_block', createValueBlockRows(nutrientId, foods));

@@ -1,6 +1,13 @@
 import type { SqlValue } from 'sql.js';
 
-import { BLOCK_SIZE, encodeOrigin, NO_VALUE_ORIGIN } from '@/lib/catalog/schema';
+import {
+  BLOCK_SIZE,
+  encodeOrigin,
+  FIRST_VALUE_CODE,
+  MAX_CODED_VALUE_COUNT,
+  NO_VALUE_ORIGIN,
+  STORED_FOOD_FIELDS,
+} from '@/lib/catalog/schema';
 import { FORM_TAGS, HAZARDS, INGREDIENTS } from '@/lib/nutrition/foodLabels';
 import { encodeLabelMask } from '@/lib/nutrition/labelMasks';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
@@ -53,6 +60,28 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
   }));
 }
 
+/** Uses a dictionary for a field whose values mostly repeat. */
+function encodeField(valueTexts: readonly string[]): Row {
+  const distinctTexts = [...new Set(valueTexts)];
+  if (distinctTexts.length > Math.min(valueTexts.length / 2, MAX_CODED_VALUE_COUNT)) {
+    return { field_values: `[${valueTexts.join()}]`, codes: null };
+  }
+  const codesByText = new Map(
+    distinctTexts.map((text, index) => [text, String.fromCharCode(FIRST_VALUE_CODE + index)])
+  );
+  return {
+    field_values: `[${distinctTexts.join()}]`,
+    codes: valueTexts.map((text) => codesByText.get(text)).join(''),
+  };
+}
+
+export function createFoodFieldRows(foods: readonly CatalogFood[]): Row[] {
+  return STORED_FOOD_FIELDS.map((name) => ({
+    name,
+    ...encodeField(foods.map((food) => JSON.stringify(food[name]))),
+  }));
+}
+
 export function createNutrientRows(nutrients: readonly Nutrient[]): Row[] {
   return nutrients.map((nutrient, index) => ({
     display_order: index,
@@ -62,6 +91,7 @@ export function createNutrientRows(nutrients: readonly Nutrient[]): Row[] {
     unit: nutrient.unit,
     synonyms: JSON.stringify(nutrient.synonyms),
     is_radar_axis: Number(nutrient.isRadarAxis),
+    radar_scales: nutrient.radarScales ? JSON.stringify(nutrient.radarScales) : null,
     is_compare_core: Number(nutrient.isCompareCore),
     derivation: nutrient.derivation,
     food_count: nutrient.foodCount,

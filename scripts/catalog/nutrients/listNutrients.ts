@@ -1,3 +1,4 @@
+import { computeRadarScales } from '@/lib/nutrition/compare/computeRadarScales';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 
 import { BASE_NUTRIENTS } from './baseNutrients';
@@ -22,6 +23,7 @@ export function listNutrients(
       unit: definition.unit,
       synonyms: [...(definition.synonyms ?? []), ...(KOREAN_NAMES[definition.id] ?? [])],
       isRadarAxis: definition.isRadarAxis ?? false,
+      radarScales: definition.isRadarAxis ? computeRadarScales(foods, definition) : undefined,
       isCompareCore: definition.isCompareCore ?? false,
       derivation: definition.derivation ?? null,
       foodCount: foods.filter((food) => food.values.has(definition.id)).length,

@@ -40,6 +40,6 @@ export function createFoodFinder(
       ...index.neighbors(x, y, 1, MARKER_TAP_DISTANCE / zoom, isMarked),
       ...index.neighbors(x, y, 1, MAX_TAP_DISTANCE / zoom),
     ];
-    return positions.length === 0 ? null : plot.foods[plot.foodIndexes[positions[0]]];
+    return positions.length === 0 ? null : plot.foods.get(plot.foodIndexes[positions[0]]);
   };
 }

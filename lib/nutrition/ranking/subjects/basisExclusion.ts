@@ -1,5 +1,5 @@
-import { hasBasis, type Basis } from '../../basis';
-import type { Food } from '../../food';
+import { createBasisConverter, type Basis } from '../../basis';
+import type { FoodList } from '../../foodList';
 import type { Exclusion } from '../metric';
 
 const EXCLUSION_TEXTS: Partial<Record<Basis, Omit<Exclusion, 'appliesTo'>>> = {
@@ -15,7 +15,9 @@ const EXCLUSION_TEXTS: Partial<Record<Basis, Omit<Exclusion, 'appliesTo'>>> = {
 };
 
 /** Returns null for a basis that every food has. */
-export function createBasisExclusion(foods: readonly Food[], basis: Basis): Exclusion | null {
+export function createBasisExclusion(foods: FoodList, basis: Basis): Exclusion | null {
   const texts = EXCLUSION_TEXTS[basis];
-  return texts ? { ...texts, appliesTo: (index) => !hasBasis(foods[index], basis) } : null;
+  if (!texts) return null;
+  const convertAmount = createBasisConverter(foods, 'g', basis);
+  return { ...texts, appliesTo: (index) => Number.isNaN(convertAmount(1, index)) };
 }

@@ -36,7 +36,7 @@ async function loadFormulaMetric(
   basis: Basis,
   { nutrients, energyUnit, person }: SubjectContext
 ): Promise<MetricEvaluator> {
-  const foods = source.listFoods();
+  const { foods } = source;
   const penalisedIds = terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
   const pendingColumns = terms.map(({ nutrientId }) => {
     const nutrient = findNutrient(nutrients, nutrientId);
@@ -86,7 +86,7 @@ async function loadFormulaMetric(
           listScoreParts(index, result.getPoints(index)),
           result.scores[index]
         ),
-        note: describeAmounts(foods[index], basis, energyUnit),
+        note: describeAmounts(foods.get(index), basis, energyUnit),
       }),
       getWarnings,
     };

@@ -18,7 +18,7 @@ export async function loadHighNutrientWarnings(
     )
   );
   return (foodIndex) => {
-    const { grams } = source.listFoods()[foodIndex].serving;
+    const { grams } = source.foods.get(foodIndex).serving;
     return nutrientIds
       .filter((_, readerIndex) => {
         const share = shareReaders[readerIndex](foodIndex, grams);

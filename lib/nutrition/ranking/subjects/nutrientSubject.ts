@@ -31,7 +31,7 @@ async function loadNutrientMetric(
   basis: Basis,
   { energyUnit, person }: SubjectContext
 ): Promise<MetricEvaluator> {
-  const foods = source.listFoods();
+  const { foods } = source;
   const [column, readDailyShare] = await Promise.all([
     loadAmountColumn(source, nutrient, basis, energyUnit),
     loadDailyShareReader(source, nutrient.id, person.targets),
@@ -39,7 +39,7 @@ async function loadNutrientMetric(
   const basisExclusion = createBasisExclusion(foods, basis);
 
   function getServingShare(foodIndex: number): DailyShare | null {
-    return readDailyShare(foodIndex, foods[foodIndex].serving.grams);
+    return readDailyShare(foodIndex, foods.getField('serving')[foodIndex].grams);
   }
 
   function isPoorSource(foodIndex: number): boolean {

@@ -85,14 +85,14 @@ async function loadPersonalMetric(
   { goals, ceilings, basis, caution }: ScoreOptions,
   context: SubjectContext
 ): Promise<MetricEvaluator> {
-  const foods = source.listFoods();
+  const { foods } = source;
   const columns = await Promise.all(
     [...ceilings, ...goals].map((term) => loadTermColumn(source, term))
   );
 
   /** The ceilings come first, then the goals by their points, with the unmeasured ones last. */
   function listScoreParts(foodIndex: number): ScorePart[] {
-    const factor = getPortionFactor(foods[foodIndex], basis);
+    const factor = getPortionFactor(foods.get(foodIndex), basis);
     const parts = columns.map((column) =>
       createScorePart(
         column,
@@ -127,7 +127,7 @@ async function loadPersonalMetric(
       getQuantity: (index) => createScoreQuantity(values[index]),
       getBreakdown: (index) => ({
         ...createSummedBreakdown(listScoreParts(index), values[index]),
-        note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods[index].serving)}.`,
+        note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods.get(index).serving)}.`,
       }),
       getWarnings,
       getCaution: () => (goals.length === 0 ? NO_GOAL_EXCLUSION.explanation : caution),

@@ -49,7 +49,7 @@ async function loadScoreMetric(
   score: PublishedScore,
   context: SubjectContext
 ): Promise<MetricEvaluator> {
-  const foods = source.listFoods();
+  const { foods } = source;
   const inputIds = listScoreInputs(score);
   const [columns, getWarnings] = await Promise.all([
     Promise.all(inputIds.map((id) => source.loadColumn(id))),
@@ -64,10 +64,16 @@ async function loadScoreMetric(
     return (nutrientId) => amountsById[nutrientId][foodIndex];
   }
 
+  const energies = foods.getField('energyKcal');
+  const produceFlags = foods.getField('isProduce');
   const exclusion: Exclusion = {
     summary: 'outside this score',
     explanation: score.scopeNote,
-    appliesTo: (index) => !score.isInScope(foods[index], createReader(index)),
+    appliesTo: (index) =>
+      !score.isInScope(
+        { energyKcal: energies[index], isProduce: produceFlags[index] },
+        createReader(index)
+      ),
   };
 
   return (foodIndexes) => {

@@ -54,6 +54,17 @@ it('adds a column for a selected nutrient', async () => {
   expect(header.slice(-2)).toEqual(['protein (g per 100 g)', 'fiber (g per 100 g)']);
 });
 
+it.each([
+  ['against=fiber', ['protein (g per 100 g)', 'fiber (g per 100 g)']],
+  ['against=auto&basis=serving', ['protein (g per serving)', 'energy (kcal per serving)']],
+  ['against=fiber&chart=hidden', ['rank', 'protein (g per 100 g)']],
+])('the columns of a ranking with %s end in %j', async (params, expectedNames) => {
+  await openExportMenu(`${RANKING_URL}&${params}`);
+  await pressTestId('export-data');
+  const [header] = await readSharedRows();
+  expect(header.slice(-2)).toEqual(expectedNames);
+});
+
 it('shares nothing and leaves no file after Cancel', async () => {
   const repository = await openExportMenu(RANKING_URL);
   const slowResponse = createDeferred();

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useExportedRanking } from '@/hooks/useExportedRanking';
 import type { RankingState } from '@/hooks/useRanking';
 import { createRankingCsv, MAX_CSV_ROW_COUNT } from '@/lib/export/createRankingCsv';
 import { createRankingDataRequest } from '@/lib/export/data/createRankingDataRequest';
 import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { describeSubject } from '@/lib/nutrition/ranking/rankingSubject';
 
 import { ExportMenu, type ExportOptions } from '../sheets/export/ExportMenu';
@@ -13,8 +15,8 @@ interface Props {
   onClose: () => void;
 }
 
-function getExportOptions({ result, isPending }: RankingState): ExportOptions {
-  if (!result || isPending) return { blockingReason: 'The list is still loading.' };
+function getExportOptions(result: RankingResult | undefined): ExportOptions {
+  if (!result) return { blockingReason: 'The list is still loading.' };
   if (result.ranking.foodIndexes.length === 0) {
     return { blockingReason: 'The list is empty. Remove a filter first.' };
   }
@@ -30,5 +32,6 @@ function getExportOptions({ result, isPending }: RankingState): ExportOptions {
 }
 
 export function ExportSheet({ state, onClose }: Props): ReactNode {
-  return <ExportMenu options={getExportOptions(state)} onClose={onClose} />;
+  const result = useExportedRanking(state);
+  return <ExportMenu options={getExportOptions(result)} onClose={onClose} />;
 }

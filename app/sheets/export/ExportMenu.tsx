@@ -20,6 +20,7 @@ import {
 import type { ExportFile } from '@/lib/export/exportFile';
 import type { CsvFormat } from '@/lib/export/formatCsv';
 import type { HandoutContent } from '@/lib/export/handouts/handout';
+import { describeCompareBasis } from '@/lib/nutrition/compare/compareBasis';
 import { spacing } from '@/lib/theme/tokens';
 
 import { DataExportSheet } from './DataExportSheet';
@@ -47,6 +48,7 @@ interface Props {
 export function ExportMenu({ options, onClose }: Props): ReactNode {
   const { nutrients } = useCatalog();
   const csvFormat = useSetting('csvFormat');
+  const energyUnit = useSetting('energyUnit');
   const shareFile = useShareFile();
   const { progressPercent, error, startExport, cancelExport } = useDataExport(onClose);
   const [nextSheet, setNextSheet] = useState<NextSheet | null>(null);
@@ -90,7 +92,7 @@ export function ExportMenu({ options, onClose }: Props): ReactNode {
             title="All data"
             detail={
               selection &&
-              `${describeSelection(exports.dataRequest, selection)}, with ids, for Excel, R or Python`
+              `${describeSelection(exports.dataRequest, selection)}, ${describeCompareBasis(selection.basis, energyUnit)}, for Excel, R or Python`
             }
             testID="export-data"
             disabled={isDisabled}

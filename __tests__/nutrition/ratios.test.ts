@@ -56,6 +56,13 @@ test('a row has both amounts', async () => {
   expect(row.amounts.map((amount) => formatQuantity(amount.quantity))).toEqual(['500 mg', '20 g']);
 });
 
+test('a small amount stays in the unit that the ratio divides', async () => {
+  const target = { kind: 'ratio', id: 'fiber', perId: 'carbohydrate' } as const;
+  const source = createTestCatalog(['Rice', { fiber: 0.01, carbohydrate: 20 }]);
+  const [row] = listRows(await loadRanking(source, { target }));
+  expect(row.amounts.map((amount) => formatQuantity(amount.quantity))).toEqual(['0.01 g', '20 g']);
+});
+
 test('raw egg white has 1.38 mg of phosphorus per g of protein', async () => {
   const target = { kind: 'ratio', id: 'phosphorus', perId: 'protein' } as const;
   const rows = listRows(await loadRanking(await openBuiltCatalog(), { target }));

@@ -29,6 +29,8 @@ export interface Quantity {
   isTrace: boolean;
   /** The true value is at least `value`. */
   isLowerBound?: boolean;
+  /** Displays a small value in `unit` too, in place of a smaller unit. */
+  hasFixedUnit?: boolean;
 }
 
 export function getDisplayUnit(unit: NutrientUnit, basis: Basis, energyUnit: EnergyUnit): string {
@@ -90,8 +92,8 @@ export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
 
 /** Converts a small mass to a smaller unit: 0.0208 g becomes 20.8 mg. */
 function convertToReadableUnit(quantity: Quantity): Quantity {
-  const { value, unit } = quantity;
-  const smallerUnit = SMALLER_UNITS.get(unit);
+  const { value, unit, hasFixedUnit } = quantity;
+  const smallerUnit = hasFixedUnit ? undefined : SMALLER_UNITS.get(unit);
   if (!smallerUnit || value === 0 || Math.abs(value) >= MIN_READABLE_VALUE) return quantity;
   return convertToReadableUnit({ ...quantity, value: value * 1000, unit: smallerUnit });
 }

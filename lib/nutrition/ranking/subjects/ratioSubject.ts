@@ -5,7 +5,7 @@ import type { Nutrient } from '../../nutrient';
 import { getShortName, uncapitalizeName } from '../../nutrientNames';
 import { createQuantity, formatQuantity, getDisplayUnit, RATIO_UNIT } from '../../quantity';
 import { convertEnergy, type EnergyUnit } from '../../units';
-import { loadAmountColumn } from '../amountColumn';
+import { loadAmountColumn, type AmountColumn } from '../amountColumn';
 import type { Metric, MetricEvaluator } from '../metric';
 import { findNamedRatio } from '../namedRatios';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
@@ -29,6 +29,14 @@ function describeThresholdRule(denominator: Nutrient): string {
   return `With very little ${name}, rounding would decide the ratio. So a food is ranked only if its amount in 100 g reaches the lower quartile of all the foods that have any.`;
 }
 
+/** A row's two amounts divide to its ratio only if both stay in the nutrients' own units. */
+function fixColumnUnit(column: AmountColumn): AmountColumn {
+  return {
+    ...column,
+    getQuantity: (index) => ({ ...column.getQuantity(index), hasFixedUnit: true }),
+  };
+}
+
 async function loadRatioMetric(
   source: ColumnSource,
   numerator: Nutrient,
@@ -45,6 +53,7 @@ async function loadRatioMetric(
   const thresholdText = formatQuantity({
     ...createQuantity(threshold, denominator, 'eaten', energyUnit),
     significantDigits: DERIVED_DIGITS,
+    hasFixedUnit: true,
   });
   const unit = getRatioUnit(numerator, denominator, energyUnit);
   const factor =
@@ -55,7 +64,7 @@ async function loadRatioMetric(
 
   const metric: Metric = {
     values,
-    inputColumns: columns,
+    inputColumns: columns.map(fixColumnUnit),
     requiredInputs: columns.map(({ nutrient, amounts, lowerBounds }) => ({
       name: getShortName(nutrient),
       amounts,
@@ -96,7 +105,7 @@ export function createRatioSubject(
     bases: [],
     basis: null,
     basisText: `per ${getDisplayUnit(denominator.unit, 'eaten', energyUnit)} of ${denominatorName}`,
-    basisNote: 'A ratio, with its two amounts per 100 g',
+    basisNote: 'A ratio of amounts per 100 g',
     inputIds: [numerator.id, denominator.id],
     summary:
       findNamedRatio(numerator.id, denominator.id)?.summary ??

@@ -82,6 +82,15 @@ test.describe('the first view', () => {
     await expect(getRankingRow(page, rows[5].foodId)).toBeInViewport({ ratio: 1 });
   });
 
+  for (const params of ['preset=heart-health', 'by=fiber']) {
+    test(`has its first row within a quarter of the screen with ${params}`, async ({ page }) => {
+      const [row] = await openRanking(page, params);
+
+      const box = await getRankingRow(page, row.foodId).boundingBox();
+      expect(box!.y).toBeLessThanOrEqual(page.viewportSize()!.height / 4);
+    });
+  }
+
   test('keeps only the top bar in view on scroll', async ({ page }) => {
     await openRanking(page, '');
 

@@ -29,6 +29,16 @@ describe('a fresh install', () => {
   });
 });
 
+it('removes the partial-data heading when Merge is switched on', async () => {
+  await launchAndAcceptDisclaimer({ url: 'pith://rankings?preset=heart-health&groups=seafood' });
+  await screen.findByRole('heading', { name: 'Partial data' });
+
+  await userEvent.press(screen.getByRole('switch', { name: /^Merge/ }));
+
+  await screen.findByRole('switch', { name: /^Merge/, checked: true });
+  expect(screen.queryByRole('heading', { name: 'Partial data' })).toBeNull();
+});
+
 describe('the picker', () => {
   beforeEach(async () => {
     await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=protein&basis=dry' });

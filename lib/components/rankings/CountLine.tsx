@@ -9,16 +9,19 @@ import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { useChartSwitchWidth } from '../scatter/ChartSwitch';
 import { Caption } from '../ui/Caption';
-import { SwitchRow } from '../ui/SwitchRow';
+import { CompactSwitch } from '../ui/CompactSwitch';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** A shorter tie fits on the screen, so there is nothing to skip. */
 const MIN_SKIPPABLE_TIE_COUNT = 5;
+/** With less width than this for the counts, the Merge switch wraps below them. */
+const MIN_COUNTS_WIDTH = 120;
 
 function describePartialCount({ foodIndexes, partialCount }: Ranking): string | null {
   if (partialCount === 0) return null;
@@ -39,6 +42,7 @@ export const CountLine = memo(function CountLine({
 }: Props): ReactNode {
   const rowCount = ranking.foodIndexes.length;
   const switchWidth = useChartSwitchWidth();
+  const { fontScale } = useLayout();
   const countText = `${formatCount(rowCount, 'food')} ranked`;
   const partialText = describePartialCount(ranking);
   const omissionTexts = ranking.omissions.map(describeOmission);
@@ -47,36 +51,32 @@ export const CountLine = memo(function CountLine({
 
   return (
     <View testID="ranked-count" style={styles.container}>
-      <View style={[styles.line, styles.countLine, { marginRight: switchWidth }]}>
-        <Caption aria-live="polite" style={styles.count}>
-          {countText}
-        </Caption>
-        {omissionTexts.length > 0 && (
-          <Touchable
-            label={omissionTexts.join(', ')}
-            onPress={() => onOpenSheet('omitted')}
-            style={styles.omissions}
-          >
-            <Caption tone="accent">{omissionTexts.join('\n')}</Caption>
-          </Touchable>
-        )}
-      </View>
-      {partialText && (
-        <View style={[layoutStyles.spread, styles.line]}>
-          <Caption style={[layoutStyles.shrink, styles.text]}>{partialText}</Caption>
-          {ranking.partialCount < rowCount && (
-            <SwitchRow
-              inlineText="Rank together"
-              label="Rank together foods with complete and partial data"
-              value={view.mergePartial}
-              onChange={(mergePartial) => onChange({ mergePartial })}
-            />
+      <View style={[styles.countLine, { marginRight: switchWidth }]}>
+        <View style={[styles.counts, { flexBasis: MIN_COUNTS_WIDTH * fontScale }]}>
+          <Caption aria-live="polite">{countText}</Caption>
+          <Caption>{partialText}</Caption>
+          {omissionTexts.length > 0 && (
+            <Touchable
+              label={omissionTexts.join(', ')}
+              onPress={() => onOpenSheet('omitted')}
+              style={styles.omissions}
+            >
+              <Caption tone="accent">{omissionTexts.join('\n')}</Caption>
+            </Touchable>
           )}
         </View>
-      )}
+        {partialText && ranking.partialCount < rowCount && (
+          <CompactSwitch
+            text="Merge"
+            label="Merge foods with complete and partial data into one order"
+            value={view.mergePartial}
+            onChange={(mergePartial) => onChange({ mergePartial })}
+          />
+        )}
+      </View>
       {(isTieSkipped || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT) && (
-        <View style={[layoutStyles.spread, styles.line]}>
-          <Caption style={[layoutStyles.shrink, styles.text]}>
+        <View style={[layoutStyles.spread, styles.tieLine]}>
+          <Caption style={[layoutStyles.shrink, styles.tieText]}>
             {describeLeadingTie(ranking)}
           </Caption>
           {ranking.leadingTieCount < rowCount && (
@@ -93,13 +93,23 @@ export const CountLine = memo(function CountLine({
   );
 });
 
+// Negative margins let the touch targets extend into the gaps above and below each line.
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xs },
-  // The touch targets reach into the gaps above and below the line.
-  line: { minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -6 },
-  text: { paddingVertical: 13 },
-  countLine: { justifyContent: 'center' },
-  count: { paddingVertical: 5 },
+  countLine: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    marginTop: -8,
+    marginBottom: -3,
+    paddingRight: spacing.xs,
+  },
+  counts: { flexGrow: 1, flexShrink: 1, paddingVertical: 5 },
   // The touch target also covers the count above it.
-  omissions: { marginTop: -27, paddingTop: 22, paddingBottom: 11 },
+  omissions: { marginTop: -22, paddingTop: 22, paddingBottom: 5, marginBottom: -5 },
+  tieLine: { minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -6 },
+  tieText: { paddingVertical: 13 },
 });

@@ -56,7 +56,7 @@ function shareFormula(formula: UserFormula): Promise<void> {
 }
 
 function shareRecipe(recipe: UserRecipe): Promise<void> {
-  const data = selectRecipeData(getBackupData(), recipe);
+  const data = selectRecipeData(getBackupData(), [recipe]);
   return shareFile(createBackupFile(['recipe', recipe.name], data));
 }
 

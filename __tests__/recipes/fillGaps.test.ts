@@ -125,7 +125,9 @@ describe('with targets of 9 mg of iron and 900 mg of calcium, and 900 mg of sodi
       day,
       person
     );
-    expect(describeAdditions(suggestions[0], 'kcal')).toBe('Adds 3 mg iron and 100 mg calcium');
+    expect(describeAdditions(suggestions[0], 'kcal')).toMatch(
+      /^Adds 3\smg iron and 100\smg calcium$/
+    );
   });
 
   test('adding a suggestion puts a serving in each serving of the recipe', () => {

@@ -87,13 +87,13 @@ describe('a shared recipe', () => {
       recipes: [createRecipe('Milk', { 'test-milk': 1 }), breakfast, shake],
       profiles: [createTestProfile()],
     });
-    expect(selectRecipeData(data, breakfast)).toEqual(
+    expect(selectRecipeData(data, [breakfast])).toEqual(
       createUserData({ ownFoods: [whey], recipes: [shake, breakfast] })
     );
   });
 
   test('arrives whole on another device', async () => {
-    expect(await restoreInTurn(selectRecipeData(DATA, breakfast))).toEqual(DATA);
+    expect(await restoreInTurn(selectRecipeData(DATA, [breakfast]))).toEqual(DATA);
   });
 
   describe.each([

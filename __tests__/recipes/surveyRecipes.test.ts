@@ -42,7 +42,7 @@ function readSurveyRecipes(readEntry: ReadEntry) {
 }
 
 describeSurveyTable("USDA's survey recipes", () => {
-  test('all 193 have its energy, protein, iron and sodium, within 1% or its rounding', async () => {
+  test('the 193 mixtures and the single foods have its energy, protein, iron and sodium, within 1% or its rounding', async () => {
     const recipes = await readArchive(
       fnddsSource.listInputFiles(DATA_DIRECTORY)[0],
       readSurveyRecipes

@@ -78,18 +78,7 @@ export function GapsSheet({ name, resolved, onChangeScope, onAdd, onClose }: Pro
   const personText = balance?.person.origin === 'profile' ? ` for ${balance.person.name}` : '';
   return (
     <>
-      <BottomSheet
-        title={`What is missing${personText}`}
-        onClose={onClose}
-        footer={
-          <ActionButton
-            emphasis="outlined"
-            icon="document-text-outline"
-            label="Share as PDF"
-            onPress={() => setIsHandoutOpen(true)}
-          />
-        }
-      >
+      <BottomSheet title={`What is missing${personText}`} onClose={onClose}>
         <SegmentedControl
           label="Take one serving as"
           segments={SCOPE_SEGMENTS}
@@ -99,6 +88,12 @@ export function GapsSheet({ name, resolved, onChangeScope, onAdd, onClose }: Pro
         {balance ? (
           <PendingContent isPending={isPending} style={layoutStyles.stack}>
             <BalanceContent balance={balance} onAdd={onAdd} />
+            <ActionButton
+              emphasis="outlined"
+              icon="document-text-outline"
+              label="Share as PDF"
+              onPress={() => setIsHandoutOpen(true)}
+            />
           </PendingContent>
         ) : (
           <StatusMessage

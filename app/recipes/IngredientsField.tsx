@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PastedList } from '@/hooks/usePastedList';
 import type { RecipeForm } from '@/hooks/useRecipeForm';
@@ -16,6 +16,7 @@ import { formatNameList } from '@/lib/nutrition/formatNameList';
 import { getIngredientPortion, type RecipeIngredient } from '@/lib/nutrition/recipes/recipe';
 import { splitIngredientList } from '@/lib/search/ingredients/matchIngredientList';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
+import { spacing } from '@/lib/theme/tokens';
 
 import { IngredientSheet } from './IngredientSheet';
 import { PasteSheet } from './PasteSheet';
@@ -70,7 +71,7 @@ export function IngredientsField({ form, pastedList, circularFoodIds }: Props): 
           tone="caution"
           text={`Pasted but not added: ${formatNameList(pendingLines, MAX_NAMED_LINE_COUNT)}.`}
         >
-          <View style={layoutStyles.wrap}>
+          <View style={[layoutStyles.wrap, styles.noticeActions]}>
             <TextButton text="Review" onPress={() => setIsPasting(true)} />
             <TextButton text="Leave out" onPress={() => pastedList.setText('')} />
           </View>
@@ -111,3 +112,5 @@ export function IngredientsField({ form, pastedList, circularFoodIds }: Props): 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ noticeActions: { columnGap: spacing.lg } });

@@ -7,6 +7,7 @@ import { useCatalogQuery } from '@/hooks/useCatalogQuery';
 import { usePerson } from '@/hooks/usePerson';
 import { useBalancePreload } from '@/hooks/useRecipeBalance';
 import { useSetting } from '@/hooks/useSetting';
+import { joinDetails } from '@/lib/components/common/describeFood';
 import { IngredientRow } from '@/lib/components/recipes/IngredientRow';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
@@ -55,7 +56,7 @@ export const RecipeOverview = memo(function RecipeOverview({
           icon="extension-puzzle-outline"
           testID="fill-gaps"
           title="Fill the gaps"
-          detail={`${SCOPE_LABELS[recipe.scope]} · ${summarizeBalance(rows)}`}
+          detail={joinDetails([SCOPE_LABELS[recipe.scope], ...summarizeBalance(rows)])}
           endIcon="chevron-forward"
           onPress={() => setSheet('gaps')}
         />

@@ -9,9 +9,17 @@ import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { StatusMessage, type StatusMessageProps } from '@/lib/components/ui/StatusMessage';
 import { showToast } from '@/lib/state/toastStore';
 import type { FileSubject } from '@/lib/user/backup/describeFileFault';
-import { EMPTY_USER_DATA } from '@/lib/user/userData';
+import { selectRecipeData } from '@/lib/user/recipeDependencies';
+import { EMPTY_USER_DATA, type UserData } from '@/lib/user/userData';
 
 import { isLongReview, RestoreReview } from './RestoreReview';
+
+const IMPORT_TEXTS = {
+  action: 'Import',
+  progress: 'Importing',
+  done: 'Imported.',
+  refusal: 'This file cannot be imported',
+};
 
 const TEXTS = {
   backup: {
@@ -24,17 +32,25 @@ const TEXTS = {
   },
   formula: {
     title: 'Import a formula',
-    action: 'Import',
-    progress: 'Importing',
-    done: 'Imported.',
-    refusal: 'This file cannot be imported',
+    ...IMPORT_TEXTS,
     unchanged: 'You already have every formula in this file.',
+  },
+  recipe: {
+    title: 'Import a recipe',
+    ...IMPORT_TEXTS,
+    unchanged: 'You already have every recipe in this file.',
   },
 } satisfies Record<FileSubject, object>;
 
+/** What is taken from a file. The rest is ignored. */
+const DATA_SELECTORS: Record<FileSubject, (data: UserData) => UserData> = {
+  backup: (data) => data,
+  formula: ({ formulas }) => ({ ...EMPTY_USER_DATA, formulas }),
+  recipe: (data) => selectRecipeData(data, data.recipes),
+};
+
 interface Props {
   backup: PickedBackup;
-  /** For `formula`, the file's other records are ignored. */
   subject: FileSubject;
   onClose: () => void;
 }
@@ -43,8 +59,7 @@ export function RestoreSheet({ backup, subject, onClose }: Props): ReactNode {
   const texts = TEXTS[subject];
   const incoming = useMemo(() => {
     if (backup.status !== 'valid') return EMPTY_USER_DATA;
-    const { formulas } = backup.data;
-    return subject === 'formula' ? { ...EMPTY_USER_DATA, formulas } : backup.data;
+    return DATA_SELECTORS[subject](backup.data);
   }, [backup, subject]);
   const restore = useRestore(incoming, finishRestore);
   const { additions, conflicts } = restore.summary;
@@ -66,8 +81,8 @@ export function RestoreSheet({ backup, subject, onClose }: Props): ReactNode {
     if (backup.status === 'refused') {
       return { ...refusal, message: `${backup.message} Your data has not changed.` };
     }
-    if (subject === 'formula' && incoming.formulas.length === 0) {
-      return { ...refusal, message: 'It holds no formula.' };
+    if (subject !== 'backup' && incoming.formulas.length + incoming.recipes.length === 0) {
+      return { ...refusal, message: `It holds no ${subject}.` };
     }
     if (additions.length > 0 || conflicts.length > 0) return null;
     const message = texts.unchanged;

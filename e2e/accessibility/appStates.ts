@@ -5,6 +5,7 @@ import { COMPARE_STATES } from './states/compareStates';
 import { FOOD_STATES } from './states/foodStates';
 import { PROFILE_STATES } from './states/profileStates';
 import { RANKING_STATES } from './states/rankingStates';
+import { RECIPE_STATES } from './states/recipeStates';
 import { USER_DATA_STATES } from './states/userDataStates';
 
 export const STATE_VISITORS = {
@@ -13,6 +14,7 @@ export const STATE_VISITORS = {
   ...FOOD_STATES,
   ...COMPARE_STATES,
   ...PROFILE_STATES,
+  ...RECIPE_STATES,
   ...USER_DATA_STATES,
 };
 

@@ -8,9 +8,9 @@ import type { UserRecipe } from './records/recipeKind';
 import { EMPTY_USER_DATA, type UserData } from './userData';
 import type { UserChange } from './userStore';
 
-/** Returns `recipe` with the recipes and own foods that it needs, and nothing else of `data`. */
-export function selectRecipeData(data: UserData, recipe: UserRecipe): UserData {
-  const recipes = sortByDependency(data.recipes, [recipe]);
+/** Returns `roots` with the recipes and own foods that they need, and nothing else of `data`. */
+export function selectRecipeData(data: UserData, roots: readonly UserRecipe[]): UserData {
+  const recipes = sortByDependency(data.recipes, roots);
   const foodIds = new Set(
     recipes.flatMap(({ ingredients }) => ingredients.map(({ foodId }) => foodId))
   );

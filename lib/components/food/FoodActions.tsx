@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { ActionButton } from '../ui/ActionButton';
 import { IconButton } from '../ui/IconButton';
@@ -14,10 +15,15 @@ interface Props {
 }
 
 export function FoodActions({ onCompare, onFindSwaps, onAddToRecipe, onExport }: Props): ReactNode {
+  const { isCompact } = useLayout();
   return (
     <View style={styles.row}>
       <View style={styles.mainAction}>
-        <ActionButton label="Compare with…" onPress={onCompare} />
+        <ActionButton
+          label="Compare with…"
+          shortLabel={isCompact ? 'Compare' : undefined}
+          onPress={onCompare}
+        />
       </View>
       <IconButton
         isOutlined

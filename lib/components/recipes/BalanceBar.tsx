@@ -49,8 +49,8 @@ export function BalanceBar({ row, energyUnit }: Props): ReactNode {
     .join(', ');
   return (
     <View accessible role="group" aria-label={label} style={styles.bar}>
-      <View style={styles.heading}>
-        <AppText variant="bodyStrong" tone="strong" style={layoutStyles.fill}>
+      <View style={[layoutStyles.spread, styles.heading]}>
+        <AppText variant="bodyStrong" tone="strong" style={layoutStyles.shrink}>
           {name}
         </AppText>
         <AppText
@@ -68,5 +68,5 @@ export function BalanceBar({ row, energyUnit }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  heading: { alignItems: 'baseline', columnGap: spacing.xs },
 });

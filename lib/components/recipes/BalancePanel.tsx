@@ -10,6 +10,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import { BalanceBar } from './BalanceBar';
 import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';
 import { TextButton } from '../ui/TextButton';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -23,22 +24,25 @@ interface Props {
 
 /** The largest gaps and the limits, with every other target a tap away. */
 export function BalancePanel({ rows, energyUnit }: Props): ReactNode {
-  const { isSingleColumn, isCompact } = useLayout();
+  const { isSingleColumn } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const summary = summarizeBalance(rows);
+  const [summary, unknownText] = summarizeBalance(rows);
   useAnnouncement(summary);
 
   const allSections = groupBalanceRows(rows);
   const { gaps, limits } = allSections;
   const largestGaps = { title: 'Most lacking', rows: gaps.rows.slice(0, COLLAPSED_GAP_COUNT) };
   const sections = isExpanded ? Object.values(allSections) : [largestGaps, limits];
-  const cellStyle = isSingleColumn || isCompact ? styles.fullCell : styles.halfCell;
+  const cellStyle = isSingleColumn ? styles.fullCell : styles.halfCell;
   return (
     <Panel style={styles.panel}>
       <View style={layoutStyles.spread}>
-        <AppText variant="name" tone="strong" style={layoutStyles.spreadText}>
-          {summary}
-        </AppText>
+        <View style={layoutStyles.spreadText}>
+          <AppText variant="name" tone="strong">
+            {summary}
+          </AppText>
+          <Caption>{unknownText}</Caption>
+        </View>
         <TextButton
           text={isExpanded ? 'Show less' : 'Show all'}
           label={isExpanded ? 'Show less' : 'Show all targets'}
@@ -67,7 +71,7 @@ export function BalancePanel({ rows, energyUnit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: spacing.xs },
+  panel: { paddingTop: spacing.sm },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,6 +18,8 @@ const TEXT_TONES = {
 
 export interface ActionButtonProps {
   label: string;
+  /** Displayed in place of `label`, which screen readers still speak. */
+  shortLabel?: string;
   onPress: () => void;
   emphasis?: keyof typeof TEXT_TONES;
   icon?: IconName;
@@ -29,6 +31,7 @@ export interface ActionButtonProps {
 
 export function ActionButton({
   emphasis = 'main',
+  shortLabel,
   icon,
   isBusy,
   onPress,
@@ -50,7 +53,7 @@ export function ActionButton({
       {isBusy && <ActivityIndicator aria-hidden color={theme.text[tone]} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} />}
       <AppText variant="name" tone={tone} style={styles.text}>
-        {props.label}
+        {shortLabel ?? props.label}
       </AppText>
     </Touchable>
   );

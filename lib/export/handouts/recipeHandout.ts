@@ -87,7 +87,8 @@ function renderBody(
   const suggestions = balance.suggestions.filter(({ food }) => isIncluded(food.id));
   return html`
     <p>
-      ${describeYield(balance, energyUnit)} <span class="strong">${summarizeBalance(rows)}.</span>
+      ${describeYield(balance, energyUnit)}
+      <span class="strong">${summarizeBalance(rows).join(', with ')}.</span>
     </p>
     ${renderMarks(listRestrictionMarks(profile, person))} ${renderIngredients(balance)}
     ${Object.values(groupBalanceRows(rows)).map((section) => renderSection(section, energyUnit))}

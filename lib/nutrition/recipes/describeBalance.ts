@@ -3,6 +3,7 @@ import type { GapSuggestion } from './fillGaps';
 import type { RecipeScope } from './recipe';
 import type { RecipeBalance } from './recipeBalance';
 import { formatDailyShare, type DailyShare } from '../dailyShare';
+import { formatCount } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { joinNames, uncapitalizeName } from '../nutrientNames';
 import { getMaximumName } from '../person/excesses';
@@ -15,6 +16,8 @@ import {
   MISSING_VALUE_TEXT,
 } from '../quantity';
 import type { EnergyUnit } from '../units';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 export const SCOPE_LABELS: Record<RecipeScope, string> = { meal: 'A meal', day: 'A whole day' };
 
@@ -46,13 +49,13 @@ export function groupBalanceRows(
   };
 }
 
-/** Returns text such as "Meets 12 of 25 targets · 3 not known". */
-export function summarizeBalance(rows: readonly BalanceRow[]): string {
+/** Returns texts such as "Meets 12 of 25 targets" and, if any is unknown, "3 more not known". */
+export function summarizeBalance(rows: readonly BalanceRow[]): string[] {
   const { gaps, met, unknown } = groupBalanceRows(rows);
   const knownCount = met.rows.length + gaps.rows.length;
-  if (knownCount === 0) return 'No target can be checked';
-  const summary = `Meets ${met.rows.length} of ${knownCount} ${knownCount === 1 ? 'target' : 'targets'}`;
-  return unknown.rows.length > 0 ? `${summary} · ${unknown.rows.length} not known` : summary;
+  if (knownCount === 0) return ['No target can be checked'];
+  const summary = `Meets ${met.rows.length} of ${formatCount(knownCount, 'target')}`;
+  return unknown.rows.length > 0 ? [summary, `${unknown.rows.length} more not known`] : [summary];
 }
 
 export function describeScope(scope: RecipeScope, { targets }: Person): string {
@@ -100,7 +103,10 @@ export function describeRowAmount(row: BalanceRow, energyUnit: EnergyUnit): stri
 export function describeAdditions({ additions }: GapSuggestion, energyUnit: EnergyUnit): string {
   const texts = additions.map(({ nutrient, amount }) => {
     const quantity = createQuantity(amount, nutrient, 'serving', energyUnit);
-    const amountText = formatQuantity({ ...quantity, significantDigits: 2 });
+    const amountText = formatQuantity({ ...quantity, significantDigits: 2 }).replace(
+      ' ',
+      NO_BREAK_SPACE
+    );
     return `${amountText} ${uncapitalizeName(getPlainName(nutrient))}`;
   });
   return `Adds ${joinNames(texts, 'and')}`;

@@ -23,7 +23,17 @@ function getServingMeasure(recipe: RecipeDraft): Measure {
 }
 
 function listDistinct<T>(foods: readonly Food[], listItems: (food: Food) => readonly T[]): T[] {
-  return [...new Set(foods.flatMap(listItems))];
+  const items = new Set<T>();
+  for (const food of foods) listItems(food).forEach((item) => items.add(item));
+  return [...items];
+}
+
+function findSharedValue<Key extends keyof Food>(
+  foods: readonly Food[],
+  key: Key
+): Food[Key] | undefined {
+  const value = foods.at(0)?.[key];
+  return foods.every((food) => food[key] === value) ? value : undefined;
 }
 
 /** Describes `recipe` as a food, without loading any values. `foods` has one for each ingredient. */
@@ -33,17 +43,15 @@ export function createRecipeFood(recipe: Recipe, foods: readonly Food[]): LayerF
     return getExactAmount(sumNutrient(recipe, nutrientId, values));
   }
 
-  const groups = listDistinct(foods, (food) => [food.group]);
-  const families = listDistinct(foods, (food) => [food.family]);
   const contains = listDistinct(foods, (food) => food.contains);
   const mayContain = listDistinct(foods, (food) => food.mayContain);
   return {
     sourceCode: recipe.id,
     name: recipe.name,
     subtitle: `Recipe, ${formatCount(foods.length, 'ingredient')}`,
-    group: groups.length === 1 ? groups[0] : 'other',
+    group: findSharedValue(foods, 'group') ?? 'other',
     category: RECIPE_CATEGORY,
-    family: families.length === 1 ? families[0] : 'Prepared dishes',
+    family: findSharedValue(foods, 'family') ?? 'Prepared dishes',
     serving: getServingMeasure(recipe),
     contains,
     mayContain: mayContain.filter((ingredient) => !contains.includes(ingredient)),

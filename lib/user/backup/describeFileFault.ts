@@ -2,8 +2,8 @@ import { capitalizeFirst } from '@/lib/nutrition/capitalizeFirst';
 
 import { MAX_BACKUP_BYTES, type FileFault } from './backupFormat';
 
-/** What the user expects a picked file to hold. Both have the same format. */
-export type FileSubject = 'backup' | 'formula';
+/** What the user expects a picked file to hold. All have the same format. */
+export type FileSubject = 'backup' | 'formula' | 'recipe';
 
 export const SIZE_LIMIT_TEXT = `${MAX_BACKUP_BYTES / 1_000_000} MB`;
 

@@ -17,9 +17,11 @@ export function useFoodProfile(foodId: string, person: Person): FoodProfile | nu
   const { repository } = useCatalog();
   const runQuery = useCallback(() => repository.get(foodId), [repository, foodId]);
   const { data, isPending } = useCatalogQuery(runQuery);
-  const food = isPending ? undefined : data;
+  const isLoaded = data?.id === foodId;
+  // The food stays on screen while it reloads after a change to the user's foods.
+  const food = isPending && !isLoaded ? undefined : data;
   useEffect(() => {
-    if (food) runAfterPaint(() => recordFoodView(food.id));
-  }, [food]);
+    if (isLoaded) runAfterPaint(() => recordFoodView(foodId));
+  }, [isLoaded, foodId]);
   return useMemo(() => food && scaleFoodServing(food, person), [food, person]);
 }

@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { isInGroupsAndTables } from '@/lib/catalog/foodRepository';
+import { compareFoodNames } from '@/lib/nutrition/assembleFood';
 import type { Food } from '@/lib/nutrition/food';
-import { isOwnFood } from '@/lib/nutrition/own/ownTable';
+import { formatOwnFoodId, isOwnFood } from '@/lib/nutrition/own/ownTable';
+import { isMyFoods } from '@/lib/search/searchCriteria';
 import {
   addHeading,
   createFoodItem,
@@ -30,11 +32,13 @@ export interface SearchList {
   showsLocalName: boolean;
 }
 
-/** Lists the results or, for an empty query, the recently viewed or favourite foods. */
+/** Lists the results or, for an empty query, the user's own, recent or favourite foods. */
 export function useSearchList({ criteria, foodResult }: SearchResults): SearchList {
   const { findFood, getSourceLabel, hasMixedCountries } = useCatalog();
   const { country } = useHomeTables();
   const favourites = useUserDataStore((data) => data.favourites);
+  const ownFoods = useUserDataStore((data) => data.ownFoods);
+  const recipes = useUserDataStore((data) => data.recipes);
   // Opening a result records a view, which must not render the covered results again.
   const recentViews = useUserDataStore((data) => (foodResult ? EMPTY_USER_DATA : data).recentViews);
   const favouriteIds = useMemo(() => new Set(favourites.map(({ foodId }) => foodId)), [favourites]);
@@ -47,17 +51,33 @@ export function useSearchList({ criteria, foodResult }: SearchResults): SearchLi
     [foodResult, expandedFoodId]
   );
   const personalItems = useMemo(() => {
-    const { groups, tableIds } = criteria;
+    const { query, groups, tableIds } = criteria;
+    if (query !== '') return [];
+    if (isMyFoods(criteria) && !criteria.isFavouritesOnly) {
+      const listItems = (records: readonly { id: string }[]): SearchListItem[] =>
+        records
+          .flatMap(({ id }) => findFood(formatOwnFoodId(id)) ?? [])
+          .filter((food) => isInGroupsAndTables(food, groups, tableIds))
+          .sort(compareFoodNames)
+          .map((food) => createFoodItem(food));
+      return [
+        ...addHeading('My recipes', listItems(recipes)),
+        ...addHeading('My foods', listItems(ownFoods)),
+      ];
+    }
     const showsFavourites = criteria.isFavouritesOnly || recentViews.length === 0;
     const foodItems = (showsFavourites ? favourites : recentViews).flatMap(
       ({ foodId }): SearchListItem[] => {
         const food = findFood(foodId);
-        if (!food) return showsFavourites ? [{ type: 'unavailable', key: foodId }] : [];
+        // A deleted food's star is kept for Undo.
+        const isDeleted = foodId.startsWith(formatOwnFoodId(''));
+        if (!food)
+          return showsFavourites && !isDeleted ? [{ type: 'unavailable', key: foodId }] : [];
         return isInGroupsAndTables(food, groups, tableIds) ? [createFoodItem(food)] : [];
       }
     );
     return addHeading(showsFavourites ? 'Favourites' : 'Recently viewed', foodItems);
-  }, [criteria, favourites, recentViews, findFood]);
+  }, [criteria, favourites, recentViews, ownFoods, recipes, findFood]);
   const items = resultItems ?? personalItems;
 
   const firstFood = items.find(

@@ -63,10 +63,24 @@ export const anyFormula = fc.record({
   updatedAt: timestamp,
 });
 
+export const anyOwnFood = fc.record({
+  id,
+  name: fc.constantFrom('Whey', 'whey', 'Whey (2)', 'ヨーグルト', 'Творог '.repeat(20).trim()),
+  group: fc.constant('dairy' as const),
+  amounts: fc.dictionary(
+    fc.constantFrom('protein', 'salt'),
+    fc.constantFrom(0, 2.5, 'trace' as const)
+  ),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
 export const anyChanges = fc.array(
   fc.oneof(
     createPutArbitrary('formulas', anyFormula),
     createDeleteArbitrary('formulas', id),
+    createPutArbitrary('ownFoods', anyOwnFood),
+    createDeleteArbitrary('ownFoods', id),
     createPutArbitrary(
       'savedRankings',
       fc.record({ id, name, params: rankingParams, createdAt: timestamp })

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { createSqliteUserStore } from '@/lib/user/database/sqliteUserStore';
+import { diffRecords } from '@/lib/user/diffRecords';
 import type { UserData } from '@/lib/user/userData';
 import type { UserStore } from '@/lib/user/userStore';
 
-import { anyFormula, anyUserData } from './arbitraries';
+import { anyFormula, anyOwnFood, anyUserData } from './arbitraries';
 import {
   INTERRUPTION_KINDS,
   openInterruptibleDatabase,
@@ -46,6 +47,11 @@ const anySave = anyFormula.map(
     (store) =>
       saveFormula(store, formula)
 );
+const anyFoodImport = fc.array(anyOwnFood, { minLength: 1 }).map(
+  (foods): Operation =>
+    (store) =>
+      store.apply(diffRecords('ownFoods', [], foods))
+);
 const anyRestore = anyUserData.map(
   (data): Operation =>
     (store) =>
@@ -54,6 +60,7 @@ const anyRestore = anyUserData.map(
 
 test.each([
   ['save', anySave],
+  ['food import', anyFoodImport],
   ['restore', anyRestore],
 ])('200 interrupted runs of a %s each store all of it or none', async (_name, anyOperation) => {
   const scenario = fc.record({

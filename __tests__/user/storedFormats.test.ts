@@ -19,6 +19,7 @@ const EXPECTED_DATA = createUserData({
   settings,
 });
 const VERSION_2_DATA = applyChanges(EXPECTED_DATA, [
+  { type: 'put', kind: 'ownFoods', record: VERSION_2_BACKUP.ownFoods[0] },
   { type: 'put', kind: 'recipes', record: VERSION_2_BACKUP.recipes[0] },
   { type: 'put', kind: 'settings', record: { key: 'theme', value: 'light' } },
 ]);
@@ -40,6 +41,13 @@ test.each([1, 2])('a version %d database opens with all its data', async (versio
 test.each([1, 2])('a version %d database migrates to the schema of a new one', async (version) => {
   const bytes = await createFixtureBytes('', version);
   expect(await readMigratedSchema(bytes)).toEqual(await readMigratedSchema());
+});
+
+test('a migrated version 1 database stores an own food beside its data', async () => {
+  const { ownFoods } = VERSION_2_BACKUP;
+  const store = await openSqliteStore(await createFixtureBytes());
+  await store.apply([{ type: 'put', kind: 'ownFoods', record: ownFoods[0] }]);
+  expect(await store.load()).toEqual({ ...EXPECTED_DATA, ownFoods });
 });
 
 test('migrating a current database writes nothing', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLinkedView } from '@/hooks/useLinkedView';
@@ -21,6 +22,7 @@ import type { Person } from '@/lib/nutrition/person/person';
 import { findRecipe } from '@/lib/nutrition/recipes/recipe';
 import { createCompareView } from '@/lib/state/compareStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
+import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -31,6 +33,9 @@ import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
 import { ValueSheet } from './ValueSheet';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { CopyFoodButton } from '../ownFoods/CopyFoodButton';
+import { OwnFoodBar } from '../ownFoods/OwnFoodBar';
+import { WaterEstimateOffer } from '../ownFoods/WaterEstimateOffer';
 import { AddToRecipeSheet } from '../recipes/AddToRecipeSheet';
 import { RecipeOverview } from '../recipes/RecipeOverview';
 import { FoodPicker } from '../search/FoodPicker';
@@ -49,6 +54,12 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
   );
   const updateView = (changes: Partial<FoodView>): void =>
     setView((current) => ({ ...current, ...changes }));
+  // A portion that is the food's serving follows an edit of that serving.
+  const [serving, setServing] = useState(food.serving);
+  if (!shallow(serving, food.serving)) {
+    setServing(food.serving);
+    if (shallow(view.portion, serving)) updateView({ portion: food.serving });
+  }
   const portionField = usePortionField(food, view.portion, (portion) => updateView({ portion }));
   const table = useNutrientTable(food, portionField.portion, person);
   const recipe = useUserDataStore((data) => findRecipe(data.recipes, food));
@@ -69,14 +80,18 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
   );
   const overview = (
     <View style={styles.overview}>
-      <FoodHeading food={food} tables={tables} />
+      <FoodHeading food={food} tables={tables} ownFoodBar={<OwnFoodBar food={food} />} />
       <PortionPicker food={food} {...portionField} />
       <MarksNotice marks={table.marks} />
       <PersonNote person={person} />
       <CompositionPanel table={table} />
+      <WaterEstimateOffer food={food} />
       {recipe && <RecipeOverview recipe={recipe} />}
       <HighlightsPanel table={table} onSelect={setSelectedNutrientId} />
-      <HideFoodButton food={food} />
+      <View style={layoutStyles.spread}>
+        <CopyFoodButton foodId={food.id} />
+        <HideFoodButton food={food} />
+      </View>
       {/* With large text, a footer would cover too much of the screen. */}
       {isSingleColumn && actions}
     </View>

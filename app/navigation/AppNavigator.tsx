@@ -16,6 +16,7 @@ import { TabNavigator } from './TabNavigator';
 import { PushedCompareScreen } from '../compare/PushedCompareScreen';
 import { FoodScreen } from '../food/FoodScreen';
 import { FormulaScreen } from '../formulas/FormulaScreen';
+import { OwnFoodScreen } from '../ownFoods/OwnFoodScreen';
 import { PrivacyScreen } from '../privacy/PrivacyScreen';
 import { HiddenFoodsScreen } from '../profiles/HiddenFoodsScreen';
 import { ProfileEditorScreen } from '../profiles/ProfileEditorScreen';
@@ -70,6 +71,7 @@ export function AppNavigator(): ReactNode {
           component={HiddenFoodsScreen}
           options={{ title: 'Hidden foods' }}
         />
+        <Stack.Screen name="OwnFood" component={OwnFoodScreen} options={{ title: 'My food' }} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />

@@ -37,6 +37,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Ranking: 'ranking',
       Comparison: 'comparison',
       Formula: 'formulas/:formulaId',
+      OwnFood: 'my-foods/:recordId',
       Recipe: 'recipes/:recipeId',
       Profile: 'profile',
       NewProfile: 'profile/new',

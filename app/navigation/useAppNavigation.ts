@@ -18,6 +18,9 @@ interface AppNavigation {
   openFood: (foodId: string, params?: LinkParams) => void;
   /** Leaves an editor for the screen of the food that it saved. */
   returnToFood: (foodId: string) => void;
+  /** Closes the editor of a deleted food, and the food's own screen if that is beneath it. */
+  leaveFood: (foodId: string) => void;
+  openFoodEditor: (recordId: string, params?: LinkParams) => void;
   openRecipe: (recipeId: string, params?: LinkParams) => void;
   openFormula: (formulaId: string) => void;
   replaceFormula: (formulaId: string) => void;
@@ -50,10 +53,14 @@ export function useAppNavigation(): AppNavigation {
       if (navigation.isFocused()) navigation.goBack();
     }
 
-    function returnToFood(foodId: string): void {
+    function isAboveFood(foodId: string): boolean {
       const { routes, index } = navigation.getState();
       const previousParams = routes[index - 1]?.params ?? {};
-      if ('foodId' in previousParams && previousParams.foodId === foodId) goBack();
+      return 'foodId' in previousParams && previousParams.foodId === foodId;
+    }
+
+    function returnToFood(foodId: string): void {
+      if (isAboveFood(foodId)) goBack();
       else navigation.replace('Food', { foodId });
     }
 
@@ -62,6 +69,8 @@ export function useAppNavigation(): AppNavigation {
       openTab,
       openFood: (foodId, params) => pushScreen('Food', { ...params, foodId }),
       returnToFood,
+      leaveFood: (foodId) => navigation.pop(isAboveFood(foodId) ? 2 : 1),
+      openFoodEditor: (recordId, params) => pushScreen('OwnFood', { ...params, recordId }),
       openRecipe: (recipeId, params) => pushScreen('Recipe', { ...params, recipeId }),
       openFormula: (formulaId) => navigation.navigate('Formula', { formulaId }),
       replaceFormula: (formulaId) => navigation.replace('Formula', { formulaId }),

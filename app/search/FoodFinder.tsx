@@ -9,7 +9,8 @@ import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
 import { SearchField } from '@/lib/components/ui/SearchField';
 import { ToggleChip } from '@/lib/components/ui/ToggleChip';
-import type { SearchCriteria } from '@/lib/search/searchCriteria';
+import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
+import { isMyFoods, type SearchCriteria } from '@/lib/search/searchCriteria';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { FoodList, type FoodListActions } from './FoodList';
@@ -49,6 +50,12 @@ export function FoodFinder({
           onChangeText={(query) => changeCriteria({ query })}
         />
         <ChipRow>
+          <ToggleChip
+            text="My foods"
+            icon={isMyFoods(criteria) ? 'create' : 'create-outline'}
+            isSelected={isMyFoods(criteria)}
+            onPress={() => changeCriteria({ tableIds: isMyFoods(criteria) ? [] : [OWN_TABLE_ID] })}
+          />
           <ToggleChip
             text="Favourites"
             icon={criteria.isFavouritesOnly ? 'star' : 'star-outline'}

@@ -14,13 +14,15 @@ import { VirtualList } from '@/lib/components/ui/VirtualList';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { QueryAmount } from '@/lib/search/extractAmount';
 import type { NutrientRequest } from '@/lib/search/nutrientSearch';
-import type { SearchCriteria } from '@/lib/search/searchCriteria';
+import { isMyFoods, type SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodItem, SearchListItem } from '@/lib/search/searchListItems';
 import { setFavourite } from '@/lib/state/userDataStore';
 import { spacing } from '@/lib/theme/tokens';
 
 import { ResultRow } from './ResultRow';
 import { SearchStatus } from './SearchStatus';
+import { MyFoodsActions } from '../ownFoods/MyFoodsActions';
+import { NewFoodOffer } from '../ownFoods/NewFoodOffer';
 
 const getItemType = (item: SearchListItem): string => item.type;
 const getItemKey = (item: SearchListItem): string => item.key;
@@ -65,7 +67,12 @@ export const FoodList = memo(function FoodList({
   const list = useSearchList(results);
   const readMarks = useMarkReader();
   const checkLabelNote = getCheckLabelNote(usePerson());
-  const { foodResult, nutrientRequest } = results;
+  const { criteria, foodResult, nutrientRequest } = results;
+  const isPicker = !onRank;
+  const newFoodOffer = !isPicker && foodResult && !nutrientRequest && (
+    <NewFoodOffer query={criteria.query} />
+  );
+  const hasMatches = Boolean(foodResult?.matches.length);
 
   function renderItem(item: SearchListItem): ReactNode {
     if (item.type === 'heading') return <Section title={item.key} />;
@@ -89,6 +96,7 @@ export const FoodList = memo(function FoodList({
       getItemType={getItemType}
       keyExtractor={getItemKey}
       scrollResetKey={list.listKey}
+      footer={hasMatches && newFoodOffer}
       header={
         <>
           {onRank && nutrientRequest && (
@@ -98,12 +106,14 @@ export const FoodList = memo(function FoodList({
               onPress={() => onRank(nutrientRequest)}
             />
           )}
+          {!isPicker && !foodResult && isMyFoods(criteria) && <MyFoodsActions />}
           <SearchStatus
             results={results}
             isListEmpty={list.items.length === 0}
-            isPicker={!onRank}
+            isPicker={isPicker}
             onChange={onChange}
           />
+          {!hasMatches && newFoodOffer}
           {list.items.length > 0 && <Caption style={styles.note}>{checkLabelNote}</Caption>}
         </>
       }

@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/lib/components/ui/useAnnouncement';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { NUTRIENT_ROLES } from '@/lib/nutrition/nutrientRoles';
 import { formatAmount } from '@/lib/search/extractAmount';
-import { EMPTY_CRITERIA, type SearchCriteria } from '@/lib/search/searchCriteria';
+import { EMPTY_CRITERIA, isMyFoods, type SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodSearchResult } from '@/lib/search/searchFoods';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
@@ -47,6 +47,19 @@ function renderEmptyList({ results, isPicker, onChange }: Props): ReactNode {
         title="No favourites here"
         message="Open a food and tap its star to keep it in this list."
         actions={[{ label: 'Search all foods', onPress: () => onChange(EMPTY_CRITERIA) }]}
+      />
+    );
+  }
+  if (isMyFoods(results.criteria)) {
+    return (
+      <StatusMessage
+        icon="reader-outline"
+        title={
+          results.criteria.groups.length > 0
+            ? 'None of yours in this group'
+            : 'No foods of your own yet'
+        }
+        message="Foods and recipes that you add in Search are ranked, compared and scored like any other."
       />
     );
   }

@@ -19,6 +19,10 @@ export const EMPTY_CRITERIA: SearchCriteria = {
   isFavouritesOnly: false,
 };
 
+export function isMyFoods({ tableIds }: SearchCriteria): boolean {
+  return tableIds.length === 1 && tableIds[0] === OWN_TABLE.id;
+}
+
 export function formatSearchParams({
   query,
   groups,

@@ -9,6 +9,7 @@ import {
   type UserRecord,
 } from '@/lib/user/userData';
 import type { OpenedUserStore, RecordAddress } from '@/lib/user/userStore';
+import { yieldToEventLoop } from '@/lib/user/yieldToEventLoop';
 
 import { selectUser, useServicesStore } from './services';
 import { showToast } from './toastStore';
@@ -40,7 +41,7 @@ async function findInvalidRecords<Name extends KindName>(
   const { schema, getKey } = RECORD_KINDS[kind];
   const invalidRecords: UserRecord<Name>[] = [];
   for (const [index, batch] of splitIntoBatches(records).entries()) {
-    if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (index > 0) await yieldToEventLoop();
     invalidRecords.push(...batch.filter((record) => !schema.safeParse(record).success));
   }
   return invalidRecords.map((record) => ({ kind, key: getKey(record) }));

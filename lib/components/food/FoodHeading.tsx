@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import type { TableDetails } from '@/lib/nutrition/table';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
@@ -18,17 +19,19 @@ const MAX_LARGE_TITLE_LENGTHS = { regular: 17, compact: 12 };
 interface Props {
   food: Food;
   tables: readonly TableDetails[];
+  /** Replaces the source's name for the user's own food. */
+  ownFoodBar: ReactNode;
 }
 
-export function FoodHeading({ food, tables }: Props): ReactNode {
+export function FoodHeading({ food, tables, ownFoodBar }: Props): ReactNode {
   const { isSingleColumn, isCompact } = useLayout();
   const table = tables.find(({ id }) => id === food.tableId);
   const maxLargeLength = MAX_LARGE_TITLE_LENGTHS[isCompact ? 'compact' : 'regular'];
   const hasEnglishName = /^[ -~]/.test(food.name);
   const titleVariant = food.title.length > maxLargeLength ? 'value' : 'title';
-  const source = `${table?.shortName} no. ${food.sourceCode}`;
+  const source = isOwnFood(food) ? food.category : `${table?.shortName} no. ${food.sourceCode}`;
   return (
-    <View style={layoutStyles.tightStack}>
+    <View style={!isOwnFood(food) && layoutStyles.tightStack}>
       <View style={styles.titleRow}>
         {!isSingleColumn && <FoodIcon food={food} size={56} />}
         <View style={layoutStyles.fill}>
@@ -40,9 +43,13 @@ export function FoodHeading({ food, tables }: Props): ReactNode {
           </Caption>
         </View>
       </View>
-      <AppText variant="small" selectable>
-        {joinDetails([!hasEnglishName && food.subtitle, food.name, food.localName])}
-      </AppText>
+      {isOwnFood(food) ? (
+        ownFoodBar
+      ) : (
+        <AppText variant="small" selectable>
+          {joinDetails([!hasEnglishName && food.subtitle, food.name, food.localName])}
+        </AppText>
+      )}
     </View>
   );
 }

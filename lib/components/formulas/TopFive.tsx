@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -52,7 +53,9 @@ export function TopFive({ rows, caption, cautions, isPending, isDense }: Props):
                 style={layoutStyles.fill}
               >
                 {food.title}{' '}
-                <Caption>{joinDetails([isPartial && 'Partial data', food.subtitle])}</Caption>
+                <Caption>
+                  {joinDetails([isPartial && 'Partial data', getMarkedSubtitle(food)])}
+                </Caption>
               </AppText>
               <AppText variant="cellStrong" tone="strong">
                 {formatQuantity(quantity)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { describePortion } from '@/lib/nutrition/basis';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import type { Food, Serving } from '@/lib/nutrition/food';
+import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
@@ -35,7 +36,7 @@ export function IngredientRow({ food, portion, onPress }: Props): ReactNode {
         <AppText variant="name" tone="strong">
           {food.title}
         </AppText>
-        <Caption>{joinDetails([portion.label, food.subtitle])}</Caption>
+        <Caption>{joinDetails([portion.label, getMarkedSubtitle(food)])}</Caption>
         {isSingleColumn && weight}
       </View>
       {!isSingleColumn && weight}

@@ -8,7 +8,7 @@ import { ErrorText } from './ErrorText';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 /** Keyboards that open on digits and also have a slash and letters, which the number pads lack. */
-const AMOUNT_INPUT_PROPS: TextInputProps = {
+export const AMOUNT_INPUT_PROPS: TextInputProps = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' }),
   autoCapitalize: 'none',
   autoComplete: 'off',

@@ -3,6 +3,7 @@ import {
   describeUnitOnBasis,
   getConversionBasis,
   getEqualProteinGrams,
+  WEIGHT_COLUMN_NAMES,
   type CompareBasis,
 } from '@/lib/nutrition/compare/compareBasis';
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
@@ -24,12 +25,6 @@ export const FOOD_COLUMNS: readonly DataColumn[] = [
   { name: 'serving_g', getCell: ({ food }) => food.serving.grams },
   { name: 'rank', getCell: ({ rank }) => rank },
 ];
-
-const WEIGHT_COLUMN_NAMES: Partial<Record<CompareBasis, string>> = {
-  dry: 'dry_basis_g',
-  kcal: 'kcal_basis_g',
-  protein: 'protein_basis_g',
-};
 
 function convertAmount(
   amountPer100g: number,

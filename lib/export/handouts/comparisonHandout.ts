@@ -23,6 +23,7 @@ import { RADAR_SCALE_NOTE } from '@/lib/nutrition/compare/radar';
 import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 import { describeDailyShare, formatDailyShare } from '@/lib/nutrition/dailyShare';
+import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 
 import { listComparisonNameParts } from '../comparisonFileName';
 import type { HandoutContent, IsRowIncluded } from './handout';
@@ -74,7 +75,9 @@ function renderLegend({ basis }: Comparison, food: ComparedFood): Markup {
   return html`<p>
     <span class="slot-${slot} strong">${hasRoundMarker(slot) ? '●' : '■'} ${slot}</span>
     <span class="strong">${profile.title}</span>
-    <span class="muted">${[profile.subtitle, amountText].filter(Boolean).join(' · ')}</span>
+    <span class="muted"
+      >${[getMarkedSubtitle(profile), amountText].filter(Boolean).join(' · ')}</span
+    >
   </p>`;
 }
 

@@ -17,6 +17,7 @@ import {
 } from '@/lib/nutrition/detail/nutrientTable';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import { groupByCategory, type CategorySection } from '@/lib/nutrition/groupByCategory';
+import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 
 import type { HandoutContent, IsRowIncluded } from './handout';
@@ -120,7 +121,9 @@ function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
   const tileRows = rows.filter((row) => row.portion && TILE_NUTRIENT_IDS.includes(row.nutrient.id));
   const sections = groupByCategory(rows, (row) => row.nutrient);
   return html`
-    <p>${[food.name, food.localName].filter(Boolean).join(' · ')}</p>
+    <p>
+      ${[isOwnFood(food) && OWN_TABLE.shortName, food.name, food.localName].filter(Boolean).join(' · ')}
+    </p>
     ${renderMarks(table.marks)}
     <div class="columns">${tileRows.map(renderTile)}</div>
     <div class="columns wide-gap">

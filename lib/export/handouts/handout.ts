@@ -1,5 +1,6 @@
 import { DISCLAIMER_POINTS } from '@/lib/nutrition/disclaimer';
 import type { Food } from '@/lib/nutrition/food';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import type { Person } from '@/lib/nutrition/person/person';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { TableDetails } from '@/lib/nutrition/table';
@@ -73,6 +74,11 @@ export function createHandout(
   const credits = tables
     .filter((table) => foods.some((food) => food.tableId === table.id))
     .map((table) => html`<p>Data: ${table.shortName} ${table.edition}. ${table.credit}</p>`);
+  if (foods.some(isOwnFood)) {
+    credits.push(
+      html`<p>Mine: entered by the author, not from a food table. ≈ marks an estimate.</p>`
+    );
+  }
 
   // A browser proposes the <title> as the PDF's file name.
   const page = html`<!doctype html>

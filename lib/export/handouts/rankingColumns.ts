@@ -1,5 +1,6 @@
 import { describeServing, scaleToPortion } from '@/lib/nutrition/basis';
 import { formatDailyShare } from '@/lib/nutrition/dailyShare';
+import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { createQuantity, formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
@@ -24,7 +25,7 @@ function createFoodColumn({ context }: RankingResult): RankingColumn {
     renderCell({ food, isPartial, warnings }) {
       const details = [
         showsLocalName && food.localName,
-        food.subtitle,
+        getMarkedSubtitle(food),
         isPartial && 'Partial data',
       ];
       return html`<div class="strong">${food.title}</div>

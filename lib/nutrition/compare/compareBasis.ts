@@ -23,6 +23,13 @@ export const BASIS_EXPLANATIONS: Record<CompareBasis, string | null> = {
   serving: 'Each food in its own portion.',
 };
 
+/** The columns of a data file that give the grams of food which a value on each basis describes. */
+export const WEIGHT_COLUMN_NAMES: Partial<Record<CompareBasis, string>> = {
+  dry: 'dry_basis_g',
+  kcal: 'kcal_basis_g',
+  protein: 'protein_basis_g',
+};
+
 /** The equal-protein basis is the serving basis, with `getEqualProteinGrams` as each serving. */
 export function getConversionBasis(basis: CompareBasis): Basis {
   return basis === 'protein' ? 'serving' : basis;

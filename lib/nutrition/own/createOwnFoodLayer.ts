@@ -1,21 +1,16 @@
 import type { FoodLayer, LayerFood } from './foodLayer';
 import type { OwnFood } from './ownFood';
-import { readOwnValue, roundAmount } from './readOwnValue';
+import { readOwnValue, readOwnValues, roundAmount } from './readOwnValue';
+import { listUnstatedIngredients } from './statedContents';
 import { readBasisAmounts } from '../assembleFood';
 import { createColumn } from '../column';
 import { UNMAPPED_FAMILY } from '../families';
 import type { Measure, Serving } from '../food';
-import { INGREDIENTS, type Ingredient } from '../foodLabels';
 import type { Nutrient } from '../nutrient';
 
 export const OWN_FOODS_CATEGORY = 'My foods';
 
-const DEFAULT_SERVING: Serving = { label: null, grams: 100 };
-
-function listUnstatedIngredients({ contains, freeOf }: OwnFood): readonly Ingredient[] {
-  if (!contains && !freeOf) return INGREDIENTS;
-  return INGREDIENTS.filter((item) => !contains?.includes(item) && !freeOf?.includes(item));
-}
+export const DEFAULT_SERVING: Serving = { label: null, grams: 100 };
 
 function describeOwnFood(food: OwnFood): LayerFood {
   const { moistureG, energyKcal } = readBasisAmounts((id) => readOwnValue(food, id));
@@ -52,12 +47,9 @@ export function createOwnFoodLayer(
     foods: foods.map(describeOwnFood),
     loadColumn: async (nutrientId) =>
       createColumn(foods.map((food) => readOwnValue(food, nutrientId))),
-    async loadDetails(position) {
-      const entries = nutrients.flatMap(({ id }) => {
-        const value = readOwnValue(foods[position], id);
-        return value ? [[id, value] as const] : [];
-      });
-      return { measures: listMeasures(foods[position]), values: new Map(entries) };
-    },
+    loadDetails: async (position) => ({
+      measures: listMeasures(foods[position]),
+      values: readOwnValues(foods[position], nutrients),
+    }),
   };
 }

@@ -24,7 +24,6 @@ export const typedLabelSchema = z.object({
   format: z.enum(LABEL_FORMAT_IDS),
   basis: z.enum(LABEL_BASES),
   servingSize: z.string(),
-  servingName: z.string(),
   density: z.string(),
   /** By nutrient id. */
   lines: z.record(z.string(), z.string()),

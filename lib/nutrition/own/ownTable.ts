@@ -12,3 +12,8 @@ export function formatOwnFoodId(recordId: string): string {
 export function isOwnFood(food: Pick<Food, 'tableId'>): boolean {
   return food.tableId === OWN_TABLE_ID;
 }
+
+/** Returns the subtitle, led by "Mine" for the user's food. It is for lists that have no badge. */
+export function getMarkedSubtitle(food: Pick<Food, 'tableId' | 'subtitle'>): string {
+  return [isOwnFood(food) && OWN_TABLE.shortName, food.subtitle].filter(Boolean).join(' · ');
+}

@@ -1,7 +1,7 @@
 import type { OwnFoodContent } from './ownFood';
 import { createDerivedValue } from '../assembleFood';
 import { deriveAmount, isDerivedNutrient, SALT_G_PER_SODIUM_MG } from '../derivedNutrients';
-import type { NutrientValue } from '../nutrient';
+import type { Nutrient, NutrientValue } from '../nutrient';
 
 export type OwnValueSource = Pick<
   OwnFoodContent,
@@ -122,4 +122,15 @@ function readDerivedValue(food: OwnValueSource, nutrientId: string): NutrientVal
 /** Returns one value per 100 g without assembling the others, or undefined if it is not measured. */
 export function readOwnValue(food: OwnValueSource, nutrientId: string): NutrientValue | undefined {
   return readBaseValue(food, nutrientId) ?? readDerivedValue(food, nutrientId);
+}
+
+export function readOwnValues(
+  food: OwnValueSource,
+  nutrients: readonly Nutrient[]
+): Map<string, NutrientValue> {
+  const entries = nutrients.flatMap(({ id }) => {
+    const value = readOwnValue(food, id);
+    return value ? [[id, value] as const] : [];
+  });
+  return new Map(entries);
 }

@@ -5,6 +5,7 @@ import { storedNameSchema } from '@/lib/nutrition/recordName';
 import { InvalidBackupError } from './backupFormat';
 import { splitIntoBatches } from '../splitIntoBatches';
 import { RECORD_KINDS, sortRecords, type KindName, type UserRecord } from '../userData';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const namedSchema = z.object({ name: storedNameSchema });
 
@@ -22,10 +23,6 @@ function describeIssue({ path = [] }: { path?: PropertyKey[] }): string {
   const key = path.filter((segment) => typeof segment === 'string').at(-1) ?? 'content';
   const fieldName = FIELD_NAMES[key] ?? (key.endsWith('At') ? 'date' : key);
   return `Its ${fieldName} is missing or not valid.`;
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 /** Validates one list of a backup, and resolves to it in its kind's order. */

@@ -33,8 +33,8 @@ export interface SearchList {
 }
 
 /** Lists the results or, for an empty query, the user's own, recent or favourite foods. */
-export function useSearchList({ criteria, foodResult }: SearchResults): SearchList {
-  const { findFood, getSourceLabel, hasMixedCountries } = useCatalog();
+export function useSearchList({ criteria, foodResult, findFood }: SearchResults): SearchList {
+  const { getSourceLabel, hasMixedCountries } = useCatalog();
   const { country } = useHomeTables();
   const favourites = useUserDataStore((data) => data.favourites);
   const ownFoods = useUserDataStore((data) => data.ownFoods);

@@ -22,11 +22,13 @@ export interface SearchResults {
   /** Null for an empty query. */
   foodResult: FoodSearchResult | null;
   nutrientRequest: NutrientRequest | null;
+  /** Finds a food as it was when `getMacros` was loaded, since a later edit can change indexes. */
+  findFood(foodId: string): Food | undefined;
   getMacros(food: Food): CompositionPart[];
 }
 
 export function useSearchResults(criteria: SearchCriteria): QueryState<SearchResults> {
-  const { repository, nutrients } = useCatalog();
+  const { repository, nutrients, findFood } = useCatalog();
   const { country } = useHomeTables();
   const { groups, tableIds, isFavouritesOnly } = criteria;
   const query = useDebouncedValue(criteria.query.trim(), DEBOUNCE_MS);
@@ -57,13 +59,24 @@ export function useSearchResults(criteria: SearchCriteria): QueryState<SearchRes
             }
           : foodResult,
       nutrientRequest,
+      findFood,
       getMacros: (food) =>
         MACRO_IDS.map((id, index) => ({
           id,
           grams: readValue(columns[index].amounts, food.index),
         })),
     };
-  }, [repository, searchNutrients, query, groups, tableIds, isFavouritesOnly, favourites, country]);
+  }, [
+    repository,
+    findFood,
+    searchNutrients,
+    query,
+    groups,
+    tableIds,
+    isFavouritesOnly,
+    favourites,
+    country,
+  ]);
 
   return useCatalogQuery(runQuery);
 }

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { UNMAPPED_FAMILY } from '@/lib/nutrition/families';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useSetting } from '@/hooks/useSetting';
 import { useSwaps } from '@/hooks/useSwaps';
@@ -86,9 +88,11 @@ export function SwapsSheet({ table, onClose }: Props): ReactNode {
           icon="swap-horizontal-outline"
           title={ownQuantity ? 'No better swap' : 'Not measured'}
           message={
-            ownQuantity
-              ? 'No similar food does clearly better. Try another nutrient.'
-              : 'This food has no value to compare with. Try another nutrient.'
+            isOwnFood(food) && food.family === UNMAPPED_FAMILY
+              ? 'Edit this food and fill its gaps from a similar one, so that Pith knows what can replace it.'
+              : ownQuantity
+                ? 'No similar food does clearly better. Try another nutrient.'
+                : 'This food has no value to compare with. Try another nutrient.'
           }
         />
       )}

@@ -14,7 +14,7 @@ import { FoodPicker } from '../search/FoodPicker';
 function describeWater(waterG: number | null): string {
   return waterG === null
     ? 'For dry-matter values. It needs the protein, fat and carbohydrate.'
-    : `About ${formatNumber(waterG)} g in 100 g. Dry-matter values need it.`;
+    : `About ${formatNumber(waterG)}%, for dry-matter values.`;
 }
 
 export function EstimatesSection({

@@ -18,7 +18,7 @@ export function NewFoodOffer({ query }: { query: string }): ReactNode {
         <ListRow
           icon="add-circle-outline"
           title="Add it from its label"
-          detail="It is then ranked and compared like any other food."
+          detail="Rank and compare it like any other food."
           endIcon="chevron-forward"
           onPress={() => openFoodEditor(NEW_FOOD_ID, { name: capitalizeFirst(query) })}
         />

@@ -82,7 +82,7 @@ export const FoodList = memo(function FoodList({
         item={item}
         list={list}
         results={results}
-        marks={readMarks(item.food.index)}
+        marks={readMarks(item.food)}
         isAlreadyChosen={disabledFoodIds.includes(item.food.id)}
         onSelect={() => onSelect(item, foodResult?.amount ?? null)}
       />

@@ -83,8 +83,11 @@ export function ChartPane({
     (food: Food | null, windowY?: number) => setSelection({ food, windowY }),
     []
   );
-  const selectedFood =
-    plot && selection.food && isPlotted(plot, selection.food) ? selection.food : null;
+  // An edit or a deletion among the user's foods replaces the selected food, and can move it.
+  const selectedIndex =
+    plot && selection.food ? plot.foods.getField('id').indexOf(selection.food.id) : -1;
+  const currentFood = selectedIndex < 0 ? undefined : plot?.foods.get(selectedIndex);
+  const selectedFood = plot && currentFood && isPlotted(plot, currentFood) ? currentFood : null;
 
   const listRef = useRef<FlashListRef<MarkedItem>>(null);
   const chartRef = useRef<ScatterChartHandle>(null);

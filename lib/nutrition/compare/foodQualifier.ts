@@ -1,6 +1,7 @@
 import { capitalizeFirst } from '../capitalizeFirst';
 import type { Food } from '../food';
 import { uncapitalizeName } from '../nutrientNames';
+import { isOwnFood } from '../own/ownTable';
 
 function listDetails({ subtitle }: Food): string[] {
   return uncapitalizeName(subtitle).split(', ').filter(Boolean);
@@ -23,6 +24,7 @@ function listDistinctDetails(namesakes: readonly Food[]): string[] {
 /** Returns the words that tell `food` from the others of `foods` with its title, or ''. */
 export function getQualifier(food: Food, foods: readonly Food[]): string {
   const namesakes = foods.filter((other) => other.title === food.title);
+  if (isOwnFood(food) && namesakes.length > 1) return uncapitalizeName(food.category);
   const qualifiers = listDistinctDetails(namesakes);
   const qualifier = qualifiers[namesakes.indexOf(food)];
   const isUnique = qualifiers.indexOf(qualifier) === qualifiers.lastIndexOf(qualifier);

@@ -5,6 +5,7 @@ import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swap
 import type { ColumnSource } from '../column';
 import { computeDifferencePercent, isSignificant } from '../compare/difference';
 import { getDailyIntakePercent } from '../dailyValues';
+import { UNMAPPED_FAMILY } from '../families';
 import type { Food } from '../food';
 
 const MAX_SWAP_COUNT = 12;
@@ -52,7 +53,7 @@ export async function loadSwaps(
   const familyFoods = filterByField(
     source.foods,
     'family',
-    (family) => family === food.family
+    (family) => family === food.family && family !== UNMAPPED_FAMILY
   ).filter(canOffer);
   const { ownForms, otherFoods } = findSimilarFoods(food, familyFoods);
   // Forms with one amount, such as the salted and the unsalted, are one swap.

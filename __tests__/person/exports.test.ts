@@ -69,11 +69,17 @@ describe.each<[string, () => Promise<HandoutContent>]>([
   });
 });
 
-test("a ranking's CSV has the person's marks in a last column", async () => {
-  const result = await loadNutrientRanking(catalog, 'iron', { person });
-  const [header, firstRow] = createRankingCsv(result, 'comma', new Date()).content.split('\r\n');
-  expect([header, firstRow].map((line) => line.split(',').at(-1))).toEqual([
-    'cautions',
-    '"A serving is over your daily limit for sodium"',
-  ]);
+describe("a ranking's CSV for a profile", () => {
+  async function listCsvLines(): Promise<string[]> {
+    const result = await loadNutrientRanking(catalog, 'iron', { person });
+    return createRankingCsv(result, 'comma', new Date()).content.trim().split('\r\n');
+  }
+
+  test('has the same header as without one', async () => {
+    expect((await listCsvLines())[0]).toBe('rank,food,group,value,unit,basis');
+  });
+
+  test("has a food's marks after its basis", async () => {
+    expect((await listCsvLines())[1]).toContain('(A serving is over your daily limit for sodium)');
+  });
 });

@@ -1,6 +1,5 @@
 import { describeServing } from '@/lib/nutrition/basis';
 import { FOOD_GROUP_LABELS } from '@/lib/nutrition/food';
-import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
@@ -11,15 +10,19 @@ import { formatCsv, getQuantityCell, type CsvFormat } from './formatCsv';
 const HEADER = ['rank', 'food', 'group', 'value', 'unit', 'basis'];
 export const MAX_CSV_ROW_COUNT = 100;
 
-function describeRowBasis({ subject }: RankingResult, row: RankedRow): string {
+/** The header is fixed, so the basis cell also holds whatever qualifies the row's value. */
+function describeRowBasis({ subject, ranking }: RankingResult, row: RankedRow): string {
   const { basisText } = subject;
   const basis =
     subject.basis === 'serving' ? `${basisText}: ${describeServing(row.food.serving)}` : basisText;
-  return row.isPartial ? `${basis} (partial data)` : basis;
+  const notes = [
+    ...(row.isPartial ? ['partial data'] : []),
+    ...ranking.readMarks(row.food.index).map((mark) => mark.text),
+  ];
+  return [basis, ...notes.map((note) => `(${note})`)].join(' ');
 }
 
 export function createRankingCsv(result: RankingResult, format: CsvFormat, date: Date): ExportFile {
-  const hasCautions = result.context.person.maximums.length > 0;
   const rows = listTopRows(result.ranking, MAX_CSV_ROW_COUNT).map((row) => [
     row.rank,
     row.food.name,
@@ -27,11 +30,10 @@ export function createRankingCsv(result: RankingResult, format: CsvFormat, date:
     getQuantityCell(row.quantity),
     row.quantity.unit,
     describeRowBasis(result, row),
-    ...(hasCautions ? [joinMarks(result.ranking.readMarks(row.food.index))] : []),
   ]);
   return {
     baseName: createBaseName([result.subject.name, result.subject.basisText], date),
     type: 'csv',
-    content: formatCsv(hasCautions ? [...HEADER, 'cautions'] : HEADER, rows, format),
+    content: formatCsv(HEADER, rows, format),
   };
 }

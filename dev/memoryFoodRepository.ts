@@ -11,10 +11,13 @@ export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   const nutrients = listNutrients([table], foods);
   const indexParts = buildFoodIndex(foods);
 
+  const loadColumn: ColumnSource['loadColumn'] = async (id) =>
+    createColumn(foods.map((food) => food.values.get(id)));
   const source: ColumnSource = {
     foods: createFoodList(foods),
     nutrients: () => nutrients,
-    loadColumn: async (id) => createColumn(foods.map((food) => food.values.get(id))),
+    loadColumn,
+    loadSparseColumn: loadColumn,
   };
   return {
     ...source,

@@ -2,6 +2,7 @@ import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { Ingredient } from '@/lib/nutrition/foodLabels';
+import { loadServingExcesses } from '@/lib/nutrition/person/loadServingExcesses';
 import type { ProfileDraft } from '@/lib/nutrition/person/profile';
 import { joinMarks } from '@/lib/nutrition/person/restrictions';
 
@@ -88,6 +89,14 @@ test('seaweed has no B12 mark in a ranking of iron', async () => {
   expect(await listWarnings('usda-11667', 'iron')).toEqual([]);
 });
 
+test.each([2, 30])('sparse columns give the same excesses as whole ones at age %d', async (age) => {
+  const wholeSource = { ...catalog, loadSparseColumn: catalog.loadColumn };
+  const expected = await loadServingExcesses(wholeSource, createTestPerson({ age }));
+
+  expect(expected.size).toBeGreaterThan(0);
+  expect(await loadServingExcesses(catalog, createTestPerson({ age }))).toEqual(expected);
+});
+
 describeFullEdition('the upper level of vitamin A', () => {
   test('marks a serving of liver in a ranking of another nutrient', async () => {
     expect(await listWarnings('usda-13327', 'protein', { person: createTestPerson() })).toEqual([
@@ -106,7 +115,7 @@ describeKoreanTable('iodine in wakame in pregnancy', () => {
 
   test.each([
     ['eaten', '100 g is over the daily upper level for iodine'],
-    ['serving', 'A serving nearly reaches the daily upper level for iodine'],
+    ['serving', 'A serving is close to the daily upper level for iodine'],
   ] as const)('is marked on the basis %s', async (basis, expected) => {
     expect(await listWarnings('rda-2788', 'iodine', { person, basis })).toEqual([expected]);
   });

@@ -84,3 +84,17 @@ test('a value per 100 g that passes its upper level is marked although a serving
   const row = await getRow({ person: toddler, target: { kind: 'nutrient', id: 'zinc' } });
   expect(row.warnings).toEqual(['100 g is over the daily upper level for zinc']);
 });
+
+test.each([
+  [35, []],
+  [36, ['A serving is close to the daily upper level for zinc']],
+  [40, ['A serving is close to the daily upper level for zinc']],
+  [41, ['A serving is over the daily upper level for zinc']],
+])(
+  'a serving with %d mg of zinc, whose upper level is 40, has the marks %p',
+  async (amount, expected) => {
+    const zincCatalog = createTestCatalog(['Oysters', { protein: 10, zinc: amount * 2 }]);
+    const [row] = listRows(await loadRanking(zincCatalog, { person: createTestPerson() }));
+    expect(row.warnings).toEqual(expected);
+  }
+);

@@ -21,7 +21,7 @@ import { TargetSheet } from './TargetSheet';
 import { NutrientPicker } from '../sheets/NutrientPicker';
 
 const UPPER_LEVEL_NOTE =
-  'These values are for healthy people. A serving that passes a limit or an upper level is marked. Vitamin A’s upper level applies to retinol, and folate’s to folic acid.';
+  'These values are for healthy people. A serving is marked if it passes a limit, or has at least 90% of an upper level. Vitamin A’s upper level applies to retinol, and folate’s to folic acid.';
 
 export function TargetList({ profile }: { profile: UserProfile }): ReactNode {
   const { nutrients } = useCatalog();

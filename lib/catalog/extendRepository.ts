@@ -44,6 +44,8 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
     loadColumn: cacheColumns(async (id) =>
       concatColumns(...(await Promise.all([base.loadColumn(id), layer.loadColumn(id)])))
     ),
+    loadSparseColumn: async (id, minServingAmount) =>
+      concatColumns(await base.loadSparseColumn(id, minServingAmount), await layer.loadColumn(id)),
     async filterByWords(filters) {
       const baseMatches = await base.filterByWords(filters);
       const layerMatches = await filterByWords(layerList, loadLayerIndex, filters);

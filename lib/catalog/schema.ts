@@ -108,11 +108,14 @@ CREATE TABLE nutrient (
 CREATE TABLE value_block (
   nutrient_id TEXT NOT NULL,
   block_index INTEGER NOT NULL, -- food_index / ${BLOCK_SIZE}
+  max_serving_amount REAL NOT NULL, -- the largest amount in one serving of any of its foods
   origins TEXT NOT NULL, -- one character per food: an encoded origin, or '${NO_VALUE_ORIGIN}' if not measured
   amounts TEXT NOT NULL, -- JSON array of amounts per 100 g, for the foods that have a value
   sample_counts TEXT, -- JSON array like amounts, with 0 for none recorded; null if all are 0
   PRIMARY KEY (nutrient_id, block_index)
 );
+
+CREATE INDEX value_block_by_serving_amount ON value_block (nutrient_id, max_serving_amount);
 
 -- The values as one row each, for SQL clients.
 CREATE VIEW food_nutrient AS

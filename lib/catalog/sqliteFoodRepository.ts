@@ -17,7 +17,13 @@ export async function createSqliteFoodRepository(
     readDetails(database),
   ]);
   const loadColumn = cacheColumns((nutrientId) => readColumn(database, nutrientId, foods.length));
-  const source: ColumnSource = { foods, nutrients: () => nutrients, loadColumn };
+  const source: ColumnSource = {
+    foods,
+    nutrients: () => nutrients,
+    loadColumn,
+    loadSparseColumn: (nutrientId, minServingAmount) =>
+      readColumn(database, nutrientId, foods.length, minServingAmount),
+  };
   return {
     ...source,
     ...createQueryMethods(source, details.tables, (partKey) => readIndexPart(database, partKey)),

@@ -13,7 +13,7 @@ type ColumnBlock = [blockIndex: number, origins: string, amounts: number[]];
 // Concatenation gives one JSON text without SQLite parsing or escaping the amounts.
 const COLUMN_QUERY = `
   SELECT group_concat('[' || block_index || ',"' || origins || '",' || amounts || ']') AS blocks
-  FROM value_block WHERE nutrient_id = ?`;
+  FROM value_block WHERE nutrient_id = ? AND max_serving_amount >= ?`;
 
 const OFFSET_SQL = `food_index % ${BLOCK_SIZE}`;
 
@@ -26,14 +26,17 @@ const FOOD_VALUES_QUERY = `
   WHERE food.id = ? AND block_index = food_index / ${BLOCK_SIZE}
     AND nutrient_id IN (SELECT id FROM nutrient) AND origin <> '${NO_VALUE_ORIGIN}'`;
 
+/** Skips each block in which no food's serving has `minServingAmount`. */
 export async function readColumn(
   database: SQLiteDatabase,
   nutrientId: string,
-  foodCount: number
+  foodCount: number,
+  minServingAmount = 0
 ): Promise<NutrientColumn> {
   const [{ blocks }] = await database.getAllAsync<{ blocks: string | null }>(
     COLUMN_QUERY,
-    nutrientId
+    nutrientId,
+    minServingAmount
   );
 
   const amounts = new Float64Array(foodCount).fill(NaN);

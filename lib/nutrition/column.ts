@@ -21,6 +21,8 @@ export interface ColumnSource {
   nutrients(): readonly Nutrient[];
   /** An unknown `nutrientId` gives a column in which nothing is measured. */
   loadColumn(nutrientId: string): Promise<NutrientColumn>;
+  /** Like `loadColumn`, but may give NaN for a food whose serving has under `minServingAmount`. */
+  loadSparseColumn(nutrientId: string, minServingAmount: number): Promise<NutrientColumn>;
 }
 
 /** Returns the value at `index`, or null if it is not measured. */

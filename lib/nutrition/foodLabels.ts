@@ -87,7 +87,6 @@ export interface FoodContents {
 }
 
 export function isFreeOf(food: FoodContents, ingredients: readonly Ingredient[]): boolean {
-  return ingredients.every(
-    (ingredient) => !food.contains.includes(ingredient) && !food.mayContain.includes(ingredient)
-  );
+  const isListed = (ingredient: Ingredient): boolean => ingredients.includes(ingredient);
+  return !food.contains.some(isListed) && !food.mayContain.some(isListed);
 }

@@ -1,4 +1,5 @@
 import { listExcesses, listExcessMarks } from './excesses';
+import { loadServingExcesses } from './loadServingExcesses';
 import type { Person } from './person';
 import { listRestrictionMarks, type FoodMark } from './restrictions';
 import { readBoundedAmount, type ColumnSource } from '../column';
@@ -54,17 +55,19 @@ export async function loadMarkReader(
   person: Person,
   per100gNutrientId?: string
 ): Promise<MarkReader> {
-  const { foods } = source;
-  const { maximums, servingScale } = person;
-  const nutrientIds = maximums.map((maximum) => maximum.nutrientId);
-  const columns = await Promise.all(nutrientIds.map((id) => source.loadColumn(id)));
-  const shownMaximums = maximums.filter(({ nutrientId }) => nutrientId === per100gNutrientId);
+  const shownMaximums = person.maximums.filter(
+    ({ nutrientId }) => nutrientId === per100gNutrientId
+  );
+  const [servingExcesses, shownColumn] = await Promise.all([
+    loadServingExcesses(source, person),
+    ...shownMaximums.map(({ nutrientId }) => source.loadColumn(nutrientId)),
+  ]);
 
   return (foodIndex) => {
-    const food = foods.get(foodIndex);
-    const readAmount = (id: string): number | null =>
-      readBoundedAmount(columns[nutrientIds.indexOf(id)], foodIndex)?.amount ?? null;
-    const inServing = listExcesses(maximums, food.serving.grams * servingScale, readAmount);
+    const food = source.foods.get(foodIndex);
+    const readAmount = (): number | null =>
+      readBoundedAmount(shownColumn, foodIndex)?.amount ?? null;
+    const inServing = servingExcesses.get(foodIndex) ?? [];
     const in100g = listExcesses(shownMaximums, 100, readAmount).filter(
       ({ kind, maximum }) =>
         kind === 'upper-level' &&

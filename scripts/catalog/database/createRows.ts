@@ -8,6 +8,7 @@ import {
   NO_VALUE_ORIGIN,
   STORED_FOOD_FIELDS,
 } from '@/lib/catalog/schema';
+import { scaleToPortion } from '@/lib/nutrition/basis';
 import { FORM_TAGS, HAZARDS, INGREDIENTS } from '@/lib/nutrition/foodLabels';
 import { encodeLabelMask } from '@/lib/nutrition/labelMasks';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
@@ -102,15 +103,18 @@ export function createNutrientRows(nutrients: readonly Nutrient[]): Row[] {
 export function createValueBlockRows(nutrientId: string, foods: readonly CatalogFood[]): Row[] {
   const rows: Row[] = [];
   for (let startIndex = 0; startIndex < foods.length; startIndex += BLOCK_SIZE) {
-    const values = foods
-      .slice(startIndex, startIndex + BLOCK_SIZE)
-      .map((food) => food.values.get(nutrientId));
+    const blockFoods = foods.slice(startIndex, startIndex + BLOCK_SIZE);
+    const values = blockFoods.map((food) => food.values.get(nutrientId));
     const measuredValues = values.filter((value) => value !== undefined);
     if (measuredValues.length === 0) continue;
     const sampleCounts = measuredValues.map((value) => value.sampleCount ?? 0);
+    const servingAmounts = values.flatMap((value, offset) =>
+      value ? scaleToPortion(value.amount, blockFoods[offset].serving.grams) : []
+    );
     rows.push({
       nutrient_id: nutrientId,
       block_index: startIndex / BLOCK_SIZE,
+      max_serving_amount: Math.max(0, ...servingAmounts),
       origins: values
         .map((value) => (value ? encodeOrigin(value.origin) : NO_VALUE_ORIGIN))
         .join(''),

@@ -1,5 +1,10 @@
 import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
-import { formatQuantity, formatQuantityRange, type Quantity } from '@/lib/nutrition/quantity';
+import {
+  createQuantity,
+  formatQuantity,
+  formatQuantityRange,
+  type Quantity,
+} from '@/lib/nutrition/quantity';
 
 function createAmount(value: number, unit: string): Quantity {
   return { value, unit, significantDigits: 3, isTrace: false };
@@ -40,4 +45,14 @@ test.each([
 ])('a list displays %d %s as %s', (value, unit, expected) => {
   const quantity = { ...createAmount(value, unit), significantDigits: 6 };
   expect(formatQuantity(abbreviateQuantity(quantity))).toBe(expected);
+});
+
+test.each([
+  [0.177, 'dha', '177 mg'],
+  [0.0005, 'dha', '0.5 mg'],
+  [1.24, 'dha', '1.24 g'],
+  [0.177, 'fiber', '0.177 g'],
+])('%d g of %s is displayed as %s', (value, id, expected) => {
+  const quantity = createQuantity(value, { id, unit: 'g', derivation: null }, 'serving', 'kcal');
+  expect(formatQuantity(quantity)).toBe(expected);
 });

@@ -40,6 +40,11 @@ test("a published score names a food's missing inputs", async () => {
   );
 });
 
+test('the count line names no nutrient when more than two are missing', async () => {
+  const { ranking } = await loadRanking(catalog, { target: { kind: 'score', id: 'nrf' } });
+  expect(describeOmission(ranking.omissions[0])).toBe('2 not fully measured');
+});
+
 test('ranked and omitted foods add up to the catalog, counted in the same unit', async () => {
   const builtCatalog = await openBuiltCatalog();
   const foods = builtCatalog.listFoods();

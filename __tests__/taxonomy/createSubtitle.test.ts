@@ -31,6 +31,7 @@ test.each([
   ['Chickpeas, dried, boiled', 'Chickpeas', 'Boiled, from dried'],
   ['Soybeans, mature cooked, boiled, without salt', 'Soybeans', 'Boiled, unsalted'],
   ['Yam, cooked, boiled, drained, or baked, without salt', 'Yams', 'Boiled or baked, unsalted'],
+  ['Yoghurt, plain', 'Yogurt', 'Plain'],
 ])('%p under the title %p reads %p', (name, title, expected) => {
   expect(createSubtitle(name, title)).toBe(expected);
 });

@@ -13,6 +13,8 @@ export const RATIO_UNIT = 'ratio';
 export const LOWER_BOUND_SIGN = '≥';
 
 const MIN_READABLE_VALUE = 0.1;
+/** Nutrients that the sources give in grams, and that labels and advice give in milligrams. */
+const MILLIGRAM_NUTRIENT_IDS = ['dha', 'dpa', 'epa', 'epa-dha'];
 /** For an amount per 100 g with more digits than any source gives, which is thus calculated. */
 const CALCULATED_DIGITS = 4;
 /** Maps a unit to the one that is a thousandth of it. */
@@ -29,6 +31,8 @@ export interface Quantity {
   isTrace: boolean;
   /** The true value is at least `value`. */
   isLowerBound?: boolean;
+  /** A value under this is displayed in the next smaller unit. Default: MIN_READABLE_VALUE. */
+  minReadableValue?: number;
   /** Displays a small value in `unit` too, in place of a smaller unit. */
   hasFixedUnit?: boolean;
 }
@@ -45,7 +49,7 @@ function countStoredDigits(value: number): number {
 /** `value` is already on `basis`. */
 export function createQuantity(
   value: number,
-  nutrient: Pick<Nutrient, 'unit' | 'derivation'>,
+  nutrient: Pick<Nutrient, 'id' | 'unit' | 'derivation'>,
   basis: Basis,
   energyUnit: EnergyUnit,
   isTrace = false
@@ -57,11 +61,17 @@ export function createQuantity(
     unit,
     significantDigits: isSourceValue ? countStoredDigits(value) : DERIVED_DIGITS,
     isTrace,
+    minReadableValue: MILLIGRAM_NUTRIENT_IDS.includes(nutrient.id) ? 1 : undefined,
   };
 }
 
 export function createEnergyQuantity(energyKcal: number, energyUnit: EnergyUnit): Quantity {
-  return createQuantity(energyKcal, { unit: 'kcal', derivation: null }, 'eaten', energyUnit);
+  return createQuantity(
+    energyKcal,
+    { id: 'energy', unit: 'kcal', derivation: null },
+    'eaten',
+    energyUnit
+  );
 }
 
 /** A score keeps all its integer digits, so that the points in its breakdown can sum to it. */
@@ -92,10 +102,15 @@ export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
 
 /** Converts a small mass to a smaller unit: 0.0208 g becomes 20.8 mg. */
 function convertToReadableUnit(quantity: Quantity): Quantity {
-  const { value, unit, hasFixedUnit } = quantity;
+  const { value, unit, hasFixedUnit, minReadableValue = MIN_READABLE_VALUE } = quantity;
   const smallerUnit = hasFixedUnit ? undefined : SMALLER_UNITS.get(unit);
-  if (!smallerUnit || value === 0 || Math.abs(value) >= MIN_READABLE_VALUE) return quantity;
-  return convertToReadableUnit({ ...quantity, value: value * 1000, unit: smallerUnit });
+  if (!smallerUnit || value === 0 || Math.abs(value) >= minReadableValue) return quantity;
+  return convertToReadableUnit({
+    ...quantity,
+    value: value * 1000,
+    unit: smallerUnit,
+    minReadableValue: MIN_READABLE_VALUE,
+  });
 }
 
 /** Converts `quantity` to the smaller unit that `other` needs, unless it is 1 or more in its own. */
@@ -125,7 +140,7 @@ export function formatQuantityUnit(quantity: Quantity): string {
 
 /** Formats for people, in a readable unit. Data files write `value` and `unit` as they are. */
 export function formatQuantity(quantity: Quantity | null): string {
-  if (quantity === null) return MISSING_VALUE_TEXT;
+  if (quantity === null || Number.isNaN(quantity.value)) return MISSING_VALUE_TEXT;
   return (
     formatQuantityPrefix(quantity) + formatQuantityValue(quantity) + formatQuantityUnit(quantity)
   );

@@ -41,7 +41,7 @@ export const RANKING_STATES: Record<string, StateVisitor> = {
     await pressButton(page, 'Close');
     await pressButton(page, 'Saved rankings');
     await pressButton(page, 'Save ranking');
-    await checkState('Saved “NRF9.3”');
+    await checkState('Saved “All-round (NRF9.3)”');
     await pressButton(page, 'Saved rankings');
     await checkState('Save this ranking');
   },

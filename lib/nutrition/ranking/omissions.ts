@@ -54,9 +54,12 @@ function describeUnmeasured(
   inputs: readonly RequiredInput[]
 ): OmissionReason {
   const names = listMissingNames(inputs, foodIndexes);
-  const summaryNames = names.length > MAX_SUMMARY_NAME_COUNT ? [names[0], 'others'] : names;
+  const summary =
+    names.length > MAX_SUMMARY_NAME_COUNT
+      ? 'not fully measured'
+      : `not measured for ${joinNames(names, 'or')}`;
   return {
-    summary: `not measured for ${joinNames(summaryNames, 'or')}`,
+    summary,
     explanation: `These foods have no value for ${joinNames(names, 'or')}. That does not mean they have none.`,
     describeFood: ({ index }) =>
       `No value for ${joinNames(listMissingNames(inputs, [index]), 'or')}`,

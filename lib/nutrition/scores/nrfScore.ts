@@ -34,7 +34,7 @@ function createTerm(input: Input, convertPercent: (percent: number) => number): 
 
 export const NRF_SCORE: PublishedScore = {
   id: 'nrf',
-  name: 'NRF9.3',
+  name: 'All-round (NRF9.3)',
   synonyms: ['nutrient rich foods index', 'nutrient density', 'score'],
   measure: 'All-round nutrition',
   summary: 'All-round nutrition for the calories: nine nutrients to get, less three to limit.',

@@ -31,7 +31,7 @@ export const SHELF_HEADING = new RegExp(`^(${SHELF_HEADINGS}),( (fresh|cured),)?
 export const NOISE_SEGMENT = new RegExp(`^(${NOISE_SEGMENTS})$`, 'i');
 
 /** A last noun that adds nothing to a title, as in "Pistachio nuts" and "Tzatziki dip". */
-export const REDUNDANT_NOUN = / (dip|groats|kernels|meat|nuts|root|sandwich( or sub)?|sauce)$/i;
+export const REDUNDANT_NOUN = / (dip|groats|kernels|meat|nuts?|root|sandwich( or sub)?|sauce)$/i;
 
 /** Replacements of the sources' jargon, applied in order. */
 export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
@@ -58,6 +58,7 @@ export const NAME_REWRITES: readonly (readonly [RegExp, string])[] = [
   [/on the growing medium/i, 'cultivated'],
   [/retort pouched/i, 'in a pouch'],
   [/\((\d\+*) grade\)/, 'grade $1'],
+  [/yoghurt/gi, 'yogurt'],
   [/´/g, "'"],
   [/vitamin A and vitamin D/i, 'vitamins A and D'],
   [/without added/gi, 'no added'],

@@ -6,6 +6,7 @@ import {
   type HandoutText,
 } from '@/lib/export/handouts/handout';
 import { createRankingHandoutContent } from '@/lib/export/handouts/rankingHandout';
+import { appendSecondAxisColumn } from '@/lib/nutrition/scatter/appendSecondAxisColumn';
 
 import { compareFoods, createTable } from '../support/loadComparisons';
 import { loadNutrientTable } from '../support/loadNutrientTable';
@@ -96,4 +97,15 @@ test('a ranking handout lists the top 25 foods', async () => {
 
 test('a food handout names the nutrients that are not measured', async () => {
   expect(renderHandout(await loadFoodContent()).content).toContain('Not measured: Iron');
+});
+
+describe("a chart's handout", () => {
+  test.each([
+    ['the second nutrient', 'bean10', '1 mg'],
+    ['a dash if the second nutrient is not measured', 'kale', '—'],
+  ])('ends a row with %s', async (_description, requiredWords, expectedText) => {
+    const result = await loadRanking(catalog, { againstId: 'iron', requiredWords });
+    const content = createRankingHandoutContent(await appendSecondAxisColumn(catalog, result));
+    expect(renderHandout(content).content).toMatch(new RegExp(`>${expectedText}</td>\\s*</tr>`));
+  });
 });

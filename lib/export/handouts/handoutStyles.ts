@@ -10,6 +10,7 @@ export const HANDOUT_STYLES = html`<style>
     print-color-adjust: exact;
   }
   body {
+    background: #fff;
     margin: 0;
     color: #0f1419;
     font:

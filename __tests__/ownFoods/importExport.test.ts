@@ -102,3 +102,12 @@ test('an export of own foods leaves them unchanged', async () => {
   const text = await exportRanking(source, { tableIds: ['own'] });
   expect(await importCsv(source, text, ownFoods)).toEqual(ownFoods);
 });
+
+test('an exported estimate is not imported as an entered amount', async () => {
+  const amounts = { protein: 10, fat: 1, carbohydrate: 4 };
+  const ownFoods = [createOwnFood('Skyr', amounts, { isWaterEstimated: true })];
+  const text = await exportRanking(addUserFoods(catalog, createUserData({ ownFoods })), {
+    tableIds: ['own'],
+  });
+  expect((await importCsv(catalog, text))[0].amounts).toEqual(amounts);
+});

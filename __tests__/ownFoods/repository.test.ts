@@ -4,11 +4,12 @@ import { createSlug } from '@/lib/export/createBaseName';
 import { INGREDIENTS } from '@/lib/nutrition/foodLabels';
 import { createOwnFoodLayer } from '@/lib/nutrition/own/createOwnFoodLayer';
 import type { OwnFood } from '@/lib/nutrition/own/ownFood';
+import { formatQuantity } from '@/lib/nutrition/quantity';
 import { INITIAL_VIEW } from '@/lib/nutrition/ranking/rankingView';
 
 import { createOwnFood } from './createOwnFood';
 import { openBuiltCatalog } from '../support/builtCatalog';
-import { listNames, loadFormulaRanking, loadRanking } from '../support/loadViews';
+import { listNames, listRows, loadFormulaRanking, loadRanking } from '../support/loadViews';
 import { createTestCatalog } from '../support/testCatalog';
 
 const smallCatalog = createTestCatalog(
@@ -45,6 +46,16 @@ test('a formula scores an own food', async () => {
   const repository = addFoods(smallCatalog, createOwnFood('Whey', { protein: 80, salt: 0.1 }));
   const result = await loadFormulaRanking(repository, { protein: 1, sodium: -1 });
   expect(listNames(result)[0]).toBe('Whey');
+});
+
+test('a dry-matter value from estimated water is marked as an estimate', async () => {
+  const food = createOwnFood(
+    'Skyr',
+    { protein: 10, fat: 2, carbohydrate: 8 },
+    { isWaterEstimated: true }
+  );
+  const result = await loadRanking(addFoods(smallCatalog, food), { basis: 'dry' });
+  expect(formatQuantity(listRows(result)[0].quantity)).toBe('≈50%');
 });
 
 test('word filters apply to own foods', async () => {

@@ -100,3 +100,7 @@ export function getAmount(food: FoodProfile, nutrientId: string): number | null 
 export function getMinimumAmount(food: FoodProfile, nutrientId: string): number | null {
   return food.values.get(nutrientId)?.amount ?? null;
 }
+
+export function isEstimated(food: FoodProfile, nutrientId: string): boolean {
+  return food.values.get(nutrientId)?.origin === 'estimated';
+}

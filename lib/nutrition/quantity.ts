@@ -1,5 +1,5 @@
 import { convertToBasis, scaleToPortion, type Basis } from './basis';
-import type { FoodProfile } from './food';
+import { isEstimated, type FoodProfile } from './food';
 import { DERIVED_DIGITS, formatNumber, SOURCE_DIGITS } from './numbers';
 import type { Nutrient, NutrientUnit } from './nutrient';
 import { convertEnergy, type EnergyUnit } from './units';
@@ -11,6 +11,7 @@ export const RATIO_UNIT = 'ratio';
 
 /** Stands for "at least" where there is room only for a number. */
 export const LOWER_BOUND_SIGN = '≥';
+export const ESTIMATE_SIGN = '≈';
 
 const MIN_READABLE_VALUE = 0.1;
 /** Nutrients that the sources give in grams, and that labels and advice give in milligrams. */
@@ -31,6 +32,7 @@ export interface Quantity {
   isTrace: boolean;
   /** The true value is at least `value`. */
   isLowerBound?: boolean;
+  isEstimated?: boolean;
   /** A value under this is displayed in the next smaller unit. Default: MIN_READABLE_VALUE. */
   minReadableValue?: number;
   /** Displays a small value in `unit` too, in place of a smaller unit. */
@@ -92,7 +94,11 @@ export function getFoodQuantity(
   const value = convertToBasis(stored.amount, nutrient.unit, food, basis);
   if (Number.isNaN(value)) return null;
   const quantity = createQuantity(value, nutrient, basis, energyUnit, stored.origin === 'trace');
-  return { ...quantity, isLowerBound: stored.isLowerBound };
+  return {
+    ...quantity,
+    isLowerBound: stored.isLowerBound,
+    isEstimated: isEstimated(food, nutrient.id) || (basis === 'dry' && isEstimated(food, 'water')),
+  };
 }
 
 export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
@@ -127,8 +133,9 @@ export function formatQuantityValue(quantity: Quantity): string {
 }
 
 /** Returns the text that precedes the number, including any space. */
-export function formatQuantityPrefix({ isLowerBound }: Quantity): string {
-  return isLowerBound ? 'at least ' : '';
+export function formatQuantityPrefix(quantity: Quantity): string {
+  if (quantity.isLowerBound) return 'at least ';
+  return quantity.isEstimated && !quantity.isTrace ? ESTIMATE_SIGN : '';
 }
 
 /** Returns the text that follows the number, including any space. */

@@ -9,6 +9,7 @@ import {
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 import { formatPlainNumber, SOURCE_DIGITS } from '@/lib/nutrition/numbers';
 import type { Nutrient, NutrientUnit } from '@/lib/nutrition/nutrient';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import { getDisplayUnit } from '@/lib/nutrition/quantity';
 import { convertEnergy, type EnergyUnit } from '@/lib/nutrition/units';
 
@@ -99,4 +100,18 @@ export function listLowerBoundColumns(
   }
 
   return rows.some(getCell) ? [{ name: 'at_least', getCell }] : [];
+}
+
+/** If any of `rows` has an estimate among `nutrientIds`, returns a column that lists their ids. */
+export function listEstimateColumns(
+  rows: readonly DataRow[],
+  { isEstimated }: LoadedAmounts,
+  nutrientIds: readonly string[]
+): DataColumn[] {
+  function getCell({ food }: DataRow): string | null {
+    if (!isOwnFood(food)) return null;
+    return nutrientIds.filter((id) => isEstimated(food, id)).join(' ') || null;
+  }
+
+  return rows.some(getCell) ? [{ name: 'estimated', getCell }] : [];
 }

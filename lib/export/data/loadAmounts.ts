@@ -10,6 +10,7 @@ export type AmountReader = (food: Food, nutrientId: string) => number | null;
 
 export interface LoadedAmounts {
   readAmount: AmountReader;
+  isEstimated(food: Food, nutrientId: string): boolean;
   /** The amounts per 100 g that `readAmount` omits, by food id and then nutrient id. */
   lowerBounds: ReadonlyMap<string, ReadonlyMap<string, number>>;
 }
@@ -56,6 +57,8 @@ export async function loadAmounts(
     }
     return {
       lowerBounds,
+      isEstimated: (food, nutrientId) =>
+        profiles.get(food.id)?.values.get(nutrientId)?.origin === 'estimated',
       readAmount(food, nutrientId) {
         const profile = profiles.get(food.id);
         return profile ? getAmount(profile, nutrientId) : null;
@@ -71,6 +74,8 @@ export async function loadAmounts(
   }
   return {
     lowerBounds,
+    isEstimated: (food, nutrientId) =>
+      columns.get(nutrientId)?.estimatedIndexes?.has(food.index) ?? false,
     readAmount(food, nutrientId) {
       const column = columns.get(nutrientId);
       return column ? readValue(column.amounts, food.index) : null;

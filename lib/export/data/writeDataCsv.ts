@@ -5,6 +5,7 @@ import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../formatCsv';
 import {
   createNutrientColumn,
   FOOD_COLUMNS,
+  listEstimateColumns,
   listLowerBoundColumns,
   listWeightColumns,
 } from './dataColumns';
@@ -51,6 +52,7 @@ async function loadColumns(
   const bases = keys.map((key) => key.basis);
   const nutrientIds = new Set(keys.map((key) => key.nutrientId));
   if (bases.includes('protein')) nutrientIds.add('protein');
+  if (bases.includes('dry')) nutrientIds.add('water');
   const foodIds = rows.map((row) => row.food.id);
   const amounts = await loadAmounts(source, foodIds, [...nutrientIds], monitor);
   const listNutrientColumns = (readAmount: AmountReader): DataColumn[] =>
@@ -62,6 +64,7 @@ async function loadColumns(
     ...(request.extraColumns ?? []),
     ...listNutrientColumns(amounts.readAmount),
     ...listWeightColumns(bases, amounts.readAmount),
+    ...listEstimateColumns(rows, amounts, [...nutrientIds]),
     ...listLowerBoundColumns(rows, amounts, listNutrientColumns),
   ];
 }

@@ -1,7 +1,8 @@
 import { describeServing } from '../basis';
 import { parseFoodLink } from '../detail/foodView';
-import { getAmount, type FoodProfile, type Serving } from '../food';
+import { getAmount, isEstimated, type FoodProfile, type Serving } from '../food';
 import { formatNumber } from '../numbers';
+import { ESTIMATE_SIGN } from '../quantity';
 import { getBasisGrams, getEqualProteinGrams, type CompareBasis } from './compareBasis';
 import type { Slot } from './compareView';
 import { getQualifier } from './foodQualifier';
@@ -68,8 +69,10 @@ function describeExclusion({ profile }: ComparedFood, basis: CompareBasis): stri
 export function describeWeight(food: ComparedFood, basis: CompareBasis): string {
   const { grams, profile } = food;
   if (grams === null) return describeExclusion(food, basis);
-  if (basis === 'dry' && profile.moistureG !== null)
-    return `${formatNumber(profile.moistureG)}% water`;
+  if (basis === 'dry' && profile.moistureG !== null) {
+    const prefix = isEstimated(profile, 'water') ? ESTIMATE_SIGN : '';
+    return `${prefix}${formatNumber(profile.moistureG)}% water`;
+  }
   return describeServing({ label: null, grams }, basis === 'serving' ? PORTION_DIGITS : undefined);
 }
 

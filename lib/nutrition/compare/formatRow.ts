@@ -1,9 +1,16 @@
 import { formatNumber } from '../numbers';
-import { LOWER_BOUND_SIGN, MISSING_VALUE_TEXT, type Quantity } from '../quantity';
+import {
+  formatQuantityPrefix,
+  LOWER_BOUND_SIGN,
+  MISSING_VALUE_TEXT,
+  type Quantity,
+} from '../quantity';
 import { MIN_SLOT_COUNT } from './compareView';
 import type { ComparisonRow } from './comparisonRow';
 
 const MIN_READABLE_VALUE = 0.1;
+/** A figure of this many characters, such as 0.0561, fits in the narrowest column. */
+const MAX_FITTING_LENGTH = 6;
 const UNIT_STEP = 1000;
 
 const MASS_UNITS = ['g', 'mg', 'mcg'];
@@ -29,15 +36,19 @@ function listCandidateUnits({ unit, cells }: ComparisonRow): string[] {
 function formatValue(quantity: Quantity | null, scale: number, suffix = ''): string {
   if (quantity === null) return MISSING_VALUE_TEXT;
   if (quantity.isTrace) return 'Trace';
-  const prefix = quantity.isLowerBound ? LOWER_BOUND_SIGN : '';
+  const prefix = quantity.isLowerBound ? LOWER_BOUND_SIGN : formatQuantityPrefix(quantity);
   return prefix + formatNumber(quantity.value * scale, quantity.significantDigits) + suffix;
 }
 
-/** Formats a row in one unit: a smaller one if a value is tiny and that shortens the longest. */
+/**
+ * Formats a row in one unit. That is the nutrient's own, unless half of the values are tiny, or one
+ * is too tiny to fit, and a smaller unit shortens the longest figure.
+ */
 export function formatRow(row: ComparisonRow): RowTexts {
   const quantities = row.cells.map((cell) => cell.quantity);
   const positiveQuantities = quantities.flatMap((quantity) => (quantity?.value ? quantity : []));
-  const minValue = Math.min(...positiveQuantities.map((quantity) => quantity.value));
+  const countTinyValues = (factor: number): number =>
+    positiveQuantities.filter(({ value }) => value * factor < MIN_READABLE_VALUE).length;
   const getMaxLength = (factor: number): number =>
     Math.max(...positiveQuantities.map((quantity) => formatValue(quantity, factor).length));
 
@@ -45,7 +56,9 @@ export function formatRow(row: ComparisonRow): RowTexts {
   let unit = ownUnit;
   let scale = 1;
   for (const smallerUnit of smallerUnits) {
-    if (minValue * scale >= MIN_READABLE_VALUE) break;
+    const tinyCount = countTinyValues(scale);
+    const isMostlyReadable = tinyCount < positiveQuantities.length / 2;
+    if (tinyCount === 0 || (isMostlyReadable && getMaxLength(scale) <= MAX_FITTING_LENGTH)) break;
     if (getMaxLength(scale * UNIT_STEP) >= getMaxLength(scale)) break;
     unit = smallerUnit;
     scale *= UNIT_STEP;

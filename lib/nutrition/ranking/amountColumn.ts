@@ -21,7 +21,9 @@ export async function loadAmountColumn(
   energyUnit: EnergyUnit
 ): Promise<AmountColumn> {
   const column = await loadBasisColumn(source, nutrient.id, basis);
-  const { minimumValues, traceIndexes, lowerBounds } = column;
+  const { minimumValues, traceIndexes, lowerBounds, estimatedIndexes } = column;
+  // Only a source with the user's foods has estimates, and so needs the water column.
+  const water = basis === 'dry' && estimatedIndexes ? await source.loadColumn('water') : null;
   const unit = getDisplayUnit(nutrient.unit, basis, energyUnit);
   return {
     ...column,
@@ -31,6 +33,7 @@ export async function loadAmountColumn(
     getQuantity: (index) => ({
       ...createQuantity(minimumValues[index], nutrient, basis, energyUnit, traceIndexes.has(index)),
       isLowerBound: lowerBounds?.has(index),
+      isEstimated: estimatedIndexes?.has(index) || water?.estimatedIndexes?.has(index),
     }),
   };
 }

@@ -72,9 +72,11 @@ function readAmount(
 
 function readAmounts(row: CsvRow, header: Header, locale: NumberLocale): EnteredAmounts {
   const amounts: EnteredAmounts = {};
+  // An exported estimate would otherwise pass for a value from a label.
+  const estimatedIds = readField(row, header, 'estimated').split(' ');
   for (const column of header.amountColumns) {
     const amount = readAmount(row, column, header, locale);
-    if (amount === null) continue;
+    if (amount === null || estimatedIds.includes(column.nutrient.id)) continue;
     const { id, name, unit } = column.nutrient;
     const firstAmount = (amounts[id] ??= amount);
     if (amount === 'trace' || firstAmount === 'trace') continue;

@@ -88,7 +88,7 @@ describe('matching', () => {
 
   test.each([
     ['2 cups cooked rice', 'usda-20045', 316],
-    ['1 medium onion, finely chopped', 'usda-11282', 110],
+    ['1 cup onion, finely chopped', 'usda-11282', 160],
   ])('reads "%s" without an assumption', async (text, id, grams) => {
     expect(await matchLine(text)).toMatchObject({
       food: { id },

@@ -14,6 +14,7 @@ import { ImportSheet } from './ImportSheet';
 import { useShareTemplate } from './useShareTemplate';
 import { NEW_FOOD_ID, NEW_RECIPE_ID } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { ImportRecipeRow } from '../recipes/ImportRecipeRow';
 
 export function MyFoodsActions(): ReactNode {
   const { openFoodEditor, openRecipe } = useAppNavigation();
@@ -46,6 +47,7 @@ export function MyFoodsActions(): ReactNode {
           }
           onPress={foodImport.pickFoodFile}
         />
+        <ImportRecipeRow />
       </RowGroup>
       {foodImport.pickedFile && <ImportSheet {...foodImport} pickedFile={foodImport.pickedFile} />}
     </View>

@@ -7,7 +7,7 @@ import {
 } from '@/lib/nutrition/recipes/recipe';
 import type { UserRecipe } from '@/lib/user/records/recipeKind';
 
-import { showToast, showUndoToast } from './toastStore';
+import { dismissToast, showToast, showUndoToast } from './toastStore';
 import { commitChanges, createTimestamp, useUserDataStore } from './userDataStore';
 
 export const FULL_RECIPE_MESSAGE = `A recipe holds at most ${MAX_INGREDIENT_COUNT} ingredients and 100 kg.`;
@@ -25,6 +25,8 @@ export async function saveRecipe(id: string, draft: RecipeDraft): Promise<void> 
   const createdAt = existing?.createdAt ?? updatedAt;
   const record = { id, ...recipeDraftSchema.parse(draft), createdAt, updatedAt };
   await commitChanges([{ type: 'put', kind: 'recipes', record }]);
+  // The Undo of an earlier addition would overwrite this version.
+  dismissToast();
 }
 
 /** Adds to a saved recipe, and offers Undo. */

@@ -15,6 +15,7 @@ import type { EnergyUnit } from '@/lib/nutrition/units';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { gradients, type Gradient, type Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
@@ -40,17 +41,22 @@ interface Props {
 
 /** A bar whose track is the row's target. */
 export function BalanceBar({ row, energyUnit }: Props): ReactNode {
+  const { isCompact } = useLayout();
   const name = getRowName(row);
   const percentText = formatRowPercent(row);
   const amountText = describeRowAmount(row, energyUnit);
-  const note = row.status === 'unknown' ? row.note : null;
+  const note = row.isLowerBound ? row.note : null;
   const label = [name, amountText, row.amount !== null && percentText, note]
     .filter(Boolean)
     .join(', ');
   return (
     <View accessible role="group" aria-label={label} style={styles.bar}>
       <View style={[layoutStyles.spread, styles.heading]}>
-        <AppText variant="bodyStrong" tone="strong" style={layoutStyles.shrink}>
+        <AppText
+          variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+          tone="strong"
+          style={layoutStyles.shrink}
+        >
           {name}
         </AppText>
         <AppText

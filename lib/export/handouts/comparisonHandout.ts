@@ -5,16 +5,11 @@ import {
   type ComparedFood,
 } from '@/lib/nutrition/compare/comparedFood';
 import { MIN_SLOT_COUNT } from '@/lib/nutrition/compare/compareView';
-import {
-  explainCellShares,
-  getSummaryCaveat,
-  isPair,
-  type Comparison,
-} from '@/lib/nutrition/compare/comparison';
+import { getSummaryCaveat, isPair, type Comparison } from '@/lib/nutrition/compare/comparison';
 import type { ComparisonCell, ComparisonRow } from '@/lib/nutrition/compare/comparisonRow';
 import {
   listShownRows,
-  TABLE_NOTE,
+  explainTable,
   type ComparisonTable,
 } from '@/lib/nutrition/compare/comparisonTable';
 import { formatDifference } from '@/lib/nutrition/compare/difference';
@@ -154,7 +149,7 @@ function renderTable(
         ${sections}
       </tbody>
     </table>
-    <p class="muted small">${TABLE_NOTE} ${explainCellShares(comparison)}</p>`;
+    <p class="muted small">${explainTable(comparison)}</p>`;
 }
 
 /** The handout has the rows that are open on screen, with the foods in the table's order. */

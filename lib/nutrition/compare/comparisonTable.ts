@@ -1,6 +1,7 @@
 import { groupByCategory } from '../groupByCategory';
+import { LOWER_BOUND_SIGN } from '../quantity';
 import type { FoodSort } from './compareView';
-import type { Comparison } from './comparison';
+import { explainCellShares, type Comparison } from './comparison';
 import type { ComparisonRow } from './comparisonRow';
 import { isSignificant } from './difference';
 import { sortFoods, type FoodColumn } from './sortFoods';
@@ -67,5 +68,15 @@ export function listShownRows({
   return isExpanded ? [...openRows, ...foldedRows] : openRows;
 }
 
-export const TABLE_NOTE =
+const TABLE_NOTE =
   'The highest value in each row is bold. The difference is the gap between the highest and the lowest, as a share of the highest. A dash means no data, not zero.';
+const LOWER_BOUND_NOTE = `${LOWER_BOUND_SIGN} means “at least”: a part of the food is not measured.`;
+
+export function explainTable(comparison: Comparison): string {
+  const hasLowerBound = comparison.rows.some(({ cells }) =>
+    cells.some(({ quantity }) => quantity?.isLowerBound)
+  );
+  return [TABLE_NOTE, hasLowerBound && LOWER_BOUND_NOTE, explainCellShares(comparison)]
+    .filter(Boolean)
+    .join(' ');
+}

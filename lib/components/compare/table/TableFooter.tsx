@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { explainCellShares } from '@/lib/nutrition/compare/comparison';
-import { TABLE_NOTE, type ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
+import { explainTable, type ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -35,9 +34,7 @@ export function TableFooter({ table }: { table: ComparisonTable }): ReactNode {
       {table.rows.length === 0 ? (
         <EmptyTable table={table} />
       ) : (
-        <Caption style={styles.note}>
-          {`${TABLE_NOTE} ${explainCellShares(table.comparison)}`.trim()}
-        </Caption>
+        <Caption style={styles.note}>{explainTable(table.comparison)}</Caption>
       )}
     </View>
   );

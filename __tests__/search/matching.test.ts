@@ -72,6 +72,12 @@ describe('matching', () => {
     expect(findNames([name, 'दिल'], query)).toEqual([name]);
   });
 
+  it('selects a form by its remark', () => {
+    const foods = ['Lamb, raw', 'Lamb, Australian, raw'];
+
+    expect(findNames(foods, 'australian lamb')).toEqual(['Lamb, Australian, raw']);
+  });
+
   it('reports the other name that matched', () => {
     expect(searchFixtures(FOODS, 'auber').matches[0].otherName).toBe('aubergine');
   });
@@ -89,6 +95,22 @@ describe('corrections', () => {
     expect(searchFixtures(FOODS, query).correctedQuery).toBe(expectedQuery);
   });
 
+  it("prefers the correction to a source's own misspelling", () => {
+    const foods = [{ name: 'Rice, brwon', title: 'Milled rice' }, 'Brown rice'];
+
+    expect(findNames(foods, 'brwon rice')[0]).toBe('Brown rice');
+  });
+
+  it('does not respell a word that has a rule', () => {
+    expect(findNames([{ name: 'Apricots', otherNames: ['khubani'] }], 'chobani')).toEqual([]);
+  });
+
+  it("does not respell a missing food's name in a longer query", () => {
+    const { matches } = searchFixtures(['Pork tonkatsu'], 'pork tonkotsu', [['tonkotsu', []]]);
+
+    expect(matches).toEqual([]);
+  });
+
   it('keeps the substring matches of a misspelling after the corrected ones', () => {
     expect(findNames(FOODS, 'aple')).toEqual(['Apples, raw', 'Maple syrup']);
   });
@@ -100,6 +122,7 @@ describe('a food that the index lacks', () => {
     ['celery salt', ['Celery, with salt', 'Salt']],
     ['beet jerky', ['Beef jerky', 'Beets']],
     ['skyr', ['Toffee, SKOR bar']],
+    ['bannock', ['Bison, raw (Shoshone Bannock)']],
     ['dried kiwi', ['Kiwi, raw']],
     ['camel milk', ['Milk']],
   ])('has no match: "%s" in %j', (query, foods) => {
@@ -122,6 +145,16 @@ describe('a food that the index lacks', () => {
     const foods = [{ name: 'Rice', otherNames: ['sushi rice'] }];
 
     expect(searchFixtures(foods, 'sushi', [['sushi', []]]).matches).toEqual([]);
+  });
+
+  it("reads no amount in a missing food's name", () => {
+    expect(searchFixtures(['Spice cake'], 'five spice', [['fivespice', []]]).matches).toEqual([]);
+  });
+
+  it("ignores spaces in a missing food's name", () => {
+    const { suggestions } = searchFixtures(['Ramen'], 'ton kotsu', [['tonkotsu', ['Ramen']]]);
+
+    expect(suggestions).toMatchObject([{ food: { name: 'Ramen' } }]);
   });
 
   it("suggests the lexicon's similar foods", () => {

@@ -63,6 +63,7 @@ function searchByName(scope: SearchScope, text: string): FoodSearchResult {
 /** Returns whether the number in `text` belongs to a name, as in "7 up" or "half and half". */
 function isPartOfName(scope: SearchScope, text: string): boolean {
   const words = splitQuery(text);
+  if (scope.index.findSimilarTitles(words)) return true;
   const allWordsMask = (1 << words.length) - 1;
   return matchWords(scope, words)
     .slice(0, 1)

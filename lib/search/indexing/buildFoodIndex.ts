@@ -28,10 +28,20 @@ const DETAIL_SEPARATOR =
   /[,;()]|\bNS as to [^,]*| (?=(?:made|prepared|cooked|without|no|not|excluding|other than) )/i;
 const INCIDENTAL_START =
   /^((made|prepared|cooked) (with|in|from)|without|no|not|excluding|other than|from dried)\b/i;
+/** Where or from whom a sample came, or a note on the entry. */
+const REMARK = new RegExp(
+  `^(${[
+    'Alaska Native|Apache|Hopi|Klamath|Navajo|Northern Plains Indians|Shoshone Bannock|Southwest',
+    'Australian|California|Florida|New Zealand|domestic|imported',
+    '(formerly|may have been|includes USDA commodity).*',
+  ].join('|')})$`,
+  'i'
+);
 const ADDITION_START = /\b(with|in) /i;
 
 function splitDetails(name: string): DetailText[] {
   return name.split(DETAIL_SEPARATOR).flatMap((text): DetailText[] => {
+    if (REMARK.test(text.trim())) return [{ kind: DETAIL_KINDS.remark, text }];
     if (INCIDENTAL_START.test(text.trim())) return [{ kind: DETAIL_KINDS.incidental, text }];
     const offset = text.search(ADDITION_START);
     if (offset < 0) return [{ kind: DETAIL_KINDS.attribute, text }];

@@ -1,3 +1,4 @@
+import { serializeMissingFoods } from './missingFoods';
 import type { Detail, DocumentHead, IndexParts, Lexicon, Posting } from './searchIndex';
 import { splitWords } from '../words';
 
@@ -77,6 +78,7 @@ export function buildIndex(documents: readonly SearchDocument[], lexicon: Lexico
     postings: formatJsonLines(terms.map((term) => postings.get(term))),
     heads: formatJsonLines(heads),
     details: formatJsonLines(details),
-    lexicon: JSON.stringify(lexicon),
+    lexicon: JSON.stringify({ wordRules: lexicon.wordRules }),
+    missingFoods: serializeMissingFoods(lexicon.missingFoods),
   };
 }

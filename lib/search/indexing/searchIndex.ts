@@ -1,5 +1,6 @@
 import type { FoodGroup } from '@/lib/nutrition/food';
 
+import { findSimilarTitles, type MissingFood } from './missingFoods';
 import { Vocabulary } from './vocabulary';
 
 /**
@@ -21,14 +22,19 @@ export interface WordRule {
 /** What search knows about words, apart from the documents. */
 export interface Lexicon {
   wordRules: readonly WordRule[];
-  /** The phrase key of each known food that the index lacks, with the titles of similar foods. */
-  missingFoods: readonly (readonly [phraseKey: string, similarTitles: readonly string[]])[];
+  missingFoods: readonly MissingFood[];
 }
 
 export const EMPTY_LEXICON: Lexicon = { wordRules: [], missingFoods: [] };
 
-/** Examples: "raw", "with raisins", "prepared with milk" and the source's alias "Salmo salar". */
-export const DETAIL_KINDS = { attribute: 0, addition: 1, incidental: 2, alias: 3 } as const;
+/** Examples: "raw", "with raisins", "prepared with milk", "Salmo salar" and "Alaska Native". */
+export const DETAIL_KINDS = {
+  attribute: 0,
+  addition: 1,
+  incidental: 2,
+  alias: 3,
+  remark: 4,
+} as const;
 
 /** `isName` is 1 if the term alone is some document's name. The lists hold document indexes. */
 export type Posting = [isName: 0 | 1, inNames: number[], inDetailsOnly: number[]];
@@ -37,15 +43,23 @@ export type DocumentHead = [names: number[][], formIndexes: number[]];
 /** A phrase that describes the forms at `formOffsets` in the document's `formIndexes`. */
 export type Detail = [kind: number, termIds: number[], formOffsets: number[]];
 
-/** Except for `lexicon`, each part has a line for each term or document. */
-export const INDEX_PART_KEYS = ['terms', 'postings', 'heads', 'details', 'lexicon'] as const;
+/** Except for `lexicon` and `missingFoods`, each part has a line for each term or document. */
+export const INDEX_PART_KEYS = [
+  'terms',
+  'postings',
+  'heads',
+  'details',
+  'lexicon',
+  'missingFoods',
+] as const;
 
 export type IndexParts = Record<(typeof INDEX_PART_KEYS)[number], string>;
 
 export interface SearchIndex {
   vocabulary: Vocabulary;
   wordRules: ReadonlyMap<string, WordRule>;
-  missingFoods: ReadonlyMap<string, readonly string[]>;
+  /** Returns null unless normalized `words` name a food that the index is known to lack. */
+  findSimilarTitles(words: readonly string[]): string[] | null;
   getPosting(termId: number): Posting;
   getHead(documentIndex: number): DocumentHead;
   getDetails(documentIndex: number): Detail[];
@@ -59,11 +73,11 @@ function createLineReader<T>(text: string): (lineIndex: number) => T {
 }
 
 export function openIndex(parts: IndexParts): SearchIndex {
-  const { wordRules, missingFoods } = JSON.parse(parts.lexicon) as Lexicon;
+  const { wordRules } = JSON.parse(parts.lexicon) as Pick<Lexicon, 'wordRules'>;
   return {
     vocabulary: new Vocabulary(parts.terms),
     wordRules: new Map(wordRules.map((rule) => [rule.typed, rule])),
-    missingFoods: new Map(missingFoods),
+    findSimilarTitles: (words) => findSimilarTitles(parts.missingFoods, words),
     getPosting: createLineReader(parts.postings),
     getHead: createLineReader(parts.heads),
     getDetails: createLineReader(parts.details),

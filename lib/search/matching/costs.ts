@@ -34,7 +34,7 @@ export const COSTS = {
   exactOtherName: -20,
 
   // A query word against a form's details, by kind.
-  detailKinds: [0, 2, 8, 9],
+  detailKinds: [0, 2, 8, 9, 0],
   unmatchedDetailWord: 2,
   omittedWord: 45,
   omittedImpliedWord: 6,

@@ -2,7 +2,7 @@ import { compileQuery, type Query } from './compileQuery';
 import { listCorrections, type Correction } from './listCorrections';
 import { matchFoods, type DocumentMatch } from './matchFoods';
 import type { SearchScope } from './searchScope';
-import { getPhraseKey, splitWords } from '../words';
+import { splitWords } from '../words';
 
 export interface Interpretation {
   /** The query that `matches` are for, which may be a corrected one. */
@@ -17,11 +17,12 @@ export interface Interpretation {
 const MIN_FRAGMENT_LENGTH = 7;
 
 /** Returns the titles of similar foods if `query` names a food that the index is known to lack. */
-function findMissingFood({ index }: SearchScope, { words }: Query): readonly string[] | undefined {
+function findMissingFood({ index }: SearchScope, { words }: Query): string[] | null {
   const requiredWords = words.filter(({ role }) => role === 'required');
-  return [words, requiredWords]
-    .map((phrase) => index.missingFoods.get(getPhraseKey(phrase.map(({ text }) => text))))
-    .find((similarTitles) => similarTitles !== undefined);
+  return (
+    index.findSimilarTitles(words.map(({ text }) => text)) ??
+    index.findSimilarTitles(requiredWords.map(({ text }) => text))
+  );
 }
 
 export function matchWords(scope: SearchScope, words: readonly string[]): DocumentMatch[] {
@@ -67,8 +68,8 @@ function isAcceptable(
 export function interpretQuery(scope: SearchScope, words: readonly string[]): Interpretation {
   const literal = interpretLiterally(scope, words);
   const literalBest: DocumentMatch | undefined = literal.matches[0];
-  // A match in the details alone may be a source's own misspelling, such as "salmom".
-  if (literalBest?.name.isAtWordStart) return literal;
+  // A match that needs a detail may be a source's own misspelling, such as "brwon" rice.
+  if (literalBest?.isNamed && literalBest.name.isAtWordStart) return literal;
   if (findMissingFood(scope, literal.query)) return literal;
 
   let best = literal;

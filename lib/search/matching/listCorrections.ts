@@ -18,6 +18,13 @@ function isKnownWord(index: SearchIndex, word: string): boolean {
   return index.wordRules.has(word) || index.vocabulary.findWord(word).length > 0;
 }
 
+/** A name, a descriptor or a missing food is never respelled: "beet jerky" does not mean beef. */
+function isCorrectlySpelled(index: SearchIndex, word: string): boolean {
+  return (
+    isName(index, word) || index.wordRules.has(word) || index.findSimilarTitles([word]) !== null
+  );
+}
+
 /** Lists each way to read `word` as two, as in "peanutbutter" or "omega3". */
 function listSplits(index: SearchIndex, word: string): Correction[] {
   const splits = [];
@@ -46,7 +53,7 @@ function correctWords(
     wrongWords.includes(word)
       ? [
           ...listSplits(index, word),
-          ...(isName(index, word) ? [] : listRespellings(index, word)).map(
+          ...(isCorrectlySpelled(index, word) ? [] : listRespellings(index, word)).map(
             ({ word: term, cost }) => ({
               words: [term],
               cost,
@@ -70,7 +77,7 @@ function correctWords(
 
 /**
  * Lists the likeliest corrections of all unknown `words`. If all are known, as in "wheat flower",
- * one word is corrected. A name is never respelled: "beet jerky" does not mean beef.
+ * one word is corrected.
  */
 export function listCorrections(index: SearchIndex, words: readonly string[]): Correction[] {
   if (words.length > MAX_WORD_COUNT) return [];

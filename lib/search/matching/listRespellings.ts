@@ -25,6 +25,7 @@ const SIMILAR_INITIALS = ['ckqs', 'fp', 'gj', 'sz'];
 function getPhoneticKey(word: string): string {
   return word
     .replace(/ph/g, 'f')
+    .replace(/(ew|oo)$/, 'u')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/[cq]/g, 'k')
     .replace(/\Bh|e$/g, '')

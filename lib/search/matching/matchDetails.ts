@@ -5,6 +5,11 @@ import { DETAIL_KINDS, type Detail } from '../indexing/searchIndex';
 
 const MAX_COUNTED_UNMATCHED_WORDS = 3;
 
+function isOnlyRequiredWord({ wordMask }: PhraseMatch, { words }: Query): boolean {
+  const requiredWords = words.filter(({ role }) => role === 'required');
+  return requiredWords.length === 1 && (requiredWords[0].mask & wordMask) !== 0;
+}
+
 /**
  * Returns the query words that a detail may account for. Words that only happen to occur in one
  * food do not name it: oats "prepared with milk" are not oat milk, nor celery "with salt" celery salt.
@@ -16,11 +21,13 @@ function getAcceptedMask(
   hasCompleteName: boolean
 ): number {
   const { requiredMask, clauseMask, subjectMask } = query;
+  if (kind === DETAIL_KINDS.remark && isOnlyRequiredWord(match, query)) return 0;
   const isWholeQuery =
     (match.wordMask & requiredMask) === requiredMask && match.isOrdered && !match.hasGap;
   if (isWholeQuery) return match.wordMask;
   if (!hasCompleteName && (match.unmatchedCount > 0 || match.cost >= COSTS.prefix)) return 0;
-  if (kind === DETAIL_KINDS.attribute && match.cost < COSTS.prefix) return match.wordMask;
+  const isAttribute = kind === DETAIL_KINDS.attribute || kind === DETAIL_KINDS.remark;
+  if (isAttribute && match.cost < COSTS.prefix) return match.wordMask;
   return (
     match.wordMask & (kind === DETAIL_KINDS.incidental ? clauseMask | ~requiredMask : ~subjectMask)
   );

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { FOOD_GROUPS } from '@/lib/nutrition/food';
 import type { IndexedFood } from '@/lib/search/indexing/buildFoodIndex';
+import { getNameKey } from '@/lib/search/indexing/missingFoods';
 import { WORD_ROLES, type Lexicon, type WordRule } from '@/lib/search/indexing/searchIndex';
 import { normalizeText } from '@/lib/search/normalizeText';
-import { getPhraseKey, splitWords } from '@/lib/search/words';
+import { splitWords } from '@/lib/search/words';
 
 import { readGenericFoods, readLabelFile } from '../taxonomy/readMapping';
 import { createLabelListSchema, nameListSchema } from '../taxonomy/rowSchemas';
@@ -20,10 +21,6 @@ const wordRowSchema = z.strictObject({
   role: z.enum(WORD_ROLES),
   groups: createLabelListSchema(FOOD_GROUPS),
 });
-
-function getNameKey(name: string): string {
-  return getPhraseKey(splitWords(name));
-}
 
 export function readWordRules(labelDirectory?: string): WordRule[] {
   const rulesByPhrase = new Map<string, WordRule>();
@@ -47,15 +44,17 @@ function listMissingFoods(foods: readonly IndexedFood[]): Lexicon['missingFoods'
   const titlesById = new Map(foods.map((food) => [food.genericId, food.title]));
 
   const similarTitlesByKey = new Map<string, string[]>();
-  for (const { title, otherNames } of genericFoods.values()) {
-    for (const name of [title, ...otherNames]) similarTitlesByKey.set(getNameKey(name), []);
+  for (const { title, otherNames, koreanNames } of genericFoods.values()) {
+    for (const name of [title, ...otherNames, ...koreanNames]) {
+      similarTitlesByKey.set(getNameKey(splitWords(name)), []);
+    }
   }
   for (const row of readLabelFile('similarFoods.csv', rowSchema)) {
     const titles = row.foods.flatMap((genericId) => titlesById.get(genericId) ?? []);
-    for (const name of row.names) similarTitlesByKey.set(getNameKey(name), titles);
+    for (const name of row.names) similarTitlesByKey.set(getNameKey(splitWords(name)), titles);
   }
   for (const name of new Set(foods.flatMap((food) => [food.title, ...food.otherNames]))) {
-    similarTitlesByKey.delete(getNameKey(name));
+    similarTitlesByKey.delete(getNameKey(splitWords(name)));
   }
   return [...similarTitlesByKey];
 }

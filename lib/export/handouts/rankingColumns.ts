@@ -1,3 +1,4 @@
+import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeServing, scaleToPortion } from '@/lib/nutrition/basis';
 import { formatDailyShare } from '@/lib/nutrition/dailyShare';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
@@ -42,7 +43,7 @@ function listValueColumns({ subject, ranking }: RankingResult): RankingColumn[] 
     title: ranking.metric.valueColumn?.nutrient.name ?? subject.valueName,
     subtitle: subject.valueName === 'Ratio' ? undefined : subject.basisText,
     className: 'number strong',
-    renderCell: (row) => formatQuantity(row.quantity),
+    renderCell: (row) => formatQuantity(abbreviateQuantity(row.quantity)),
   };
   const barColumn: RankingColumn = {
     title: '',

@@ -5,7 +5,7 @@ import { createPersonalTarget } from '@/lib/nutrition/ranking/rankingTarget';
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
 import { formatViewParams, parseViewParams } from '@/lib/nutrition/ranking/viewParams';
 
-import { listRows, loadRanking, type ViewChanges } from '../support/loadViews';
+import { listNames, listRows, loadRanking, type ViewChanges } from '../support/loadViews';
 import { createTestCatalog, type TestAmounts } from '../support/testCatalog';
 import { createTestPerson } from '../support/testPerson';
 
@@ -130,4 +130,30 @@ test('keeps its nutrients in a link', () => {
     defaultBasis: 'eaten',
   } as const;
   expect(parseViewParams(formatViewParams(view), context)).toEqual({ view, ignoredParams: [] });
+});
+
+test('cautions that a person without a sodium ceiling loses no points for salt', async () => {
+  const { ranking } = await scoreFood(AMOUNTS, {
+    person: createTestPerson({ standardId: 'korea', maternalStatus: 'pregnancy' }),
+  });
+  expect(ranking.caution).toContain('no sodium limit');
+});
+
+describe('a food whose serving passes an upper level', () => {
+  const amounts = { ...AMOUNTS, retinol: 8000 };
+  const scoreForProfile = (everydayOnly: boolean) =>
+    scoreFood(amounts, { person: createTestPerson(), everydayOnly });
+
+  test('is not in the everyday list', async () => {
+    expect(listNames(await scoreForProfile(true))).toEqual(['Yam']);
+  });
+
+  test("is counted in the everyday list's omissions", async () => {
+    const { ranking } = await scoreForProfile(true);
+    expect(ranking.omissions.map(describeOmission)).toEqual(['1 over a daily limit']);
+  });
+
+  test('is in the list of all foods', async () => {
+    expect(listNames(await scoreForProfile(false))).toContain('Kale');
+  });
 });

@@ -32,6 +32,11 @@ describe('a child-sized serving', () => {
     });
   });
 
+  test('has at most two decimals', () => {
+    const food = { ...catalog.listFoods()[0], serving: { label: '1 oz', grams: 28.35 } };
+    expect(scaleFoodServing(food, toddler).serving.grams).toBe(14.18);
+  });
+
   test('is the serving that a limit tests', async () => {
     const limits = [{ nutrientId: 'sodium', bound: 'max', amount: 140, basis: 'serving' }] as const;
     expect(listNames(await loadRanking(catalog, { person: toddler, limits }))).toEqual(['Bran']);

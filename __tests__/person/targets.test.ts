@@ -7,6 +7,7 @@ import {
 } from '@/lib/nutrition/person/standards/intakeStandards';
 import { loadIntakeTable } from '@/lib/nutrition/person/standards/intakeTable';
 import { findStageIndex } from '@/lib/nutrition/person/standards/lifeStages';
+import { getRecommendations } from '@/lib/nutrition/person/standards/recommendations';
 
 import { createTestPerson, createTestProfile } from '../support/testPerson';
 
@@ -125,4 +126,9 @@ test('a ceiling above the upper level does not lift that level', () => {
 test('a life stage has the targets of a profile within it', () => {
   const expected = createTestPerson({ age: 25, maternalStatus: 'pregnancy' }).targets;
   expect(createStagePerson('pregnancy-19-30', DEFAULT_PERSON).targets).toEqual(expected);
+});
+
+test("explains the absence of EFSA's protein target in pregnancy", () => {
+  const profile = createTestProfile({ standardId: 'efsa', maternalStatus: 'pregnancy' });
+  expect(getRecommendations(profile).notes.get('protein')).toMatch(/no value from this standard/);
 });

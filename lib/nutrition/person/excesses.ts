@@ -22,6 +22,10 @@ export interface Excess {
   amount: number;
 }
 
+export function passesMaximum({ kind }: Excess): boolean {
+  return kind !== 'near-upper-level';
+}
+
 /** `amount` is that of one portion. NaN, which is not measured, has no excess. */
 export function findExcess(maximum: DailyMaximum, amount: number): Excess | undefined {
   if (amount > maximum.amount && !isTie(amount, maximum.amount)) {

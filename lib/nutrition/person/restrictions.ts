@@ -44,26 +44,31 @@ export function hasRestrictions({
   return excludedIngredients.length + avoidedHazards.length + hiddenGenericIds.size > 0;
 }
 
-const getCachedFlags = createFoodListCache<Uint8Array>();
+export type RestrictionTest = (foodIndex: number) => boolean;
 
-/** Returns 1 at the index of each of `foods` that may not be suggested to `person`. */
-export function getRestrictionFlags(foods: FoodList, person: Person): Uint8Array {
-  return getCachedFlags(foods, person, () => {
-    const flags = new Uint8Array(foods.length);
-    if (!hasRestrictions(person)) return flags;
-    const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
-    const hazards = foods.getField('hazards');
-    foods.getField('genericId').forEach((genericId, index) => {
-      const food = {
-        genericId,
+/** Evaluates each food on first use, because a first ranking selects few of them. */
+function createRestrictionTest(foods: FoodList, person: Person): RestrictionTest {
+  if (!hasRestrictions(person)) return () => false;
+  const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
+  const [hazards, genericIds] = [foods.getField('hazards'), foods.getField('genericId')];
+  const results = new Array<boolean | null>(foods.length).fill(null);
+  return (index) =>
+    (results[index] ??= !canSuggestFood(
+      {
+        genericId: genericIds[index],
         contains: contains[index],
         mayContain: mayContain[index],
         hazards: hazards[index],
-      };
-      if (!canSuggestFood(food, person)) flags[index] = 1;
-    });
-    return flags;
-  });
+      },
+      person
+    ));
+}
+
+const getCachedTest = createFoodListCache<RestrictionTest>();
+
+/** Returns a test of whether the food at an index of `foods` may not be suggested to `person`. */
+export function getRestrictionTest(foods: FoodList, person: Person): RestrictionTest {
+  return getCachedTest(foods, person, () => createRestrictionTest(foods, person));
 }
 
 function listIngredientMarks(

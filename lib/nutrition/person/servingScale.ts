@@ -44,19 +44,27 @@ function scaleLabel(label: string, scale: number): string | null {
   return `${count < 1 ? fraction[1] : formatNumber(count)} ${unit}`;
 }
 
-/** Returns a function that scales a serving. It parses each distinct label once. */
-function createServingScaler(scale: number): (serving: Serving) => Serving {
-  const scaledLabels = new Map<string | null, string | null>();
-  return ({ label, grams }) => {
-    if (!scaledLabels.has(label)) scaledLabels.set(label, label && scaleLabel(label, scale));
-    return { label: scaledLabels.get(label) ?? null, grams: grams * scale };
+function scaleServing({ label, grams }: Serving, scale: number): Serving {
+  return {
+    label: label && scaleLabel(label, scale),
+    grams: Math.round(grams * scale * 100) / 100,
   };
+}
+
+/** Foods share their `Serving` objects, so each distinct one is scaled once. */
+function scaleServings(servings: readonly Serving[], scale: number): Serving[] {
+  const scaledServings = new Map<Serving, Serving>();
+  return servings.map((serving) => {
+    const scaledServing = scaledServings.get(serving) ?? scaleServing(serving, scale);
+    scaledServings.set(serving, scaledServing);
+    return scaledServing;
+  });
 }
 
 /** Returns a catalog's `food` with the person's serving. */
 export function scaleFoodServing<T extends Food>(food: T, { servingScale }: Person): T {
   if (servingScale === 1) return food;
-  return { ...food, serving: createServingScaler(servingScale)(food.serving) };
+  return { ...food, serving: scaleServing(food.serving, servingScale) };
 }
 
 const getScaledFoods = createFoodListCache<FoodList>();
@@ -65,12 +73,14 @@ const getScaledFoods = createFoodListCache<FoodList>();
 export function scaleSourceServings<T extends ColumnSource>(source: T, person: Person): T {
   if (person.servingScale === 1) return source;
   const { foods } = source;
-  const scaleServing = createServingScaler(person.servingScale);
   const scaledFoods = getScaledFoods(foods, person, () =>
     createLazyFoodList(
       foods.length,
       (index) => scaleFoodServing(foods.get(index), person),
-      (key) => (key === 'serving' ? foods.getField(key).map(scaleServing) : foods.getField(key))
+      (key) =>
+        key === 'serving'
+          ? scaleServings(foods.getField(key), person.servingScale)
+          : foods.getField(key)
     )
   );
   return { ...source, foods: scaledFoods };

@@ -3,7 +3,7 @@ import type { RankingQuery } from './rankingQuery';
 import { NO_FILTERS } from './rankingView';
 import { selectFoods, type FoodSelection, type RankingSource } from './selectFoods';
 import { changeView } from './viewChanges';
-import { getRestrictionFlags } from '../person/restrictions';
+import { getRestrictionTest } from '../person/restrictions';
 
 export interface BlockingFilter extends ActiveFilter {
   /** How many foods are ranked without this filter. */
@@ -39,9 +39,9 @@ async function listSolelyBlockedIndexes(
 ): Promise<number[][]> {
   const allIndexes = source.foods.getField('index');
   const { values } = (await query.subject.loadMetric(source))(allIndexes);
-  const restrictionFlags = getRestrictionFlags(source.foods, query.context.person);
+  const isRestricted = getRestrictionTest(source.foods, query.context.person);
   let passingIndexes = allIndexes.filter(
-    (index) => !Number.isNaN(values[index]) && restrictionFlags[index] === 0
+    (index) => !Number.isNaN(values[index]) && !isRestricted(index)
   );
   let blockedLists: number[][] = [];
   for (const filter of query.activeFilters) {

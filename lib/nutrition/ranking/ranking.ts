@@ -6,10 +6,11 @@ import { listOmissions, type Omission } from './omissions';
 import type { RankingQuery } from './rankingQuery';
 import type { SortOrder } from './rankingView';
 import { createRankOrder, type RankOrder } from './rankOrder';
-import { listRestrictedOmissions } from './restrictedOmissions';
+import { listExcessOmissions, listRestrictedOmissions } from './restrictedOmissions';
 import type { FoodSelection } from './selectFoods';
 import { selectTypicalForms } from './selectTypicalForms';
 import { listB12Marks, type MarkReader } from '../person/foodMarks';
+import type { RestrictionTest } from '../person/restrictions';
 
 /** With grouped variants, both `foodIndexes` and `omissions` hold one form of each food. */
 export interface Ranking extends RankOrder {
@@ -36,9 +37,11 @@ export interface Ranking extends RankOrder {
 
 /** A selection whose `foodIndexes` holds only what may be suggested to the person. */
 interface PersonalSelection extends FoodSelection {
-  /** Indexes of the other foods that pass every filter. */
+  /** Indexes of the foods that pass every filter, but are restricted. */
   restrictedIndexes: readonly number[];
-  restrictionFlags: Uint8Array;
+  /** Indexes of the foods that a recommendation omits, because a serving passes a maximum. */
+  excessIndexes: ReadonlySet<number>;
+  isRestricted: RestrictionTest;
   readMarks: MarkReader;
 }
 
@@ -73,11 +76,12 @@ export function createRanking(
   metric: Metric,
   { view, context, subject }: RankingQuery
 ): Ranking {
-  const { foodIndexes, limitColumns, restrictionFlags, readMarks } = selection;
+  const { foodIndexes, limitColumns, excessIndexes, isRestricted, readMarks } = selection;
   const { values, partialFlags } = metric;
   let rowIndexes = foodIndexes.filter((index) => !Number.isNaN(values[index]));
   let omittedIndexes = selection.unmeasuredIndexes.concat(
     selection.restrictedIndexes,
+    [...excessIndexes],
     foodIndexes.filter((index) => Number.isNaN(values[index]))
   );
 
@@ -95,8 +99,11 @@ export function createRanking(
     );
   }
 
-  const restrictedIndexes = omittedIndexes.filter((index) => restrictionFlags[index] === 1);
-  const unrankedIndexes = omittedIndexes.filter((index) => restrictionFlags[index] === 0);
+  const restrictedIndexes = omittedIndexes.filter(isRestricted);
+  const omittedExcessIndexes = omittedIndexes.filter((index) => excessIndexes.has(index));
+  const unrankedIndexes = omittedIndexes.filter(
+    (index) => !isRestricted(index) && !excessIndexes.has(index)
+  );
   const limitInputs = limitColumns.map(({ nutrient, amounts, lowerBounds }) => ({
     name: getShortName(nutrient),
     amounts,
@@ -109,11 +116,12 @@ export function createRanking(
     metric,
     order: view.order,
     selectedCount: foodIndexes.length,
-    restrictedCount: selection.restrictedIndexes.length,
+    restrictedCount: selection.restrictedIndexes.length + excessIndexes.size,
     formsByGroup,
     amountColumns: listAmountColumns(metric, limitColumns.slice(0, view.limits.length)),
     omissions: [
       ...listRestrictedOmissions(foods, restrictedIndexes, context.person),
+      ...listExcessOmissions(foods, omittedExcessIndexes, readMarks),
       ...listOmissions(foods, unrankedIndexes, inputs, metric.exclusion),
     ],
     caution: metric.getCaution?.(rowIndexes) ?? null,

@@ -43,6 +43,8 @@ export interface RankingSubject {
   inverseTarget?: RankingTarget;
   /** Set if the user can narrow the subject to some nutrients. Empty selects all. */
   selectedNutrientIds?: readonly string[];
+  /** If true, an everyday list omits each food whose serving passes one of the person's maximums. */
+  isRecommendation?: boolean;
   /** A preset's own limits. */
   limits?: readonly Limit[];
   loadMetric(source: ColumnSource): Promise<MetricEvaluator>;

@@ -1,6 +1,7 @@
 import type { FoodList } from '../foodList';
 import { createOmission, type Omission } from './omissions';
 import type { Food } from '../food';
+import type { MarkReader } from '../person/foodMarks';
 import type { Person } from '../person/person';
 import { joinMarks, listRestrictionMarks } from '../person/restrictions';
 
@@ -21,4 +22,21 @@ export function listRestrictedOmissions(
           'The profile’s exclusions, or health advice for its age or pregnancy, rule these out. No filter brings them back.',
       };
   return [createOmission(foods, restrictedIndexes, { ...texts, describeFood })];
+}
+
+/** Returns one omission for the foods whose serving passes a daily maximum, if there are any. */
+export function listExcessOmissions(
+  foods: FoodList,
+  excessIndexes: readonly number[],
+  readMarks: MarkReader
+): Omission[] {
+  if (excessIndexes.length === 0) return [];
+  return [
+    createOmission(foods, excessIndexes, {
+      summary: 'over a daily limit',
+      explanation:
+        'One serving of these passes an upper level or a limit, so they are not for every day. “All foods” ranks them.',
+      describeFood: (food) => joinMarks(readMarks(food.index)),
+    }),
+  ];
 }

@@ -9,7 +9,7 @@ import { SOURCE_DIGITS, sumValues } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { createStagePerson } from '../person/createPerson';
 import type { Person } from '../person/person';
-import { getRestrictionFlags } from '../person/restrictions';
+import { getRestrictionTest } from '../person/restrictions';
 import { scaleFoodServing } from '../person/servingScale';
 import { selectTypicalForms } from '../ranking/selectTypicalForms';
 
@@ -165,14 +165,12 @@ export async function fillGaps(
   const lackingShare = sumValues(gaps.map((gap) => gap.remainder / gap.targetAmount));
 
   const { foods } = candidates;
-  const restrictionFlags = getRestrictionFlags(foods, person);
+  const isRestricted = getRestrictionTest(foods, person);
   const usedGenericIds = new Set(resolved.foods.map(({ genericId }) => genericId));
-  const eligiblePositions = [...restrictionFlags.keys()].filter((position) => {
+  const eligiblePositions = [...Array(foods.length).keys()].filter((position) => {
     const { tableId, genericId } = foods.get(position);
     return (
-      restrictionFlags[position] === 0 &&
-      homeTableIds.includes(tableId) &&
-      !usedGenericIds.has(genericId)
+      !isRestricted(position) && homeTableIds.includes(tableId) && !usedGenericIds.has(genericId)
     );
   });
 

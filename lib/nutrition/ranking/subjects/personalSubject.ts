@@ -11,6 +11,7 @@ import {
   type ScoreTerm,
   type TermColumn,
 } from '../../person/personalScore';
+import { isAlwaysCeiling } from '../../person/profile';
 import { createQuantity, createScoreQuantity, SCORE_UNIT } from '../../quantity';
 import type { Exclusion, Metric, MetricEvaluator } from '../metric';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
@@ -23,6 +24,9 @@ const METHOD = [
   'The score is the mean share of your daily targets, each capped at 100%, less the mean share of your daily limits.',
   'A value that is not measured earns nothing. A food that lacks the value of a limit is listed as partial data. Energy, water, carbohydrate and fat count only if you pick them.',
 ];
+
+const NO_SODIUM_CEILING_CAUTION =
+  'Salty foods lose no points, as this person has no sodium limit. Set one in the profile.';
 
 const NO_GOAL_EXCLUSION: Exclusion = {
   summary: 'without a target to meet',
@@ -152,10 +156,14 @@ export function createPersonalSubject(
   const ignoredNames = nutrientIds
     .filter((id) => !goals.some(({ nutrient }) => nutrient.id === id))
     .map((id) => getNutrientName(nutrients, id));
-  const caution =
-    ignoredNames.length > 0
-      ? `No points are given for ${joinNames(ignoredNames, 'or')}: there is no target to reach.`
-      : null;
+  const hasSodiumCeiling = [...person.targets.byNutrientId.keys()].some(isAlwaysCeiling);
+  const cautions = [
+    ...(ignoredNames.length > 0
+      ? [`No points are given for ${joinNames(ignoredNames, 'or')}: there is no target to reach.`]
+      : []),
+    ...(hasSodiumCeiling ? [] : [NO_SODIUM_CEILING_CAUTION]),
+  ];
+  const caution = cautions.join(' ') || null;
   const goalText =
     nutrientIds.length > 0 && goals.length > 0 ? `your ${joinTermNames(goals)}` : 'what you need';
   const ceilingText = ceilings.length > 0 ? `, with the least ${joinTermNames(ceilings)}` : '';
@@ -170,6 +178,7 @@ export function createPersonalSubject(
     summary: `The most of ${goalText}${ceilingText}.`,
     method: [...METHOD, `A day is measured by ${person.targets.description}.`],
     selectedNutrientIds: nutrientIds,
+    isRecommendation: true,
     loadMetric: (source) =>
       loadPersonalMetric(source, { goals, ceilings, basis, caution }, context),
   };

@@ -15,6 +15,7 @@ import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
 
+const ICON_SIZE = 40;
 /** The mean width of a character in the details' font. */
 const CAPTION_CHARACTER_WIDTH = 5.9;
 /** The space around a badge's text, in such characters. */
@@ -70,38 +71,45 @@ export function FoodLine({
           joinDetails([showsLocalName && food.localTitle, note]),
           maxDetailsWidth / (CAPTION_CHARACTER_WIDTH * fontScale) - badgeLength
         );
+  const isDetailsLineShared = Boolean(badge || quantityNote);
+  const detailsText = (
+    <HighlightedText
+      variant="caption"
+      tone="muted"
+      numberOfLines={isSingleColumn ? undefined : maxDetailLines}
+      segments={splitText(details)}
+      style={isDetailsLineShared ? textStyle : detailsStyle}
+    />
+  );
   return (
-    <View style={styles.container}>
-      {!isSingleColumn && <FoodIcon food={food} />}
-      <View style={layoutStyles.fill}>
-        <View style={lineStyle}>
-          <HighlightedText
-            variant="name"
-            tone="strong"
-            segments={splitText(food.title)}
-            style={textStyle}
-          />
-          {quantity && <QuantityText quantity={quantity} />}
-        </View>
+    <View style={!isSingleColumn && styles.withIcon}>
+      {!isSingleColumn && <FoodIcon food={food} size={ICON_SIZE} style={styles.icon} />}
+      <View style={lineStyle}>
+        <HighlightedText
+          variant="name"
+          tone="strong"
+          segments={splitText(food.title)}
+          style={textStyle}
+        />
+        {quantity && <QuantityText quantity={quantity} />}
+      </View>
+      {isDetailsLineShared ? (
         <View style={[lineStyle, detailsStyle]}>
-          <HighlightedText
-            variant="caption"
-            tone="muted"
-            numberOfLines={isSingleColumn ? undefined : maxDetailLines}
-            segments={splitText(details)}
-            style={textStyle}
-          />
+          {detailsText}
           {badge ? <Tag text={badge} tone="muted" /> : null}
           <Caption tone="body">{quantityNote}</Caption>
         </View>
-        {children}
-      </View>
+      ) : (
+        detailsText
+      )}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', gap: DENSE_PADDING },
+  withIcon: { minHeight: ICON_SIZE, paddingLeft: ICON_SIZE + DENSE_PADDING },
+  icon: { position: 'absolute', top: 0, left: 0 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   stacked: { alignItems: 'flex-start' },
   stackedText: { alignSelf: 'stretch' },

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import type { FoodGroup } from '@/lib/nutrition/food';
 import { GROUP_COLORS } from '@/lib/theme/groupColors';
@@ -16,12 +16,13 @@ interface Props {
   /** Selects the colour. */
   group: FoodGroup;
   size?: number;
+  style?: StyleProp<TextStyle>;
 }
 
 /** A decorative icon on a tinted, rounded square. */
-export function IconTile({ name, group, size = 40 }: Props): ReactNode {
+export function IconTile({ name, group, size = 40, style }: Props): ReactNode {
   const color = GROUP_COLORS[group][useTheme().isDark ? 'dark' : 'light'];
-  const style = {
+  const tileStyle = {
     width: size,
     height: size,
     lineHeight: size,
@@ -34,7 +35,7 @@ export function IconTile({ name, group, size = 40 }: Props): ReactNode {
       name={name}
       size={size * 0.6}
       color={color}
-      style={[styles.tile, style]}
+      style={[styles.tile, tileStyle, style]}
     />
   );
 }

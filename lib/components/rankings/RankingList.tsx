@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,18 +9,14 @@ import {
 } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
-import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { useLayout } from '@/lib/theme/useLayout';
 
 import { listRankingItems, type RankingItem } from './listRankingItems';
-import { RankingRow, type RankingRowActions } from './RankingRow';
+import { RankingCell, RowPropsProvider } from './RankingCell';
+import type { SharedRowProps } from './RankingRow';
 import { Section } from '../ui/Section';
 import { VirtualList } from '../ui/VirtualList';
 
-/** Lower bounds, with unscaled text. The controls are those above the first row. */
-const MIN_ROW_HEIGHT = 78;
-const MIN_CONTROLS_HEIGHT = 220;
 const PARTIAL_NOTE =
   'These foods lack a value that the formula needs. It counts as halfway, so their scores are less sure.';
 
@@ -33,13 +28,9 @@ export interface RankingListHandle {
   scrollToFood(food: Food): void;
 }
 
-interface Props extends RankingRowActions {
+interface Props extends Omit<SharedRowProps, 'result'> {
   result: RankingResult | undefined;
-  /** Dims and disables the rows, which belong to an earlier query. */
-  isStale: boolean;
   header: ReactElement;
-  getSourceLabel: (food: Food) => string | null;
-  showsLocalName: boolean;
   onScroll: (offset: number) => void;
   ref: Ref<RankingListHandle>;
 }
@@ -75,29 +66,26 @@ export function RankingList({
     onOpenForms,
     onAddToCompare,
   };
-  // A new ranking starts at the top, so the mounted rows below the viewport update after it.
-  const deferredRowProps = useDeferredValue(rowProps);
-  const deferredRowCount = deferredRowProps?.result.ranking.foodIndexes.length ?? 0;
-  const visibleRowCount = Math.ceil((useLayout().height - MIN_CONTROLS_HEIGHT) / MIN_ROW_HEIGHT);
-
-  function renderItem(item: RankingItem): ReactNode {
-    if (item === 'partial-heading') return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
-    const isInFirstViewport = item - (result?.ranking.firstPosition ?? 0) < visibleRowCount;
-    const props = isInFirstViewport || item >= deferredRowCount ? rowProps : deferredRowProps;
-    // Lower bars would animate whenever scrolling recycles them.
-    return props && <RankingRow position={item} isAnimated={item < visibleRowCount} {...props} />;
-  }
+  const firstPosition = result?.ranking.firstPosition ?? 0;
+  const renderItem = (item: RankingItem): ReactNode =>
+    item === 'partial-heading' ? (
+      <Section title="Partial data" footnote={PARTIAL_NOTE} />
+    ) : (
+      <RankingCell position={item} firstPosition={firstPosition} />
+    );
 
   return (
-    <VirtualList
-      testID="ranking-list"
-      listRef={listRef}
-      items={items}
-      header={header}
-      renderItem={renderItem}
-      getItemType={getItemType}
-      scrollResetKey={result?.view}
-      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
-    />
+    <RowPropsProvider value={rowProps}>
+      <VirtualList
+        testID="ranking-list"
+        listRef={listRef}
+        items={items}
+        header={header}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        scrollResetKey={result?.view}
+        onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+      />
+    </RowPropsProvider>
   );
 }

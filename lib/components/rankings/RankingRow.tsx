@@ -24,19 +24,21 @@ import { ValueBar } from '../ui/ValueBar';
 /** The width of the screen's and the card's padding, with the icon. */
 const TEXT_INSET = 110;
 
-export interface RankingRowActions {
+/** What all the rows of a list share. */
+export interface SharedRowProps {
+  result: RankingResult;
+  getSourceLabel: (food: Food) => string | null;
+  showsLocalName: boolean;
+  /** Dims and disables the rows, which belong to an earlier query. */
+  isStale: boolean;
   onOpen: (food: Food) => void;
   onOpenForms: (food: Food) => void;
   onAddToCompare: (food: Food) => void;
 }
 
-interface Props extends RankingRowActions {
-  result: RankingResult;
+interface Props extends SharedRowProps {
   position: number;
-  getSourceLabel: (food: Food) => string | null;
-  showsLocalName: boolean;
   isAnimated: boolean;
-  isStale: boolean;
 }
 
 function abbreviateDailyShare(share: DailyShare, { origin }: Person): string {

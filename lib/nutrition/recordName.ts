@@ -8,15 +8,17 @@ const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/
 
 /** Returns a key that is equal for names that read the same. */
 export function getNameKey(name: string): string {
-  const words = name.normalize('NFC').toLowerCase().split(/\s/);
-  return words
-    .map((word) => word.replace(INVISIBLE_PATTERN, ''))
-    .filter(Boolean)
-    .join(' ');
+  return name
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\s/g, ' ')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(/  +/g, ' ')
+    .trim();
 }
 
 export function hasVisibleCharacter(name: string): boolean {
-  return /[^ \p{M}]/u.test(getNameKey(name));
+  return /[^\s\p{M}]/u.test(name.replace(INVISIBLE_PATTERN, ''));
 }
 
 export function truncateName(name: string, maxLength = MAX_NAME_LENGTH): string {

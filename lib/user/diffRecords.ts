@@ -13,6 +13,8 @@ export function diffRecords<Name extends KindName>(
   previous: readonly UserRecord<Name>[],
   next: readonly UserRecord<Name>[]
 ): UserChange[] {
+  if (previous.length === next.length && next.every((record, index) => record === previous[index]))
+    return [];
   const { getKey } = RECORD_KINDS[kind];
   const previousRecords = new Set(previous);
   const nextKeys = new Set(next.map(getKey));

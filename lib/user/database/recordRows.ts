@@ -23,6 +23,11 @@ export interface StoredRecords {
   invalidRecords: RecordAddress[];
 }
 
+// One text for each kind leaves SQLite several times faster than a row for each record.
+const RECORDS_QUERY = `
+  SELECT kind, json_group_array(json_array(CAST(key AS TEXT), CAST(content AS TEXT))) AS entries
+  FROM record GROUP BY kind`;
+
 /** Throws for a record that could not be read back. */
 export function formatRow<Name extends KindName>({ kind, record }: PutChange<Name>): RecordRow {
   const { schema, getKey } = RECORD_KINDS[kind];
@@ -42,14 +47,15 @@ function parseRow<Name extends KindName>(kind: Name, row: RecordRow): UserRecord
 }
 
 export async function readRecords(database: SQLiteDatabase): Promise<StoredRecords> {
-  const rows = await database.getAllAsync<RecordRow>('SELECT kind, key, content FROM record');
+  const groups = await database.getAllAsync<{ kind: string; entries: string }>(RECORDS_QUERY);
   const invalidRecords: RecordAddress[] = [];
   const data = buildUserData((kind) => {
+    const entriesText = groups.find((group) => group.kind === kind)?.entries ?? '[]';
     const records = [];
-    for (const row of rows.filter((other) => other.kind === kind)) {
-      const record = parseRow(kind, row);
+    for (const [key, content] of JSON.parse(entriesText) as [string, string][]) {
+      const record = parseRow(kind, { kind, key, content });
       if (record) records.push(record);
-      else invalidRecords.push({ kind, key: row.key });
+      else invalidRecords.push({ kind, key });
     }
     return sortRecords(kind, records);
   });

@@ -155,6 +155,11 @@ describe('the SQLite column cache', () => {
     expect(querySpy).toHaveBeenCalledTimes(1);
   });
 
+  test('runs one query for several columns', async () => {
+    await Promise.all([repository.loadColumn('iron'), repository.loadColumn('protein')]);
+    expect(querySpy).toHaveBeenCalledTimes(1);
+  });
+
   test('does not retain a failed query', async () => {
     querySpy.mockRejectedValueOnce(new Error('disk I/O error'));
     await expect(repository.loadColumn('protein')).rejects.toThrow('disk I/O error');

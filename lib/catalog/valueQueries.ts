@@ -11,9 +11,14 @@ const TRACE_CODE = encodeOrigin('trace').charCodeAt(0);
 type ColumnBlock = [blockIndex: number, origins: string, amounts: number[]];
 
 // Concatenation gives one JSON text without SQLite parsing or escaping the amounts.
-const COLUMN_QUERY = `
-  SELECT group_concat('[' || block_index || ',"' || origins || '",' || amounts || ']') AS blocks
-  FROM value_block WHERE nutrient_id = ? AND max_serving_amount >= ?`;
+const COLUMNS_QUERY = `
+  SELECT (
+    SELECT '[' || group_concat('[' || block_index || ',"' || origins || '",' || amounts || ']') || ']'
+    FROM value_block
+    WHERE nutrient_id = json_extract(request.value, '$.nutrientId')
+      AND max_serving_amount >= json_extract(request.value, '$.minServingAmount')
+  ) AS blocks
+  FROM json_each(?) AS request`;
 
 const OFFSET_SQL = `food_index % ${BLOCK_SIZE}`;
 
@@ -26,24 +31,16 @@ const FOOD_VALUES_QUERY = `
   WHERE food.id = ? AND block_index = food_index / ${BLOCK_SIZE}
     AND nutrient_id IN (SELECT id FROM nutrient) AND origin <> '${NO_VALUE_ORIGIN}'`;
 
-/** Skips each block in which no food's serving has `minServingAmount`. */
-export async function readColumn(
-  database: SQLiteDatabase,
-  nutrientId: string,
-  foodCount: number,
-  minServingAmount = 0
-): Promise<NutrientColumn> {
-  const [{ blocks }] = await database.getAllAsync<{ blocks: string | null }>(
-    COLUMN_QUERY,
-    nutrientId,
-    minServingAmount
-  );
+export interface ColumnRequest {
+  nutrientId: string;
+  /** Each block in which no food's serving has this amount is skipped. */
+  minServingAmount: number;
+}
 
+function parseColumn(blocksText: string, foodCount: number): NutrientColumn {
   const amounts = new Float64Array(foodCount).fill(NaN);
   const traceIndexes = new Set<number>();
-  for (const [blockIndex, origins, blockAmounts] of JSON.parse(
-    `[${blocks ?? ''}]`
-  ) as ColumnBlock[]) {
+  for (const [blockIndex, origins, blockAmounts] of JSON.parse(blocksText) as ColumnBlock[]) {
     const startIndex = blockIndex * BLOCK_SIZE;
     let valueIndex = 0;
     for (let offset = 0; offset < origins.length; offset++) {
@@ -54,6 +51,19 @@ export async function readColumn(
     }
   }
   return { amounts, traceIndexes };
+}
+
+/** Reads one column for each of `requests`, in one query. */
+export async function readColumns(
+  database: SQLiteDatabase,
+  requests: readonly ColumnRequest[],
+  foodCount: number
+): Promise<NutrientColumn[]> {
+  const rows = await database.getAllAsync<{ blocks: string | null }>(
+    COLUMNS_QUERY,
+    JSON.stringify(requests)
+  );
+  return rows.map(({ blocks }) => parseColumn(blocks ?? '[]', foodCount));
 }
 
 export async function readFoodValues(

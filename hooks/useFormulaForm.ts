@@ -19,6 +19,7 @@ interface FormulaForm {
   terms: UseControllerReturn<FormulaDraft, 'terms'>;
   isDirty: boolean;
   saveError: string | null;
+  changeWeight: (nutrientId: string, weight: number) => void;
   /** Removes a term, and offers Undo for as long as the form is open. */
   removeTerm: (nutrientId: string, nutrientName: string) => void;
   submitForm: () => void;
@@ -37,9 +38,18 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
   });
   const name = useController({ control, name: 'name' });
   const terms = useController({ control, name: 'terms' });
+  const { onChange: changeTerms } = terms.field;
 
   const dismissUndoToast = useRef<() => void>(undefined);
   useEffect(() => () => dismissUndoToast.current?.(), []);
+
+  function changeWeight(nutrientId: string, weight: number): void {
+    changeTerms(
+      getValues('terms').map((term) =>
+        term.nutrientId === nutrientId ? { ...term, weight } : term
+      )
+    );
+  }
 
   function removeTerm(nutrientId: string, nutrientName: string): void {
     const listOtherTerms = (): FormulaDraft['terms'] =>
@@ -48,11 +58,11 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
     if (index === -1) return;
     const removedTerm = getValues('terms')[index];
 
-    terms.field.onChange(listOtherTerms());
+    changeTerms(listOtherTerms());
     dismissUndoToast.current = showUndoToast(`Removed ${nutrientName}.`, () => {
       const restoredTerms = listOtherTerms();
       restoredTerms.splice(index, 0, removedTerm);
-      terms.field.onChange(restoredTerms);
+      changeTerms(restoredTerms);
     });
   }
 
@@ -63,6 +73,7 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
     terms,
     isDirty: areTermsDirty || name.field.value.trim() !== savedDraft.name,
     saveError: error,
+    changeWeight,
     removeTerm,
     submitForm: () => runAction(handleSubmit((validDraft) => saveFormula(id, validDraft))),
   };

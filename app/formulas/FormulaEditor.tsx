@@ -36,7 +36,10 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
   const { goBack } = useAppNavigation();
   const applyFormula = useApplyFormula();
   const { height, fontScale } = useLayout();
-  const { name, terms, isDirty, saveError, removeTerm, submitForm } = useFormulaForm(id, saved);
+  const { name, terms, isDirty, saveError, changeWeight, removeTerm, submitForm } = useFormulaForm(
+    id,
+    saved
+  );
   const dependents = useDependentRankings(id);
   const leaveRequest = useLeaveGuard(isDirty);
   const preview = <TopFive isDense {...useFormulaPreview(terms.field.value, id)} />;
@@ -63,6 +66,7 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
           terms={terms.field.value}
           error={terms.fieldState.error?.message}
           onChange={terms.field.onChange}
+          onChangeWeight={changeWeight}
           onRemove={removeTerm}
         />
         {!isPreviewPinned && preview}

@@ -13,39 +13,45 @@ import { NutrientPicker } from '../sheets/NutrientPicker';
 
 const INITIAL_WEIGHT = 0.5;
 
-interface Props {
-  terms: readonly FormulaTerm[];
-  error: string | undefined;
-  onChange: (terms: FormulaTerm[]) => void;
+interface TermActions {
+  onChangeWeight: (nutrientId: string, weight: number) => void;
   onRemove: (nutrientId: string, nutrientName: string) => void;
 }
 
-export function TermsField({ terms, error, onChange, onRemove }: Props): ReactNode {
+function TermRow({
+  nutrientId,
+  weight,
+  onChangeWeight,
+  onRemove,
+}: FormulaTerm & TermActions): ReactNode {
   const { nutrients } = useCatalog();
+  const name = getNutrientName(nutrients, nutrientId);
+  return (
+    <TermEditor
+      name={name}
+      weight={weight}
+      isAvailable={findNutrient(nutrients, nutrientId) !== undefined}
+      onChange={(nextWeight) => onChangeWeight(nutrientId, nextWeight)}
+      onRemove={() => onRemove(nutrientId, name)}
+    />
+  );
+}
+
+interface Props extends TermActions {
+  terms: readonly FormulaTerm[];
+  error: string | undefined;
+  onChange: (terms: FormulaTerm[]) => void;
+}
+
+export function TermsField({ terms, error, onChange, ...actions }: Props): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
-
-  function renderTerm(term: FormulaTerm): ReactNode {
-    const name = getNutrientName(nutrients, term.nutrientId);
-    return (
-      <TermEditor
-        key={term.nutrientId}
-        name={name}
-        weight={term.weight}
-        isAvailable={findNutrient(nutrients, term.nutrientId) !== undefined}
-        onChange={(weight) =>
-          onChange(terms.map((other) => (other === term ? { ...term, weight } : other)))
-        }
-        onRemove={() => onRemove(term.nutrientId, name)}
-      />
-    );
-  }
-
+  const rows = terms.map((term) => <TermRow key={term.nutrientId} {...term} {...actions} />);
   return (
     <Section
       title="Weights"
       footnote="A positive weight rewards a nutrient. A negative one penalises it."
     >
-      {terms.length > 0 && <RowGroup>{terms.map(renderTerm)}</RowGroup>}
+      {terms.length > 0 && <RowGroup>{rows}</RowGroup>}
       <ActionButton
         emphasis="outlined"
         label="Add a nutrient"

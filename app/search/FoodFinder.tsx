@@ -9,6 +9,8 @@ import { ChipRow } from '@/lib/components/ui/ChipRow';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
 import { SearchField } from '@/lib/components/ui/SearchField';
 import { ToggleChip } from '@/lib/components/ui/ToggleChip';
+import { useMountedChipCount } from '@/lib/components/ui/useMountedChipCount';
+import { FOOD_GROUPS } from '@/lib/nutrition/food';
 import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
 import { isMyFoods, type SearchCriteria } from '@/lib/search/searchCriteria';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
@@ -32,6 +34,7 @@ export function FoodFinder({
 }: Props): ReactNode {
   const { tables } = useCatalog();
   const { data: results, isPending } = useSearchResults(criteria);
+  const showsTableChips = useMountedChipCount() > FOOD_GROUPS.length && tables.length > 1;
   const changeCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => onChange((current) => ({ ...current, ...changes })),
     [onChange]
@@ -63,7 +66,7 @@ export function FoodFinder({
             onPress={() => changeCriteria({ isFavouritesOnly: !criteria.isFavouritesOnly })}
           />
           <GroupChips groups={criteria.groups} onChange={changeCriteria} />
-          {tables.length > 1 && (
+          {showsTableChips && (
             <TableChips tables={tables} tableIds={criteria.tableIds} onChange={changeCriteria} />
           )}
         </ChipRow>

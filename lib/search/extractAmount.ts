@@ -53,7 +53,7 @@ const ENGLISH_UNITS =
   slice piece serving portion handful clove stalk stick strip rasher fillet spear ear head link bar
   square container packet pat wedge small medium large jumbo`.split(/\s+/);
 
-const NUMERAL = String.raw`(?:\d+ )?\d[/⁄]\d(?!\d)|(?:\d+ ?)?[¼-¾⅐-⅞]|\d*[.,]?\d+`;
+const NUMERAL = String.raw`(?:\d+ )?\d[/\u2044]\d(?!\d)|(?:\d+ ?)?[\u00bc-\u00be\u2150-\u215e]|\d*[.,]?\d+`;
 const NUMBER = `${NUMERAL}|(?:${[...NUMBERS_BY_WORD.keys()].join('|')})(?![a-z])`;
 const UNIT = String.raw`(?:fl\.? ?oz|fluid ounce|extra large|${[...ENGLISH_UNITS, ...UNITS_BY_KOREAN_COUNTER.keys()].join('|')})(?:e?s)?`;
 const ARTICLE = '(?:an? )?';

@@ -4,6 +4,7 @@ import { FOOD_GROUP_LABELS, FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/
 
 import { ToggleChip } from '../ui/ToggleChip';
 import { toggleItem } from '../ui/toggleItem';
+import { useMountedChipCount } from '../ui/useMountedChipCount';
 
 interface Props {
   groups: readonly FoodGroup[];
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export const GroupChips = memo(function GroupChips({ groups, onChange }: Props): ReactNode {
+  const mountedCount = useMountedChipCount();
   // Groups selected elsewhere, as by a link, come first so that they show. A tap moves no chip.
   const [lastTap, setLastTap] = useState<{
     selections: (readonly FoodGroup[])[];
@@ -26,12 +28,14 @@ export const GroupChips = memo(function GroupChips({ groups, onChange }: Props):
     onChange({ groups: nextGroups });
   }
 
-  return order.map((group) => (
-    <ToggleChip
-      key={group}
-      text={FOOD_GROUP_LABELS[group]}
-      isSelected={groups.includes(group)}
-      onPress={() => toggleGroup(group)}
-    />
-  ));
+  return order
+    .slice(0, mountedCount)
+    .map((group) => (
+      <ToggleChip
+        key={group}
+        text={FOOD_GROUP_LABELS[group]}
+        isSelected={groups.includes(group)}
+        onPress={() => toggleGroup(group)}
+      />
+    ));
 });

@@ -13,6 +13,7 @@ import { ChipRow } from '../ui/ChipRow';
 import { ErrorText } from '../ui/ErrorText';
 import { TextField } from '../ui/TextField';
 import { ToggleChip } from '../ui/ToggleChip';
+import { useMountedChipCount } from '../ui/useMountedChipCount';
 
 const FIELD_WIDTH = 108;
 const MAX_TEXT_LENGTH = 40;
@@ -37,6 +38,7 @@ export function PortionPicker({
   onSelect,
 }: Props): ReactNode {
   const { isSingleColumn, isWide, fontScale } = useLayout();
+  const mountedCount = useMountedChipCount();
   const isInline = !isSingleColumn && !isWide;
   const listedPortions = listPortions(food);
   const isTypedMeasure =
@@ -62,7 +64,7 @@ export function PortionPicker({
         </View>
         <View style={isInline && styles.inlineChips}>
           <ChipRow>
-            {options.map((option) => (
+            {options.slice(0, mountedCount).map((option) => (
               <ToggleChip
                 key={describePortion(option)}
                 role="radio"

@@ -2,7 +2,6 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
-  startTransition,
   useCallback,
   useContext,
   useLayoutEffect,
@@ -14,6 +13,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
@@ -103,7 +103,7 @@ export function VirtualList<T>({
 
   const hasItems = items.length > 0;
   function markMeasured(): void {
-    if (!isMeasured && hasItems) startTransition(() => setIsMeasured(true));
+    if (!isMeasured && hasItems) runAfterPaint(() => setIsMeasured(true));
   }
 
   return (

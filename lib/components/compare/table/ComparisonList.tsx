@@ -101,7 +101,7 @@ export function ComparisonList({
           >
             {header}
           </View>
-          {latestTable && controls}
+          {table && controls}
         </>
       }
       items={items}

@@ -98,6 +98,12 @@ describe('amounts', () => {
     });
   });
 
+  test('saving keeps a nutrient that the catalog lacks', () => {
+    const saved = { name: 'Kelp', group: 'other', amounts: { fat: 1, chromium: 5 } } as const;
+    const { food } = readLabelForm(createSavedForm(saved, context), { ...context, saved });
+    expect(food.amounts).toEqual(saved.amounts);
+  });
+
   test('a saved label reopens as it was typed', () => {
     const form = createForm(
       'eu',

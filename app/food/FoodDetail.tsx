@@ -89,7 +89,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
       {recipe && <RecipeOverview recipe={recipe} />}
       <HighlightsPanel table={table} onSelect={setSelectedNutrientId} />
       <View style={layoutStyles.spread}>
-        <CopyFoodButton foodId={food.id} />
+        <CopyFoodButton food={food} />
         <HideFoodButton food={food} />
       </View>
       {/* With large text, a footer would cover too much of the screen. */}

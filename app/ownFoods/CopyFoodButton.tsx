@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { TextButton } from '@/lib/components/ui/TextButton';
+import type { Food } from '@/lib/nutrition/food';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 
 import { NEW_FOOD_ID } from '../navigation/routes';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-export function CopyFoodButton({ foodId }: { foodId: string }): ReactNode {
+export function CopyFoodButton({ food }: { food: Food }): ReactNode {
   const { openFoodEditor } = useAppNavigation();
   return (
     <TextButton
-      text="Copy to My foods"
+      text={isOwnFood(food) ? 'Copy as a new food' : 'Copy to My foods'}
       icon="copy-outline"
-      onPress={() => openFoodEditor(NEW_FOOD_ID, { copy: foodId })}
+      onPress={() => openFoodEditor(NEW_FOOD_ID, { copy: food.id })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { getFilledLines, labelFormSchema, type LabelContext, type LabelForm } fr
 import { KILOJOULES_KEY, listLineBlocks, type LabelLine } from './labelFormats';
 import { getPercentBase } from './percentBases';
 import { readLabelWeights, type LabelWeights } from './readLabelWeights';
+import { findNutrient } from '../../nutrientNames';
 import { createNameSchema } from '../../recordName';
 import { borrowEstimates, type SimilarFood } from '../borrowEstimates';
 import { describeEnergyMismatch } from '../describeEnergyMismatch';
@@ -62,6 +63,13 @@ function scaleTo100g({ line, amount }: Entry, basisGrams: number): EnteredAmount
   return Math.min(roundAmount((amount * 100) / basisGrams), line.unit === 'g' ? 100 : Infinity);
 }
 
+/** A restored food can have nutrients that this catalog lacks, and that therefore have no line. */
+function getUnlistedAmounts({ saved, nutrients }: LabelContext): EnteredAmounts {
+  return Object.fromEntries(
+    Object.entries(saved?.amounts ?? {}).filter(([id]) => !findNutrient(nutrients, id))
+  );
+}
+
 /** Pork is a meat. */
 function getContents({ contains, freeOf }: LabelForm): Pick<OwnFoodContent, 'contains' | 'freeOf'> {
   return {
@@ -99,7 +107,10 @@ export function readLabelForm(
   const food: OwnFoodContent = {
     name: name.trim(),
     group,
-    amounts: basisGrams ? mapEntries((entry) => scaleTo100g(entry, basisGrams)) : {},
+    amounts: {
+      ...getUnlistedAmounts(context),
+      ...(basisGrams ? mapEntries((entry) => scaleTo100g(entry, basisGrams)) : {}),
+    },
     serving,
     gramsPerMl,
     ...getContents(form),

@@ -40,6 +40,8 @@ export function RankingHeader({
 }: Props): ReactNode {
   const { view, context } = query;
   const sheetFilters = query.activeFilters.filter((filter) => filter.control === 'sheet');
+  const changeIsChart = (isChart: boolean): void =>
+    onChange((current) => getChartChanges(current, isChart));
   return (
     <>
       <RankingTitle
@@ -68,10 +70,7 @@ export function RankingHeader({
               <EmptyRanking result={result} onChange={onChange} />
             )}
           </PendingContent>
-          <ChartSwitch
-            isChart={isChartView(view)}
-            onChange={(isChart) => onChange(getChartChanges(view, isChart))}
-          />
+          <ChartSwitch isChart={isChartView(view)} onChange={changeIsChart} />
         </View>
       )}
     </>

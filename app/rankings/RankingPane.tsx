@@ -95,7 +95,7 @@ export const RankingPane = memo(function RankingPane({
         person={person}
         isEveryday={view.everydayOnly}
         isCollapsed={isTitleHidden}
-        onChangeScope={(isEveryday) => onChange(getScopeChanges(view, isEveryday))}
+        onChangeScope={(isEveryday) => onChange((current) => getScopeChanges(current, isEveryday))}
         onOpenSheet={openSheet}
         onBack={onBack}
       />

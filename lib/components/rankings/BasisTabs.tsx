@@ -11,6 +11,39 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
+interface TabProps {
+  basis: Basis;
+  label: string;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: (basis: Basis) => void;
+}
+
+function BasisTab({ basis, label, isSelected, disabled, onSelect }: TabProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      disabled={disabled}
+      testID={`basis-${basis}`}
+      onPress={() => onSelect(basis)}
+      style={styles.tab}
+    >
+      <AppText
+        variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+        tone={isSelected ? 'strong' : 'muted'}
+        style={styles.text}
+      >
+        {label}
+      </AppText>
+      {isSelected && <View style={styles.indicator} />}
+    </Touchable>
+  );
+}
+
 interface Props {
   subject: RankingSubject;
   /** The tabs to show, including any that the subject disables. */
@@ -21,7 +54,7 @@ interface Props {
 
 export function BasisTabs({ subject, bases = BASES, energyUnit, onChange }: Props): ReactNode {
   const styles = useStyles();
-  const { isCompact, isSingleColumn } = useLayout();
+  const { isSingleColumn } = useLayout();
   return (
     <View
       role="radiogroup"
@@ -29,25 +62,14 @@ export function BasisTabs({ subject, bases = BASES, energyUnit, onChange }: Prop
       style={[styles.row, isSingleColumn && styles.wrapped]}
     >
       {bases.map((basis) => (
-        <Touchable
+        <BasisTab
           key={basis}
-          role="radio"
+          basis={basis}
           label={getBasisLabel(basis, energyUnit)}
-          aria-checked={basis === subject.basis}
+          isSelected={basis === subject.basis}
           disabled={!subject.bases.includes(basis)}
-          testID={`basis-${basis}`}
-          onPress={() => onChange(basis)}
-          style={styles.tab}
-        >
-          <AppText
-            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-            tone={basis === subject.basis ? 'strong' : 'muted'}
-            style={styles.text}
-          >
-            {getBasisLabel(basis, energyUnit)}
-          </AppText>
-          {basis === subject.basis && <View style={styles.indicator} />}
-        </Touchable>
+          onSelect={onChange}
+        />
       ))}
     </View>
   );

@@ -4,9 +4,9 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import { RankingRow, type SharedRowProps } from './RankingRow';
 
-/** Lower bounds, with unscaled text. The controls are those above the first row. */
-const MIN_ROW_HEIGHT = 78;
-const MIN_CONTROLS_HEIGHT = 220;
+/** Lower bounds, with unscaled text. The controls are those above and below the rows. */
+const MIN_ROW_HEIGHT = 84;
+const MIN_CONTROLS_HEIGHT = 260;
 
 const LatestPropsContext = createContext<SharedRowProps | undefined>(undefined);
 const DeferredPropsContext = createContext<SharedRowProps | undefined>(undefined);

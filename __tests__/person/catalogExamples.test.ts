@@ -1,5 +1,6 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
+import { listRichestRows } from '@/lib/nutrition/detail/highlights';
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { Ingredient } from '@/lib/nutrition/foodLabels';
 import { loadServingExcesses } from '@/lib/nutrition/person/loadServingExcesses';
@@ -68,6 +69,11 @@ test.each<[string, string, boolean, string, Partial<ProfileDraft>]>([
   ['swordfish', 'at 30', true, 'usda-15111', {}],
   ['almonds', 'at 4', false, 'usda-12061', { age: 4 }],
   ['almonds', 'at 5', true, 'usda-12061', { age: 5 }],
+  ['coffee', 'at 4', false, 'usda-14209', { age: 4 }],
+  ['coffee', 'in pregnancy', true, 'usda-14209', { maternalStatus: 'pregnancy' }],
+  ['an energy drink', 'at 15', false, 'usda-14154', { age: 15 }],
+  ['an energy drink', 'in pregnancy', false, 'usda-14154', { maternalStatus: 'pregnancy' }],
+  ['an energy drink', 'at 30', true, 'usda-14154', {}],
   ['salmon', 'to a pescatarian', true, 'usda-15237', { diet: 'pescatarian' }],
   ['salmon', 'to a vegetarian', false, 'usda-15237', { diet: 'vegetarian' }],
   ['honey', 'to a vegan', false, 'usda-19296', { diet: 'vegan' }],
@@ -79,6 +85,12 @@ test('calcium for an allergic toddler has no lasagna, waffles, pizza or pesto', 
   const person = createTestPerson({ age: 2, excludedIngredients: ['milk', 'egg', 'tree-nut'] });
   const names = (await listRankedFoods('calcium', { person })).map((food) => food.name);
   expect(names.filter((name) => /lasagna|waffles?,|^pizza|pesto/i.test(name))).toEqual([]);
+});
+
+test("cheddar's richest nutrient by Korea's standard is calcium, not an amino acid", async () => {
+  const person = createTestPerson({ standardId: 'korea' });
+  const { rows } = await loadNutrientTable(catalog, 'usda-01009', 30, person);
+  expect(listRichestRows(rows, 1)[0].nutrient.id).toBe('calcium');
 });
 
 test('seaweed is marked in a ranking of vitamin B12', async () => {

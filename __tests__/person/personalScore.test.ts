@@ -157,3 +157,9 @@ describe('a food whose serving passes an upper level', () => {
     expect(listNames(await scoreForProfile(false))).toContain('Kale');
   });
 });
+
+test('gives no points for an amino acid that is not selected', async () => {
+  const changes = { person: createTestPerson({ standardId: 'korea' }) };
+  const { score } = await scoreFood({ ...AMOUNTS, leucine: 1 }, changes);
+  expect(score).toBe((await scoreFood(AMOUNTS, changes)).score);
+});

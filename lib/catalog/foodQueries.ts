@@ -20,7 +20,9 @@ interface ProfileRow {
   withheld_values: string;
 }
 
-type FieldReaders = { [Key in (typeof STORED_FOOD_FIELDS)[number]]: (index: number) => Food[Key] };
+type FieldReaders = {
+  [Key in 'index' | (typeof STORED_FOOD_FIELDS)[number]]: (index: number) => Food[Key];
+};
 
 function createFood(readers: FieldReaders, index: number): Food {
   return {
@@ -71,15 +73,17 @@ function parseField({ name, field_values, codes }: FieldRow): {
 export async function readFoods(database: SQLiteDatabase): Promise<FoodList> {
   const rows = await database.getAllAsync<FieldRow>('SELECT * FROM food_field');
   const fields = rows.map(parseField);
-  const readers = Object.fromEntries(
-    fields.map((field) => [field.name, field.readValue])
-  ) as FieldReaders;
+  const readers = Object.fromEntries([
+    ['index', (index: number) => index],
+    ...fields.map((field) => [field.name, field.readValue]),
+  ]) as FieldReaders;
   const indexes: number[] = [];
   for (let index = 0; index < fields[0].foodCount; index++) indexes[index] = index;
   return createLazyFoodList(
     indexes.length,
     (index) => createFood(readers, index),
-    (key) => (key === 'index' ? indexes : indexes.map<Food[keyof Food]>(readers[key]))
+    (key) => (key === 'index' ? indexes : indexes.map<Food[keyof Food]>(readers[key])),
+    (key, index) => readers[key](index)
   );
 }
 

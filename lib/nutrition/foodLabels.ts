@@ -71,6 +71,8 @@ export const HAZARDS = [
   'game',
   'whole-nuts',
   'rice-drink',
+  'caffeinated-drink',
+  'energy-drink',
 ] as const;
 
 export type Hazard = (typeof HAZARDS)[number];

@@ -7,18 +7,22 @@ export interface FoodList {
   get(position: number): Food;
   /** Returns one field of every food. */
   getField<Key extends keyof Food>(key: Key): readonly Food[Key][];
+  /** Returns one field of one food. For a small share of the foods it costs less than `getField`. */
+  readField<Key extends keyof Food>(key: Key, position: number): Food[Key];
 }
 
 /** Calls `createFood` and `createField` on the first use of each food and field. */
 export function createLazyFoodList(
   length: number,
   createFood: FoodList['get'],
-  createField: (key: keyof Food) => readonly Food[keyof Food][]
+  createField: (key: keyof Food) => readonly Food[keyof Food][],
+  readField: FoodList['readField'] = (key, position) => createFood(position)[key]
 ): FoodList {
   const foods = new Array<Food | null>(length).fill(null);
   const fields: Partial<Record<keyof Food, readonly unknown[]>> = {};
   return {
     length,
+    readField,
     get: (position) => (foods[position] ??= createFood(position)),
     getField: <Key extends keyof Food>(key: Key) =>
       (fields[key] ??= createField(key)) as readonly Food[Key][],
@@ -38,7 +42,11 @@ export function concatFoodLists(first: FoodList, second: FoodList): FoodList {
     first.length + second.length,
     (position) =>
       position < first.length ? first.get(position) : second.get(position - first.length),
-    (key) => first.getField(key).concat(second.getField(key))
+    (key) => first.getField(key).concat(second.getField(key)),
+    (key, position) =>
+      position < first.length
+        ? first.readField(key, position)
+        : second.readField(key, position - first.length)
   );
 }
 

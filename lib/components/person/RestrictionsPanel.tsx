@@ -40,7 +40,7 @@ export function RestrictionsPanel({
           </View>
         )}
         {hazardNames.length > 0 && (
-          <AppText variant="small">{`On the advice of the FDA or the NHS: ${joinNames(hazardNames, 'and')}.`}</AppText>
+          <AppText variant="small">{`On US or UK health advice: ${joinNames(hazardNames, 'and')}.`}</AppText>
         )}
       </Panel>
     </Section>

@@ -5,12 +5,10 @@ import {
   type NutrientTableRow,
 } from './nutrientTable';
 import { HIGH_SHARE_PERCENT } from '../dailyShare';
+import { isDefaultGoal } from '../isDefaultGoal';
 import { isAtLeast } from '../numbers';
 
 export const MIN_RICHEST_PERCENT = 5;
-
-/** These can have a daily target, but no one seeks a food that is rich in them. */
-const NEVER_RICHEST_IDS = ['energy', 'carbohydrate', 'fat', 'water'];
 
 /** The amount in a portion from which a limited nutrient without a daily ceiling is high. */
 const HIGH_AMOUNTS = new Map([
@@ -40,7 +38,7 @@ export function listRichestRows(
   maxCount: number
 ): NutrientTableRow[] {
   return rows
-    .filter(({ nutrient }) => !NEVER_RICHEST_IDS.includes(nutrient.id))
+    .filter(({ nutrient }) => isDefaultGoal(nutrient))
     .filter((row) => !hasShareOfEquivalents(row))
     .filter(
       ({ dailyShare }) =>

@@ -1,6 +1,7 @@
 /**
  * Follows FDA/EPA, Advice about Eating Fish (2021); FDA, Food Safety for Pregnant Women, Their
- * Unborn Babies, and Children Under Five; and the NHS's lists of foods to avoid.
+ * Unborn Babies, and Children Under Five; and the NHS's lists of foods to avoid. The advice on
+ * caffeinated drinks and energy drinks comes from secondary reports of UK advice and label warnings.
  */
 import type { ProfileDraft } from './profile';
 import { HAZARDS, type Hazard } from '../foodLabels';
@@ -75,6 +76,16 @@ export const HAZARD_ADVICE: Record<Hazard, HazardAdvice> = {
     name: 'rice drinks',
     reason: 'They can hold too much arsenic for a child under 5.',
     riskGroups: ['under-5'],
+  },
+  'caffeinated-drink': {
+    name: 'coffee, tea or cola',
+    reason: 'Most kinds have caffeine, which is not for a child under 5.',
+    riskGroups: ['under-5'],
+  },
+  'energy-drink': {
+    name: 'energy drinks',
+    reason: 'They have too much caffeine for children, pregnancy or breastfeeding.',
+    riskGroups: ['pregnancy', 'lactation', 'under-16'],
   },
 };
 

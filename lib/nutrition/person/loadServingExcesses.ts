@@ -18,11 +18,11 @@ async function computeServingExcesses(
   );
   const excesses = new Map<number, Excess[]>();
   maximums.forEach((maximum, maximumIndex) => {
-    const servings = source.foods.getField('serving');
     const amounts = getMinimumAmounts(columns[maximumIndex]);
     for (let index = 0; index < amounts.length; index++) {
       if (Number.isNaN(amounts[index])) continue;
-      const amount = scaleToPortion(amounts[index], servings[index].grams * servingScale);
+      const { grams } = source.foods.readField('serving', index);
+      const amount = scaleToPortion(amounts[index], grams * servingScale);
       const excess = findExcess(maximum, amount);
       if (excess) excesses.set(index, [...(excesses.get(index) ?? []), excess]);
     }

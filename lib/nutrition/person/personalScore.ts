@@ -2,12 +2,10 @@ import { createBasisConverter, scaleTo100Kcal, scaleToPortion } from '../basis';
 import { listDailyShareInputs, type DailyTarget, type DailyTargets } from '../dailyShare';
 import type { Food } from '../food';
 import type { FoodList } from '../foodList';
+import { isDefaultGoal } from '../isDefaultGoal';
 import type { Nutrient } from '../nutrient';
 
 export const PERSONAL_SCORE_ID = 'best-for-you';
-
-/** Any diet supplies these, so they count only if the user selects them. */
-const BULK_NUTRIENT_IDS = ['energy', 'water', 'carbohydrate', 'fat'];
 
 export interface ScoreTerm {
   nutrient: Nutrient;
@@ -51,8 +49,8 @@ export function listScoreTerms(
   nutrients: readonly Nutrient[],
   selectedIds: readonly string[]
 ): { goals: ScoreTerm[]; ceilings: ScoreTerm[] } {
-  const isSelected = ({ id }: Nutrient): boolean =>
-    selectedIds.length > 0 ? selectedIds.includes(id) : !BULK_NUTRIENT_IDS.includes(id);
+  const isSelected = (nutrient: Nutrient): boolean =>
+    selectedIds.length > 0 ? selectedIds.includes(nutrient.id) : isDefaultGoal(nutrient);
   const terms = listTargetedNutrients(targets, nutrients);
   const goals = terms.filter(({ nutrient, target }) => !target.isCeiling && isSelected(nutrient));
   const ceilings = terms.filter(({ target }) => target.isCeiling);

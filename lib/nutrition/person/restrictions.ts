@@ -49,16 +49,14 @@ export type RestrictionTest = (foodIndex: number) => boolean;
 /** Evaluates each food on first use, because a first ranking selects few of them. */
 function createRestrictionTest(foods: FoodList, person: Person): RestrictionTest {
   if (!hasRestrictions(person)) return () => false;
-  const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
-  const [hazards, genericIds] = [foods.getField('hazards'), foods.getField('genericId')];
   const results = new Array<boolean | null>(foods.length).fill(null);
   return (index) =>
     (results[index] ??= !canSuggestFood(
       {
-        genericId: genericIds[index],
-        contains: contains[index],
-        mayContain: mayContain[index],
-        hazards: hazards[index],
+        genericId: foods.readField('genericId', index),
+        contains: foods.readField('contains', index),
+        mayContain: foods.readField('mayContain', index),
+        hazards: foods.readField('hazards', index),
       },
       person
     ));

@@ -39,7 +39,7 @@ async function loadNutrientMetric(
   const basisExclusion = createBasisExclusion(foods, basis);
 
   function getServingShare(foodIndex: number): DailyShare | null {
-    return readDailyShare(foodIndex, foods.getField('serving')[foodIndex].grams);
+    return readDailyShare(foodIndex, foods.readField('serving', foodIndex).grams);
   }
 
   function isPoorSource(foodIndex: number): boolean {

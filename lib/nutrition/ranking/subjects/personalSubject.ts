@@ -22,7 +22,8 @@ const MAX_GOAL_COUNT_FOR_WARNING = 8;
 
 const METHOD = [
   'The score is the mean share of your daily targets, each capped at 100%, less the mean share of your daily limits.',
-  'A value that is not measured earns nothing. A food that lacks the value of a limit is listed as partial data. Energy, water, carbohydrate and fat count only if you pick them.',
+  'A value that is not measured earns nothing. A food that lacks the value of a limit is listed as partial data. Energy, water, carbohydrate, fat and amino acids count only if you pick them.',
+  'The everyday list leaves out a food if one serving passes an upper level or a limit in the profile.',
 ];
 
 const NO_SODIUM_CEILING_CAUTION =

@@ -65,9 +65,17 @@ export function createQueryMethods(
   readIndexPart: ReadIndexPart
 ): Pick<FoodRepository, 'search' | 'rank' | 'listFoods' | 'filterByWords' | 'loadWordRules'> {
   const getIndex = createIndexLoader(readIndexPart);
+  // A change of any other control then does not match the words again.
+  let lastWordMatch: { key: string; foodIndexes: readonly number[] } | undefined;
   const rankingSource: RankingSource = {
     ...source,
-    filterByWords: (filters) => filterByWords(source.foods, getIndex, filters),
+    async filterByWords(filters) {
+      const key = JSON.stringify([filters.requiredWords, filters.excludedWords]);
+      if (lastWordMatch?.key !== key) {
+        lastWordMatch = { key, foodIndexes: await filterByWords(source.foods, getIndex, filters) };
+      }
+      return lastWordMatch.foodIndexes;
+    },
   };
   return {
     async search(query, groups, options) {

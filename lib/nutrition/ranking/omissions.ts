@@ -95,9 +95,10 @@ export function listOmissions(
   const excludedIndexes: number[] = [];
   const boundedIndexes: number[] = [];
   const unmeasuredIndexes: number[] = [];
+  const hasLowerBounds = inputs.some(({ lowerBounds }) => lowerBounds?.size);
   omittedIndexes.forEach((index) => {
     if (exclusion?.appliesTo(index)) excludedIndexes.push(index);
-    else if (hasOnlyLowerBounds(index, inputs)) boundedIndexes.push(index);
+    else if (hasLowerBounds && hasOnlyLowerBounds(index, inputs)) boundedIndexes.push(index);
     else unmeasuredIndexes.push(index);
   });
   const omissions = [

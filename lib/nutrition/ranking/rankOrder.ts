@@ -24,11 +24,6 @@ export interface RankOrder {
   valueRange: ValueRange;
 }
 
-function movePartialLast(foodIndexes: readonly number[], partialFlags: Uint8Array): number[] {
-  const completeIndexes = foodIndexes.filter((index) => partialFlags[index] === 0);
-  return completeIndexes.concat(foodIndexes.filter((index) => partialFlags[index] === 1));
-}
-
 /** Each of the one or two lists is sorted, so its extreme values are at its ends. */
 function listEndValues(
   foodIndexes: readonly number[],
@@ -67,14 +62,13 @@ export function createRankOrder(
   options: Pick<RankingView, 'order' | 'mergePartial' | 'skipLeadingTie'>
 ): RankOrder {
   const sortedIndexes = sortByValue(rowIndexes, values, options.order);
+  const partialIndexes = partialFlags ? sortedIndexes.filter((index) => partialFlags[index]) : [];
+  const partialCount = partialIndexes.length;
   const foodIndexes =
     partialFlags && !options.mergePartial
-      ? movePartialLast(sortedIndexes, partialFlags)
+      ? sortedIndexes.filter((index) => !partialFlags[index]).concat(partialIndexes)
       : sortedIndexes;
 
-  const partialCount = partialFlags
-    ? foodIndexes.filter((index) => partialFlags[index] === 1).length
-    : 0;
   const completeCount = foodIndexes.length - partialCount;
   const hasTwoLists = !options.mergePartial && partialCount > 0 && completeCount > 0;
   const partialPosition = hasTwoLists ? completeCount : null;

@@ -78,12 +78,16 @@ export function createRanking(
 ): Ranking {
   const { foodIndexes, limitColumns, excessIndexes, isRestricted, readMarks } = selection;
   const { values, partialFlags } = metric;
-  let rowIndexes = foodIndexes.filter((index) => !Number.isNaN(values[index]));
-  let omittedIndexes = selection.unmeasuredIndexes.concat(
-    selection.restrictedIndexes,
-    [...excessIndexes],
-    foodIndexes.filter((index) => Number.isNaN(values[index]))
-  );
+  let rowIndexes: number[] = [];
+  let omittedIndexes = selection.unmeasuredIndexes.concat(selection.restrictedIndexes, [
+    ...excessIndexes,
+  ]);
+  for (let position = 0, rowCount = 0; position < foodIndexes.length; position++) {
+    const index = foodIndexes[position];
+    // Only NaN fails this. On Hermes, calling `Number.isNaN` and `push` doubles the loop's time.
+    if (values[index] >= -Infinity) rowIndexes[rowCount++] = index;
+    else omittedIndexes.push(index);
+  }
 
   let formsByGroup = new Map<number, number[]>();
   if (view.groupVariants) {

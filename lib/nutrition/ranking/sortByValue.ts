@@ -68,21 +68,30 @@ export function sortByValue(
     return isTie(firstValue, secondValue) ? first - second : sign * (firstValue - secondValue);
   }
 
-  let runStart = 0;
-  let isRunUniform = true;
-  for (let index = 1; index <= count; index++) {
-    const position = positions[index];
-    const previousPosition = positions[index - 1];
-    if (index < count && keys[position] - keys[previousPosition] <= 1) {
-      isRunUniform &&= values[foodIndexes[position]] === values[foodIndexes[previousPosition]];
-      continue;
-    }
-    if (!isRunUniform) positions.subarray(runStart, index).sort(comparePositions);
-    runStart = index;
-    isRunUniform = true;
+  const sortedIndexes = foodIndexes.slice();
+
+  function sortRun(start: number, end: number): void {
+    const run = positions.subarray(start, end).sort(comparePositions);
+    run.forEach((position, offset) => (sortedIndexes[start + offset] = foodIndexes[position]));
   }
 
-  const sortedIndexes = foodIndexes.slice();
-  for (let index = 0; index < count; index++) sortedIndexes[index] = foodIndexes[positions[index]];
+  let runStart = 0;
+  let isRunUniform = true;
+  let previousKey = -2;
+  for (let index = 0; index < count; index++) {
+    const position = positions[index];
+    const key = keys[position];
+    const foodIndex = foodIndexes[position];
+    sortedIndexes[index] = foodIndex;
+    if (key - previousKey > 1) {
+      if (!isRunUniform) sortRun(runStart, index);
+      runStart = index;
+      isRunUniform = true;
+    } else if (values[foodIndex] !== values[sortedIndexes[runStart]]) {
+      isRunUniform = false;
+    }
+    previousKey = key;
+  }
+  if (!isRunUniform) sortRun(runStart, count);
   return sortedIndexes;
 }

@@ -45,7 +45,7 @@ function measureScale(
 }
 
 function computePoints(value: number, { minimum, range, maxPoints }: TermScale): number {
-  const norm = range === 0 || Number.isNaN(value) ? NEUTRAL_NORM : (value - minimum) / range;
+  const norm = range > 0 && value >= minimum ? (value - minimum) / range : NEUTRAL_NORM;
   return maxPoints * norm;
 }
 
@@ -70,11 +70,13 @@ export function computeCompositeScores(
 
   for (const term of sortedTerms) {
     const scale = scales[terms.indexOf(term)];
+    const { values } = term;
     for (let position = 0; position < foodIndexes.length; position++) {
       const foodIndex = foodIndexes[position];
-      const value = term.values[foodIndex];
+      const value = values[foodIndex];
       totals[foodIndex] += computePoints(value, scale);
-      if (Number.isNaN(value)) partialFlags[foodIndex] = 1;
+      const isMeasured = value >= scale.minimum;
+      if (!isMeasured) partialFlags[foodIndex] = 1;
     }
   }
 

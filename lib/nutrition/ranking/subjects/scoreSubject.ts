@@ -66,14 +66,16 @@ async function loadScoreMetric(
 
   const energies = foods.getField('energyKcal');
   const produceFlags = foods.getField('isProduce');
+  // A ranking asks about a food again when it lists the omissions.
+  const scopeResults = new Array<boolean | null>(foods.length).fill(null);
   const exclusion: Exclusion = {
     summary: 'outside this score',
     explanation: score.scopeNote,
     appliesTo: (index) =>
-      !score.isInScope(
+      !(scopeResults[index] ??= score.isInScope(
         { energyKcal: energies[index], isProduce: produceFlags[index] },
         createReader(index)
-      ),
+      )),
   };
 
   return (foodIndexes) => {

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { LeaveGuard } from '@/app/navigation/LeaveGuard';
 import { useDependentRankings } from '@/hooks/useDependentRankings';
 import { useFormulaForm } from '@/hooks/useFormulaForm';
 import { useFormulaPreview } from '@/hooks/useFormulaPreview';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { Notice } from '@/lib/components/common/Notice';
 import { TopFive } from '@/lib/components/formulas/TopFive';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
-import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { useKeyboardHeight } from '@/lib/components/ui/keyboard/useKeyboardHeight';
@@ -41,7 +40,6 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
     saved
   );
   const dependents = useDependentRankings(id);
-  const leaveRequest = useLeaveGuard(isDirty);
   const preview = <TopFive isDense {...useFormulaPreview(terms.field.value, id)} />;
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isPreviewPinned = !isKeyboardOpen && height / fontScale >= PINNED_PREVIEW_MIN_HEIGHT;
@@ -90,15 +88,7 @@ export function FormulaEditor({ id, saved }: Props): ReactNode {
           />
         </ButtonRow>
       </FooterBar>
-      {leaveRequest && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="This formula has changes that are not saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          {...leaveRequest}
-        />
-      )}
+      <LeaveGuard noun="formula" hasUnsavedChanges={isDirty} />
     </ScreenFrame>
   );
 }

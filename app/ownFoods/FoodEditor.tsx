@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { LeaveGuard } from '@/app/navigation/LeaveGuard';
 import { useLabelForm } from '@/hooks/useLabelForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
@@ -37,7 +37,6 @@ interface Props {
 export function FoodEditor({ id, isNew, initialValues, context }: Props): ReactNode {
   const { goBack, returnToFood } = useAppNavigation();
   const form = useLabelForm(id, initialValues, context);
-  const leaveRequest = useLeaveGuard(form.isDirty);
   const foodId = formatOwnFoodId(id);
 
   // In an effect, so that the leave guard is off by then.
@@ -74,15 +73,7 @@ export function FoodEditor({ id, isNew, initialValues, context }: Props): ReactN
           {...form.energyRequest}
         />
       )}
-      {leaveRequest && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="This food has changes that are not saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          {...leaveRequest}
-        />
-      )}
+      <LeaveGuard noun="food" hasUnsavedChanges={form.isDirty} />
     </ScreenFrame>
   );
 }

@@ -1,10 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { LeaveGuard } from '@/app/navigation/LeaveGuard';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
-import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
@@ -26,7 +25,6 @@ export function ProfileEditorScreen({
     route.name === 'EditProfile' ? selectActiveProfile(useUserDataStore.getState()) : undefined
   );
   const { control, isDirty, isSaved, error, submitForm } = useProfileForm(profile);
-  const leaveRequest = useLeaveGuard(isDirty);
 
   // The leave guard is released only by the render that follows the save.
   useEffect(() => {
@@ -43,15 +41,7 @@ export function ProfileEditorScreen({
         <ErrorText message={error} />
         <ActionButton label="Save profile" onPress={submitForm} />
       </FooterBar>
-      {leaveRequest && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="This profile has changes that are not saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          {...leaveRequest}
-        />
-      )}
+      <LeaveGuard noun="profile" hasUnsavedChanges={isDirty} />
     </ScreenFrame>
   );
 }

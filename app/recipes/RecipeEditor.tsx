@@ -1,12 +1,11 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { LeaveGuard } from '@/app/navigation/LeaveGuard';
 import { usePastedList } from '@/hooks/usePastedList';
 import { useBalancePreload } from '@/hooks/useRecipeBalance';
 import { useRecipeForm } from '@/hooks/useRecipeForm';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
-import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
@@ -40,7 +39,7 @@ export function RecipeEditor({ id, initialRecipe, saved }: Props): ReactNode {
   const [isGapsSheetOpen, setIsGapsSheetOpen] = useState(false);
   const { resolved, isSaved } = form;
   const hasIngredients = resolved.foods.length > 0;
-  const leaveRequest = useLeaveGuard(!isSaved && (form.isDirty || pastedList.text.trim() !== ''));
+  const hasUnsavedChanges = !isSaved && (form.isDirty || pastedList.text.trim() !== '');
   useBalancePreload();
 
   useEffect(() => {
@@ -79,15 +78,7 @@ export function RecipeEditor({ id, initialRecipe, saved }: Props): ReactNode {
           onClose={() => setIsGapsSheetOpen(false)}
         />
       )}
-      {leaveRequest && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="This recipe has changes that are not saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          {...leaveRequest}
-        />
-      )}
+      <LeaveGuard noun="recipe" hasUnsavedChanges={hasUnsavedChanges} />
     </ScreenFrame>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
 import { useController, useForm, type UseControllerReturn } from 'react-hook-form';
 
 import { createNameSchema } from '@/lib/nutrition/recordName';
@@ -9,10 +8,10 @@ import {
   type FormulaDraft,
 } from '@/lib/nutrition/scores/formula';
 import { listOtherFormulaNames, saveFormula } from '@/lib/state/formulaActions';
-import { showUndoToast } from '@/lib/state/toastStore';
 import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
 
 import { useFormAction } from './useAsyncAction';
+import { useUndoToast } from './useUndoToast';
 
 interface FormulaForm {
   name: UseControllerReturn<FormulaDraft, 'name'>;
@@ -40,8 +39,7 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
   const terms = useController({ control, name: 'terms' });
   const { onChange: changeTerms } = terms.field;
 
-  const dismissUndoToast = useRef<() => void>(undefined);
-  useEffect(() => () => dismissUndoToast.current?.(), []);
+  const showUndoToast = useUndoToast();
 
   function changeWeight(nutrientId: string, weight: number): void {
     changeTerms(
@@ -59,7 +57,7 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
     const removedTerm = getValues('terms')[index];
 
     changeTerms(listOtherTerms());
-    dismissUndoToast.current = showUndoToast(`Removed ${nutrientName}.`, () => {
+    showUndoToast(`Removed ${nutrientName}.`, () => {
       const restoredTerms = listOtherTerms();
       restoredTerms.splice(index, 0, removedTerm);
       changeTerms(restoredTerms);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useController, useForm, useFormState, type Control, type Resolver } from 'react-hook-form';
 
 import {
@@ -22,7 +22,6 @@ import {
 } from '@/lib/nutrition/recipes/recipeYield';
 import { loadIngredientFoods, type ResolvedRecipe } from '@/lib/nutrition/recipes/resolveRecipe';
 import { listOtherRecipeNames, saveRecipe } from '@/lib/state/recipeActions';
-import { showUndoToast } from '@/lib/state/toastStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
 
@@ -30,6 +29,7 @@ import { useFormAction } from './useAsyncAction';
 import { useCatalog } from './useCatalog';
 import { useIngredientFoods } from './useIngredientFoods';
 import { useNumberLocale } from './useNumberLocale';
+import { useUndoToast } from './useUndoToast';
 
 export interface RecipeForm {
   control: Control<RecipeFormValues, unknown, RecipeDraft>;
@@ -89,8 +89,7 @@ export function useRecipeForm(id: string, initialRecipe: RecipeDraft): RecipeFor
     return { recipe, foods, profile: createRecipeProfile(recipe, foods) };
   }, [id, ingredients, foods, servingCount, cookedGrams, scope]);
 
-  const dismissUndoToast = useRef<() => void>(undefined);
-  useEffect(() => () => dismissUndoToast.current?.(), []);
+  const showUndoToast = useUndoToast();
 
   function addToFinishedDish(ingredient: RecipeIngredient): void {
     const [previousIngredients, previousCookedText] = getValues(['ingredients', 'cookedGrams']);
@@ -102,7 +101,7 @@ export function useRecipeForm(id: string, initialRecipe: RecipeDraft): RecipeFor
     );
     ingredientsField.onChange(recipe.ingredients);
     if (cookedGrams !== null) cookedField.onChange(formatFormValues(recipe, locale).cookedGrams);
-    dismissUndoToast.current = showUndoToast(`Added ${ingredient.name}.`, () => {
+    showUndoToast(`Added ${ingredient.name}.`, () => {
       ingredientsField.onChange(
         getValues('ingredients').filter(({ foodId }) => foodId !== ingredient.foodId)
       );
@@ -115,7 +114,7 @@ export function useRecipeForm(id: string, initialRecipe: RecipeDraft): RecipeFor
     const [removed] = remainingIngredients.splice(index, 1);
     if (!removed) return;
     ingredientsField.onChange(remainingIngredients);
-    dismissUndoToast.current = showUndoToast(`Removed ${removed.name}.`, () => {
+    showUndoToast(`Removed ${removed.name}.`, () => {
       const restoredIngredients = [...getValues('ingredients')];
       restoredIngredients.splice(index, 0, removed);
       ingredientsField.onChange(restoredIngredients);

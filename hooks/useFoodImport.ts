@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { pickFile, type PickedFile } from '@/lib/export/pickFile';
+import type { PickedFile } from '@/lib/export/pickFile';
 import { importOwnFoods } from '@/lib/state/ownFoodActions';
 import type { Catalog } from '@/lib/state/services';
 import { createTimestamp, useUserDataStore } from '@/lib/state/userDataStore';
@@ -12,15 +12,16 @@ import { InvalidImportError } from '@/lib/user/foodImport/importFormat';
 import { parseFoodCsv, type FoodFile } from '@/lib/user/foodImport/parseFoodCsv';
 import { planImport, type PlannedRow } from '@/lib/user/foodImport/planImport';
 
-import { useFormAction, useScreenAction } from './useAsyncAction';
+import { useFormAction } from './useAsyncAction';
 import { useCatalog } from './useCatalog';
+import { useFilePicker, type PickedFileState } from './useFilePicker';
 
-const READ_FAILURE_MESSAGE = 'This file could not be read.';
+interface PlannedFile {
+  file: FoodFile;
+  plan: PlannedRow[];
+}
 
-export type PickedFoodFile =
-  | { status: 'reading' }
-  | { status: 'refused'; message: string }
-  | { status: 'valid'; file: FoodFile; plan: PlannedRow[] };
+export type PickedFoodFile = PickedFileState<PlannedFile>;
 
 export interface FoodImport {
   pickedFile: PickedFoodFile | null;
@@ -37,16 +38,8 @@ function planFile({ rows }: FoodFile, { nutrients, findFood }: Catalog): Planned
   return planImport(rows, useUserDataStore.getState().ownFoods, context);
 }
 
-async function readFoodFile(pickedFile: PickedFile, catalog: Catalog): Promise<PickedFoodFile> {
-  try {
-    const file = await parseFoodCsv(pickedFile, catalog.repository);
-    return { status: 'valid', file, plan: planFile(file, catalog) };
-  } catch (error) {
-    return {
-      status: 'refused',
-      message: error instanceof InvalidImportError ? error.reason : READ_FAILURE_MESSAGE,
-    };
-  }
+function describeImportFault(error: unknown): string | null {
+  return error instanceof InvalidImportError ? error.reason : null;
 }
 
 function describeFailure(error: unknown): string {
@@ -57,20 +50,19 @@ function describeFailure(error: unknown): string {
 
 export function useFoodImport(): FoodImport {
   const catalog = useCatalog();
-  const runPicker = useScreenAction(READ_FAILURE_MESSAGE);
   const { runAction, isRunning, error } = useFormAction(describeFailure);
-  const [pickedFile, setPickedFile] = useState<PickedFoodFile | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
 
-  async function pickAndReadFile(): Promise<void> {
-    const file = await pickFile();
-    if (!file) return;
+  async function readFoodFile(csvFile: PickedFile): Promise<PlannedFile> {
     setProgress(null);
-    setPickedFile({ status: 'reading' });
-    const result = await readFoodFile(file, catalog);
-    // Null means that the user closed the sheet meanwhile.
-    setPickedFile((current) => current && result);
+    const file = await parseFoodCsv(csvFile, catalog.repository);
+    return { file, plan: planFile(file, catalog) };
   }
+
+  const { pickedFile, openPicker, clearPickedFile } = useFilePicker(
+    readFoodFile,
+    describeImportFault
+  );
 
   async function importFile(): Promise<void> {
     if (pickedFile?.status !== 'valid') return;
@@ -78,15 +70,15 @@ export function useFoodImport(): FoodImport {
     // Planned again, since a screen above the sheet can have changed the foods.
     const records = planFile(pickedFile.file, catalog).flatMap(({ record }) => record ?? []);
     if (records.length > 0) await importOwnFoods(records, setProgress);
-    setPickedFile(null);
+    clearPickedFile();
   }
 
   return {
     pickedFile,
     progress: isRunning ? progress : null,
     error: progress === null ? null : error,
-    pickFoodFile: () => runPicker(pickAndReadFile),
+    pickFoodFile: openPicker,
     confirmImport: () => runAction(importFile),
-    cancelImport: () => setPickedFile(null),
+    cancelImport: clearPickedFile,
   };
 }

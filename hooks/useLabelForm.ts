@@ -14,6 +14,7 @@ import {
   type LabelFieldName,
   type LabelReading,
 } from '@/lib/nutrition/own/label/readLabelForm';
+import { listOtherNames } from '@/lib/nutrition/recordName';
 import { saveOwnFood } from '@/lib/state/ownFoodActions';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
@@ -47,7 +48,7 @@ export function useLabelForm(
   context: LabelContext
 ): LabelFormState {
   const ownFoods = useUserDataStore((data) => data.ownFoods);
-  const otherNames = ownFoods.filter((food) => food.id !== id).map((food) => food.name);
+  const otherNames = listOtherNames(ownFoods, id);
   const [defaultValues] = useState(initialValues);
   const [status, setStatus] = useState<'editing' | 'confirming' | 'saved'>('editing');
   const { runAction, isRunning, error } = useFormAction(describeWriteFailure);

@@ -41,6 +41,14 @@ export function createStoredNameSchema(maxLength: number): z.ZodString {
 /** A name in a database or a file. Version 1 of both allowed names that are invisible. */
 export const storedNameSchema = createStoredNameSchema(MAX_NAME_LENGTH);
 
+/** Lists the names of `records`, except that of the record with `id`. */
+export function listOtherNames(
+  records: readonly { id: string; name: string }[],
+  id: string
+): string[] {
+  return records.filter((record) => record.id !== id).map((record) => record.name);
+}
+
 /** Returns the schema of a name that the user types. `noun` is what has the `usedNames`. */
 export function createNameSchema(
   usedNames: readonly string[],

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
-import { createCopyName } from '@/lib/nutrition/recordName';
+import { createCopyName, listOtherNames } from '@/lib/nutrition/recordName';
 import { areTermsEqual, type FormulaDraft } from '@/lib/nutrition/scores/formula';
 import { PRESETS } from '@/lib/nutrition/scores/presets';
 import type { UserFormula } from '@/lib/user/records/formulaKind';
@@ -15,7 +15,7 @@ import { commitChanges, createTimestamp, useUserDataStore } from './userDataStor
 /** Lists the names that the formula `id` may not take. */
 export function listOtherFormulaNames(id: string): string[] {
   const formulas = [...PRESETS, ...useUserDataStore.getState().formulas];
-  return formulas.filter((formula) => formula.id !== id).map((formula) => formula.name);
+  return listOtherNames(formulas, id);
 }
 
 /** Creates or replaces the formula `id`, so that a repeated call makes no second formula. */

@@ -1,6 +1,7 @@
 import type { Food } from '@/lib/nutrition/food';
 import type { CustomTarget } from '@/lib/nutrition/person/profile';
 import type { ProfileDetails } from '@/lib/nutrition/person/profileForm';
+import { listOtherNames } from '@/lib/nutrition/recordName';
 import { diffRecords } from '@/lib/user/diffRecords';
 import type { HiddenFood } from '@/lib/user/records/hiddenFoodKind';
 import type { UserProfile } from '@/lib/user/records/profileKind';
@@ -28,7 +29,7 @@ export async function activateProfile(
 
 export function listOtherProfileNames(id: string): string[] {
   const { profiles } = useUserDataStore.getState();
-  return profiles.filter((profile) => profile.id !== id).map((profile) => profile.name);
+  return listOtherNames(profiles, id);
 }
 
 /** Creates or updates the profile `id`, and makes it the active one. */

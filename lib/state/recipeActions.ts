@@ -5,6 +5,7 @@ import {
   type RecipeDraft,
   type RecipeIngredient,
 } from '@/lib/nutrition/recipes/recipe';
+import { listOtherNames } from '@/lib/nutrition/recordName';
 import type { UserRecipe } from '@/lib/user/records/recipeKind';
 
 import { dismissToast, showToast, showUndoToast } from './toastStore';
@@ -15,7 +16,7 @@ export const FULL_RECIPE_MESSAGE = `A recipe holds at most ${MAX_INGREDIENT_COUN
 /** Lists the names that the recipe `id` may not take. */
 export function listOtherRecipeNames(id: string): string[] {
   const { recipes } = useUserDataStore.getState();
-  return recipes.filter((recipe) => recipe.id !== id).map((recipe) => recipe.name);
+  return listOtherNames(recipes, id);
 }
 
 /** Creates or replaces the recipe `id`, so that a repeated call makes no second recipe. */

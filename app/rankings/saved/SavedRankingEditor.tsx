@@ -9,6 +9,7 @@ import { Caption } from '@/lib/components/ui/Caption';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { ListRow } from '@/lib/components/ui/ListRow';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
+import { listOtherNames } from '@/lib/nutrition/recordName';
 import { deleteNamedRecord } from '@/lib/state/deleteNamedRecord';
 import { getRankingParams } from '@/lib/state/rankingStore';
 import {
@@ -34,7 +35,7 @@ export function SavedRankingEditor({ ranking, onClose }: Props): ReactNode {
   const { runAction, error } = useFormAction(describeWriteFailure);
   const [isPickingTarget, setIsPickingTarget] = useState(false);
   const { description, hasTarget } = describeParams(ranking.params);
-  const otherNames = rankings.filter(({ id }) => id !== ranking.id).map(({ name }) => name);
+  const otherNames = listOtherNames(rankings, ranking.id);
   const runAndClose = (action: () => Promise<void>): void =>
     runAction(() => action().then(onClose));
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { canBePregnant, profileDraftSchema, type ProfileDraft } from './profile';
+import type { StandardId } from './standards/intakeStandards';
 import { describeCoverage } from './targetRows';
+import { createTextSchema } from '../createTextSchema';
 import { parseAmount, splitAmount } from '../parseAmount';
 import {
   formatEditableNumber,
@@ -11,7 +13,6 @@ import {
 } from '../parseNumber';
 import { createNameSchema } from '../recordName';
 import { convertEnergy, type EnergyUnit } from '../units';
-import type { StandardId } from './standards/intakeStandards';
 
 const YEAR_UNIT = /^(y|yo|yrs?|years?( old)?)?$/i;
 const MONTH_UNIT = /^(m|mos?|months?( old)?)$/i;
@@ -36,17 +37,6 @@ function parseAge(text: string, locale: NumberLocale): ParsedNumber {
   if (value !== undefined && YEAR_UNIT.test(unitText)) return { value: Math.floor(value) };
   if (value !== undefined && MONTH_UNIT.test(unitText)) return { value: Math.floor(value / 12) };
   return { error: 'Type the age in years, such as 30.' };
-}
-
-function createTextSchema<Value>(
-  parseText: (text: string) => { value?: Value; error?: string }
-): z.ZodType<Value, string> {
-  return z.string().transform((text, context) => {
-    const { value, error } = parseText(text.trim());
-    if (value !== undefined) return value;
-    context.addIssue({ code: 'custom', message: error });
-    return z.NEVER;
-  });
 }
 
 export function createProfileFormSchema(

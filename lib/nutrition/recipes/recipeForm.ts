@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { recipeDraftSchema, type RecipeDraft } from './recipe';
 import { parseCookedWeight, parseServingCount } from './recipeYield';
+import { createTextSchema } from '../createTextSchema';
 import { formatEditableNumber, type NumberLocale } from '../parseNumber';
 import { createNameSchema } from '../recordName';
 
@@ -27,17 +28,6 @@ export function formatFormValues(recipe: RecipeDraft, locale: NumberLocale): Rec
     servingCount: formatEditableNumber(servingCount, locale),
     cookedGrams: cookedGrams === null ? '' : formatEditableNumber(cookedGrams, locale),
   };
-}
-
-function createTextSchema<T>(
-  parseText: (text: string) => { value: T; error?: never } | { value?: never; error: string }
-): z.ZodType<T, string> {
-  return z.string().transform((text, context) => {
-    const parsed = parseText(text);
-    if (parsed.error === undefined) return parsed.value;
-    context.addIssue(parsed.error);
-    return z.NEVER;
-  });
 }
 
 export function createRecipeFormSchema({

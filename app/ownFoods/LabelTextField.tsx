@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
 import type { LabelFormState } from '@/hooks/useLabelForm';
-import { TextField } from '@/lib/components/ui/TextField';
+import { FormTextField } from '@/lib/components/ui/FormTextField';
+import type { TextField } from '@/lib/components/ui/TextField';
 
 interface Props extends ComponentProps<typeof TextField> {
   form: LabelFormState;
@@ -10,15 +10,11 @@ interface Props extends ComponentProps<typeof TextField> {
 }
 
 export function LabelTextField({ form, name, ...fieldProps }: Props): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const { ref, value, onChange } = field;
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-      onBlur={() => value !== '' && form.validateField(name)}
+    <FormTextField
+      control={form.control}
+      name={name}
+      onBlur={() => form.values[name] !== '' && form.validateField(name)}
       {...fieldProps}
     />
   );

@@ -9,6 +9,7 @@ import { Notice } from '@/lib/components/common/Notice';
 import { DietaryFields } from '@/lib/components/person/DietaryFields';
 import { AppText } from '@/lib/components/ui/AppText';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
+import { FormTextField } from '@/lib/components/ui/FormTextField';
 import { Section } from '@/lib/components/ui/Section';
 import { SegmentedControl } from '@/lib/components/ui/SegmentedControl';
 import {
@@ -20,8 +21,6 @@ import {
 import { asksMaternalStatus, getCoverageWarning } from '@/lib/nutrition/person/profileForm';
 import { INTAKE_STANDARDS, STANDARD_IDS } from '@/lib/nutrition/person/standards/intakeStandards';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-
-import { ProfileTextField } from './ProfileTextField';
 
 const SEGMENTS = {
   sex: SEXES.map((value) => ({ value, text: SEX_NAMES[value] })),
@@ -63,7 +62,7 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactNo
   const { field: ingredients } = useController({ control, name: 'excludedIngredients' });
   return (
     <>
-      <ProfileTextField
+      <FormTextField
         control={control}
         name="name"
         label="Name"
@@ -71,7 +70,7 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactNo
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ProfileTextField isAmount control={control} name="age" label="Age" unit="years" />
+      <FormTextField isAmount control={control} name="age" label="Age" unit="years" />
       <ProfileChoice control={control} name="sex" label="Sex" />
       {asksMaternalStatus(sex, age, locale) && (
         <ProfileChoice control={control} name="maternalStatus" label="Pregnant or breastfeeding" />
@@ -88,7 +87,7 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactNo
         footnote="A weight refines protein. In Europe, an energy need also sets thiamin, niacin, fats and carbohydrate."
       >
         <View style={layoutStyles.stack}>
-          <ProfileTextField
+          <FormTextField
             isAmount
             control={control}
             name="weightKg"
@@ -96,7 +95,7 @@ export function ProfileFields({ control }: { control: ProfileControl }): ReactNo
             unit="kg"
             placeholder="Such as 70, or 154 lb"
           />
-          <ProfileTextField
+          <FormTextField
             isAmount
             control={control}
             name="energyKcal"

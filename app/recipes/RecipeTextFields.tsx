@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { RecipeForm } from '@/hooks/useRecipeForm';
 import { Caption } from '@/lib/components/ui/Caption';
+import { FormTextField } from '@/lib/components/ui/FormTextField';
 import { TextField } from '@/lib/components/ui/TextField';
 import { splitAmount } from '@/lib/nutrition/parseAmount';
 import { COOKING_LOSS_NOTE } from '@/lib/nutrition/recipes/recipeFood';
@@ -21,21 +22,7 @@ function useDelayedError(error: string | undefined): string | undefined {
 
 export function NameField({ control }: Pick<RecipeForm, 'control'>): ReactNode {
   return (
-    <Controller
-      control={control}
-      name="name"
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          label="Name"
-          enterKeyHint="done"
-          placeholder="Weekday breakfast"
-          value={field.value}
-          error={fieldState.error?.message}
-          onChangeText={field.onChange}
-        />
-      )}
-    />
+    <FormTextField control={control} name="name" label="Name" placeholder="Weekday breakfast" />
   );
 }
 
@@ -49,21 +36,13 @@ export function YieldFields({ form }: { form: RecipeForm }): ReactNode {
     <View style={layoutStyles.tightStack}>
       <View style={isSingleColumn ? layoutStyles.stack : styles.line}>
         <View style={cellStyle}>
-          <Controller
+          <FormTextField
+            selectTextOnFocus
             control={form.control}
             name="servingCount"
-            render={({ field }) => (
-              <TextField
-                ref={field.ref}
-                selectTextOnFocus
-                label="Servings"
-                inputMode="decimal"
-                enterKeyHint="done"
-                value={field.value}
-                error={servingsError}
-                onChangeText={field.onChange}
-              />
-            )}
+            label="Servings"
+            inputMode="decimal"
+            error={servingsError}
           />
         </View>
         <View style={cellStyle}>

@@ -33,7 +33,7 @@ export function createDerivedValue(amount: number): NutrientValue {
   return { amount, origin: 'derived', sampleCount: null };
 }
 
-export function addDerivedValues(
+function addDerivedValues(
   food: Pick<FoodInput, keyof DerivationInput>
 ): Map<string, NutrientValue> {
   const values = new Map(food.values);

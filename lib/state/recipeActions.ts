@@ -11,7 +11,7 @@ import type { UserRecipe } from '@/lib/user/records/recipeKind';
 import { dismissToast, showToast, showUndoToast } from './toastStore';
 import { commitChanges, createTimestamp, useUserDataStore } from './userDataStore';
 
-export const FULL_RECIPE_MESSAGE = `A recipe holds at most ${MAX_INGREDIENT_COUNT} ingredients and 100 kg.`;
+const FULL_RECIPE_MESSAGE = `A recipe holds at most ${MAX_INGREDIENT_COUNT} ingredients and 100 kg.`;
 
 /** Lists the names that the recipe `id` may not take. */
 export function listOtherRecipeNames(id: string): string[] {

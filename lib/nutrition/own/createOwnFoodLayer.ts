@@ -8,7 +8,7 @@ import { UNMAPPED_FAMILY } from '../families';
 import type { Measure, Serving } from '../food';
 import type { Nutrient } from '../nutrient';
 
-export const OWN_FOODS_CATEGORY = 'My foods';
+const OWN_FOODS_CATEGORY = 'My foods';
 
 export const DEFAULT_SERVING: Serving = { label: null, grams: 100 };
 

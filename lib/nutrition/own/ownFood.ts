@@ -9,7 +9,7 @@ import { createStoredNameSchema, hasVisibleCharacter } from '../recordName';
 export const MAX_FOOD_NAME_LENGTH = 200;
 
 export const LABEL_FORMAT_IDS = ['us', 'eu', 'au', 'kr'] as const;
-export const LABEL_BASES = ['serving', '100g', '100ml'] as const;
+const LABEL_BASES = ['serving', '100g', '100ml'] as const;
 
 export type LabelFormatId = (typeof LABEL_FORMAT_IDS)[number];
 export type LabelBasis = (typeof LABEL_BASES)[number];

@@ -5,7 +5,7 @@ import { formatCount } from '../numbers';
 import { getExactAmount } from '../nutrient';
 import { createLayerFood, type LayerFood } from '../own/foodLayer';
 
-export const RECIPE_CATEGORY = 'My recipes';
+const RECIPE_CATEGORY = 'My recipes';
 /** The `Food.index` of a food that is in no repository, and so in no column. */
 export const UNLISTED_INDEX = -1;
 

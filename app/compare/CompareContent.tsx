@@ -64,6 +64,11 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
   const hasTwoColumns = canCompare && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const openPicker = (slot: Slot): void => setSheet({ name: 'picker', slot });
 
+  // A screen that opens with its foods lays out once, when they have loaded.
+  const [isOpening, setIsOpening] = useState(canCompare);
+  if (isOpening && !isPending) setIsOpening(false);
+  if (isOpening) return null;
+
   const buttons = canCompare && (
     <>
       {freeSlot && <AddFoodButton onPress={() => openPicker(freeSlot)} />}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useColumnPreload } from '@/hooks/useColumnPreload';
 import { usePickerItems, type PickerItem } from '@/hooks/usePickerItems';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
@@ -41,6 +42,9 @@ export function OptionPicker({
   const [query, setQuery] = useState('');
   const [sectionTitle, setSectionTitle] = useState<string | null>(null);
   const items = usePickerItems(sections, query, sectionTitle);
+  // Without a query, the first item is a heading.
+  const bestMatch = items[0] && 'option' in items[0] ? items[0].option.target : null;
+  useColumnPreload(bestMatch?.kind === 'nutrient' ? bestMatch.id : undefined);
   const overview =
     query.trim() === '' && sectionTitle === null && renderOverview?.(setSectionTitle);
 

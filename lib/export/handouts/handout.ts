@@ -76,7 +76,7 @@ export function createHandout(
     .map((table) => html`<p>Data: ${table.shortName} ${table.edition}. ${table.credit}</p>`);
   if (foods.some(isOwnFood)) {
     credits.push(
-      html`<p>Mine: entered by the author, not from a food table. ≈ marks an estimate.</p>`
+      html`<p>Mine: entered by the author, not from a food table. &asymp; marks an estimate.</p>`
     );
   }
 

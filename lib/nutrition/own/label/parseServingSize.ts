@@ -13,7 +13,7 @@ export interface ServingSize {
 
 type ParsedServingSize = { size: ServingSize; error?: never } | { size?: never; error: string };
 
-const NUMBER = String.raw`(?:\d+ )?\d+/\d+|(?:\d+ ?)?[¼-¾⅐-⅞]|-?[.,]?\d[\d.,]*`;
+const NUMBER = String.raw`(?:\d+ )?\d+/\d+|(?:\d+ ?)?[\u00bc-\u00be\u2150-\u215e]|-?[.,]?\d[\d.,]*`;
 
 function createAmountPatterns(...unitPatterns: string[]): RegExp[] {
   return unitPatterns.map((units) => new RegExp(`(${NUMBER}) ?(${units})\\b`, 'gi'));

@@ -84,6 +84,17 @@ it('lists the foods that lack the second value', async () => {
   expect(await screen.findByLabelText(/^Shrimp.*No value for fiber/)).toBeOnTheScreen();
 });
 
+it('opens an unplotted food for the life stage of the link', async () => {
+  await launchAndAcceptDisclaimer({
+    url: 'pith://rankings?by=protein&against=fiber&stage=pregnancy-19-30',
+  });
+  await pressControl(/1 not measured for fiber$/);
+
+  await pressControl(/^Shrimp.*No value for fiber/);
+
+  expect(await screen.findByText(/^For the life stage/)).toBeOnTheScreen();
+});
+
 it('offers another nutrient if no food has the second value', async () => {
   await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=protein&against=fiber&with=shrimp' });
 

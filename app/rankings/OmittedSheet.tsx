@@ -23,7 +23,7 @@ interface Props {
   title?: string;
   omissions: readonly Omission[];
   /** The link parameters with which a food opens. */
-  foodParams?: LinkParams;
+  foodParams: LinkParams;
   onClose: () => void;
 }
 

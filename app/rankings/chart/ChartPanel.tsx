@@ -92,7 +92,7 @@ export function ChartPanel({
         )}
       </Panel>
       <PendingContent isPending={isPending}>
-        <UnplottedNote plot={plot} />
+        <UnplottedNote plot={plot} person={query.context.person} />
         {!isEmpty && <PlotLegend plot={plot} hasFavourites={favourites.length > 0} />}
       </PendingContent>
       {isPickerOpen && (

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/lib/scheduling/yieldToEventLoop';
 import { applyChanges } from '@/lib/user/applyChanges';
 import { describeInvalidRecords } from '@/lib/user/describeInvalidRecords';
 import { splitIntoBatches } from '@/lib/user/splitIntoBatches';
@@ -9,7 +10,6 @@ import {
   type UserRecord,
 } from '@/lib/user/userData';
 import type { OpenedUserStore, RecordAddress } from '@/lib/user/userStore';
-import { yieldToEventLoop } from '@/lib/user/yieldToEventLoop';
 
 import { selectUser, useServicesStore } from './services';
 import { showToast } from './toastStore';

@@ -3,20 +3,18 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 
 import { revealFocusedInput } from './keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
 
 interface Props {
-  maxWidth?: number;
   /** 0 lets a keyboard scroll content that has no control. */
   tabIndex?: 0;
   children: ReactNode;
 }
 
 /** A screen's scrolling content, in the centred column. */
-export function ScrollColumn({ maxWidth = CONTENT_WIDTH, tabIndex, children }: Props): ReactNode {
+export function ScrollColumn({ tabIndex, children }: Props): ReactNode {
   const { column, stack, scrollEnd } = layoutStyles;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -25,7 +23,7 @@ export function ScrollColumn({ maxWidth = CONTENT_WIDTH, tabIndex, children }: P
       ref={scrollRef}
       tabIndex={tabIndex}
       onLayout={() => revealFocusedInput(scrollRef.current)}
-      contentContainerStyle={[column, stack, scrollEnd, { maxWidth }]}
+      contentContainerStyle={[column, stack, scrollEnd]}
       {...SCROLL_KEYBOARD_PROPS}
     >
       {children}

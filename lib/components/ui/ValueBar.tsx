@@ -11,10 +11,8 @@ import { getGradientStyle } from './getGradientStyle';
 import { useTransitionMs } from './useTransitionMs';
 
 interface Props {
-  /** From 0 to 1, or from −1 to 1 if the bar diverges. */
+  /** From −1 to 1. A negative bar starts at the right end. */
   fraction: number;
-  /** Runs both ways from a mark at the centre. */
-  isDiverging?: boolean;
   /** Draws a reference mark at this fraction of the track. */
   markFraction?: number;
   gradient?: Gradient;
@@ -24,14 +22,13 @@ interface Props {
 
 export function ValueBar({
   fraction,
-  isDiverging = false,
-  markFraction = isDiverging ? 0.5 : undefined,
+  markFraction,
   gradient = gradients.primary,
   isAnimated = false,
 }: Props): ReactNode {
   const styles = useStyles();
   const transitionDuration = useTransitionMs();
-  const { startPercent, widthPercent } = getBarExtent(fraction, isDiverging);
+  const { startPercent, widthPercent } = getBarExtent(fraction);
   const extent = { left: `${startPercent}%`, width: `${widthPercent}%` } as const;
   const fillStyles = [
     styles.fill,

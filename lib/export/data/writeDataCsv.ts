@@ -1,7 +1,7 @@
 import { getNutrient } from '@/lib/nutrition/nutrientNames';
 import type { EnergyUnit } from '@/lib/nutrition/units';
+import { yieldToEventLoop } from '@/lib/scheduling/yieldToEventLoop';
 
-import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../formatCsv';
 import {
   createNutrientColumn,
   FOOD_COLUMNS,
@@ -22,6 +22,7 @@ import {
   type AmountSource,
   type ProgressMonitor,
 } from './loadAmounts';
+import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../formatCsv';
 
 /** Formatting yields after this long, which leaves time in each frame for touches and drawing. */
 const TIME_SLICE_MS = 10;
@@ -36,10 +37,6 @@ export interface DataExportJob {
   selection: DataSelection;
   energyUnit: EnergyUnit;
   format: CsvFormat;
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 async function loadColumns(

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { storedNameSchema } from '@/lib/nutrition/recordName';
+import { yieldToEventLoop } from '@/lib/scheduling/yieldToEventLoop';
 
 import { InvalidBackupError } from './backupFormat';
 import { splitIntoBatches } from '../splitIntoBatches';
 import { RECORD_KINDS, sortRecords, type KindName, type UserRecord } from '../userData';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const namedSchema = z.object({ name: storedNameSchema });
 

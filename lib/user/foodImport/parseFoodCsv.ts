@@ -1,6 +1,7 @@
 import type { FoodProfile } from '@/lib/nutrition/food';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { findAmountFaults } from '@/lib/nutrition/own/findAmountFaults';
+import { yieldToEventLoop } from '@/lib/scheduling/yieldToEventLoop';
 
 import {
   createSizeError,
@@ -13,7 +14,6 @@ import { parseHeader } from './parseHeader';
 import { getRowKey, isSameAmount } from './planImport';
 import { readCsvTable } from './readCsvTable';
 import { splitIntoBatches } from '../splitIntoBatches';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 
 export interface FoodFile {
   rows: FoodRow[];

@@ -1,18 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { isInGroupsAndTables } from '@/lib/catalog/foodRepository';
-import { compareFoodNames } from '@/lib/nutrition/assembleFood';
 import type { Food } from '@/lib/nutrition/food';
-import { formatOwnFoodId, isOwnFood } from '@/lib/nutrition/own/ownTable';
-import { isMyFoods } from '@/lib/search/searchCriteria';
-import {
-  addHeading,
-  createFoodItem,
-  listResultItems,
-  type FoodItem,
-  type SearchListItem,
-} from '@/lib/search/searchListItems';
+import { isOwnFood } from '@/lib/nutrition/own/ownTable';
+import { listResultItems, type FoodItem, type SearchListItem } from '@/lib/search/searchListItems';
 import { hasHangul } from '@/lib/search/words';
+import { listPersonalItems } from '@/lib/state/listPersonalItems';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 import { EMPTY_USER_DATA } from '@/lib/user/userData';
 
@@ -50,34 +42,10 @@ export function useSearchList({ criteria, foodResult, findFood }: SearchResults)
     () => foodResult && listResultItems(foodResult, expandedFoodId),
     [foodResult, expandedFoodId]
   );
-  const personalItems = useMemo(() => {
-    const { query, groups, tableIds } = criteria;
-    if (query !== '') return [];
-    if (isMyFoods(criteria) && !criteria.isFavouritesOnly) {
-      const listItems = (records: readonly { id: string }[]): SearchListItem[] =>
-        records
-          .flatMap(({ id }) => findFood(formatOwnFoodId(id)) ?? [])
-          .filter((food) => isInGroupsAndTables(food, groups, tableIds))
-          .sort(compareFoodNames)
-          .map((food) => createFoodItem(food));
-      return [
-        ...addHeading('My recipes', listItems(recipes)),
-        ...addHeading('My foods', listItems(ownFoods)),
-      ];
-    }
-    const showsFavourites = criteria.isFavouritesOnly || recentViews.length === 0;
-    const foodItems = (showsFavourites ? favourites : recentViews).flatMap(
-      ({ foodId }): SearchListItem[] => {
-        const food = findFood(foodId);
-        // A deleted food's star is kept for Undo.
-        const isDeleted = foodId.startsWith(formatOwnFoodId(''));
-        if (!food)
-          return showsFavourites && !isDeleted ? [{ type: 'unavailable', key: foodId }] : [];
-        return isInGroupsAndTables(food, groups, tableIds) ? [createFoodItem(food)] : [];
-      }
-    );
-    return addHeading(showsFavourites ? 'Favourites' : 'Recently viewed', foodItems);
-  }, [criteria, favourites, recentViews, ownFoods, recipes, findFood]);
+  const personalItems = useMemo(
+    () => listPersonalItems(criteria, { favourites, recentViews, ownFoods, recipes }, findFood),
+    [criteria, favourites, recentViews, ownFoods, recipes, findFood]
+  );
   const items = resultItems ?? personalItems;
 
   const firstFood = items.find(

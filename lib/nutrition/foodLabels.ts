@@ -88,7 +88,10 @@ export interface FoodContents {
   mayContain: readonly Ingredient[];
 }
 
+function includesAny(ingredients: readonly Ingredient[], labels: readonly Ingredient[]): boolean {
+  return labels.some((label) => ingredients.includes(label));
+}
+
 export function isFreeOf(food: FoodContents, ingredients: readonly Ingredient[]): boolean {
-  const isListed = (ingredient: Ingredient): boolean => ingredients.includes(ingredient);
-  return !food.contains.some(isListed) && !food.mayContain.some(isListed);
+  return !includesAny(ingredients, food.contains) && !includesAny(ingredients, food.mayContain);
 }

@@ -12,9 +12,10 @@ export function listRestrictedOmissions(
   person: Person
 ): Omission[] {
   if (restrictedIndexes.length === 0) return [];
-  const genericIds = foods.getField('genericId');
   const describeFood = (food: Food): string => joinMarks(listRestrictionMarks(food, person));
-  const texts = restrictedIndexes.every((index) => person.hiddenGenericIds.has(genericIds[index]))
+  const texts = restrictedIndexes.every((index) =>
+    person.hiddenGenericIds.has(foods.readField('genericId', index))
+  )
     ? { summary: 'hidden by you', explanation: 'Open one to show it again.' }
     : {
         summary: 'hidden for this person',

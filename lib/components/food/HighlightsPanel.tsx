@@ -44,7 +44,7 @@ function HighlightRow({ row, isLimited, onSelect }: RowProps): ReactNode {
         <AppText
           variant="bodyStrong"
           tone="strong"
-          style={[styles.name, isSingleColumn && styles.stackedName]}
+          style={isSingleColumn ? styles.stackedName : layoutStyles.fill}
         >
           {nutrient.name}
         </AppText>
@@ -112,7 +112,6 @@ export function HighlightsPanel({ table, onSelect }: Props): ReactNode {
 const styles = StyleSheet.create({
   panel: { paddingVertical: DENSE_PADDING },
   row: { gap: spacing.xs, paddingVertical: 6 },
-  name: { flexGrow: 1, flexShrink: 1 },
   stackedName: { width: '100%' },
   share: { minWidth: 40, textAlign: 'right' },
   emptyText: { paddingVertical: spacing.xs },

@@ -14,6 +14,8 @@ export const LOWER_BOUND_SIGN = '≥';
 export const ESTIMATE_SIGN = '≈';
 
 const MIN_READABLE_VALUE = 0.1;
+/** A nutrient that labels give in milligrams stays in them down to this amount. */
+export const MIN_READABLE_MG = 0.01;
 /** Nutrients that the sources give in grams, and that labels and advice give in milligrams. */
 const MILLIGRAM_NUTRIENT_IDS = ['dha', 'dpa', 'epa', 'epa-dha'];
 /** For an amount per 100 g with more digits than any source gives, which is thus calculated. */
@@ -33,7 +35,7 @@ export interface Quantity {
   /** The true value is at least `value`. */
   isLowerBound?: boolean;
   isEstimated?: boolean;
-  /** A value under this is displayed in the next smaller unit. Default: MIN_READABLE_VALUE. */
+  /** A value under this is displayed in the next smaller unit. The default depends on `unit`. */
   minReadableValue?: number;
   /** Displays a small value in `unit` too, in place of a smaller unit. */
   hasFixedUnit?: boolean;
@@ -108,7 +110,9 @@ export function scaleQuantity(per100g: Quantity, grams: number): Quantity {
 
 /** Converts a small mass to a smaller unit: 0.0208 g becomes 20.8 mg. */
 function convertToReadableUnit(quantity: Quantity): Quantity {
-  const { value, unit, hasFixedUnit, minReadableValue = MIN_READABLE_VALUE } = quantity;
+  const { value, unit, hasFixedUnit } = quantity;
+  const minReadableValue =
+    quantity.minReadableValue ?? (unit === 'mg' ? MIN_READABLE_MG : MIN_READABLE_VALUE);
   const smallerUnit = hasFixedUnit ? undefined : SMALLER_UNITS.get(unit);
   if (!smallerUnit || value === 0 || Math.abs(value) >= minReadableValue) return quantity;
   return convertToReadableUnit({

@@ -2,6 +2,7 @@ import { formatNumber } from '../numbers';
 import {
   formatQuantityPrefix,
   LOWER_BOUND_SIGN,
+  MIN_READABLE_MG,
   MISSING_VALUE_TEXT,
   type Quantity,
 } from '../quantity';
@@ -52,7 +53,11 @@ export function formatRow(row: ComparisonRow): RowTexts {
   const getMaxLength = (factor: number): number =>
     Math.max(...positiveQuantities.map((quantity) => formatValue(quantity, factor).length));
 
-  const [ownUnit, ...smallerUnits] = listCandidateUnits(row);
+  const staysInMilligrams =
+    row.unit === 'mg' &&
+    positiveQuantities.some(({ value }) => value >= MIN_READABLE_MG) &&
+    (quantities.length === MIN_SLOT_COUNT || getMaxLength(1) <= MAX_FITTING_LENGTH);
+  const [ownUnit, ...smallerUnits] = staysInMilligrams ? [row.unit] : listCandidateUnits(row);
   let unit = ownUnit;
   let scale = 1;
   for (const smallerUnit of smallerUnits) {

@@ -53,6 +53,14 @@ describe('a ranking handout', () => {
     );
   });
 
+  test("has a column for a preset's own limit", async () => {
+    const result = await loadRanking(catalog, {
+      target: { kind: 'formula', id: 'heart-health' },
+      usesPresetLimits: true,
+    });
+    expect(renderText(createRankingHandoutContent(result))).toMatch(/Sodium per 100 g 1 .* 0 mg/);
+  });
+
   test("has a column for each of a ratio's nutrients", async () => {
     const result = await loadRanking(catalog, {
       target: { kind: 'ratio', id: 'iron', perId: 'protein' },

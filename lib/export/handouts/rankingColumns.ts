@@ -4,6 +4,7 @@ import { formatDailyShare } from '@/lib/nutrition/dailyShare';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { createQuantity, formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { listDistinctColumns } from '@/lib/nutrition/ranking/ranking';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import { html, type Markup } from './markup';
@@ -50,7 +51,8 @@ function listValueColumns({ subject, ranking }: RankingResult): RankingColumn[] 
     className: 'bar-column',
     renderCell: (row) => renderBar(row.barFraction),
   };
-  return ranking.amountColumns.length > MAX_AMOUNT_COLUMNS_WITH_BAR
+  return ranking.amountColumns.length + ranking.presetAmountColumns.length >
+    MAX_AMOUNT_COLUMNS_WITH_BAR
     ? [valueColumn]
     : [valueColumn, barColumn];
 }
@@ -95,13 +97,17 @@ function listServingValueColumns({ subject, ranking, context }: RankingResult): 
   return columns;
 }
 
-/** A ratio's two nutrients, then the limited ones. */
+/** A ratio's two nutrients, then those that the user or a preset limits. */
 function listAmountColumns({ ranking }: RankingResult): RankingColumn[] {
-  return ranking.amountColumns.map(({ nutrient, basisText }, index) => ({
+  const amountColumns = listDistinctColumns([
+    ...ranking.amountColumns,
+    ...ranking.presetAmountColumns,
+  ]);
+  return amountColumns.map(({ nutrient, basisText, getQuantity }) => ({
     title: nutrient.name,
     subtitle: basisText,
     className: 'number',
-    renderCell: (row) => formatQuantity(row.amounts[index].quantity),
+    renderCell: (row) => formatQuantity(getQuantity(row.food.index)),
   }));
 }
 

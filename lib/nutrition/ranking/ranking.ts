@@ -26,6 +26,8 @@ export interface Ranking extends RankOrder {
   formsByGroup: ReadonlyMap<number, readonly number[]>;
   /** The amounts that each row shows: a ratio's two nutrients, then those that the user limited. */
   amountColumns: readonly AmountColumn[];
+  /** The amounts that a preset limits. Rows omit them, and a handout lists them. */
+  presetAmountColumns: readonly AmountColumn[];
   omissions: readonly Omission[];
   /** A caution about the list as a whole. */
   caution: string | null;
@@ -59,15 +61,22 @@ function groupForms(
   return formsByGroup;
 }
 
+function getColumnKey({ nutrient, basis }: AmountColumn): string {
+  return `${nutrient.id} ${basis}`;
+}
+
+export function listDistinctColumns(columns: readonly AmountColumn[]): AmountColumn[] {
+  return [...new Map(columns.map((column) => [getColumnKey(column), column])).values()];
+}
+
 function listAmountColumns(
   { valueColumn, inputColumns = [] }: Metric,
   limitColumns: readonly AmountColumn[]
 ): AmountColumn[] {
-  const getKey = ({ nutrient, basis }: AmountColumn): string => `${nutrient.id} ${basis}`;
-  const columns = [...inputColumns, ...limitColumns];
-  const columnsByKey = new Map(columns.map((column) => [getKey(column), column]));
-  if (valueColumn) columnsByKey.delete(getKey(valueColumn));
-  return [...columnsByKey.values()];
+  const valueKey = valueColumn && getColumnKey(valueColumn);
+  return listDistinctColumns([...inputColumns, ...limitColumns]).filter(
+    (column) => getColumnKey(column) !== valueKey
+  );
 }
 
 export function createRanking(
@@ -123,6 +132,7 @@ export function createRanking(
     restrictedCount: selection.restrictedIndexes.length + excessIndexes.size,
     formsByGroup,
     amountColumns: listAmountColumns(metric, limitColumns.slice(0, view.limits.length)),
+    presetAmountColumns: limitColumns.slice(view.limits.length),
     omissions: [
       ...listRestrictedOmissions(foods, restrictedIndexes, context.person),
       ...listExcessOmissions(foods, omittedExcessIndexes, readMarks),

@@ -19,6 +19,23 @@ async function pressTwice(control: ReturnType<typeof screen.getByText>): Promise
   });
 }
 
+describe('the tab beneath a launch link to a food', () => {
+  beforeEach(async () => {
+    await launchAndAcceptDisclaimer({ url: 'pith://food/sample-3' });
+    await screen.findByTestId('portion-input');
+  });
+
+  it('is not mounted', () => {
+    expect(screen.queryByTestId('all-foods', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('mounts after Back', async () => {
+    await pressControl('Back');
+
+    expect(await screen.findByTestId('ranked-count')).toBeOnTheScreen();
+  });
+});
+
 describe('deep links', () => {
   it('follows the launch link after the disclaimer', async () => {
     await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=iron&groups=seafood' });

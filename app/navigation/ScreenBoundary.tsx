@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { RecoveryBoundary } from '@/lib/components/ui/RecoveryBoundary';
 import { INITIAL_VIEW } from '@/lib/nutrition/ranking/rankingView';
@@ -17,8 +17,4 @@ export function ScreenBoundary({ children }: { children: ReactNode }): ReactNode
 
   const exit = { label: 'Go to the first ranking', onPress: openDefaultRanking };
   return <RecoveryBoundary exit={exit}>{children}</RecoveryBoundary>;
-}
-
-export function renderScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

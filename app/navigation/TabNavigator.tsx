@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from './routes';
-import { renderScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
+import { renderTabScreenLayout } from './TabScreenLayout';
 import { CompareScreen } from '../compare/CompareScreen';
 import { FormulasScreen } from '../formulas/FormulasScreen';
 import { RankingsScreen } from '../rankings/RankingsScreen';
@@ -28,7 +28,7 @@ export function TabNavigator(): ReactNode {
         </View>
       )}
       tabBar={() => null}
-      screenLayout={renderScreenBoundary}
+      screenLayout={renderTabScreenLayout}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Rankings" component={RankingsScreen} />

@@ -26,6 +26,14 @@ test('starts with the food whose lead matters most', async () => {
   ]);
 });
 
+test.each([
+  [1.5, 'Kale: 120 mg of vitamin C (vs 1.5)'],
+  [0, 'Kale: 120 mg of vitamin C (vs none)'],
+])('gives amounts in place of a multiple of %s mg', async (amount, expectedStatement) => {
+  const comparison = await compareAmounts([{ 'vitamin-c': 120 }, { 'vitamin-c': amount }]);
+  expect(listStatements(comparison)).toEqual([expectedStatement]);
+});
+
 test('names a minor nutrient if nothing else differs', async () => {
   const comparison = await compareAmounts([
     { protein: 20, glycine: 4 },

@@ -6,8 +6,9 @@ import {
   type CompareBasis,
 } from '@/lib/nutrition/compare/compareBasis';
 import type { EnergyUnit } from '@/lib/nutrition/units';
+import { createThemedStyles } from '@/lib/theme/themeContext';
 
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { UnderlineTabs } from '../ui/UnderlineTabs';
 
 interface Props {
   value: CompareBasis;
@@ -23,10 +24,15 @@ export function CompareBasisToggle({
   testIdPrefix = 'basis',
   ...controlProps
 }: Props): ReactNode {
-  const segments = bases.map((basis) => ({
+  const styles = useStyles();
+  const tabs = bases.map((basis) => ({
     value: basis,
     text: getCompareBasisLabel(basis, energyUnit),
     testID: `${testIdPrefix}-${basis}`,
   }));
-  return <SegmentedControl label="Basis" segments={segments} {...controlProps} />;
+  return <UnderlineTabs label="Basis" tabs={tabs} style={styles.tabs} {...controlProps} />;
 }
+
+const useStyles = createThemedStyles((theme) => ({
+  tabs: { borderBottomWidth: 1, borderBottomColor: theme.hairline },
+}));

@@ -7,11 +7,14 @@ import type { ComparedFood } from './comparedFood';
 import { MIN_SLOT_COUNT } from './compareView';
 import type { ComparisonRow } from './comparisonRow';
 import { computeDifferencePercent, describeIncrease, isSignificant } from './difference';
+import { formatRow } from './formatRow';
 import { computeGapImportance } from './nutrientImportance';
 
 const MAX_LEADS_PER_FOOD = 3;
 /** A lead below this fraction of the most important one is omitted. */
 const MIN_RELATIVE_IMPORTANCE = 0.01;
+/** A larger multiple says only that the other food has almost none, so both amounts replace it. */
+const MAX_STATED_MULTIPLE = 10;
 
 export interface DifferenceStatement {
   food: ComparedFood;
@@ -24,12 +27,14 @@ export interface DifferenceStatement {
 interface Lead {
   food: ComparedFood;
   nutrient: Nutrient;
+  row: ComparisonRow;
   amount: number;
   secondAmount: number;
   importance: number;
 }
 
-function findLead(foods: readonly ComparedFood[], nutrient: Nutrient): Lead | null {
+function findLead(foods: readonly ComparedFood[], row: ComparisonRow): Lead | null {
+  const { nutrient } = row;
   // A food with only a lower bound may have any amount above it.
   if (foods.some(({ profile }) => profile.values.get(nutrient.id)?.isLowerBound)) return null;
   const [first, second] = foods
@@ -44,7 +49,7 @@ function findLead(foods: readonly ComparedFood[], nutrient: Nutrient): Lead | nu
   const importance =
     computeGapImportance(nutrient, first.amount - second.amount) * differencePercent;
   if (!isSignificant(differencePercent) || importance === 0) return null;
-  return { ...first, nutrient, secondAmount: second.amount, importance };
+  return { ...first, nutrient, row, secondAmount: second.amount, importance };
 }
 
 /** Nutrients with the same topic, such as sodium and salt, would repeat each other. */
@@ -58,13 +63,30 @@ function keepFirstOfEachTopic(leads: readonly Lead[]): Lead[] {
   return leads.filter((_, index) => topicIds.indexOf(topicIds[index]) === index);
 }
 
-function describeLeads(leads: readonly Lead[], foodCount: number): string {
+function hasStatedMultiple({ amount, secondAmount }: Lead): boolean {
+  return amount <= secondAmount * MAX_STATED_MULTIPLE;
+}
+
+/** Returns text such as "483 mcg of vitamin K (vs 1.7)". `foodIndex` is 0 or 1. */
+function describeAmounts({ row, secondAmount }: Lead, foodIndex: number, name: string): string {
+  // 1% of dry matter is 1 g in 100 g of it.
+  const { amounts, numbers } = formatRow(row.unit === '%' ? { ...row, unit: 'g' } : row);
+  const otherIndex = 1 - foodIndex;
+  const zeroText = row.cells[otherIndex].quantity?.isTrace ? 'a trace' : 'none';
+  const otherText = secondAmount === 0 ? zeroText : numbers[otherIndex];
+  return `${amounts[foodIndex]} of ${name} (vs ${otherText})`;
+}
+
+function describeLeads(leads: readonly Lead[], foods: readonly ComparedFood[]): string {
   const names = leads.map((lead) => uncapitalizeName(getShortName(lead.nutrient)));
-  if (foodCount > MIN_SLOT_COUNT) return `the most ${joinNames(names, 'and')}`;
+  if (foods.length > MIN_SLOT_COUNT) return `the most ${joinNames(names, 'and')}`;
   const phrases = leads.map((lead, index) =>
-    describeIncrease(lead.amount, lead.secondAmount, names[index])
+    hasStatedMultiple(lead)
+      ? describeIncrease(lead.amount, lead.secondAmount, names[index])
+      : describeAmounts(lead, foods.indexOf(lead.food), names[index])
   );
-  return joinNames(phrases, 'and');
+  const hasDryAmount = leads.some((lead) => lead.row.unit === '%' && !hasStatedMultiple(lead));
+  return joinNames(phrases, 'and') + (hasDryAmount ? ', in 100 g of dry matter' : '');
 }
 
 /** Returns a statement for each food that leads in something, the most important first. */
@@ -73,7 +95,7 @@ export function summarizeDifferences(
   rows: readonly ComparisonRow[]
 ): DifferenceStatement[] {
   const allLeads = rows
-    .flatMap((row) => findLead(foods, row.nutrient) ?? [])
+    .flatMap((row) => findLead(foods, row) ?? [])
     .sort((first, second) => second.importance - first.importance);
   const leads = allLeads.filter(
     (lead) => lead.importance >= allLeads[0].importance * MIN_RELATIVE_IMPORTANCE
@@ -84,7 +106,7 @@ export function summarizeDifferences(
     return {
       food,
       nutrientIds: statedLeads.map((lead) => lead.nutrient.id),
-      text: describeLeads(statedLeads, foods.length),
+      text: describeLeads(statedLeads, foods),
     };
   });
 }

@@ -29,13 +29,13 @@ describe('a fresh install', () => {
   });
 });
 
-it('removes the partial-data heading when Merge is switched on', async () => {
+it('removes the partial-data heading when "Mix in partial" is switched on', async () => {
   await launchAndAcceptDisclaimer({ url: 'pith://rankings?preset=heart-health&groups=seafood' });
   await screen.findByRole('heading', { name: 'Partial data' });
 
-  await userEvent.press(screen.getByRole('switch', { name: /^Merge/ }));
+  await userEvent.press(screen.getByRole('switch', { name: /^Mix in partial/ }));
 
-  await screen.findByRole('switch', { name: /^Merge/, checked: true });
+  await screen.findByRole('switch', { name: /^Mix in partial/, checked: true });
   expect(screen.queryByRole('heading', { name: 'Partial data' })).toBeNull();
 });
 

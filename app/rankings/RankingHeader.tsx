@@ -6,8 +6,6 @@ import { GroupChips } from '@/lib/components/common/GroupChips';
 import { PersonChip } from '@/lib/components/person/PersonChip';
 import { BasisControl } from '@/lib/components/rankings/BasisControl';
 import { CountLine } from '@/lib/components/rankings/CountLine';
-import { FilterChips } from '@/lib/components/rankings/FilterChips';
-import { ListNotes } from '@/lib/components/rankings/ListNotes';
 import { RankingTitle } from '@/lib/components/rankings/RankingTitle';
 import { ChartSwitch } from '@/lib/components/scatter/ChartSwitch';
 import { ChipRow } from '@/lib/components/ui/ChipRow';
@@ -19,7 +17,6 @@ import { getChartChanges, isChartView } from '@/lib/nutrition/scatter/chartView'
 
 import { EmptyRanking } from './EmptyRanking';
 import type { SheetName } from './RankingSheet';
-import { removeFilter } from './removeFilter';
 
 interface Props {
   state: RankingState;
@@ -60,12 +57,10 @@ export function RankingHeader({
       <ChipRow pinned={<PersonChip person={person} onPress={() => onOpenSheet('profiles')} />}>
         <GroupChips groups={view.groups} onChange={onChange} />
       </ChipRow>
-      <FilterChips filters={sheetFilters} onRemove={(filter) => removeFilter(filter, onChange)} />
       {result && (
         <View>
           <PendingContent isPending={isPending}>
             <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
-            <ListNotes result={result} />
             {result.ranking.foodIndexes.length === 0 && (
               <EmptyRanking result={result} onChange={onChange} />
             )}

@@ -30,7 +30,7 @@ export interface Catalog {
   /** The sources' own categories, each with the short names of the tables that use it. */
   tableNamesByCategory: ReadonlyMap<string, readonly string[]>;
   findFood(foodId: string): Food | undefined;
-  /** Returns "Mine" for the user's food, and for another its table's name if `showsTables`. */
+  /** Returns "Mine" for the user's food, and for another its country's source if `showsTables`. */
   getSourceLabel(food: Food, showsTables?: boolean): string | null;
   /** A list names tables only if this is true of its foods. */
   hasMixedCountries(foods: readonly Pick<Food, 'tableId'>[]): boolean;
@@ -91,7 +91,9 @@ export function createCatalog(repository: FoodRepository, baseRepository = repos
     getSourceLabel(food, showsTables = true) {
       if (isOwnFood(food)) return OWN_TABLE.shortName;
       if (!showsTables || tables.length === 1) return null;
-      return tables.find((table) => table.id === food.tableId)?.shortName ?? null;
+      // A country's tables share the name of its first one.
+      const country = countriesByTableId.get(food.tableId);
+      return tables.find((table) => table.country === country)?.shortName ?? null;
     },
     hasMixedCountries(listedFoods) {
       const hasCountry = (country: Country): boolean =>

@@ -8,17 +8,17 @@ import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { abbreviateDetails } from './abbreviateDetails';
+import { estimateMaxLength } from './captionLength';
 import { describeFood, joinDetails } from './describeFood';
 import { FoodIcon } from './FoodIcon';
+import { SourceTag } from './SourceTag';
 import { Caption } from '../ui/Caption';
 import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
 
 const ICON_SIZE = 40;
-/** The mean width of a character in the details' font. */
-const CAPTION_CHARACTER_WIDTH = 5.9;
-/** The space around a badge's text, in such characters. */
+/** The space around a badge's text, in characters of the details. */
 const BADGE_PADDING_LENGTH = 5;
 
 function createPlainSegments(text: string): TextSegment[] {
@@ -31,6 +31,10 @@ interface Props {
   /** Shown under the quantity, such as its share of the day. */
   quantityNote?: string | null;
   badge?: string | null;
+  /** Shown on the icon, so that it takes no width from the details. */
+  sourceLabel?: string | null;
+  /** Replaces the default details: `note`, the subtitle and the group. */
+  details?: string;
   /** Precedes the details, such as the serving. */
   note?: string | null;
   showsLocalName?: boolean;
@@ -51,6 +55,8 @@ export function FoodLine({
   quantity,
   quantityNote,
   badge,
+  sourceLabel,
+  details: customDetails,
   note,
   showsLocalName,
   maxDetailLines,
@@ -64,13 +70,14 @@ export function FoodLine({
   const textStyle = isSingleColumn ? styles.stackedText : layoutStyles.fill;
   const badgeLength = badge ? badge.length + BADGE_PADDING_LENGTH : 0;
   const details =
-    maxDetailsWidth === undefined || isSingleColumn
+    customDetails ??
+    (maxDetailsWidth === undefined || isSingleColumn
       ? joinDetails([note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]])
       : abbreviateDetails(
           food,
           joinDetails([showsLocalName && food.localTitle, note]),
-          maxDetailsWidth / (CAPTION_CHARACTER_WIDTH * fontScale) - badgeLength
-        );
+          estimateMaxLength(maxDetailsWidth, fontScale) - badgeLength
+        ));
   const isDetailsLineShared = Boolean(badge || quantityNote);
   const detailsText = (
     <HighlightedText
@@ -102,6 +109,7 @@ export function FoodLine({
       ) : (
         detailsText
       )}
+      {sourceLabel ? <SourceTag text={sourceLabel} iconSize={ICON_SIZE} /> : null}
       {children}
     </View>
   );

@@ -1,14 +1,10 @@
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
 
+import { measureLength } from './captionLength';
 import { joinDetails } from './describeFood';
 
 /** A comma inside parentheses does not end a clause. */
 const CLAUSE_SEPARATOR = /, (?![^(]*\))/;
-
-/** A Hangul syllable is twice as wide as a Latin character. */
-function measureLength(text: string): number {
-  return text.length + (text.match(/[\uac00-\ud7a3]/g)?.length ?? 0);
-}
 
 /**
  * Joins `note`, the food's subtitle and its group within `maxLength` characters if it can. It drops

@@ -80,7 +80,7 @@ export function BasisControl({ subject, energyUnit, onChange, onOpenSheet }: Pro
 const useStyles = createThemedStyles((theme) => ({
   container: {
     marginTop: -4,
-    marginBottom: 3,
+    marginBottom: 1,
     borderBottomWidth: 1,
     borderBottomColor: theme.hairline,
   },

@@ -12,17 +12,20 @@ import { Touchable } from '../ui/Touchable';
 export const FORMS_BUTTON_WIDTH = 70;
 /** The height of a row's bar with the gaps above and below it. */
 const BAR_AREA_HEIGHT = 24;
+const DENSE_BAR_AREA_HEIGHT = 18;
 
 interface Props {
   foodTitle: string;
   formCount: number;
+  isDense: boolean;
   onPress: () => void;
 }
 
 /** Ends a row's last line of text or, with large text, follows the row. */
-export function FormsButton({ foodTitle, formCount, onPress }: Props): ReactNode {
+export function FormsButton({ foodTitle, formCount, isDense, onPress }: Props): ReactNode {
   const text = formatCount(formCount, 'form');
-  const style = [styles.button, !useLayout().isSingleColumn && styles.inCorner];
+  const cornerStyle = [styles.inCorner, isDense && styles.dense];
+  const style = [styles.button, !useLayout().isSingleColumn && cornerStyle];
   return (
     <Touchable label={`${text} of ${foodTitle}`} onPress={onPress} style={style}>
       <AppText variant="captionStrong" tone="accent">{`${text} ›`}</AppText>
@@ -40,4 +43,5 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingBottom: BAR_AREA_HEIGHT,
   },
+  dense: { paddingBottom: DENSE_BAR_AREA_HEIGHT },
 });

@@ -1,31 +1,37 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
+import type { Omission } from '@/lib/nutrition/ranking/omissions';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
-import { spacing } from '@/lib/theme/tokens';
+import { CONTENT_WIDTH, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
-import { Notice } from '../common/Notice';
+import { describeListNotes } from './describeListNotes';
+import { estimateMaxLength } from '../common/captionLength';
 import { Caption } from '../ui/Caption';
 
+const TOTAL_PADDING = 2 * (spacing.md + spacing.xs);
+
+interface Props {
+  result: RankingResult;
+  /** The omissions that the count line has no room for. */
+  omissions: readonly Omission[];
+}
+
 /** What a reader needs to know before the first row. Most lists have nothing. */
-export function ListNotes({ result }: { result: RankingResult }): ReactNode {
-  const { subject, ranking } = result;
-  const checkLabelNote = getCheckLabelNote(result);
-  const isDryBasis = subject.basis === 'dry';
-  if (!isDryBasis && ranking.caution === null && checkLabelNote === null) return null;
+export function ListNotes({ result, omissions }: Props): ReactNode {
+  const { width, fontScale } = useLayout();
+  const maxLength = estimateMaxLength(Math.min(width, CONTENT_WIDTH) - TOTAL_PADDING, fontScale);
   return (
-    <View style={styles.container}>
-      <Caption style={styles.text}>{checkLabelNote}</Caption>
-      {isDryBasis && (
-        <Caption style={styles.text}>Dry matter is the food once its water is gone.</Caption>
-      )}
-      {ranking.caution !== null && <Notice tone="caution" text={ranking.caution} />}
-    </View>
+    <>
+      <Caption style={styles.note}>{describeListNotes(result, omissions, maxLength)}</Caption>
+      <Caption variant="captionStrong" tone="caution" style={styles.note}>
+        {result.ranking.caution}
+      </Caption>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingBottom: spacing.sm },
-  text: { paddingHorizontal: spacing.xs },
+  note: { marginTop: 3, marginBottom: 6, paddingHorizontal: spacing.xs },
 });

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
-import { formatDailyShare, type DailyShare } from '@/lib/nutrition/dailyShare';
 import type { Food } from '@/lib/nutrition/food';
-import type { Person } from '@/lib/nutrition/person/person';
 import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH, DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { describeRow, describeRowServing } from './describeRow';
+import { describeRow } from './describeRow';
+import { describeRowDetails } from './describeRowDetails';
 import { FORMS_BUTTON_WIDTH, FormsButton } from './FormsButton';
 import { RankBadge } from './RankBadge';
 import { hasFacts, RowFacts } from './RowFacts';
-import { joinDetails } from '../common/describeFood';
+import { estimateMaxLength, measureLength } from '../common/captionLength';
 import { FoodLine } from '../common/FoodLine';
 import { LongPressTouchable } from '../ui/LongPressTouchable';
 import { Panel } from '../ui/Panel';
@@ -41,11 +40,6 @@ interface Props extends SharedRowProps {
   isAnimated: boolean;
 }
 
-function abbreviateDailyShare(share: DailyShare, { origin }: Person): string {
-  const possessive = origin === 'default' ? '' : 'your ';
-  return `${formatDailyShare(share)} of ${possessive}${share.isCeiling ? 'limit' : 'day'}`;
-}
-
 export function RankingRow({
   result,
   position,
@@ -63,10 +57,14 @@ export function RankingRow({
   const sourceLabel = getSourceLabel(food);
   const { view, subject, context } = result;
   const isFocused = food.index === context.focusedFoodIndex;
-  const { isSingleColumn, fontScale, width } = useLayout();
+  const { isCompact, isSingleColumn, fontScale, width } = useLayout();
   const formsButtonWidth = formCount > 1 && !isSingleColumn ? FORMS_BUTTON_WIDTH * fontScale : 0;
   const detailsMargin = hasFacts(row) ? 0 : formsButtonWidth;
   const detailsWidth = Math.min(width, CONTENT_WIDTH) - TEXT_INSET - detailsMargin;
+  const maxLength = isSingleColumn ? Infinity : estimateMaxLength(detailsWidth, fontScale);
+  const details = describeRowDetails(row, result, showsLocalName, maxLength);
+  const canWrapDetails = !view.groupVariants || isCompact || fontScale > 1;
+  const isDense = hasFacts(row) || (canWrapDetails && measureLength(details) > maxLength);
   return (
     <Panel
       isFlush
@@ -79,20 +77,15 @@ export function RankingRow({
         longPressLabel="Add to Compare"
         shortcutKey="c"
         onLongPress={() => onAddToCompare(food)}
-        style={styles.content}
+        style={[styles.content, isDense && styles.dense]}
       >
         <RankBadge rank={row.rank} medal={row.medal} />
         <FoodLine
           food={food}
           quantity={abbreviateQuantity(row.quantity)}
-          note={joinDetails([
-            row.dailyShare && abbreviateDailyShare(row.dailyShare, context.person),
-            describeRowServing(row, subject),
-          ])}
-          badge={sourceLabel}
-          showsLocalName={showsLocalName}
-          maxDetailLines={2}
-          maxDetailsWidth={view.groupVariants ? detailsWidth : undefined}
+          details={details}
+          sourceLabel={sourceLabel}
+          maxDetailLines={canWrapDetails ? undefined : 1}
           detailsStyle={{ marginRight: detailsMargin }}
         >
           <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
@@ -103,6 +96,7 @@ export function RankingRow({
         <FormsButton
           foodTitle={food.title}
           formCount={formCount}
+          isDense={isDense}
           onPress={() => onOpenForms(food)}
         />
       )}
@@ -114,4 +108,6 @@ const useStyles = createThemedStyles((theme) => ({
   card: { marginBottom: 6 },
   focused: { borderColor: theme.accentFill },
   content: { gap: spacing.sm, paddingHorizontal: DENSE_PADDING, paddingTop: 9, paddingBottom: 10 },
+  // Six rows of three lines fit on the first screen.
+  dense: { gap: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm },
 }));

@@ -12,6 +12,8 @@ const MAX_SUMMARY_NAME_COUNT = 2;
 export interface Omission {
   /** Follows the count of foods, such as "not measured for sodium". */
   summary: string;
+  /** Replaces `summary` where that does not fit, such as "not measured". */
+  shortSummary?: string;
   explanation: string;
   foodCount: number;
   listFoods(): Food[];
@@ -60,6 +62,7 @@ function describeUnmeasured(
       : `not measured for ${joinNames(names, 'or')}`;
   return {
     summary,
+    shortSummary: 'not measured',
     explanation: `These foods have no value for ${joinNames(names, 'or')}. That does not mean they have none.`,
     describeFood: ({ index }) =>
       `No value for ${joinNames(listMissingNames(inputs, [index]), 'or')}`,

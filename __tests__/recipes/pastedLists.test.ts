@@ -42,6 +42,10 @@ describe('parsing', () => {
     ['2% milk 1 cup', '1', 'cup'],
     ['half an onion', '1/2', ''],
     ['2 stalks celery', '2', 'stalks'],
+    ['2 ribs celery', '2', 'stalks'],
+    ['2 celery sticks, diced', '2', 'stalks'],
+    ['1 garlic clove', '1', 'clove'],
+    ['juice of half a lemon', '1/2', ''],
   ])('reads the amount of "%s"', (line, numberText, unit) => {
     expect(parseIngredientLine(line, US_LOCALE)).toMatchObject({
       amount: { numberText, unit },
@@ -94,6 +98,17 @@ describe('matching', () => {
       food: { id },
       portion: { grams },
       assumptions: [],
+    });
+  });
+
+  test('reads minced beef as ground beef', async () => {
+    expect((await matchLine('500g minced beef')).food?.name).toMatch(/^Beef, ground/);
+  });
+
+  test.each(['Juice of 2 lemons', '2 lemons, juiced'])('reads "%s" as juice', async (text) => {
+    expect(await matchLine(text)).toMatchObject({
+      food: { id: 'usda-09152' },
+      amount: { numberText: '2' },
     });
   });
 

@@ -9,7 +9,7 @@ import { getStem, splitWords } from './words';
 
 /** The sources' names for one of a countable food, the most usual first. */
 const ITEM_UNITS = splitWords(
-  'fruit regular item whole each sandwich link large piece kernel nut small'
+  'fruit regular item whole each sandwich link large piece kernel nut small lemon lime'
 );
 const SUBSTITUTE_UNITS = new Map(
   Object.entries({

@@ -10,7 +10,8 @@ const IGNORED_WORDS = new RegExp(
     '(at )?room temperature',
     '(cut|torn|broken) into .*',
     '(fine|rough|coarse|thin|thick|fresh|light|firm|loose)ly',
-    'chopped|minced|diced|sliced|grated|shredded|crushed|cubed|halved|quartered|crumbled|sifted',
+    'minced(?! (lean )?(beef|pork|lamb|veal|chicken|turkey|meat))',
+    'chopped|diced|sliced|grated|shredded|crushed|cubed|halved|quartered|crumbled|sifted',
     'peeled|deveined|deseeded|pitted|trimmed|rinsed|drained|beaten|melted|softened|packed|divided',
     'boneless|ripe|organic|warm|cold|optional|about|plus|leaves only',
     '(cans?|tins?|jars?|bottles?|cartons?|bags?|pack(et|age)?s?|blocks?)( of)?',
@@ -37,7 +38,7 @@ export interface IngredientQuery {
 export function createIngredientQuery(description: string, line: string): IngredientQuery {
   const clauses = description
     .replace(PARENTHESES, ' ')
-    .replace(/^(juice|zest) (?:of|from) ([^,]+)/i, '$2 $1')
+    .replace(/^zest (?:of|from) ([^,]+)/i, '$1 zest')
     .replace(SHARED_NOUN, '$1 $3 or $2')
     .replace(IGNORED_WORDS, ' ')
     .split(/[,;:]| [-–—] /)

@@ -19,6 +19,13 @@ const SPOON_QUALIFIER = /\b(heaped|heaping|rounded|scant|generous) /i;
 const AMOUNT_JOINER = /^(plus |and |\+ ?)?$/i;
 const PACKAGE_NAME =
   /\b(cans?|tins?|jars?|bottles?|cartons?|bags?|box(es)?|pack(et|age)?s?|blocks?)\b/i;
+/** "Juice of 1 lemon" or "1 lemon, juiced" */
+const JUICED_FRUIT = /^(?:the )?juice (?:of|from) ([^,(]*[^,( ])|^([^,]+), juiced\b/i;
+/** A stick of celery is a stalk in a recipe, but a 4 g strip in the sources. */
+const CELERY_STALK = /\b(?:rib|stick)(s?) (?:of )?celery\b|\bcelery (?:rib|stick)(s?)\b/i;
+/** A unit that follows its food, as in "garlic cloves, crushed". */
+const TRAILING_UNIT = /^[^,(]+ ((?:clove|stalk|stick|rasher|slice|spear)s?) ?(?:[,(]|$)/i;
+const SIZE_UNIT_IDS = ['small', 'medium', 'large'];
 
 const TEASPOONS_BY_UNIT_ID = new Map([
   ['pinch', 1 / 16],
@@ -64,6 +71,11 @@ function readAmount(count: number, parsed: Ingredient, text: string): Ingredient
   const description = parsed.description.replace(size?.text ?? '', '');
   const line = { amount: createAmount(count, unitId, unitOfMeasure), description, assumptions: [] };
   if (!size?.unitOfMeasureID || size.quantity === null) {
+    const trailingUnit = TRAILING_UNIT.exec(description)?.[1].toLowerCase();
+    if (trailingUnit && (unitId === null || SIZE_UNIT_IDS.includes(unitId))) {
+      const assumptions = unitId === null ? [] : ['Read as the usual size.'];
+      return { amount: { ...line.amount, unit: trailingUnit }, description, assumptions };
+    }
     // Search knows more units of single foods, such as a slice or a stalk.
     const item = unitId === null ? extractAmount(`${line.amount.numberText} ${description}`) : null;
     return item ? { ...line, amount: item.amount, description: item.foodText } : line;
@@ -98,6 +110,8 @@ function readAmount(count: number, parsed: Ingredient, text: string): Ingredient
 export function parseIngredientLine(line: string, locale: NumberLocale): IngredientLine | null {
   const text = line
     .replace(/\d+([.,]\d+)+/g, (number) => String(parseNumber(number, locale).value ?? number))
+    .replace(JUICED_FRUIT, '$1$2 juice')
+    .replace(CELERY_STALK, 'celery stalk$1$2')
     .replace(MULTIPACK, '$1 ($2 $3 each)')
     .replace(ALTERNATIVE_AMOUNT, '$1 ($2)')
     .replace(/(\d)(g|kg|ml|oz|lb)\b/gi, '$1 $2')

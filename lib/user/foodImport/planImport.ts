@@ -3,6 +3,7 @@ import type { Food } from '@/lib/nutrition/food';
 import type { Nutrient, NutrientValue } from '@/lib/nutrition/nutrient';
 import { borrowEstimates, recallSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
 import { DEFAULT_SERVING } from '@/lib/nutrition/own/createOwnFoodLayer';
+import { omitStaleLines } from '@/lib/nutrition/own/label/omitStaleLines';
 import {
   MAX_FOOD_NAME_LENGTH,
   type EnteredAmount,
@@ -86,13 +87,13 @@ function planUpdate(
     ...food,
     amounts: Object.fromEntries([...keptEntries, ...changedEntries]),
     serving: newServing ?? food.serving,
-    label: undefined,
     importedRow: {
       key: food.importedRow?.key ?? getRowKey(row),
       servingG: newServing?.grams ?? importedGrams,
     },
     updatedAt: timestamp,
   };
+  record.label = omitStaleLines(food, record, nutrients);
   const similarFood = recallSimilarFood(food, nutrients);
   if (similarFood) record.similarFood = borrowEstimates(record, similarFood, nutrients);
   return { row, status: 'updated', record };

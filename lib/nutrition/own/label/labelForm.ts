@@ -7,9 +7,15 @@ import { scaleToPortion } from '../../basis';
 import { FOOD_GROUPS, type FoodProfile } from '../../food';
 import { INGREDIENTS } from '../../foodLabels';
 import type { Nutrient } from '../../nutrient';
+import { findNutrient } from '../../nutrientNames';
 import { formatEditableNumber, type NumberLocale } from '../../parseNumber';
 import { convertEnergy } from '../../units';
-import { typedLabelSchema, type LabelFormatId, type OwnFoodContent } from '../ownFood';
+import {
+  typedLabelSchema,
+  type LabelFormatId,
+  type OwnFoodContent,
+  type TypedLabel,
+} from '../ownFood';
 
 export const labelFormSchema = typedLabelSchema.extend({
   name: z.string(),
@@ -106,33 +112,49 @@ export function createCopyForm(
   return prefillLines(form, { ...context, original });
 }
 
-/** Shows a food as it was typed or, if it was imported, with its amounts per 100 g. */
+/** Returns a line on the label's basis for each of the food's amounts that `label` has none for. */
+function createImportedLines(
+  { amounts }: OwnFoodContent,
+  label: TypedLabel,
+  { nutrients, locale }: LabelContext
+): Record<string, string> {
+  const { basisGrams = 100 } = readLabelWeights(label, locale);
+  const labelLines = listLineBlocks(label.format, Object.keys(label.lines), nutrients).flat();
+  const importedLines: Record<string, string> = {};
+  for (const [id, amount] of Object.entries(amounts)) {
+    const keys = labelLines.filter(({ nutrient }) => nutrient.id === id).map(({ key }) => key);
+    if (!findNutrient(nutrients, id) || keys.some((key) => key in label.lines)) continue;
+    importedLines[keys.find((key) => key !== KILOJOULES_KEY) ?? id] =
+      amount === 'trace'
+        ? amount
+        : formatEditableNumber(scaleToPortion(amount, basisGrams), locale);
+  }
+  return importedLines;
+}
+
+/** Shows a food as it was typed, with any imported amounts. Without a label it is per 100 g. */
 export function createSavedForm(food: OwnFoodContent, context: LabelContext): LabelForm {
-  const { name, group, amounts, serving, gramsPerMl, label } = food;
+  const { name, group, amounts, serving, gramsPerMl } = food;
   const isNet = 'net-carbs' in amounts && !('carbohydrate' in amounts);
-  const form: LabelForm = {
-    ...createEmptyForm(name, isNet ? 'eu' : 'us'),
+  const label: TypedLabel = food.label ?? {
+    format: isNet ? 'eu' : 'us',
+    basis: '100g',
+    servingSize: '',
+    density: gramsPerMl ? formatEditableNumber(gramsPerMl, context.locale) : '',
+    lines: {},
+  };
+  const lines = { ...label.lines, ...createImportedLines(food, label, context) };
+  return {
+    ...label,
+    name,
     group,
     contains: food.contains ?? [],
     freeOf: food.freeOf ?? [],
     isWaterEstimated: food.isWaterEstimated ?? false,
     similarFoodId: food.similarFood?.id ?? null,
-  };
-  if (label) return { ...form, ...label, extraKeys: Object.keys(label.lines) };
-
-  const lines = Object.fromEntries(
-    Object.entries(amounts).map(([id, amount]) => [
-      isNet && id === 'net-carbs' ? 'carbohydrate' : id,
-      amount === 'trace' ? amount : formatEditableNumber(amount, context.locale),
-    ])
-  );
-  return {
-    ...form,
-    basis: '100g',
-    servingSize: serving ? formatServingSize(serving, context.locale) : '',
-    density: gramsPerMl ? formatEditableNumber(gramsPerMl, context.locale) : '',
+    servingSize: label.servingSize || (serving ? formatServingSize(serving, context.locale) : ''),
     lines,
-    prefilledLines: lines,
+    prefilledLines: food.label ? {} : lines,
     extraKeys: Object.keys(lines),
   };
 }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { CHART_STATES } from './states/chartStates';
 import { COMPARE_STATES } from './states/compareStates';
 import { FOOD_STATES } from './states/foodStates';
+import { OWN_FOOD_STATES } from './states/ownFoodStates';
 import { PROFILE_STATES } from './states/profileStates';
 import { RANKING_STATES } from './states/rankingStates';
 import { RECIPE_STATES } from './states/recipeStates';
@@ -14,6 +15,7 @@ export const STATE_VISITORS = {
   ...FOOD_STATES,
   ...COMPARE_STATES,
   ...PROFILE_STATES,
+  ...OWN_FOOD_STATES,
   ...RECIPE_STATES,
   ...USER_DATA_STATES,
 };

@@ -57,12 +57,19 @@ function EnergyValue({ table }: { table: NutrientTable }): ReactNode {
 }
 
 function ComponentValue({ id, table }: { id: ComponentId; table: NutrientTable }): ReactNode {
-  const { isSingleColumn } = useLayout();
+  const { isSingleColumn, fontScale } = useLayout();
   const row = findTableRow(table, id);
   const isMoisture = id === 'water';
   const quantity = isMoisture ? row?.per100g && { ...row.per100g, unit: '%' } : row?.portion;
   return (
-    <View accessible style={[styles.cell, isSingleColumn && styles.stackedCell]}>
+    <View
+      accessible
+      style={[
+        styles.cell,
+        fontScale <= 1 && styles.fixedCell,
+        isSingleColumn && styles.stackedCell,
+      ]}
+    >
       <View style={styles.label}>
         <View style={[styles.dot, { backgroundColor: compositionColors[id] }]} />
         <Caption>{isMoisture ? 'Moisture' : COMPONENT_LABELS[id]}</Caption>
@@ -116,6 +123,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   stackedGrid: { alignSelf: 'stretch' },
   cell: { minWidth: '50%', paddingRight: spacing.xs },
+  // Not for enlarged text, whose words would break in a cell that cannot grow.
+  fixedCell: { width: '50%' },
   stackedCell: { width: '100%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },

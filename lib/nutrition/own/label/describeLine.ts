@@ -26,7 +26,7 @@ export function describeLine(
   }
   const amount = labelAmounts[nutrient.id];
   if (amount === undefined || (unit === 'kJ' && food.label?.lines.energy)) return null;
-  if (amount === 'trace') return 'A trace, ranked as 0';
+  if (amount === 'trace') return 'Ranks as 0';
   if (key === 'salt') return `${formatAmount('sodium')} mg of sodium`;
   if (nutrient.id === 'net-carbs') {
     return 'fiber' in labelAmounts

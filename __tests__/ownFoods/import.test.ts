@@ -106,6 +106,12 @@ describe('faults', () => {
     await expect(parseFoodCsv(file, catalog)).rejects.toThrow('UTF-8');
   });
 
+  test('a row with only estimates is reported with that cause', async () => {
+    expect((await parseText('name,calcium,estimated\nMilk,113,calcium')).errors).toMatchObject([
+      { message: expect.stringContaining('only estimates') },
+    ]);
+  });
+
   test('a file over the size limit is refused unread', async () => {
     const file = {
       size: MAX_IMPORT_BYTES + 1,

@@ -2,8 +2,8 @@ import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { createRecipeHandoutContent } from '@/lib/export/handouts/recipeHandout';
 import { DEFAULT_PERSON, type Person } from '@/lib/nutrition/person/person';
 import { canSuggestFood } from '@/lib/nutrition/person/restrictions';
-import { listGaps } from '@/lib/nutrition/recipes/balance';
-import { describeAdditions } from '@/lib/nutrition/recipes/describeBalance';
+import { computeBalance, listGaps } from '@/lib/nutrition/recipes/balance';
+import { describeAdditions, describeRowAmount } from '@/lib/nutrition/recipes/describeBalance';
 import { createGapIngredient, preloadGapCandidates } from '@/lib/nutrition/recipes/fillGaps';
 import { appendIngredient, type Recipe } from '@/lib/nutrition/recipes/recipe';
 import { loadRecipeBalance, type RecipeBalance } from '@/lib/nutrition/recipes/recipeBalance';
@@ -57,6 +57,14 @@ describe('with targets of 9 mg of iron and 900 mg of calcium, and 900 mg of sodi
   test('a third of the targets leaves no gap in a meal', async () => {
     const { rows } = await loadBalance(createTestCatalog(RICE), { ...day, scope: 'meal' }, person);
     expect(listGaps(rows)).toEqual([]);
+  });
+
+  test('an estimated amount is marked on its bar', async () => {
+    const catalog = createTestCatalog(RICE);
+    const iron = { amount: 6, origin: 'estimated', sampleCount: null } as const;
+    const food = { ...(await catalog.get('test-rice'))!, values: new Map([['iron', iron]]) };
+    const [gap] = listGaps(computeBalance(food, 'day', person, catalog.nutrients()));
+    expect(describeRowAmount(gap, 'kcal')).toBe('≈3 of 9 mg');
   });
 
   test('an unknown amount is not a gap', async () => {

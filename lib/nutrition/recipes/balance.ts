@@ -25,8 +25,9 @@ export interface BalanceRow {
   /** Null if no ingredient has a value. */
   amount: number | null;
   isLowerBound: boolean;
+  isEstimated: boolean;
   status: BalanceStatus;
-  /** Names the ingredients that lack a value. */
+  /** Names the ingredients that lack a value or have an estimate. */
   note: string | null;
 }
 
@@ -63,6 +64,7 @@ export function computeBalance(
       targetAmount,
       amount: value ? scaleToPortion(value.amount, food.serving.grams) : null,
       isLowerBound: value?.isLowerBound ?? false,
+      isEstimated: value?.origin === 'estimated',
       note: value?.note ?? null,
     };
     return { ...row, status: getStatus(row) };

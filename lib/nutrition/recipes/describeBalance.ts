@@ -90,10 +90,10 @@ export function formatRowPercent(row: BalanceRow): string {
 
 /** Returns text such as "1.2 of 6 mg" or "at least 1.2 of 6 mg". */
 export function describeRowAmount(row: BalanceRow, energyUnit: EnergyUnit): string {
-  const { nutrient, amount, isLowerBound } = row;
+  const { nutrient, amount, isLowerBound, isEstimated } = row;
   if (amount === null) return 'Not measured';
   return formatQuantityPair(
-    { ...createQuantity(amount, nutrient, 'serving', energyUnit), isLowerBound },
+    { ...createQuantity(amount, nutrient, 'serving', energyUnit), isLowerBound, isEstimated },
     createQuantity(row.targetAmount, nutrient, 'serving', energyUnit),
     ' of '
   );

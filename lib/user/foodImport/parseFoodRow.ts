@@ -73,7 +73,7 @@ function readAmount(
 function readAmounts(row: CsvRow, header: Header, locale: NumberLocale): EnteredAmounts {
   const amounts: EnteredAmounts = {};
   // An exported estimate would otherwise pass for a value from a label.
-  const estimatedIds = readField(row, header, 'estimated').split(' ');
+  const estimatedIds = readField(row, header, 'estimated').split(' ').filter(Boolean);
   for (const column of header.amountColumns) {
     const amount = readAmount(row, column, header, locale);
     if (amount === null || estimatedIds.includes(column.nutrient.id)) continue;
@@ -87,7 +87,13 @@ function readAmounts(row: CsvRow, header: Header, locale: NumberLocale): Entered
       throw new InvalidRowError(`${name} is in two columns, which disagree.`);
     }
   }
-  if (Object.keys(amounts).length === 0) throw new InvalidRowError('It has no amounts.');
+  if (Object.keys(amounts).length === 0) {
+    throw new InvalidRowError(
+      estimatedIds.length > 0
+        ? 'It has only estimates, which are not imported.'
+        : 'It has no amounts.'
+    );
+  }
   return amounts;
 }
 

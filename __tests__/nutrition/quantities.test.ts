@@ -1,10 +1,10 @@
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import {
   createQuantity,
   formatQuantity,
   formatQuantityRange,
   type Quantity,
 } from '@/lib/nutrition/quantity';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 
 function createAmount(value: number, unit: string): Quantity {
   return { value, unit, significantDigits: 3, isTrace: false };
@@ -46,7 +46,7 @@ test.each([
   [2.43, 'score', '2.43'],
 ])('a list displays %d %s as %s', (value, unit, expected) => {
   const quantity = { ...createAmount(value, unit), significantDigits: 6 };
-  expect(formatQuantity(abbreviateQuantity(quantity))).toBe(expected);
+  expect(formatQuantity(shortenQuantity(quantity))).toBe(expected);
 });
 
 test.each([

@@ -11,7 +11,6 @@ import { Caption } from '@/lib/components/ui/Caption';
 import { Section } from '@/lib/components/ui/Section';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { findTableRow, type NutrientTable } from '@/lib/nutrition/detail/nutrientTable';
 import type { PersonalSwap } from '@/lib/nutrition/detail/personalSwaps';
 import { suggestSwapGoal } from '@/lib/nutrition/detail/swapGoals';
@@ -21,6 +20,7 @@ import { getNutrient, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import { formatQuantity } from '@/lib/nutrition/quantity';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 import { createCompareView } from '@/lib/state/compareStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
@@ -81,7 +81,7 @@ export function SwapsSheet({ table, onClose }: Props): ReactNode {
     <View style={layoutStyles.tightStack}>
       <SwapGoalPicker goal={goal} onChange={setGoal} />
       {ownQuantity && (
-        <AppText>{`${food.title}: ${formatQuantity(abbreviateQuantity(ownQuantity))} of ${uncapitalizeName(nutrient.name)} per 100 g`}</AppText>
+        <AppText>{`${food.title}: ${formatQuantity(shortenQuantity(ownQuantity))} of ${uncapitalizeName(nutrient.name)} per 100 g`}</AppText>
       )}
       <Caption>{notes.filter(Boolean).join(' ')}</Caption>
       {swaps?.length === 0 && (

@@ -69,7 +69,7 @@ export function ResultRow({
       {...rowProps}
       macros={results.getMacros(food)}
       note={otherName && capitalizeFirst(otherName)}
-      isAbbreviated={
+      isShortened={
         match?.isTypicalForm === true &&
         rowProps.splitText(food.subtitle).every(({ isMatch }) => !isMatch)
       }

@@ -7,10 +7,10 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { abbreviateDetails } from './abbreviateDetails';
 import { estimateMaxLength } from './captionLength';
 import { describeFood, joinDetails } from './describeFood';
 import { FoodIcon } from './FoodIcon';
+import { shortenDetails } from './shortenDetails';
 import { SourceTag } from './SourceTag';
 import { Caption } from '../ui/Caption';
 import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
@@ -40,7 +40,7 @@ interface Props {
   showsLocalName?: boolean;
   /** The details are truncated after this many lines, except with large text. */
   maxDetailLines?: number;
-  /** Abbreviates the details to this width, for a list that has one form of each food. */
+  /** Shortens the details to this width, for a list that has one form of each food. */
   maxDetailsWidth?: number;
   /** Splits a name for highlighting. */
   splitText?: (text: string) => TextSegment[];
@@ -73,7 +73,7 @@ export function FoodLine({
     customDetails ??
     (maxDetailsWidth === undefined || isSingleColumn
       ? joinDetails([note, describeFood(food, showsLocalName), FOOD_GROUP_LABELS[food.group]])
-      : abbreviateDetails(
+      : shortenDetails(
           food,
           joinDetails([showsLocalName && food.localTitle, note]),
           estimateMaxLength(maxDetailsWidth, fontScale) - badgeLength

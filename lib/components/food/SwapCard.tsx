@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeIncrease } from '@/lib/nutrition/compare/difference';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import type { PersonalSwap } from '@/lib/nutrition/detail/personalSwaps';
@@ -11,6 +10,7 @@ import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { joinNames, uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { joinMarks } from '@/lib/nutrition/person/restrictions';
 import { createQuantity, formatQuantity, formatQuantityPair } from '@/lib/nutrition/quantity';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 
 import { FoodCard } from '../common/FoodCard';
@@ -65,7 +65,7 @@ export function SwapCard({ swap, nutrient, sourceLabel, energyUnit, onPress }: P
     >
       <FoodLine
         food={swap.food}
-        quantity={abbreviateQuantity(quantity)}
+        quantity={shortenQuantity(quantity)}
         quantityNote={describeChange(swap.originalAmount, swap.amount)}
         note={shareText}
         badge={sourceLabel}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { describeRow, describeRowServing } from './describeRow';
@@ -57,7 +57,7 @@ export function FormRow({
           <RowFacts row={row} subject={subject} />
           {isListed && <Caption tone="accent">Shown in the ranking</Caption>}
         </View>
-        <QuantityText quantity={abbreviateQuantity(row.quantity)} />
+        <QuantityText quantity={shortenQuantity(row.quantity)} />
       </View>
       <ValueBar fraction={row.barFraction} />
     </FoodCard>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import type { Food } from '@/lib/nutrition/food';
 import { getRankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH, DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
@@ -82,7 +82,7 @@ export function RankingRow({
         <RankBadge rank={row.rank} medal={row.medal} />
         <FoodLine
           food={food}
-          quantity={abbreviateQuantity(row.quantity)}
+          quantity={shortenQuantity(row.quantity)}
           details={details}
           sourceLabel={sourceLabel}
           maxDetailLines={canWrapDetails ? undefined : 1}

@@ -5,9 +5,9 @@ import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import { describeRowServing } from './describeRow';
-import { abbreviateDetails } from '../common/abbreviateDetails';
 import { selectFittingText } from '../common/captionLength';
 import { describeFood, joinDetails } from '../common/describeFood';
+import { shortenDetails } from '../common/shortenDetails';
 
 function shortenDailyShare(share: DailyShare, { origin }: Person): string {
   const possessive = origin === 'default' ? '' : 'your ';
@@ -31,7 +31,7 @@ export function describeRowDetails(
   if (view.groupVariants) {
     const localTitle = showsLocalName && food.localTitle;
     const candidates = servingTexts.map((text) =>
-      abbreviateDetails(food, joinDetails([localTitle, shareText, text]), maxLength)
+      shortenDetails(food, joinDetails([localTitle, shareText, text]), maxLength)
     );
     return selectFittingText(candidates, maxLength);
   }

@@ -24,7 +24,7 @@ interface Props extends ResultRowProps {
   macros: readonly CompositionPart[];
   /** Precedes the details. */
   note: string | null;
-  isAbbreviated: boolean;
+  isShortened: boolean;
   /** Null if the food has no other form. */
   forms: { count: number; hasFavourite: boolean; isExpanded: boolean; onToggle: () => void } | null;
 }
@@ -52,7 +52,7 @@ export function FoodResult(props: Props): ReactNode {
           note={note}
           showsLocalName={props.showsLocalName}
           maxDetailLines={2}
-          maxDetailsWidth={props.isAbbreviated ? detailsWidth : undefined}
+          maxDetailsWidth={props.isShortened ? detailsWidth : undefined}
           splitText={props.splitText}
         >
           <MarkLine marks={props.marks} />

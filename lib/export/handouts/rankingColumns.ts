@@ -1,4 +1,3 @@
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { describeServing, scaleToPortion } from '@/lib/nutrition/basis';
 import { formatDailyShare } from '@/lib/nutrition/dailyShare';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
@@ -6,6 +5,7 @@ import { createQuantity, formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { listDistinctColumns } from '@/lib/nutrition/ranking/ranking';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 
 import { html, type Markup } from './markup';
 import { renderBar } from './renderBar';
@@ -44,7 +44,7 @@ function listValueColumns({ subject, ranking }: RankingResult): RankingColumn[] 
     title: ranking.metric.valueColumn?.nutrient.name ?? subject.valueName,
     subtitle: subject.valueName === 'Ratio' ? undefined : subject.basisText,
     className: 'number strong',
-    renderCell: (row) => formatQuantity(abbreviateQuantity(row.quantity)),
+    renderCell: (row) => formatQuantity(shortenQuantity(row.quantity)),
   };
   const barColumn: RankingColumn = {
     title: '',

@@ -1,4 +1,3 @@
-import { abbreviateQuantity } from '@/lib/nutrition/abbreviateQuantity';
 import { explainDailyShares } from '@/lib/nutrition/dailyShare';
 import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
 import { formatCount } from '@/lib/nutrition/numbers';
@@ -7,6 +6,7 @@ import { formatQuantity } from '@/lib/nutrition/quantity';
 import { describeLeadingTie } from '@/lib/nutrition/ranking/describeLeadingTie';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
 
 import type { HandoutContent } from './handout';
 import { html, type Markup } from './markup';
@@ -115,7 +115,7 @@ export function createRankingHandoutContent(result: RankingResult): HandoutConte
       id: food.id,
       title: food.title,
       detail: food.subtitle,
-      value: formatQuantity(abbreviateQuantity(quantity)),
+      value: formatQuantity(shortenQuantity(quantity)),
     })),
     renderBody(isIncluded) {
       const rows = topRows.filter((row) => isIncluded(row.food.id));

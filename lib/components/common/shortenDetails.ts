@@ -10,7 +10,7 @@ const CLAUSE_SEPARATOR = /, (?![^(]*\))/;
  * Joins `note`, the food's subtitle and its group within `maxLength` characters if it can. It drops
  * the subtitle's later clauses first, and then the group, which the icon's colour also shows.
  */
-export function abbreviateDetails(
+export function shortenDetails(
   { subtitle, group }: Pick<Food, 'subtitle' | 'group'>,
   note: string,
   maxLength: number

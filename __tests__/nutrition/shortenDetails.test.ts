@@ -1,4 +1,4 @@
-import { abbreviateDetails } from '@/lib/components/common/abbreviateDetails';
+import { shortenDetails } from '@/lib/components/common/shortenDetails';
 
 test.each([
   [50, '1 cup · Boiled (hot, wet), unsalted · Vegetables'],
@@ -7,5 +7,5 @@ test.each([
   [10, '1 cup · Boiled (hot, wet)'],
 ])('details within %d characters read "%s"', (maxLength, expectedText) => {
   const food = { subtitle: 'Boiled (hot, wet), unsalted', group: 'vegetable' } as const;
-  expect(abbreviateDetails(food, '1 cup', maxLength)).toBe(expectedText);
+  expect(shortenDetails(food, '1 cup', maxLength)).toBe(expectedText);
 });

@@ -9,7 +9,7 @@ function countIntegerDigits(value: number): number {
 }
 
 /** Limits the digits for a list: 33.92 g displays as 33.9 g and 0.0208 g as 21 mg. */
-export function abbreviateQuantity(quantity: Quantity): Quantity {
+export function shortenQuantity(quantity: Quantity): Quantity {
   const { value, unit, significantDigits } = quantity;
   const displayUnit = formatQuantityUnit(quantity).trim();
   const maxDigits =

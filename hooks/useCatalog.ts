@@ -1,4 +1,5 @@
-import { selectCatalog, useServicesStore, type Catalog } from '@/lib/state/services';
+import type { Catalog } from '@/lib/state/createCatalog';
+import { selectCatalog, useServicesStore } from '@/lib/state/services';
 
 export function useCatalog(): Catalog {
   return useServicesStore(selectCatalog);

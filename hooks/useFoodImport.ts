@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { PickedFile } from '@/lib/export/pickFile';
+import type { Catalog } from '@/lib/state/createCatalog';
 import { importOwnFoods } from '@/lib/state/ownFoodActions';
-import type { Catalog } from '@/lib/state/services';
 import { createTimestamp, useUserDataStore } from '@/lib/state/userDataStore';
 import { InvalidBackupError } from '@/lib/user/backup/backupFormat';
 import { SIZE_LIMIT_TEXT } from '@/lib/user/backup/describeFileFault';

@@ -1,7 +1,7 @@
 import { SAMPLE_TABLE } from '@/dev/sampleTable';
 import { createSqliteFoodRepository } from '@/lib/catalog/sqliteFoodRepository';
 import { INITIAL_VIEW } from '@/lib/nutrition/ranking/rankingView';
-import { createCatalog } from '@/lib/state/services';
+import { createCatalog } from '@/lib/state/createCatalog';
 import { buildDatabase } from '@/scripts/catalog/database/buildDatabase';
 import { mergeFoods } from '@/scripts/catalog/database/mergeFoods';
 

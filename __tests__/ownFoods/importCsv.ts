@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { createCatalog } from '@/lib/state/services';
+import { createCatalog } from '@/lib/state/createCatalog';
 import { parseFoodCsv } from '@/lib/user/foodImport/parseFoodCsv';
 import { planImport } from '@/lib/user/foodImport/planImport';
 import { ownFoodKind, type UserFood } from '@/lib/user/records/ownFoodKind';

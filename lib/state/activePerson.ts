@@ -6,7 +6,7 @@ import { listHiddenFoods } from '@/lib/user/records/hiddenFoodKind';
 import type { UserProfile } from '@/lib/user/records/profileKind';
 import { getSetting, type UserData } from '@/lib/user/userData';
 
-import type { Catalog } from './services';
+import type { Catalog } from './createCatalog';
 
 export function selectActiveProfile(data: UserData): UserProfile | undefined {
   const activeId = getSetting(data, 'activeProfileId');

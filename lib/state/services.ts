@@ -1,14 +1,10 @@
 import { create } from 'zustand';
 
 import type { CatalogInstaller } from '@/lib/catalog/catalogInstaller';
-import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import type { AcquireStorage } from '@/lib/catalog/storageAccess';
-import type { Food } from '@/lib/nutrition/food';
-import type { FoodList } from '@/lib/nutrition/foodList';
-import type { Nutrient } from '@/lib/nutrition/nutrient';
-import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
-import { COUNTRIES, type Country, type TableDetails } from '@/lib/nutrition/table';
 import type { OpenedUserStore, OpenUserStore } from '@/lib/user/userStore';
+
+import type { Catalog } from './createCatalog';
 
 /** What an entry point hands to the root. */
 export interface ServiceProviders {
@@ -17,91 +13,12 @@ export interface ServiceProviders {
   openUserStore: OpenUserStore;
 }
 
-/** The open repository with the lookups that screens need. */
-export interface Catalog {
-  /** The tables' foods and the user's own. It is replaced whenever the user's foods change. */
-  repository: FoodRepository;
-  /** The tables' foods alone. */
-  baseRepository: FoodRepository;
-  nutrients: readonly Nutrient[];
-  tables: readonly TableDetails[];
-  /** What a table filter offers: the tables, and the user's foods if there are any. */
-  tableOptions: readonly Pick<TableDetails, 'id' | 'shortName'>[];
-  /** The sources' own categories, each with the short names of the tables that use it. */
-  tableNamesByCategory: ReadonlyMap<string, readonly string[]>;
-  findFood(foodId: string): Food | undefined;
-  /** Returns "Mine" for the user's food, and for another its country's source if `showsTables`. */
-  getSourceLabel(food: Food, showsTables?: boolean): string | null;
-  /** A list names tables only if this is true of its foods. */
-  hasMixedCountries(foods: readonly Pick<Food, 'tableId'>[]): boolean;
-}
-
 interface ServicesState {
   catalog: Catalog | null;
   user: OpenedUserStore | null;
 }
 
 export const useServicesStore = create<ServicesState>(() => ({ catalog: null, user: null }));
-
-function mapCategoriesToTables(
-  foods: FoodList,
-  tables: readonly TableDetails[]
-): Map<string, string[]> {
-  const categoriesByTableId = new Map(tables.map(({ id }) => [id, new Set<string>()]));
-  const categories = foods.getField('category');
-  foods
-    .getField('tableId')
-    .forEach((id, index) => categoriesByTableId.get(id)?.add(categories[index]));
-
-  const tableNamesByCategory = new Map<string, string[]>();
-  for (const { id, shortName } of tables) {
-    for (const category of [...(categoriesByTableId.get(id) ?? [])].sort()) {
-      tableNamesByCategory.set(category, [
-        ...(tableNamesByCategory.get(category) ?? []),
-        shortName,
-      ]);
-    }
-  }
-  return tableNamesByCategory;
-}
-
-function mapIdsToIndexes(foods: FoodList): Map<string, number> {
-  const indexesById = new Map<string, number>();
-  foods.getField('id').forEach((id, index) => indexesById.set(id, index));
-  return indexesById;
-}
-
-export function createCatalog(repository: FoodRepository, baseRepository = repository): Catalog {
-  const { foods } = repository;
-  const { tables } = repository.getDetails();
-  const countriesByTableId = new Map(tables.map((table) => [table.id, table.country]));
-  let indexesById: Map<string, number> | undefined;
-  return {
-    repository,
-    baseRepository,
-    nutrients: repository.nutrients(),
-    tables,
-    tableOptions: repository === baseRepository ? tables : [...tables, OWN_TABLE],
-    tableNamesByCategory: mapCategoriesToTables(foods, tables),
-    findFood(foodId) {
-      indexesById ??= mapIdsToIndexes(foods);
-      const index = indexesById.get(foodId);
-      return index === undefined ? undefined : foods.get(index);
-    },
-    getSourceLabel(food, showsTables = true) {
-      if (isOwnFood(food)) return OWN_TABLE.shortName;
-      if (!showsTables || tables.length === 1) return null;
-      // A country's tables share the name of its first one.
-      const country = countriesByTableId.get(food.tableId);
-      return tables.find((table) => table.country === country)?.shortName ?? null;
-    },
-    hasMixedCountries(listedFoods) {
-      const hasCountry = (country: Country): boolean =>
-        listedFoods.some((food) => countriesByTableId.get(food.tableId) === country);
-      return COUNTRIES.filter(hasCountry).length > 1;
-    },
-  };
-}
 
 export function selectCatalog({ catalog }: ServicesState): Catalog {
   if (!catalog) throw new Error('The catalog was read before it was opened');

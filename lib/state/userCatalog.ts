@@ -5,7 +5,8 @@ import { createRecipeLayer } from '@/lib/nutrition/recipes/createRecipeLayer';
 import { FOOD_KINDS } from '@/lib/user/records/mapFoodId';
 import type { UserData } from '@/lib/user/userData';
 
-import { createCatalog, useServicesStore } from './services';
+import { createCatalog } from './createCatalog';
+import { useServicesStore } from './services';
 import { useUserDataStore } from './userDataStore';
 
 export function addUserFoods(repository: FoodRepository, data: UserData): FoodRepository {

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { describeLifeStage } from '@/lib/nutrition/person/standards/lifeStages';
@@ -40,7 +41,7 @@ export function useViewDescriber(): (params: LinkParams) => ViewDescription {
       view.order === 'asc' && 'Lowest first',
       ...activeFilters.map((filter) => filter.label),
     ];
-    const description = parts.filter(Boolean).join(' · ');
+    const description = joinDetails(parts);
     return { description, hasTarget, isAvailable: hasTarget && ignoredParams.length === 0 };
   };
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useHomeTables } from '@/hooks/useHomeTables';
-import { joinDetails } from '@/lib/components/common/describeFood';
 import type { SlotContent, SlotProps } from '@/lib/components/compare/slots/slotContent';
 import { SlotList } from '@/lib/components/compare/slots/SlotList';
 import { SlotPair } from '@/lib/components/compare/slots/SlotPair';
@@ -14,6 +13,7 @@ import {
 } from '@/lib/nutrition/compare/compareView';
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
 import { getDistinctSubtitle } from '@/lib/nutrition/compare/foodQualifier';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 
 interface Props extends Omit<SlotProps, 'basis'> {
   view: CompareView;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFoodLabels } from '@/hooks/useFoodLabels';
 import { useOmittedFoods, type OmittedFood } from '@/hooks/useOmittedFoods';
-import { describeFood, joinDetails } from '@/lib/components/common/describeFood';
+import { describeFood } from '@/lib/components/common/describeFood';
 import { PickerRow } from '@/lib/components/common/PickerRow';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { ListRow } from '@/lib/components/ui/ListRow';
@@ -12,6 +12,7 @@ import { SearchField } from '@/lib/components/ui/SearchField';
 import { Section } from '@/lib/components/ui/Section';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { describeOmission, type Omission } from '@/lib/nutrition/ranking/omissions';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ViewDescription } from '@/hooks/useViewDescriber';
-import { joinDetails } from '@/lib/components/common/describeFood';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { ListRow } from '@/lib/components/ui/ListRow';
 import { Panel } from '@/lib/components/ui/Panel';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { spacing } from '@/lib/theme/tokens';
 
 function describeProblem({ hasTarget, isAvailable }: ViewDescription): string | null {

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import type { Quantity } from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { estimateMaxLength } from './captionLength';
-import { describeFood, joinDetails } from './describeFood';
+import { describeFood } from './describeFood';
 import { FoodIcon } from './FoodIcon';
 import { shortenDetails } from './shortenDetails';
 import { SourceTag } from './SourceTag';

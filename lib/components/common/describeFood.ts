@@ -1,8 +1,5 @@
 import type { Food } from '@/lib/nutrition/food';
-
-export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 
 /** Returns the muted line under a food's title. */
 export function describeFood({ subtitle, localName }: Food, showsLocalName = false): string {

@@ -1,7 +1,7 @@
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 
 import { measureLength } from './captionLength';
-import { joinDetails } from './describeFood';
 
 /** A comma inside parentheses does not end a clause. */
 const CLAUSE_SEPARATOR = /, (?![^(]*\))/;

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import type { TableDetails } from '@/lib/nutrition/table';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { joinDetails } from '../common/describeFood';
 import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';

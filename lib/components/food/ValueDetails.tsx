@@ -12,12 +12,12 @@ import {
   type NutrientTableRow,
 } from '@/lib/nutrition/detail/nutrientTable';
 import { describeOrigin } from '@/lib/nutrition/detail/valueOrigin';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { NUTRIENT_ROLES } from '@/lib/nutrition/nutrientRoles';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { DailyShareBar } from './DailyShareBar';
-import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { ListRow } from '../ui/ListRow';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
@@ -8,7 +9,6 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { joinDetails } from '../common/describeFood';
 import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatTargetAmount, type TargetRow } from '@/lib/nutrition/person/targetRows';
 import type { EnergyUnit } from '@/lib/nutrition/units';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { radius, spacing } from '@/lib/theme/tokens';
 
-import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Tag } from '../ui/Tag';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { BreakdownLine, ScoreBreakdown } from '@/lib/nutrition/ranking/scoreBreakdown';
 import { formatWeight } from '@/lib/nutrition/scores/formula';
@@ -8,7 +9,6 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import type { Tone } from '@/lib/theme/themes';
 import { spacing } from '@/lib/theme/tokens';
 
-import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { QuantityText } from '../ui/QuantityText';

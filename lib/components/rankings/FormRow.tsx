@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeDailyShare } from '@/lib/nutrition/dailyShare';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { shortenQuantity } from '@/lib/nutrition/shortenQuantity';
@@ -9,7 +10,6 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { describeRow, describeRowServing } from './describeRow';
 import { RowFacts } from './RowFacts';
-import { joinDetails } from '../common/describeFood';
 import { FoodCard } from '../common/FoodCard';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatInteger } from '@/lib/nutrition/numbers';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import { describeLimit } from '@/lib/nutrition/ranking/limit';
@@ -5,7 +6,6 @@ import { describeOmission, type Omission } from '@/lib/nutrition/ranking/omissio
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import { selectFittingText } from '../common/captionLength';
-import { joinDetails } from '../common/describeFood';
 
 interface Note {
   text: string;

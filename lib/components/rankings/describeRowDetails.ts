@@ -1,12 +1,13 @@
 import { formatDailyShare, type DailyShare } from '@/lib/nutrition/dailyShare';
 import { FOOD_GROUP_LABELS } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import type { Person } from '@/lib/nutrition/person/person';
 import type { ValueRow } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import { describeRowServing } from './describeRow';
 import { selectFittingText } from '../common/captionLength';
-import { describeFood, joinDetails } from '../common/describeFood';
+import { describeFood } from '../common/describeFood';
 import { shortenDetails } from '../common/shortenDetails';
 
 function shortenDailyShare(share: DailyShare, { origin }: Person): string {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { describePortion } from '@/lib/nutrition/basis';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import type { Food, Serving } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { joinDetails } from '../common/describeFood';
 import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';

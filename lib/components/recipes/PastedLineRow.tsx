@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { describePortion } from '@/lib/nutrition/basis';
 import type { Food, Serving } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 
-import { joinDetails } from '../common/describeFood';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Icon } from '../ui/Icon';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeServing } from '@/lib/nutrition/basis';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { describeAdditions, describeClosedShare } from '@/lib/nutrition/recipes/describeBalance';
 import type { GapSuggestion } from '@/lib/nutrition/recipes/fillGaps';
 import type { EnergyUnit } from '@/lib/nutrition/units';
@@ -9,7 +10,6 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { joinDetails } from '../common/describeFood';
 import { FoodCard } from '../common/FoodCard';
 import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';

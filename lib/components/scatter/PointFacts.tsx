@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeServing } from '@/lib/nutrition/basis';
 import { FOOD_GROUP_LABELS, type Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
@@ -11,7 +12,7 @@ import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { getValueName } from './describePlot';
-import { describeFood, joinDetails } from '../common/describeFood';
+import { describeFood } from '../common/describeFood';
 import { FoodIcon } from '../common/FoodIcon';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';

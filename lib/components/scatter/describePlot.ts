@@ -1,10 +1,9 @@
 import type { Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { PlotAxis, ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
-
-import { joinDetails } from '../common/describeFood';
 
 /** Returns text such as "mg per 100 g · log scale". A ratio's unit already states its basis. */
 export function describeAxisUnit({ subject, scale }: PlotAxis): string {

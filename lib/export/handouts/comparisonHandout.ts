@@ -18,13 +18,14 @@ import { RADAR_SCALE_NOTE } from '@/lib/nutrition/compare/radar';
 import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
 import type { FoodColumn } from '@/lib/nutrition/compare/sortFoods';
 import { describeDailyShare, formatDailyShare } from '@/lib/nutrition/dailyShare';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 
-import { listComparisonNameParts } from '../comparisonFileName';
 import type { HandoutContent, IsRowIncluded } from './handout';
 import { html, type Markup } from './markup';
 import { renderMarks } from './renderMarks';
 import { renderRadar } from './renderRadar';
+import { listComparisonNameParts } from '../comparisonFileName';
 
 const STYLES = html`<style>
   .slot-A {
@@ -70,9 +71,7 @@ function renderLegend({ basis }: Comparison, food: ComparedFood): Markup {
   return html`<p>
     <span class="slot-${slot} strong">${hasRoundMarker(slot) ? '●' : '■'} ${slot}</span>
     <span class="strong">${profile.title}</span>
-    <span class="muted"
-      >${[getMarkedSubtitle(profile), amountText].filter(Boolean).join(' · ')}</span
-    >
+    <span class="muted">${joinDetails([getMarkedSubtitle(profile), amountText])}</span>
   </p>`;
 }
 

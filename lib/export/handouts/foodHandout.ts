@@ -17,6 +17,7 @@ import {
 } from '@/lib/nutrition/detail/nutrientTable';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
 import { groupByCategory, type CategorySection } from '@/lib/nutrition/groupByCategory';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { formatQuantity } from '@/lib/nutrition/quantity';
 
@@ -121,9 +122,7 @@ function renderBody(table: NutrientTable, isIncluded: IsRowIncluded): Markup {
   const tileRows = rows.filter((row) => row.portion && TILE_NUTRIENT_IDS.includes(row.nutrient.id));
   const sections = groupByCategory(rows, (row) => row.nutrient);
   return html`
-    <p>
-      ${[isOwnFood(food) && OWN_TABLE.shortName, food.name, food.localName].filter(Boolean).join(' · ')}
-    </p>
+    <p>${joinDetails([isOwnFood(food) && OWN_TABLE.shortName, food.name, food.localName])}</p>
     ${renderMarks(table.marks)}
     <div class="columns">${tileRows.map(renderTile)}</div>
     <div class="columns wide-gap">

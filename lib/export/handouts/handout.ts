@@ -1,14 +1,15 @@
 import { DISCLAIMER_POINTS } from '@/lib/nutrition/disclaimer';
 import type { Food } from '@/lib/nutrition/food';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { isOwnFood } from '@/lib/nutrition/own/ownTable';
 import type { Person } from '@/lib/nutrition/person/person';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { TableDetails } from '@/lib/nutrition/table';
 
-import { createBaseName } from '../createBaseName';
-import type { ExportFile } from '../exportFile';
 import { HANDOUT_STYLES } from './handoutStyles';
 import { html, type Markup } from './markup';
+import { createBaseName } from '../createBaseName';
+import type { ExportFile } from '../exportFile';
 
 /** A row that the user can leave out, as the sheet lists it. */
 export interface HandoutRow {
@@ -92,7 +93,7 @@ export function createHandout(
       <body>
         <header><span class="brand">Pith</span><span class="muted">${dateText}</span></header>
         <h1>${title}</h1>
-        <p class="muted">${subtitleParts.filter(Boolean).join(' · ')}</p>
+        <p class="muted">${joinDetails(subtitleParts)}</p>
         ${checkLabelNote ? html`<p class="strong small">${checkLabelNote}</p>` : ''}
         ${note && html`<p class="note">${note}</p>`} ${body}
         <footer>

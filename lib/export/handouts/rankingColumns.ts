@@ -1,5 +1,6 @@
 import { describeServing, scaleToPortion } from '@/lib/nutrition/basis';
 import { formatDailyShare } from '@/lib/nutrition/dailyShare';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
 import { createQuantity, formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
@@ -32,7 +33,7 @@ function createFoodColumn({ context }: RankingResult): RankingColumn {
       ];
       return html`<div class="strong">${food.title}</div>
         <div class="muted small">
-          ${details.filter(Boolean).join(' · ')}
+          ${joinDetails(details)}
           <span class="warning">${warnings.join(' · ')}</span>
         </div>`;
     },

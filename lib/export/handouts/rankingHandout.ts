@@ -1,5 +1,6 @@
 import { explainDailyShares } from '@/lib/nutrition/dailyShare';
 import { DRY_MATTER_NOTE } from '@/lib/nutrition/detail/describeTable';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { describeExclusions } from '@/lib/nutrition/person/diets';
 import { formatQuantity } from '@/lib/nutrition/quantity';
@@ -90,7 +91,7 @@ function renderBody(result: RankingResult, rows: readonly RankedRow[], topCount:
     describeExclusions(context.person.excludedIngredients),
     ranking.restrictedCount > 0 && 'Without the foods hidden for you',
   ];
-  const filterText = filterTexts.filter(Boolean).join(' · ') || 'none';
+  const filterText = joinDetails(filterTexts) || 'none';
   const cautions = [describeTie(result), ranking.caution];
   return html`
     <p>${subject.summary}</p>

@@ -1,4 +1,5 @@
 import type { Food } from '../food';
+import { joinDetails } from '../joinDetails';
 
 /** The `tableId` of the user's foods and recipes. */
 export const OWN_TABLE_ID = 'own';
@@ -15,5 +16,5 @@ export function isOwnFood(food: Pick<Food, 'tableId'>): boolean {
 
 /** Returns the subtitle, led by "Mine" for the user's food. It is for lists that have no badge. */
 export function getMarkedSubtitle(food: Pick<Food, 'tableId' | 'subtitle'>): string {
-  return [isOwnFood(food) && OWN_TABLE.shortName, food.subtitle].filter(Boolean).join(' · ');
+  return joinDetails([isOwnFood(food) && OWN_TABLE.shortName, food.subtitle]);
 }

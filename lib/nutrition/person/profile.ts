@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { describeExclusions, DIET_NAMES, DIETS } from './diets';
 import { INGREDIENTS } from '../foodLabels';
+import { joinDetails } from '../joinDetails';
 import { storedNameSchema } from '../recordName';
 import { STANDARD_IDS } from './standards/intakeStandards';
 
@@ -73,5 +74,5 @@ export function describeProfile(profile: ProfileDraft): string {
     diet !== 'any' && DIET_NAMES[diet],
     describeExclusions(excludedIngredients),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

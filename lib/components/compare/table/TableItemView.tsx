@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isPair, type Comparison } from '@/lib/nutrition/compare/comparison';
 import type { ComparisonTable, TableCategory } from '@/lib/nutrition/compare/comparisonTable';
+import { joinDetails } from '@/lib/nutrition/joinDetails';
 import { formatCount } from '@/lib/nutrition/numbers';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
@@ -12,7 +13,6 @@ import type { TableItem } from './listTableItems';
 import { NutrientRow } from './NutrientRow';
 import type { TableLayout } from './tableLayout';
 import { useCardStyles } from './useCardStyles';
-import { joinDetails } from '../../common/describeFood';
 import { AppText } from '../../ui/AppText';
 import { Caption } from '../../ui/Caption';
 import { TextButton } from '../../ui/TextButton';

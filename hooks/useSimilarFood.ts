@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { createDerivedValue } from '@/lib/nutrition/assembleFood';
 import { readValue } from '@/lib/nutrition/column';
-import { recallSimilarFood, type SimilarFood } from '@/lib/nutrition/own/borrowEstimates';
+import { reconstructSimilarFood, type SimilarFood } from '@/lib/nutrition/own/borrowEstimates';
 import type { OwnFoodContent } from '@/lib/nutrition/own/ownFood';
 
 import { useCatalog } from './useCatalog';
@@ -35,7 +35,8 @@ export function useSimilarFood(
   const loadSimilarFood = useCallback(async () => {
     if (foodId === null) return null;
     return (
-      (await loadFood(repository, foodId)) ?? (saved ? recallSimilarFood(saved, nutrients) : null)
+      (await loadFood(repository, foodId)) ??
+      (saved ? reconstructSimilarFood(saved, nutrients) : null)
     );
   }, [repository, nutrients, foodId, saved]);
   const { data } = useCatalogQuery(loadSimilarFood);

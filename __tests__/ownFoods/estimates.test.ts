@@ -1,6 +1,6 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { getAmount, type FoodProfile } from '@/lib/nutrition/food';
-import { borrowEstimates, recallSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
+import { borrowEstimates, reconstructSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
 import type { EnteredAmounts } from '@/lib/nutrition/own/ownFood';
 import { readOwnValue } from '@/lib/nutrition/own/readOwnValue';
 
@@ -65,7 +65,7 @@ test('a sum of estimates is an estimate', () => {
 
 test('estimates are rescaled after the similar food is gone', () => {
   const food = fillGaps({ protein: 10 });
-  const standIn = recallSimilarFood(food, catalog.nutrients())!;
+  const standIn = reconstructSimilarFood(food, catalog.nutrients())!;
   const { estimates } = borrowEstimates(
     { ...food, amounts: { protein: 5 } },
     standIn,

@@ -7,9 +7,9 @@ function listDetails({ subtitle }: Food): string[] {
   return uncapitalizeName(subtitle).split(', ').filter(Boolean);
 }
 
-/** Returns the fewest leading details of each of `namesakes` that tell the most of them apart. */
-function listDistinctDetails(namesakes: readonly Food[]): string[] {
-  const detailLists = namesakes.map(listDetails);
+/** Returns the fewest leading details of each of `sameTitleFoods` that tell the most of them apart. */
+function listDistinctDetails(sameTitleFoods: readonly Food[]): string[] {
+  const detailLists = sameTitleFoods.map(listDetails);
   const ownLists = detailLists.map((details) =>
     details.filter((detail) => !detailLists.every((list) => list.includes(detail)))
   );
@@ -23,10 +23,10 @@ function listDistinctDetails(namesakes: readonly Food[]): string[] {
 
 /** Returns the words that tell `food` from the others of `foods` with its title, or ''. */
 export function getQualifier(food: Food, foods: readonly Food[]): string {
-  const namesakes = foods.filter((other) => other.title === food.title);
-  if (isOwnFood(food) && namesakes.length > 1) return uncapitalizeName(food.category);
-  const qualifiers = listDistinctDetails(namesakes);
-  const qualifier = qualifiers[namesakes.indexOf(food)];
+  const sameTitleFoods = foods.filter((other) => other.title === food.title);
+  if (isOwnFood(food) && sameTitleFoods.length > 1) return uncapitalizeName(food.category);
+  const qualifiers = listDistinctDetails(sameTitleFoods);
+  const qualifier = qualifiers[sameTitleFoods.indexOf(food)];
   const isUnique = qualifiers.indexOf(qualifier) === qualifiers.lastIndexOf(qualifier);
   return isUnique ? qualifier : `${food.tableId.toUpperCase()} ${food.sourceCode}`;
 }

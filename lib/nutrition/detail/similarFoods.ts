@@ -4,8 +4,8 @@ import type { Food } from '../food';
 const MAX_MOISTURE_GAP_G = 25;
 /** Forms that a shopper cannot simply buy in place of another food. */
 const UNSUITABLE_TAGS = ['branded', 'restaurant', 'vague'] as const;
-/** A noun that more titles than this end in, such as "soup", marks no close relative. */
-const MAX_RELATIVE_COUNT = 3;
+/** A noun that more titles than this end in, such as "soup", marks no close match. */
+const MAX_CLOSE_MATCH_COUNT = 3;
 
 export interface SimilarFoods {
   /** The food's other forms in its own table, most typical first. */
@@ -60,7 +60,7 @@ function getHeadNoun({ title }: Food): string {
 }
 
 /** Returns the few, most common `otherFoods` of the same kind as `food`: brown rice for white rice. */
-export function findCloseRelatives(food: Food, otherFoods: readonly Food[]): Food[] {
+export function findCloseMatches(food: Food, otherFoods: readonly Food[]): Food[] {
   const sameKindFoods = otherFoods.filter((other) => getHeadNoun(other) === getHeadNoun(food));
   const ownName = food.name.toLowerCase();
   const candidateLists = [
@@ -69,5 +69,5 @@ export function findCloseRelatives(food: Food, otherFoods: readonly Food[]): Foo
     // "Wheat flour, whole-grain" for "Wheat flour, white", among many flours.
     sameKindFoods.filter(({ name }) => ownName.startsWith(name.split(',')[0].toLowerCase())),
   ];
-  return candidateLists.find(({ length }) => length > 0 && length <= MAX_RELATIVE_COUNT) ?? [];
+  return candidateLists.find(({ length }) => length > 0 && length <= MAX_CLOSE_MATCH_COUNT) ?? [];
 }

@@ -1,5 +1,5 @@
 import { filterByField } from '../foodList';
-import { findCloseRelatives, findSimilarFoods } from './similarFoods';
+import { findCloseMatches, findSimilarFoods } from './similarFoods';
 import type { SwapGoal } from './swapGoals';
 import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swapTradeOff';
 import type { ColumnSource } from '../column';
@@ -20,7 +20,7 @@ export interface Swap extends SwapTradeOff {
   /** The same, in the food that it replaces. */
   originalAmount: number;
   isTrace: boolean;
-  /** Another form of the food, or a close relative. */
+  /** Another form of the food, or a close match. */
   isClose: boolean;
 }
 
@@ -65,10 +65,12 @@ export async function loadSwaps(
     .slice(0, MAX_OWN_FORM_COUNT)
     .sort(compareByGain);
   const betterFoods = otherFoods.filter(isBetter).sort(compareByGain);
-  const relatives = findCloseRelatives(food, betterFoods);
+  const closeMatches = findCloseMatches(food, betterFoods);
   // Makers sell a food with less of something, whereas more of it usually takes another food.
   const closeFoods =
-    goal.direction === 'less' ? [...betterForms, ...relatives] : [...relatives, ...betterForms];
+    goal.direction === 'less'
+      ? [...betterForms, ...closeMatches]
+      : [...closeMatches, ...betterForms];
 
   return [...new Set([...closeFoods, ...betterFoods])].slice(0, MAX_SWAP_COUNT).map((other) => ({
     food: other,

@@ -100,7 +100,7 @@ export function borrowEstimates(
 }
 
 /** Returns a stand-in for the food that `food` borrowed from, made of the values that `food` has. */
-export function recallSimilarFood(
+export function reconstructSimilarFood(
   food: OwnValueSource,
   nutrients: readonly Nutrient[]
 ): SimilarFood | null {

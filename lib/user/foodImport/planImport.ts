@@ -1,7 +1,7 @@
 import { isDerivedNutrient } from '@/lib/nutrition/derivedNutrients';
 import type { Food } from '@/lib/nutrition/food';
 import type { Nutrient, NutrientValue } from '@/lib/nutrition/nutrient';
-import { borrowEstimates, recallSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
+import { borrowEstimates, reconstructSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
 import { DEFAULT_SERVING } from '@/lib/nutrition/own/createOwnFoodLayer';
 import { omitStaleLines } from '@/lib/nutrition/own/label/omitStaleLines';
 import {
@@ -94,7 +94,7 @@ function planUpdate(
     updatedAt: timestamp,
   };
   record.label = omitStaleLines(food, record, nutrients);
-  const similarFood = recallSimilarFood(food, nutrients);
+  const similarFood = reconstructSimilarFood(food, nutrients);
   if (similarFood) record.similarFood = borrowEstimates(record, similarFood, nutrients);
   return { row, status: 'updated', record };
 }

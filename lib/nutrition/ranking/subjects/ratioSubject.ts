@@ -30,7 +30,7 @@ function describeThresholdRule(denominator: Nutrient): string {
 }
 
 /** A row's two amounts divide to its ratio only if both stay in the nutrients' own units. */
-function fixColumnUnit(column: AmountColumn): AmountColumn {
+function disableUnitScaling(column: AmountColumn): AmountColumn {
   return {
     ...column,
     getQuantity: (index) => ({ ...column.getQuantity(index), hasFixedUnit: true }),
@@ -64,7 +64,7 @@ async function loadRatioMetric(
 
   const metric: Metric = {
     values,
-    inputColumns: columns.map(fixColumnUnit),
+    inputColumns: columns.map(disableUnitScaling),
     requiredInputs: columns.map(({ nutrient, amounts, lowerBounds }) => ({
       name: getShortName(nutrient),
       amounts,

@@ -91,6 +91,15 @@ test.describe('the first view', () => {
     });
   }
 
+  test('shows six rows of a ratio with a profile and a filter on', async ({ page }) => {
+    const rows = await openRanking(
+      page,
+      'by=phosphorus&per=protein&order=asc&everyday=1&variants=grouped&tables=usda&stage=pregnancy-19-30&exclude=milk'
+    );
+
+    await expect(getRankingRow(page, rows[5].foodId)).toBeInViewport({ ratio: 1 });
+  });
+
   test('keeps only the top bar in view on scroll', async ({ page }) => {
     await openRanking(page, '');
 

@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeOmission } from '@/lib/nutrition/ranking/omissions';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
-import { spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { CONTENT_WIDTH, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { ListNotes } from './ListNotes';
 import { summarizeCounts } from './summarizeCounts';
+import { estimateMaxLength } from '../common/captionLength';
 import { useChartSwitchWidth } from '../scatter/ChartSwitch';
 import { Caption } from '../ui/Caption';
 import { CompactSwitch } from '../ui/CompactSwitch';
@@ -18,6 +17,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** With less width than this for the counts, a control wraps below them. */
 const MIN_COUNTS_WIDTH = 120;
+const TOTAL_PADDING = 2 * (spacing.md + spacing.xs);
 
 interface Props {
   result: RankingResult;
@@ -33,9 +33,13 @@ export const CountLine = memo(function CountLine({
   const { ranking, view } = result;
   const rowCount = ranking.foodIndexes.length;
   const switchWidth = useChartSwitchWidth();
-  const countsStyle = [styles.counts, { flexBasis: MIN_COUNTS_WIDTH * useLayout().fontScale }];
-  const { countText, partialText, tieText, omissionText, otherOmissions } =
-    summarizeCounts(ranking);
+  const { width, fontScale } = useLayout();
+  const lineWidth = Math.min(width, CONTENT_WIDTH) - TOTAL_PADDING;
+  const countsStyle = [styles.counts, { flexBasis: MIN_COUNTS_WIDTH * fontScale }];
+  const { countText, partialText, tieText, detailText, notesText } = summarizeCounts(result, {
+    detail: estimateMaxLength(lineWidth - switchWidth, fontScale),
+    notes: estimateMaxLength(lineWidth, fontScale),
+  });
   const announcement = [countText, partialText, tieText].filter(Boolean).join(', ');
   const hasOmissions = ranking.omissions.length > 0;
   const isTieSkipped = ranking.firstPosition > 0;
@@ -43,12 +47,12 @@ export const CountLine = memo(function CountLine({
 
   const counts = (
     <>
-      <Caption aria-live="polite" tone={hasOmissions && !omissionText ? 'accent' : 'muted'}>
+      <Caption aria-live="polite" tone={hasOmissions && !detailText ? 'accent' : 'muted'}>
         {countText}
       </Caption>
       <Caption>{partialText}</Caption>
       <Caption>{tieText}</Caption>
-      <Caption tone="accent">{omissionText}</Caption>
+      <Caption tone={hasOmissions ? 'accent' : 'muted'}>{detailText}</Caption>
     </>
   );
   return (
@@ -56,7 +60,7 @@ export const CountLine = memo(function CountLine({
       <View testID="ranked-count" style={[styles.countLine, { marginRight: switchWidth }]}>
         {hasOmissions ? (
           <Touchable
-            label={[announcement, ...ranking.omissions.map(describeOmission)].join(', ')}
+            label={detailText ? `${announcement}, ${detailText}` : announcement}
             onPress={() => onOpenSheet('omitted')}
             style={countsStyle}
           >
@@ -83,7 +87,10 @@ export const CountLine = memo(function CountLine({
           />
         )}
       </View>
-      <ListNotes result={result} omissions={otherOmissions} />
+      <Caption style={styles.note}>{notesText}</Caption>
+      <Caption variant="captionStrong" tone="caution" style={styles.note}>
+        {ranking.caution}
+      </Caption>
     </>
   );
 });
@@ -103,4 +110,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   counts: { flexGrow: 1, flexShrink: 1, paddingVertical: 5 },
+  note: { marginTop: 3, marginBottom: 6, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,11 @@
 import { formatCount, formatInteger } from '@/lib/nutrition/numbers';
 import { describeLeadingTie } from '@/lib/nutrition/ranking/describeLeadingTie';
-import { describeOmission, type Omission } from '@/lib/nutrition/ranking/omissions';
+import { describeOmission } from '@/lib/nutrition/ranking/omissions';
 import type { Ranking } from '@/lib/nutrition/ranking/ranking';
+import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
+
+import { describeListNotes } from './describeListNotes';
+import { measureLength } from '../common/captionLength';
 
 /** A shorter tie fits on the screen, so there is nothing to skip. */
 const MIN_SKIPPABLE_TIE_COUNT = 5;
@@ -11,9 +15,9 @@ interface CountSummary {
   partialText: string | null;
   tieText: string | null;
   /** Null if `partialText` or `tieText` takes the line under the count. */
-  omissionText: string | null;
-  /** The omissions that `omissionText` does not describe. */
-  otherOmissions: readonly Omission[];
+  detailText: string | null;
+  /** The notes that `detailText` does not include, for a line of their own. */
+  notesText: string;
 }
 
 function describePartialCount({ foodIndexes, partialCount }: Ranking): string | null {
@@ -22,17 +26,33 @@ function describePartialCount({ foodIndexes, partialCount }: Ranking): string | 
   return `${completeCount} complete, ${formatInteger(partialCount)} partial`;
 }
 
-export function summarizeCounts(ranking: Ranking): CountSummary {
-  const partialText = describePartialCount(ranking);
+interface MaxLengths {
+  detail: number;
+  notes: number;
+}
+
+export function summarizeCounts(result: RankingResult, maxLengths: MaxLengths): CountSummary {
+  const { ranking, subject } = result;
+  const { omissions } = ranking;
   const hasTie = ranking.firstPosition > 0 || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT;
-  const otherOmissions = [...ranking.omissions];
-  // The subject's own omission, such as a ratio's threshold, is the last one.
-  const omission = partialText || hasTie ? undefined : otherOmissions.pop();
-  return {
+  const counts = {
     countText: `${formatCount(ranking.foodIndexes.length, 'food')} ranked`,
-    partialText,
+    partialText: describePartialCount(ranking),
     tieText: hasTie ? describeLeadingTie(ranking) : null,
-    omissionText: omission ? describeOmission(omission) : null,
-    otherOmissions,
+  };
+  const hasDetailLine = !counts.partialText && !hasTie;
+  if (hasDetailLine && omissions.length <= 1 && subject.basis !== 'dry') {
+    const detailText = describeListNotes(result, omissions, maxLengths.detail);
+    if (measureLength(detailText) <= maxLengths.detail) {
+      return { ...counts, detailText, notesText: '' };
+    }
+  }
+  // The subject's own omission, such as a ratio's threshold, is the last one.
+  const otherOmissions = [...omissions];
+  const omission = hasDetailLine ? otherOmissions.pop() : undefined;
+  return {
+    ...counts,
+    detailText: omission ? describeOmission(omission) : null,
+    notesText: describeListNotes(result, otherOmissions, maxLengths.notes),
   };
 }

@@ -19,6 +19,7 @@ export function listRestrictedOmissions(
     ? { summary: 'hidden by you', explanation: 'Open one to show it again.' }
     : {
         summary: 'hidden for this person',
+        shortSummary: 'hidden',
         explanation:
           'The profile’s exclusions, or health advice for its age or pregnancy, rule these out. No filter brings them back.',
       };
@@ -35,6 +36,7 @@ export function listExcessOmissions(
   return [
     createOmission(foods, excessIndexes, {
       summary: 'over a daily limit',
+      shortSummary: 'over a limit',
       explanation:
         'One serving of these passes an upper level or a limit, so they are not for every day. “All foods” ranks them.',
       describeFood: (food) => joinMarks(readMarks(food.index)),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
@@ -42,7 +43,8 @@ function UnderlineTab<Value>({
       disabled={disabled}
       testID={testID}
       onPress={() => onSelect(value)}
-      style={styles.tab}
+      // Only a tab of several words shrinks, so that no word breaks.
+      style={[styles.tab, text.includes(' ') && layoutStyles.shrink]}
     >
       <AppText
         variant={isDense ? 'captionStrong' : 'bodyStrong'}
@@ -73,9 +75,14 @@ export function UnderlineTabs<Value extends string>({
   style,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
-  const isDense = useLayout().isCompact || tabs.length > MAX_FULL_SIZE_COUNT;
+  const { isCompact, fontScale } = useLayout();
+  const isDense = isCompact || tabs.length > MAX_FULL_SIZE_COUNT;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, fontScale > 1 && styles.wrapped, style]}
+    >
       {tabs.map((tab) => (
         <UnderlineTab
           key={tab.value}
@@ -90,7 +97,8 @@ export function UnderlineTabs<Value extends string>({
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap' },
   tab: { flexGrow: 1, minWidth: TOUCH_TARGET, maxWidth: '100%', paddingHorizontal: spacing.xs },
   text: { textAlign: 'center' },
   indicator: {

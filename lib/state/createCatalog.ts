@@ -44,28 +44,33 @@ function mapCategoriesToTables(
   return tableNamesByCategory;
 }
 
-function mapIdsToIndexes(foods: FoodList): Map<string, number> {
+/** Mapping all ids costs more than the few lookups that most screens make. */
+const MAX_LINEAR_SEARCH_COUNT = 60;
+
+function createIdLookup(foods: FoodList): Catalog['findFood'] {
   const indexesById = new Map<string, number>();
-  foods.getField('id').forEach((id, index) => indexesById.set(id, index));
-  return indexesById;
+  let searchCount = 0;
+  return (foodId) => {
+    const ids = foods.getField('id');
+    if (++searchCount === MAX_LINEAR_SEARCH_COUNT) {
+      ids.forEach((id, index) => indexesById.set(id, index));
+    }
+    const foodIndex = indexesById.size > 0 ? (indexesById.get(foodId) ?? -1) : ids.indexOf(foodId);
+    return foodIndex < 0 ? undefined : foods.get(foodIndex);
+  };
 }
 
 export function createCatalog(repository: FoodRepository, baseRepository = repository): Catalog {
   const { foods } = repository;
   const { tables } = repository.getDetails();
   const countriesByTableId = new Map(tables.map((table) => [table.id, table.country]));
-  let indexesById: Map<string, number> | undefined;
   return {
     repository,
     nutrients: repository.nutrients(),
     tables,
     tableOptions: repository === baseRepository ? tables : [...tables, OWN_TABLE],
     tableNamesByCategory: mapCategoriesToTables(foods, tables),
-    findFood(foodId) {
-      indexesById ??= mapIdsToIndexes(foods);
-      const index = indexesById.get(foodId);
-      return index === undefined ? undefined : foods.get(index);
-    },
+    findFood: createIdLookup(foods),
     getSourceLabel(food, showsTables = true) {
       if (isOwnFood(food)) return OWN_TABLE.shortName;
       if (!showsTables || tables.length === 1) return null;

@@ -1,7 +1,7 @@
 import { convertToBasis, scaleToPortion, type Basis } from './basis';
 import { isEstimated, type FoodProfile } from './food';
 import { DERIVED_DIGITS, formatNumber, SOURCE_DIGITS } from './numbers';
-import type { Nutrient, NutrientUnit } from './nutrient';
+import type { Nutrient, NutrientUnit, NutrientValue } from './nutrient';
 import { convertEnergy, type EnergyUnit } from './units';
 
 export const MISSING_VALUE_TEXT = '—';
@@ -18,8 +18,8 @@ const MIN_READABLE_VALUE = 0.1;
 export const MIN_READABLE_MG = 0.01;
 /** Nutrients that the sources give in grams, and that labels and advice give in milligrams. */
 const MILLIGRAM_NUTRIENT_IDS = ['dha', 'dpa', 'epa', 'epa-dha'];
-/** For an amount per 100 g with more digits than any source gives, which is thus calculated. */
-const CALCULATED_DIGITS = 4;
+/** An entered amount with more digits was converted from a serving or from another unit. */
+const MAX_LABEL_DIGITS = 4;
 /** Maps a unit to the one that is a thousandth of it. */
 const SMALLER_UNITS = new Map([
   ['g', 'mg'],
@@ -46,8 +46,28 @@ export function getDisplayUnit(unit: NutrientUnit, basis: Basis, energyUnit: Ene
   return basis === 'dry' ? '%' : unit;
 }
 
-function countStoredDigits(value: number): number {
-  return Number(value.toPrecision(SOURCE_DIGITS)) === value ? SOURCE_DIGITS : CALCULATED_DIGITS;
+function exceedsDigits(value: number, significantDigits: number): boolean {
+  return Number(value.toPrecision(significantDigits)) !== value;
+}
+
+/** For a calculated amount per 100 g. Energy keeps one decimal, as in 130.4 kcal. */
+function countCalculatedDigits(value: number, unit: string): number {
+  return unit === 'kcal' && value >= 100 ? DERIVED_DIGITS + 1 : DERIVED_DIGITS;
+}
+
+/** An amount per 100 g with more digits than any source gives is calculated. */
+function countStoredDigits(value: number, unit: string): number {
+  return exceedsDigits(value, SOURCE_DIGITS) ? countCalculatedDigits(value, unit) : SOURCE_DIGITS;
+}
+
+function isCalculatedValue({ amount, origin }: NutrientValue): boolean {
+  if (origin === 'entered') return exceedsDigits(amount, MAX_LABEL_DIGITS);
+  return origin === 'recipe' || origin === 'estimated';
+}
+
+function limitToCalculatedDigits(quantity: Quantity): Quantity {
+  const maxDigits = countCalculatedDigits(quantity.value, quantity.unit);
+  return { ...quantity, significantDigits: Math.min(quantity.significantDigits, maxDigits) };
 }
 
 /** `value` is already on `basis`. */
@@ -63,19 +83,15 @@ export function createQuantity(
   return {
     value: nutrient.unit === 'kcal' ? convertEnergy(value, energyUnit) : value,
     unit,
-    significantDigits: isSourceValue ? countStoredDigits(value) : DERIVED_DIGITS,
+    significantDigits: isSourceValue ? countStoredDigits(value, unit) : DERIVED_DIGITS,
     isTrace,
     minReadableValue: MILLIGRAM_NUTRIENT_IDS.includes(nutrient.id) ? 1 : undefined,
   };
 }
 
 export function createEnergyQuantity(energyKcal: number, energyUnit: EnergyUnit): Quantity {
-  return createQuantity(
-    energyKcal,
-    { id: 'energy', unit: 'kcal', derivation: null },
-    'eaten',
-    energyUnit
-  );
+  const energy = { id: 'energy', unit: 'kcal', derivation: null } as const;
+  return limitToCalculatedDigits(createQuantity(energyKcal, energy, 'eaten', energyUnit));
 }
 
 /** A score keeps all its integer digits, so that the points in its breakdown can sum to it. */
@@ -97,7 +113,7 @@ export function getFoodQuantity(
   if (Number.isNaN(value)) return null;
   const quantity = createQuantity(value, nutrient, basis, energyUnit, stored.origin === 'trace');
   return {
-    ...quantity,
+    ...(isCalculatedValue(stored) ? limitToCalculatedDigits(quantity) : quantity),
     isLowerBound: stored.isLowerBound,
     isEstimated: isEstimated(food, nutrient.id) || (basis === 'dry' && isEstimated(food, 'water')),
   };

@@ -3,6 +3,9 @@ const expoPreset = require('jest-expo/jest-preset');
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
 
+// Jest's sandbox makes each read of a global slow, which dominates loops over the catalog.
+const sandboxInjectedGlobals = ['Array', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
 // These packages publish only ES modules, some as .mjs files.
 const ES_MODULE_PACKAGES = 'd3-|internmap|flatbush';
 const MJS_TRANSFORM = { '\\.mjs$': 'babel-jest' };
@@ -40,6 +43,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/native/', '/__tests__/screens/'],
       transform: { '\\.[jt]sx?$': 'babel-jest', ...MJS_TRANSFORM },

@@ -7,7 +7,7 @@ const SCREENS = [
   {
     name: 'rankings',
     theme: 'dark',
-    link: '/rankings?by=iron&basis=serving&everyday=1&unfortified=1&variants=grouped&tables=usda',
+    link: '/rankings?by=iron&basis=serving&everyday=1&unfortified=1&basic=1&variants=grouped&tables=usda,fndds',
     readyText: 'foods ranked',
   },
   { name: 'food', theme: 'light', link: '/food/usda-11457', readyText: 'Richest in' },
@@ -17,7 +17,12 @@ const SCREENS = [
     link: '/compare?a=usda-11457&b=usda-16070',
     readyText: 'Biggest differences',
   },
-  { name: 'formulas', theme: 'light', link: '/formulas', readyText: 'Presets' },
+  {
+    name: 'chart',
+    theme: 'light',
+    link: '/rankings?by=protein&against=energy&everyday=1&variants=grouped&tables=usda,fndds',
+    readyText: 'Less is better',
+  },
 ] as const;
 
 /** Writes the README's screenshots from the production build in dist/. */

@@ -34,12 +34,12 @@ test.each([
   expect(createBaseName([name], DATE)).toBe(expectedBaseName);
 });
 
-test('any name becomes at most 60 bytes of letters, digits and hyphens', () => {
+test('any name becomes at most 60 bytes of letters with their marks, digits and hyphens', () => {
   const property = fc.property(
     fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }),
     (name) => {
       const baseName = createBaseName([name], DATE);
-      expect(baseName).toMatch(/^[\p{L}\p{N}-]+$/u);
+      expect(baseName).toMatch(/^[\p{L}\p{M}\p{N}-]+$/u);
       expect(Buffer.byteLength(baseName)).toBeLessThanOrEqual('pith--2027-01-08'.length + 60);
     }
   );

@@ -34,6 +34,10 @@ describe.each([
       savedRankings: [],
       favourites: [],
       recentViews: [],
+      profiles: [],
+      hiddenFoods: [],
+      ownFoods: [],
+      recipes: [],
       settings: [],
     });
   });

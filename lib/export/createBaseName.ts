@@ -10,7 +10,7 @@ export function createSlug(text: string, maxBytes = MAX_PART_BYTES): string {
     .normalize('NFC')
     .toLowerCase()
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
+    .replace(/([^\p{L}\p{M}\p{N}]\p{M}*)+/gu, '-')
     .replace(/^-/, '');
   const characters = [...slug].slice(0, maxBytes);
   while (countBytes(characters.join('')) > maxBytes) characters.pop();

@@ -1,8 +1,8 @@
-import { OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { LinkParams } from '@/lib/nutrition/linkParams';
+import { OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import type { ViewContext } from '@/lib/nutrition/ranking/paramCodecs';
 import {
   INITIAL_VIEW,

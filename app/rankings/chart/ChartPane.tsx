@@ -28,6 +28,7 @@ import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { formatPersonParams } from '@/lib/nutrition/person/person';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { isPlotted } from '@/lib/nutrition/scatter/scatterPlot';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { showToast } from '@/lib/state/toastStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
@@ -72,11 +73,16 @@ export function ChartPane({
     (food: Food) => openFood(food.id, formatPersonParams(person)),
     [openFood, person]
   );
-  const foodProps = { ...foodLabels, onOpen, onAddToCompare: useAddToCompare() };
+  const foodActions = { onOpen, onAddToCompare: useAddToCompare() };
   const plotState = useScatterPlot(state, focusedFood);
   const { plot, favourites, isPending } = plotState;
   const isStale = useIsSlow(isPending);
-  const items = useMemo(() => (plot ? listMarkedItems(plot, favourites) : []), [plot, favourites]);
+  const latestRows = useMemo(
+    () => plot && { plot, foodLabels, items: listMarkedItems(plot, favourites) },
+    [plot, foodLabels, favourites]
+  );
+  // The rows are below the chart, so they follow its paint.
+  const rows = useValueAfterPaint(latestRows, undefined);
 
   const [selection, setSelection] = useState<Selection>({ food: null });
   const selectFood = useCallback(
@@ -126,7 +132,17 @@ export function ChartPane({
 
   function renderItem(item: MarkedItem): ReactNode {
     if ('heading' in item) return <Section title={item.heading} footnote={item.note} />;
-    return plot && <MarkedFoodRow plot={plot} food={item} isStale={isStale} {...foodProps} />;
+    return (
+      rows && (
+        <MarkedFoodRow
+          plot={rows.plot}
+          food={item}
+          isStale={isStale}
+          {...rows.foodLabels}
+          {...foodActions}
+        />
+      )
+    );
   }
 
   return (
@@ -134,7 +150,7 @@ export function ChartPane({
       <VirtualList
         testID="chart-list"
         listRef={listRef}
-        items={items}
+        items={rows?.items ?? []}
         header={
           <>
             <View onLayout={(event) => (headerHeight.current = event.nativeEvent.layout.height)}>
@@ -160,7 +176,13 @@ export function ChartPane({
       {plot && selectedFood && (
         <View ref={cardRef} collapsable={false} style={[layoutStyles.column, styles.card]}>
           <PendingContent isPending={isPending}>
-            <PointCard plot={plot} food={selectedFood} onSelect={selectFood} {...foodProps} />
+            <PointCard
+              plot={plot}
+              food={selectedFood}
+              onSelect={selectFood}
+              {...foodLabels}
+              {...foodActions}
+            />
           </PendingContent>
         </View>
       )}

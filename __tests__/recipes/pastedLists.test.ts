@@ -112,6 +112,12 @@ describe('matching', () => {
     });
   });
 
+  test('reports the size of a can without a weight as a guess', async () => {
+    expect((await matchLine('1 can beer')).assumptions).toContainEqual(
+      expect.stringContaining('is a guess')
+    );
+  });
+
   test('takes a can as the canned form', async () => {
     expect((await matchLine('1 can (400 g) chickpeas')).food?.name).toMatch(
       /^Chickpeas.*seeds, canned/

@@ -1,8 +1,6 @@
 import { assertIntegrity, type RunCheckStep } from './integrityCheck';
 
 const ROWS_PER_STEP = 200;
-const INACTIVITY_MS = 20_000;
-const INPUT_EVENTS = ['pointermove', 'pointerdown', 'keydown', 'wheel'];
 
 /** Reads the pages of `table` in steps of a few milliseconds. A corrupt page rejects. */
 async function scanTable(runStep: RunCheckStep, table: string): Promise<void> {
@@ -16,20 +14,12 @@ async function scanTable(runStep: RunCheckStep, table: string): Promise<void> {
   while (lastId !== null) [{ lastId }] = await scanAfter(lastId);
 }
 
-/** Resolves when the page is hidden, or has had no input for `INACTIVITY_MS`. */
-async function waitForInactivity(): Promise<void> {
-  const listeners = new AbortController();
-  const options = { capture: true, passive: true, signal: listeners.signal };
-  await new Promise((resolve) => {
-    let timeout = setTimeout(resolve, INACTIVITY_MS);
-    const restartTimeout = (): void => {
-      clearTimeout(timeout);
-      timeout = setTimeout(resolve, INACTIVITY_MS);
-    };
-    for (const type of INPUT_EVENTS) document.addEventListener(type, restartTimeout, options);
-    document.addEventListener('visibilitychange', () => document.hidden && resolve(null), options);
-  });
-  listeners.abort();
+async function waitForHiddenPage(): Promise<void> {
+  while (!document.hidden) {
+    await new Promise((resolve) =>
+      document.addEventListener('visibilitychange', resolve, { once: true })
+    );
+  }
 }
 
 /**
@@ -43,6 +33,6 @@ export async function runBackgroundCheck(runStep: RunCheckStep): Promise<void> {
     )
   );
   for (const { name } of tables) await scanTable(runStep, name);
-  await waitForInactivity();
+  await waitForHiddenPage();
   await runStep(assertIntegrity);
 }

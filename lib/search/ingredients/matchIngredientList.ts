@@ -60,11 +60,15 @@ async function searchIngredient(
   return { ...(await source.search(plainName)), correctedQuery: plainName };
 }
 
+/** Containers come in several sizes, of which a source lists any one. */
+const CONTAINER_UNIT = /^(can|jar|bottle|package|packet|container|box|bag)/;
+
 /** Says how `portion` was chosen, if the line's own `amount` does not determine it. */
 function describeWeightAssumption({ unit }: QueryAmount, { label }: Serving): string[] {
   if (convertTypedUnit(1, unit, 'g') !== null && label === null) return [];
   if (label === null) return ['The weight is a guess, from this food’s serving.'];
-  return label.includes(unit || 'medium') ? [] : ['The size is a guess.'];
+  const isSizeKnown = label.includes(unit || 'medium') && !CONTAINER_UNIT.test(unit);
+  return isSizeKnown ? [] : ['The size is a guess.'];
 }
 
 /** Weighs a line's `amount` of `food`. A measure that it lacks is taken from its other `forms`. */

@@ -37,7 +37,7 @@ describe('the nutrient table', () => {
 
   test("shows a row's small amounts in one unit", async () => {
     const { per100g, portion } = await loadTableRow('usda-01123', 'vitamin-b6', 50);
-    expect([per100g, portion].map(formatQuantity)).toEqual(['170 mcg', '85 mcg']);
+    expect([per100g, portion].map(formatQuantity)).toEqual(['0.17 mg', '0.085 mg']);
   });
 
   test('keeps and flags 102.9% protein in the dry matter of canned tuna', async () => {

@@ -4,7 +4,7 @@ export const RANKING_STATES: Record<string, StateVisitor> = {
   async Rankings(page, checkState) {
     await page.goto('/rankings?by=leucine&basis=dry&order=asc&variants=grouped');
     await checkState('foods ranked');
-    await pressButton(page, 'not measured');
+    await pressButton(page, 'foods ranked');
     await checkState('That does not mean they have none');
     await pressButton(page, 'Close');
     await pressButton(page, 'forms of');

@@ -107,7 +107,7 @@ describe('the richest nutrients', () => {
 
 test.each([
   ['cheddar', 'usda-01009', 10, []],
-  ['cheddar', 'usda-01009', 100, ['saturated-fat', 'cholesterol', 'sodium', 'trans-fat']],
+  ['feta', 'usda-01019', 100, ['saturated-fat', 'sodium', 'cholesterol']],
   ['apple', 'usda-09003', 300, []],
   ['granulated sugar', 'usda-19335', 30, ['added-sugars']],
   ['vanilla ice cream', 'usda-19095', 100, ['saturated-fat', 'sugars']],

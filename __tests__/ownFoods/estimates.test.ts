@@ -8,16 +8,16 @@ import { createOwnFood } from './createOwnFood';
 import { openBuiltCatalog } from '../support/builtCatalog';
 
 let catalog: FoodRepository;
-let yogurt: FoodProfile;
+let similarFood: FoodProfile;
 
 beforeAll(async () => {
   catalog = await openBuiltCatalog();
-  yogurt = (await catalog.get('usda-01116'))!;
+  similarFood = (await catalog.get('usda-01088'))!;
 });
 
 function fillGaps(amounts: EnteredAmounts) {
   const food = createOwnFood('Skyr', amounts);
-  return { ...food, similarFood: borrowEstimates(food, yogurt, catalog.nutrients()) };
+  return { ...food, similarFood: borrowEstimates(food, similarFood, catalog.nutrients()) };
 }
 
 function readFilledAmount(amounts: EnteredAmounts, nutrientId: string) {
@@ -26,14 +26,14 @@ function readFilledAmount(amounts: EnteredAmounts, nutrientId: string) {
 
 test('a borrowed value is an estimate that names its origin', () => {
   expect(readOwnValue(fillGaps({ protein: 11 }), 'calcium')).toMatchObject({
-    amount: getAmount(yogurt, 'calcium'),
+    amount: getAmount(similarFood, 'calcium'),
     origin: 'estimated',
-    note: expect.stringContaining(yogurt.name),
+    note: expect.stringContaining(similarFood.name),
   });
 });
 
 test('amino acids are scaled to the protein', () => {
-  const expected = (getAmount(yogurt, 'leucine')! * 11) / getAmount(yogurt, 'protein')!;
+  const expected = (getAmount(similarFood, 'leucine')! * 11) / getAmount(similarFood, 'protein')!;
   expect(readFilledAmount({ protein: 11 }, 'leucine')).toBeCloseTo(expected, 3);
 });
 

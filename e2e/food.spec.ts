@@ -40,10 +40,10 @@ test('typed grams set the portion', async ({ page }) => {
 test('a category heading stays in view above its rows', async ({ page }) => {
   await page.goto(`/food/${EGG.id}?nutrients=all`);
 
-  await page.getByTestId('nutrient-row-stearic-acid').scrollIntoViewIfNeeded();
-  await page.getByTestId('nutrient-row-dha').scrollIntoViewIfNeeded();
+  await page.getByTestId('nutrient-row-serine').scrollIntoViewIfNeeded();
+  await page.getByTestId('nutrient-row-lysine').scrollIntoViewIfNeeded();
 
-  await expect(getHeading(page, 'Fatty acids')).toBeInViewport();
+  await expect(getHeading(page, 'Amino acids')).toBeInViewport();
   await expect(page.getByTestId('nutrient-row-saturated-fat')).not.toBeInViewport();
 });
 

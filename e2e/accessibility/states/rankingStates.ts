@@ -6,7 +6,7 @@ export const RANKING_STATES: Record<string, StateVisitor> = {
     await checkState('foods ranked');
     await pressButton(page, 'foods ranked');
     await checkState('That does not mean they have none');
-    await pressButton(page, 'Close');
+    await page.goto('/rankings?by=protein&everyday=1&variants=grouped&tables=usda');
     await pressButton(page, 'forms of');
     await checkState('Shown in the ranking');
     await pressButton(page, 'Close');

@@ -65,7 +65,9 @@ test('three taps find the most leucine per calorie among everyday foods', async 
   await openRanking(page, '');
 
   await page.getByTestId('target-picker').tap();
-  await applyFilters(page, () => page.getByTestId('target-leucine').tap());
+  // An opening sheet resets its scroll offset, so wait until it is at rest.
+  await page.getByTestId('target-protein').click({ trial: true });
+  await applyFilters(page, () => page.getByTestId('target-leucine').click());
   await page.getByTestId('basis-kcal').tap();
 
   const { records } = await exportCsv(page);

@@ -7,7 +7,7 @@ export const RANKING_STATES: Record<string, StateVisitor> = {
     await pressButton(page, 'foods ranked');
     await checkState('That does not mean they have none');
     await page.goto('/rankings?by=protein&everyday=1&variants=grouped&tables=usda');
-    await pressButton(page, 'forms of');
+    await pressButton(page, 'forms of Bacon');
     await checkState('Shown in the ranking');
     await pressButton(page, 'Close');
     await pressButton(page, 'Rank by');

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
+import type { Ranking } from '@/lib/nutrition/ranking/ranking';
 
 import { useCatalog } from './useCatalog';
 import { useHomeTables } from './useHomeTables';
@@ -25,4 +26,8 @@ export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodL
       showsLocalName: country === 'KR',
     };
   }, [catalog, country, foodIndexes]);
+}
+
+export function useRankingLabels(ranking: Ranking | undefined): FoodLabels {
+  return useFoodLabels(ranking?.listFoodIndexes());
 }

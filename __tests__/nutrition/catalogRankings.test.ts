@@ -24,15 +24,16 @@ beforeAll(async () => {
 });
 
 /** Compares foods, ranks and values in one pass, because `toEqual` is slow on millions of rows. */
-function matchesRows({ foods, foodIndexes, ranks, metric }: Ranking, rows: ExpectedRow[]): boolean {
-  if (foodIndexes.length !== rows.length) return false;
+function matchesRows(ranking: Ranking, rows: ExpectedRow[]): boolean {
+  const { foods, rowCount, getFoodIndex, getRank, metric } = ranking;
+  if (rowCount !== rows.length) return false;
   let expectedRank = 1;
   return rows.every(({ id, value }, position) => {
     if (position > 0 && value !== rows[position - 1].value) expectedRank = position + 1;
-    const foodIndex = foodIndexes[position];
+    const foodIndex = getFoodIndex(position);
     const actualValue = metric.values[foodIndex];
     const isClose = actualValue >= value * (1 - 1e-8) && actualValue <= value * (1 + 1e-8);
-    return foods.get(foodIndex).id === id && ranks[position] === expectedRank && isClose;
+    return foods.get(foodIndex).id === id && getRank(position) === expectedRank && isClose;
   });
 }
 
@@ -88,7 +89,7 @@ test.each([
   ['kcal', 8789 - 39],
 ] as const)('the %s basis keeps %d USDA foods', async (basis, expectedCount) => {
   const { ranking } = await loadRanking(catalog, { basis, tableIds: ['usda'] });
-  expect(ranking.foodIndexes.length).toBe(expectedCount);
+  expect(ranking.rowCount).toBe(expectedCount);
 });
 
 test('vitamin B12 in raw egg reads 0.00000373% of dry matter', async () => {

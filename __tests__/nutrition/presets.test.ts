@@ -70,11 +70,12 @@ async function computeExpectedScores(weights: Record<string, number>, basis: str
 describe.each(Object.keys(EXPECTED_WEIGHTS))('%s', (presetId) => {
   test.each(ALL_BASES)('scores equal a plain calculation on the %s basis', async (basis) => {
     const expectedScores = await computeExpectedScores(EXPECTED_WEIGHTS[presetId], basis);
-    const { foods, foodIndexes, metric } = (await loadPresetRanking(presetId, { basis })).ranking;
-    const errors = foodIndexes.map(
-      (index) => metric.values[index] - expectedScores.get(foods.get(index).id)!
-    );
-    expect(foodIndexes.length).toBe(expectedScores.size);
+    const { ranking } = await loadPresetRanking(presetId, { basis });
+    const { foods, metric } = ranking;
+    const errors = ranking
+      .listFoodIndexes()
+      .map((index) => metric.values[index] - expectedScores.get(foods.get(index).id)!);
+    expect(ranking.rowCount).toBe(expectedScores.size);
     expect(Math.max(...errors.map(Math.abs))).toBeLessThan(1e-9);
   });
 });

@@ -62,8 +62,8 @@ test('ranked and omitted foods add up to the catalog, counted in the same unit',
     groupVariants: fc.boolean(),
   });
   const property = fc.asyncProperty(anyView, async (view) => {
-    const { foodIndexes, omissions } = (await loadRanking(builtCatalog, view)).ranking;
-    const total = foodIndexes.length + omissions.flatMap((omission) => omission.listFoods()).length;
+    const { rowCount, omissions } = (await loadRanking(builtCatalog, view)).ranking;
+    const total = rowCount + omissions.flatMap((omission) => omission.listFoods()).length;
     expect(total).toBe(view.groupVariants ? groupCount : foods.length);
   });
   await fc.assert(property, { seed: 1, numRuns: 24 });

@@ -33,7 +33,7 @@ test.each(['US', 'KR'] as const)(
         ...getAnswerView(QUESTIONS[id]),
         homeTables,
       });
-      expect(ranking.foodIndexes.length).toBeGreaterThanOrEqual(20);
+      expect(ranking.rowCount).toBeGreaterThanOrEqual(20);
     }
   }
 );

@@ -23,7 +23,7 @@ beforeAll(async () => {
 
 async function listRankedFoods(nutrientId: string, changes: ViewChanges) {
   const { ranking } = await loadNutrientRanking(catalog, nutrientId, changes);
-  return ranking.foodIndexes.map((index) => ranking.foods.get(index));
+  return ranking.listFoodIndexes().map((index) => ranking.foods.get(index));
 }
 
 async function isRanked(foodId: string, changes: ViewChanges): Promise<boolean> {

@@ -86,7 +86,7 @@ describeSurveyTable('survey foods', () => {
     const { ranking } = await loadNutrientRanking(catalog, 'energy', {
       excludedIngredients: [ingredient],
     });
-    const passingIndexes = new Set(ranking.foodIndexes);
+    const passingIndexes = new Set(ranking.listFoodIndexes());
 
     expect(holders.length).toBeGreaterThan(0);
     expect(

@@ -17,7 +17,7 @@ interface Props {
 
 function getExportOptions(result: RankingResult | undefined): ExportOptions {
   if (!result) return { blockingReason: 'The list is still loading.' };
-  if (result.ranking.foodIndexes.length === 0) {
+  if (result.ranking.rowCount === 0) {
     return { blockingReason: 'The list is empty. Remove a filter first.' };
   }
   return {

@@ -51,9 +51,7 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
     <ButtonRow>
       <ActionButton emphasis="outlined" label="Clear all" onPress={handleClear} />
       <ActionButton
-        label={
-          result ? `Show ${formatCount(result.ranking.foodIndexes.length, 'food')}` : 'Show foods'
-        }
+        label={result ? `Show ${formatCount(result.ranking.rowCount, 'food')}` : 'Show foods'}
         onPress={closeSheet}
       />
     </ButtonRow>

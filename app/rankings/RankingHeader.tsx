@@ -61,9 +61,7 @@ export function RankingHeader({
         <View>
           <PendingContent isPending={isPending}>
             <CountLine result={result} onChange={onChange} onOpenSheet={onOpenSheet} />
-            {result.ranking.foodIndexes.length === 0 && (
-              <EmptyRanking result={result} onChange={onChange} />
-            )}
+            {result.ranking.rowCount === 0 && <EmptyRanking result={result} onChange={onChange} />}
           </PendingContent>
           <ChartSwitch isChart={isChartView(view)} onChange={changeIsChart} />
         </View>

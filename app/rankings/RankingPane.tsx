@@ -1,7 +1,7 @@
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFoodLabels } from '@/hooks/useFoodLabels';
+import { useRankingLabels } from '@/hooks/useFoodLabels';
 import { useRanking } from '@/hooks/useRanking';
 import { RankingBar } from '@/lib/components/rankings/RankingBar';
 import { RankingList, type RankingListHandle } from '@/lib/components/rankings/RankingList';
@@ -43,7 +43,7 @@ export const RankingPane = memo(function RankingPane({
   const state = useRanking(requestedView, focusedFood?.index);
   const { query, result, isPending } = state;
   const { view } = query;
-  const foodLabels = useFoodLabels(result?.ranking.foodIndexes);
+  const foodLabels = useRankingLabels(result?.ranking);
   const [sheet, setSheet] = useState<RankingSheetState | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const listRef = useRef<RankingListHandle>(null);

@@ -156,7 +156,7 @@ export function ChartPane({
             <View onLayout={(event) => (headerHeight.current = event.nativeEvent.layout.height)}>
               {header}
             </View>
-            {state.result?.ranking.foodIndexes.length !== 0 && (
+            {state.result?.ranking.rowCount !== 0 && (
               <ChartPanel
                 ref={chartRef}
                 query={state.query}

@@ -31,7 +31,7 @@ export const CountLine = memo(function CountLine({
   onOpenSheet,
 }: Props): ReactNode {
   const { ranking, view } = result;
-  const rowCount = ranking.foodIndexes.length;
+  const rowCount = ranking.rowCount;
   const switchWidth = useChartSwitchWidth();
   const { width, fontScale } = useLayout();
   const lineWidth = Math.min(width, CONTENT_WIDTH) - TOTAL_PADDING;

@@ -36,9 +36,9 @@ export function RankingCell({ position, firstPosition }: Props): ReactNode {
   const viewportHeight = useLayout().height - MIN_CONTROLS_HEIGHT;
   const isInFirstViewport = (position - firstPosition) * MIN_ROW_HEIGHT < viewportHeight;
   const deferredProps = isInFirstViewport ? undefined : use(DeferredPropsContext);
-  const canDefer = deferredProps && position < deferredProps.result.ranking.foodIndexes.length;
+  const canDefer = deferredProps && position < deferredProps.result.ranking.rowCount;
   const props = canDefer ? deferredProps : use(LatestPropsContext);
-  if (!props || position >= props.result.ranking.foodIndexes.length) return null;
+  if (!props || position >= props.result.ranking.rowCount) return null;
   // A lower bar would animate whenever scrolling recycles it.
   return <RankingRow position={position} isAnimated={isInFirstViewport} {...props} />;
 }

@@ -52,7 +52,9 @@ export function RankingList({
 
   useImperativeHandle(ref, () => ({
     scrollToFood(food) {
-      const index = result ? items.indexOf(result.ranking.foodIndexes.indexOf(food.index)) : -1;
+      const index = result
+        ? items.indexOf(result.ranking.listFoodIndexes().indexOf(food.index))
+        : -1;
       if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     },
   }));

@@ -4,12 +4,12 @@ import type { Ranking } from '@/lib/nutrition/ranking/ranking';
 export type RankingItem = number | 'partial-heading';
 
 export function listRankingItems({
-  foodIndexes,
+  rowCount,
   firstPosition,
   partialPosition,
 }: Ranking): RankingItem[] {
   const items: RankingItem[] = [];
-  for (let position = firstPosition; position < foodIndexes.length; position++) {
+  for (let position = firstPosition; position < rowCount; position++) {
     if (position === partialPosition) items.push('partial-heading');
     items.push(position);
   }

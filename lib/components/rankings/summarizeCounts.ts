@@ -20,9 +20,9 @@ interface CountSummary {
   notesText: string;
 }
 
-function describePartialCount({ foodIndexes, partialCount }: Ranking): string | null {
+function describePartialCount({ rowCount, partialCount }: Ranking): string | null {
   if (partialCount === 0) return null;
-  const completeCount = formatInteger(foodIndexes.length - partialCount);
+  const completeCount = formatInteger(rowCount - partialCount);
   return `${completeCount} complete, ${formatInteger(partialCount)} partial`;
 }
 
@@ -36,7 +36,7 @@ export function summarizeCounts(result: RankingResult, maxLengths: MaxLengths): 
   const { omissions } = ranking;
   const hasTie = ranking.firstPosition > 0 || ranking.leadingTieCount >= MIN_SKIPPABLE_TIE_COUNT;
   const counts = {
-    countText: `${formatCount(ranking.foodIndexes.length, 'food')} ranked`,
+    countText: `${formatCount(ranking.rowCount, 'food')} ranked`,
     partialText: describePartialCount(ranking),
     tieText: hasTie ? describeLeadingTie(ranking) : null,
   };

@@ -19,14 +19,14 @@ function listMetricColumns({ subject, ranking: { metric } }: RankingResult): Dat
 
 export function createRankingDataRequest(result: RankingResult): DataRequest {
   const { subject, ranking } = result;
-  const { foods, foodIndexes, ranks, firstPosition } = ranking;
+  const { foods, rowCount, listFoodIndexes, getRank, firstPosition } = ranking;
   const basis = subject.basis ?? 'eaten';
   return {
     nameParts: [subject.name],
-    rowCount: foodIndexes.length - firstPosition,
+    rowCount: rowCount - firstPosition,
     listRows: () =>
-      foodIndexes
-        .map((index, position) => ({ food: foods.get(index), rank: ranks[position] }))
+      listFoodIndexes()
+        .map((index, position) => ({ food: foods.get(index), rank: getRank(position) }))
         .slice(firstPosition),
     bases: BASES,
     basis,

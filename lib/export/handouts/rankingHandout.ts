@@ -64,7 +64,7 @@ function describeTie({ ranking }: RankingResult): string | null {
 }
 
 function describeSelection({ ranking }: RankingResult, rowCount: number, topCount: number): string {
-  const countText = `Showing ${rowCount} of ${formatCount(ranking.foodIndexes.length, 'food')}`;
+  const countText = `Showing ${rowCount} of ${formatCount(ranking.rowCount, 'food')}`;
   return rowCount < topCount
     ? `${countText}, chosen from ${topCount} at the top.`
     : `${countText}.`;

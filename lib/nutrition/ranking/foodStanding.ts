@@ -18,9 +18,9 @@ export interface FoodStanding {
 }
 
 function getRankedStanding({ ranking, view }: RankingResult, position: number): FoodStanding {
-  const { foodIndexes, ranks, firstPosition, metric } = ranking;
-  const valueText = formatQuantity(metric.getQuantity(foodIndexes[position]));
-  const text = `No. ${formatInteger(ranks[position])} of ${formatInteger(foodIndexes.length)} · ${valueText}`;
+  const { rowCount, getFoodIndex, getRank, firstPosition, metric } = ranking;
+  const valueText = formatQuantity(metric.getQuantity(getFoodIndex(position)));
+  const text = `No. ${formatInteger(getRank(position))} of ${formatInteger(rowCount)} · ${valueText}`;
   if (position >= firstPosition) return { text, isListed: true };
   return { text, isListed: false, revealingView: { ...view, skipLeadingTie: false } };
 }
@@ -31,7 +31,7 @@ export async function loadFoodStanding(
   result: RankingResult,
   food: Food
 ): Promise<FoodStanding> {
-  const position = result.ranking.foodIndexes.indexOf(food.index);
+  const position = result.ranking.listFoodIndexes().indexOf(food.index);
   if (position >= 0) return getRankedStanding(result, position);
 
   const marks = listRestrictionMarks(food, result.context.person);

@@ -8,12 +8,14 @@ export interface ValueRange {
   maximum: number;
 }
 
-/** A sorted list of foods as parallel arrays. Rows become objects only when they are displayed. */
+/** A sorted list of foods. Rows become objects only when they are displayed. */
 export interface RankOrder {
-  /** The food at each position. */
-  foodIndexes: readonly number[];
-  /** The shared rank at each position: 1, 1, 3. */
-  ranks: Uint32Array;
+  rowCount: number;
+  getFoodIndex(position: number): number;
+  /** Tied rows share a rank: 1, 1, 3. */
+  getRank(position: number): number;
+  /** Returns the food at every position. */
+  listFoodIndexes(): readonly number[];
   /** The first position to display, which is past the leading tie if that is skipped. */
   firstPosition: number;
   /** The position where a separate list of partial-data foods starts, or null if there is none. */
@@ -78,8 +80,10 @@ export function createRankOrder(
   const endValues = listEndValues(foodIndexes, values, partialPosition);
 
   return {
-    foodIndexes,
-    ranks,
+    rowCount: foodIndexes.length,
+    getFoodIndex: (position) => foodIndexes[position],
+    getRank: (position) => ranks[position],
+    listFoodIndexes: () => foodIndexes,
     firstPosition: options.skipLeadingTie && canSkipTie ? leadingTieCount : 0,
     partialPosition,
     partialCount,

@@ -69,18 +69,18 @@ export function getValueRow(
 }
 
 function getMedal(ranking: Ranking, position: number): Medal | null {
-  const { foodIndexes, ranks, partialPosition, metric, order } = ranking;
+  const { getFoodIndex, getRank, partialPosition, metric, order } = ranking;
   if (partialPosition !== null && position >= partialPosition) return null;
-  const isZero = metric.values[foodIndexes[position]] === 0;
+  const isZero = metric.values[getFoodIndex(position)] === 0;
   if (order === 'desc' && isZero && !metric.isRelative) return null;
-  return MEDALS[ranks[position] - 1] ?? null;
+  return MEDALS[getRank(position) - 1] ?? null;
 }
 
 export function getRankedRow(ranking: Ranking, position: number): RankedRow {
-  const row = getValueRow(ranking, ranking.foodIndexes[position], ranking.valueRange);
+  const row = getValueRow(ranking, ranking.getFoodIndex(position), ranking.valueRange);
   return {
     ...row,
-    rank: ranking.ranks[position],
+    rank: ranking.getRank(position),
     medal: getMedal(ranking, position),
     formCount: ranking.formsByGroup.get(row.food.variantGroup)?.length ?? 1,
   };
@@ -88,7 +88,7 @@ export function getRankedRow(ranking: Ranking, position: number): RankedRow {
 
 /** Returns the first `maxCount` rows as displayed. */
 export function listTopRows(ranking: Ranking, maxCount: number): RankedRow[] {
-  const rowCount = Math.min(maxCount, ranking.foodIndexes.length - ranking.firstPosition);
+  const rowCount = Math.min(maxCount, ranking.rowCount - ranking.firstPosition);
   return Array.from({ length: rowCount }, (_, offset) =>
     getRankedRow(ranking, ranking.firstPosition + offset)
   );

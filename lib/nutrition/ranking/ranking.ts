@@ -12,7 +12,7 @@ import { selectTypicalForms } from './selectTypicalForms';
 import { listB12Marks, type MarkReader } from '../person/foodMarks';
 import type { RestrictionTest } from '../person/restrictions';
 
-/** With grouped variants, both `foodIndexes` and `omissions` hold one form of each food. */
+/** With grouped variants, both the rows and `omissions` hold one form of each food. */
 export interface Ranking extends RankOrder {
   /** The whole catalog, with the person's servings. */
   foods: FoodList;

@@ -61,7 +61,7 @@ export async function loadScatterPlot(
   const { ranking, subject } = result;
   const { foods, metric, order, firstPosition, partialPosition } = ranking;
   const secondAxis = resolveSecondAxis(result);
-  const rankedIndexes = ranking.foodIndexes.slice(firstPosition);
+  const rankedIndexes = ranking.listFoodIndexes().slice(firstPosition);
   const secondMetric = (await secondAxis.subject.loadMetric(source))(
     rankedIndexes,
     secondAxis.order
@@ -74,7 +74,7 @@ export async function loadScatterPlot(
   const candidateIndexes =
     partialPosition === null
       ? foodIndexes
-      : ranking.foodIndexes.slice(firstPosition, partialPosition).filter(hasSecondValue);
+      : ranking.listFoodIndexes().slice(firstPosition, partialPosition).filter(hasSecondValue);
 
   return {
     foods,

@@ -163,7 +163,7 @@ describe('CSV export', () => {
 
   it('leaves the screen unchanged when the share is cancelled', async () => {
     const listTexts = () => screen.getAllByText(/./).map((element) => element.props.children);
-    await screen.findByLabelText(/Cereal, toasted/);
+    await screen.findByTestId('medal-gold');
     const initialTexts = listTexts();
     // On both platforms a dismissed share sheet resolves without a value.
     jest.mocked(shareAsync).mockResolvedValue();

@@ -8,13 +8,17 @@ import { applyRankingParams, updateRankingView, useRankingStore } from '@/lib/st
 
 import { RankingPane } from './RankingPane';
 
-export function RankingsScreen(): ReactNode {
+function StoredRanking(): ReactNode {
   const view = useRankingStore((state) => state.view);
   useIncomingLink(applyRankingParams);
   useAddressParams(useMemo(() => formatViewParams(view), [view]));
+  return <RankingPane view={view} onChange={updateRankingView} />;
+}
+
+export function RankingsScreen(): ReactNode {
   return (
     <ScreenFrame>
-      <RankingPane view={view} onChange={updateRankingView} />
+      <StoredRanking />
     </ScreenFrame>
   );
 }

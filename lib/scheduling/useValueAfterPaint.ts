@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { runAfterPaint } from './runAfterPaint';
 
@@ -7,7 +7,7 @@ export function useValueAfterPaint<T>(value: T, initialValue: T): T {
   const [paintedValue, setPaintedValue] = useState(initialValue);
   useEffect(() => {
     if (value === paintedValue) return;
-    return runAfterPaint(() => startTransition(() => setPaintedValue(value)));
+    return runAfterPaint(() => setPaintedValue(value));
   }, [value, paintedValue]);
   return paintedValue;
 }

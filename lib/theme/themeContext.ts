@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
+import { DARK_THEME, type Theme } from './themes';
 
 export const ThemeContext = createContext<Theme>(DARK_THEME);
 
@@ -9,13 +9,21 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds one style sheet for each theme, and returns a hook that gives the current one. */
+/** Returns a hook that gives the current theme's style sheet, which is built on first use. */
 export function createThemedStyles<T extends StyleSheet.NamedStyles<T>>(
   createStyles: (theme: Theme) => T
 ): () => T {
-  const darkStyles = StyleSheet.create(createStyles(DARK_THEME));
-  const lightStyles = StyleSheet.create(createStyles(LIGHT_THEME));
+  const stylesByTheme = new Map<Theme, T>();
+
+  function getStyles(theme: Theme): T {
+    const cachedStyles = stylesByTheme.get(theme);
+    if (cachedStyles) return cachedStyles;
+    const styles = StyleSheet.create(createStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  }
+
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

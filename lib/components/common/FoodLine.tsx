@@ -13,18 +13,15 @@ import { describeFood } from './describeFood';
 import { FoodIcon } from './FoodIcon';
 import { shortenDetails } from './shortenDetails';
 import { SourceTag } from './SourceTag';
+import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
-import { HighlightedText, type TextSegment } from '../ui/HighlightedText';
 import { QuantityText } from '../ui/QuantityText';
 import { Tag } from '../ui/Tag';
+import { TextSegments, type TextSegment } from '../ui/TextSegments';
 
 const ICON_SIZE = 40;
 /** The space around a badge's text, in characters of the details. */
 const BADGE_PADDING_LENGTH = 5;
-
-function createPlainSegments(text: string): TextSegment[] {
-  return [{ text, isMatch: false }];
-}
 
 interface Props {
   food: Food;
@@ -62,7 +59,7 @@ export function FoodLine({
   showsLocalName,
   maxDetailLines,
   maxDetailsWidth,
-  splitText = createPlainSegments,
+  splitText,
   detailsStyle,
   children,
 }: Props): ReactNode {
@@ -80,25 +77,25 @@ export function FoodLine({
           estimateMaxLength(maxDetailsWidth, fontScale) - badgeLength
         ));
   const isDetailsLineShared = Boolean(badge || quantityNote);
+  const renderText = (text: string): ReactNode =>
+    splitText ? <TextSegments segments={splitText(text)} /> : text;
   const detailsText = (
-    <HighlightedText
+    <AppText
       variant="caption"
       tone="muted"
       numberOfLines={isSingleColumn ? undefined : maxDetailLines}
-      segments={splitText(details)}
       style={isDetailsLineShared ? textStyle : detailsStyle}
-    />
+    >
+      {renderText(details)}
+    </AppText>
   );
   return (
     <View style={!isSingleColumn && styles.withIcon}>
       {!isSingleColumn && <FoodIcon food={food} size={ICON_SIZE} style={styles.icon} />}
       <View style={lineStyle}>
-        <HighlightedText
-          variant="name"
-          tone="strong"
-          segments={splitText(food.title)}
-          style={textStyle}
-        />
+        <AppText variant="name" tone="strong" style={textStyle}>
+          {renderText(food.title)}
+        </AppText>
         {quantity && <QuantityText quantity={quantity} />}
       </View>
       {isDetailsLineShared ? (

@@ -1,10 +1,27 @@
 import { memo, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { FOOD_GROUP_LABELS, FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
 
 import { ToggleChip } from '../ui/ToggleChip';
 import { toggleItem } from '../ui/toggleItem';
 import { useMountedChipCount } from '../ui/useMountedChipCount';
+
+interface ChipProps {
+  group: FoodGroup;
+  isSelected: boolean;
+  onToggle: (group: FoodGroup) => void;
+}
+
+function GroupChip({ group, isSelected, onToggle }: ChipProps): ReactNode {
+  return (
+    <ToggleChip
+      text={FOOD_GROUP_LABELS[group]}
+      isSelected={isSelected}
+      onPress={() => onToggle(group)}
+    />
+  );
+}
 
 interface Props {
   groups: readonly FoodGroup[];
@@ -22,20 +39,21 @@ export const GroupChips = memo(function GroupChips({ groups, onChange }: Props):
     ? lastTap.order
     : [...new Set([...groups, ...FOOD_GROUPS])];
 
-  function toggleGroup(group: FoodGroup): void {
+  // Its identity is stable, so that a tap renders only its own chip.
+  const toggleGroup = useLatestCallback((group: FoodGroup) => {
     const nextGroups = toggleItem(groups, group);
     setLastTap({ selections: [groups, nextGroups], order });
     onChange({ groups: nextGroups });
-  }
+  });
 
   return order
     .slice(0, mountedCount)
     .map((group) => (
-      <ToggleChip
+      <GroupChip
         key={group}
-        text={FOOD_GROUP_LABELS[group]}
+        group={group}
         isSelected={groups.includes(group)}
-        onPress={() => toggleGroup(group)}
+        onToggle={toggleGroup}
       />
     ));
 });

@@ -3,6 +3,7 @@ import Animated from 'react-native-reanimated';
 
 import { formatInteger } from '@/lib/nutrition/numbers';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { medalColors } from '@/lib/theme/themes';
 import { radius, spacing } from '@/lib/theme/tokens';
@@ -12,7 +13,12 @@ import { AppText } from '../ui/AppText';
 import { useTransitionMs } from '../ui/useTransitionMs';
 
 const MEDAL_SIZE = 24;
-const ZOOM_IN = { from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ scale: 1 }] } };
+/** Starts at the size of the plain badge that it replaces. */
+const ZOOM_IN = {
+  from: { transform: [{ scale: 0.8 }] },
+  '60%': { transform: [{ scale: 1.15 }] },
+  to: { transform: [{ scale: 1 }] },
+};
 
 /** Sits on the corner of a row's icon or, with large text, above its title. */
 export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
@@ -21,7 +27,10 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
   const { isSingleColumn, fontScale } = useLayout();
   const medalSize = MEDAL_SIZE * Math.max(1, fontScale * 0.8);
   const style = [styles.badge, isSingleColumn ? styles.inFlow : styles.onCorner];
-  if (medal === null) {
+  // A medal's animation starts once its row is painted.
+  const hasMedal = medal !== null;
+  const isAnimationReady = useValueAfterPaint(hasMedal, false) || animationDuration === 0;
+  if (!hasMedal || !isAnimationReady) {
     return (
       <AppText variant="captionStrong" style={[style, styles.number]}>
         {formatInteger(rank)}

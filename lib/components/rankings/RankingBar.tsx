@@ -2,18 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Person } from '@/lib/nutrition/person/person';
-import { describeSubject, type RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
+import type { RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { ScopeSwitch } from './ScopeSwitch';
-import { PersonAvatar } from '../person/PersonAvatar';
-import { AppText } from '../ui/AppText';
-import { Caption } from '../ui/Caption';
+import { SubjectButton } from './SubjectButton';
 import { IconButton } from '../ui/IconButton';
-import { Touchable } from '../ui/Touchable';
 
 interface Props {
   subject: RankingSubject;
@@ -38,7 +35,7 @@ export function RankingBar({
   onBack,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isCompact, isSingleColumn } = useLayout();
+  const { isSingleColumn } = useLayout();
   const showsSubject = !isSingleColumn && isCollapsed;
   return (
     <View
@@ -52,34 +49,10 @@ export function RankingBar({
       {onBack && <IconButton icon="chevron-back" label="Back" tone="strong" onPress={onBack} />}
       <ScopeSwitch isEveryday={isEveryday} onChange={onChangeScope} />
       <View style={showsSubject ? [styles.end, layoutStyles.fill] : styles.end}>
-        {showsSubject ? (
-          <Touchable
-            label={describeSubject(subject)}
-            onPress={() => onOpenSheet('target')}
-            style={styles.subject}
-          >
-            <AppText
-              variant="bodyStrong"
-              tone="strong"
-              numberOfLines={1}
-              style={styles.subjectText}
-            >
-              {subject.name}
-            </AppText>
-            <View style={styles.basisLine}>
-              <PersonAvatar person={person} size={16} />
-              {!isCompact && (
-                <Caption
-                  numberOfLines={1}
-                  style={layoutStyles.shrink}
-                >{`${person.name} ·`}</Caption>
-              )}
-              <Caption numberOfLines={1} style={styles.basisText}>
-                {subject.basisText}
-              </Caption>
-            </View>
-          </Touchable>
-        ) : (
+        {showsSubject && (
+          <SubjectButton subject={subject} person={person} onPress={() => onOpenSheet('target')} />
+        )}
+        {!showsSubject && (
           <IconButton
             icon="information-circle-outline"
             label={`About ${subject.name}`}
@@ -116,13 +89,4 @@ const useStyles = createThemedStyles((theme) => ({
   withBack: { paddingLeft: spacing.xs },
   collapsed: { borderBottomColor: theme.hairline },
   end: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  subject: { ...layoutStyles.fill, paddingLeft: spacing.sm, paddingRight: spacing.xs },
-  basisLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
-  basisText: { maxWidth: '80%' },
-  subjectText: { textAlign: 'right' },
 }));

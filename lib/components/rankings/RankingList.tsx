@@ -1,22 +1,16 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 
 import { listRankingItems, type RankingItem } from './listRankingItems';
-import { RankingCell, RowPropsProvider } from './RankingCell';
-import type { SharedRowProps } from './RankingRow';
+import { RankingRow, type SharedRowProps } from './RankingRow';
 import { Section } from '../ui/Section';
-import { VirtualList } from '../ui/VirtualList';
+import { useVisibleRowCount } from '../ui/useVisibleRowCount';
+import { ViewportFirstList, type ViewportFirstListHandle } from '../ui/ViewportFirstList';
 
+const MIN_ROW_HEIGHT = 84;
+const MIN_CONTROLS_HEIGHT = 260;
 const PARTIAL_NOTE =
   'These foods lack a value that the formula needs. It counts as halfway, so their scores are less sure.';
 
@@ -35,59 +29,53 @@ interface Props extends Omit<SharedRowProps, 'result'> {
   ref: Ref<RankingListHandle>;
 }
 
-export function RankingList({
-  result,
-  header,
-  onScroll,
-  ref,
-  getSourceLabel,
-  showsLocalName,
-  isStale,
-  onOpen,
-  onOpenForms,
-  onAddToCompare,
-}: Props): ReactNode {
-  const listRef = useRef<FlashListRef<RankingItem>>(null);
-  const items = useMemo(() => (result ? listRankingItems(result.ranking) : []), [result]);
+export function RankingList({ result, header, onScroll, ref, ...rowProps }: Props): ReactNode {
+  const listRef = useRef<ViewportFirstListHandle>(null);
+  const leadingCount = useVisibleRowCount(MIN_ROW_HEIGHT, MIN_CONTROLS_HEIGHT);
+  const listItems = (maxCount: number): RankingItem[] =>
+    result ? listRankingItems(result.ranking, maxCount) : [];
 
   useImperativeHandle(ref, () => ({
     scrollToFood(food) {
-      const index = result
-        ? items.indexOf(result.ranking.listFoodIndexes().indexOf(food.index))
-        : -1;
-      if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      const position = result?.ranking.listFoodIndexes().indexOf(food.index) ?? -1;
+      const index = listItems(Infinity).indexOf(position);
+      if (index >= 0) listRef.current?.scrollToIndex(index);
     },
   }));
 
-  const rowProps = result && {
-    result,
-    getSourceLabel,
-    showsLocalName,
-    isStale,
-    onOpen,
-    onOpenForms,
-    onAddToCompare,
-  };
-  const firstPosition = result?.ranking.firstPosition ?? 0;
-  const renderItem = (item: RankingItem): ReactNode =>
-    item === 'partial-heading' ? (
-      <Section title="Partial data" footnote={PARTIAL_NOTE} />
-    ) : (
-      <RankingCell position={item} firstPosition={firstPosition} />
+  // Destructured, so that a change of `header` alone leaves `renderItem` memoised.
+  const { getSourceLabel, showsLocalName, isStale, onOpen, onOpenForms, onAddToCompare } = rowProps;
+  function renderItem(item: RankingItem): ReactNode {
+    if (item === 'partial-heading') return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
+    return (
+      result && (
+        <RankingRow
+          result={result}
+          position={item}
+          // A lower bar would animate whenever scrolling recycles it.
+          isAnimated={item < result.ranking.firstPosition + leadingCount}
+          getSourceLabel={getSourceLabel}
+          showsLocalName={showsLocalName}
+          isStale={isStale}
+          onOpen={onOpen}
+          onOpenForms={onOpenForms}
+          onAddToCompare={onAddToCompare}
+        />
+      )
     );
+  }
 
   return (
-    <RowPropsProvider value={rowProps}>
-      <VirtualList
-        testID="ranking-list"
-        listRef={listRef}
-        items={items}
-        header={header}
-        renderItem={renderItem}
-        getItemType={getItemType}
-        scrollResetKey={result?.view}
-        onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
-      />
-    </RowPropsProvider>
+    <ViewportFirstList
+      ref={listRef}
+      testID="ranking-list"
+      listItems={listItems}
+      leadingCount={leadingCount}
+      header={header}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      scrollResetKey={result?.view}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+    />
   );
 }

@@ -15,6 +15,7 @@ import { RankBadge } from './RankBadge';
 import { hasFacts, RowFacts } from './RowFacts';
 import { estimateMaxLength, measureLength } from '../common/captionLength';
 import { FoodLine } from '../common/FoodLine';
+import { AnimatedValueBar } from '../ui/AnimatedValueBar';
 import { LongPressTouchable } from '../ui/LongPressTouchable';
 import { Panel } from '../ui/Panel';
 import { pendingStyles } from '../ui/PendingContent';
@@ -65,6 +66,7 @@ export function RankingRow({
   const details = describeRowDetails(row, result, showsLocalName, maxLength);
   const canWrapDetails = !view.groupVariants || isCompact || fontScale > 1;
   const isDense = hasFacts(row) || (canWrapDetails && measureLength(details) > maxLength);
+  const Bar = isAnimated ? AnimatedValueBar : ValueBar;
   return (
     <Panel
       isFlush
@@ -86,11 +88,13 @@ export function RankingRow({
           details={details}
           sourceLabel={sourceLabel}
           maxDetailLines={canWrapDetails ? undefined : 1}
-          detailsStyle={{ marginRight: detailsMargin }}
+          detailsStyle={detailsMargin > 0 && { marginRight: detailsMargin }}
         >
-          <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
+          {hasFacts(row) && (
+            <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
+          )}
         </FoodLine>
-        <ValueBar fraction={row.barFraction} isAnimated={isAnimated} />
+        <Bar fraction={row.barFraction} />
       </LongPressTouchable>
       {formCount > 1 && (
         <FormsButton

@@ -9,10 +9,11 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { getResultLabel, type ResultRowProps } from './resultRowProps';
 import { describeFood } from '../common/describeFood';
 import { MarkLine } from '../person/MarkLine';
+import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
-import { HighlightedText } from '../ui/HighlightedText';
 import { Icon } from '../ui/Icon';
 import { QuantityText } from '../ui/QuantityText';
+import { TextSegments } from '../ui/TextSegments';
 import { Touchable } from '../ui/Touchable';
 
 /** Another form of the food above it. */
@@ -28,11 +29,9 @@ export function FormResult(props: ResultRowProps): ReactNode {
       {...touchableProps}
     >
       <View style={!isSingleColumn && layoutStyles.fill}>
-        <HighlightedText
-          variant="small"
-          tone="body"
-          segments={splitText(describeFood(food, showsLocalName) || food.title)}
-        />
+        <AppText variant="small">
+          <TextSegments segments={splitText(describeFood(food, showsLocalName) || food.title)} />
+        </AppText>
         <Caption>{badge}</Caption>
         <MarkLine marks={marks} />
       </View>

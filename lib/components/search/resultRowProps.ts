@@ -2,7 +2,7 @@ import type { Food } from '@/lib/nutrition/food';
 import { joinMarks, type FoodMark } from '@/lib/nutrition/person/restrictions';
 import { formatQuantity, type Quantity } from '@/lib/nutrition/quantity';
 
-import type { TextSegment } from '../ui/HighlightedText';
+import type { TextSegment } from '../ui/TextSegments';
 
 export interface ResultRowProps {
   food: Food;

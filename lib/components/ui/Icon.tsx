@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import { useTheme } from '@/lib/theme/themeContext';
 import type { Tone } from '@/lib/theme/themes';
+import { useToneStyles } from '@/lib/theme/useToneStyles';
+
+import { getGlyphProps } from './getGlyphProps';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,5 +19,8 @@ interface Props {
 
 /** A decorative icon. The control that contains it carries the label. */
 export function Icon({ name, size = 20, tone = 'muted' }: Props): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().text[tone]} />;
+  const style = [styles.glyph, useToneStyles()[tone], { fontSize: size }];
+  return <Text style={style} {...getGlyphProps(Ionicons.glyphMap[name])} />;
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });

@@ -7,8 +7,8 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
-import { HighlightedText, type TextSegment } from './HighlightedText';
 import { Icon, type IconName } from './Icon';
+import { TextSegments, type TextSegment } from './TextSegments';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> {
@@ -43,7 +43,9 @@ export function ListRow({
     <>
       {icon && !isSingleColumn && <Icon name={icon} tone="accent" />}
       <View style={layoutStyles.fill}>
-        <HighlightedText variant="name" tone="strong" segments={titleSegments} />
+        <AppText variant="name" tone="strong">
+          <TextSegments segments={titleSegments} />
+        </AppText>
         <Caption>{detail}</Caption>
         {isSingleColumn && valueText}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
 import {
   formatQuantityPrefix,
@@ -7,10 +7,10 @@ import {
   formatQuantityValue,
   type Quantity,
 } from '@/lib/nutrition/quantity';
+import { createThemedStyles } from '@/lib/theme/themeContext';
 import { textStyles } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
-import { Caption } from './Caption';
 
 /** A longer number, such as 0.00000373, is set smaller so that it leaves room for the name. */
 const MAX_LARGE_NUMBER_LENGTH = 7;
@@ -24,15 +24,29 @@ interface Props {
 export function QuantityText({ quantity, variant = 'value' }: Props): ReactNode {
   const numberText = formatQuantityValue(quantity);
   const numberVariant = numberText.length > MAX_LARGE_NUMBER_LENGTH ? 'name' : variant;
-  // On a phone, a nested text's smaller line height would apply to the whole line and clip it.
-  const { lineHeight } = textStyles[numberVariant];
+  const unitStyle = useUnitStyles()[numberVariant];
+  const prefix = formatQuantityPrefix(quantity);
+  const unit = formatQuantityUnit(quantity);
   return (
     <AppText variant={numberVariant} tone="strong">
-      <Caption style={[styles.unit, { lineHeight }]}>{formatQuantityPrefix(quantity)}</Caption>
+      {prefix ? <Text style={unitStyle}>{prefix}</Text> : null}
       {numberText}
-      <Caption style={[styles.unit, { lineHeight }]}>{formatQuantityUnit(quantity)}</Caption>
+      {unit ? <Text style={unitStyle}>{unit}</Text> : null}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({ unit: { letterSpacing: 0 } });
+const useUnitStyles = createThemedStyles((theme) => {
+  // On a phone, a nested text's smaller line height would apply to the whole line and clip it.
+  const createUnitStyle = ({ lineHeight }: TextStyle): TextStyle => ({
+    ...textStyles.caption,
+    color: theme.text.muted,
+    letterSpacing: 0,
+    lineHeight,
+  });
+  return {
+    name: createUnitStyle(textStyles.name),
+    value: createUnitStyle(textStyles.value),
+    largeValue: createUnitStyle(textStyles.largeValue),
+  };
+});

@@ -3,9 +3,6 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { Activity, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-/** FlashList's own default in a browser. */
-export const DEFAULT_DRAW_DISTANCE = 500;
-
 /** Recycled cells are out of order in the DOM. This, with a rule in index.html, restores the focus order. */
 function OrderedCell({ index, style, ...viewProps }: ViewProps & { index: number }): ReactNode {
   const orderProps = {

@@ -8,7 +8,6 @@ import { gradients, type Gradient } from '@/lib/theme/themes';
 import { BAR_HEIGHT } from '@/lib/theme/tokens';
 
 import { getGradientStyle } from './getGradientStyle';
-import { useTransitionMs } from './useTransitionMs';
 
 interface Props {
   /** From −1 to 1. A negative bar starts at the right end. */
@@ -16,18 +15,17 @@ interface Props {
   /** Draws a reference mark at this fraction of the track. */
   markFraction?: number;
   gradient?: Gradient;
-  /** Moves smoothly to a new `fraction`. */
-  isAnimated?: boolean;
+  /** The duration of the move to a new `fraction`. */
+  transitionMs?: number;
 }
 
 export function ValueBar({
   fraction,
   markFraction,
   gradient = gradients.primary,
-  isAnimated = false,
+  transitionMs = 0,
 }: Props): ReactNode {
   const styles = useStyles();
-  const transitionDuration = useTransitionMs();
   const { startPercent, widthPercent } = getBarExtent(fraction);
   const extent = { left: `${startPercent}%`, width: `${widthPercent}%` } as const;
   const fillStyles = [
@@ -37,10 +35,13 @@ export function ValueBar({
   ];
   return (
     <View aria-hidden style={styles.track}>
-      {isAnimated ? (
+      {transitionMs > 0 ? (
         <Animated.View
           testID="bar-fill"
-          style={[...fillStyles, { transitionProperty: ['left', 'width'], transitionDuration }]}
+          style={[
+            ...fillStyles,
+            { transitionProperty: ['left', 'width'], transitionDuration: transitionMs },
+          ]}
         />
       ) : (
         <View testID="bar-fill" style={fillStyles} />

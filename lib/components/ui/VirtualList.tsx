@@ -4,7 +4,6 @@ import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flas
 import {
   useCallback,
   useContext,
-  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -22,16 +21,19 @@ import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 import { revealFocusedInput } from './keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
 import { SheetPhaseContext } from './overlay/sheetContext';
-import { DEFAULT_DRAW_DISTANCE, RecyclingList } from './RecyclingList';
+import { RecyclingList } from './RecyclingList';
+import { useScrollReset } from './useScrollReset';
 
 /**
  * FlashList assumes rows 200 high until it has measured some, and a jump into a list laid out that
  * way lands on blank space. So it gets this many rows first, and the rest once it has drawn them.
  */
 const INITIAL_ITEM_COUNT = 30;
+/** FlashList's own default on a phone. */
+const DEFAULT_DRAW_DISTANCE = 250;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-interface Props<T> {
+export interface VirtualListProps<T> {
   items: readonly T[];
   renderItem: (item: T) => ReactNode;
   /** Items of one type recycle each other's views. */
@@ -64,7 +66,7 @@ export function VirtualList<T>({
   scrollResetKey,
   listRef,
   ...listProps
-}: Props<T>): ReactNode {
+}: VirtualListProps<T>): ReactNode {
   const styles = useStyles();
   const isInSheet = useContext(SheetPhaseContext) !== null;
   const SheetScrollView = useBottomSheetScrollableCreator();
@@ -77,13 +79,7 @@ export function VirtualList<T>({
   const ownRef = useRef<FlashListRef<T>>(null);
   const ref = listRef ?? ownRef;
   useScrollToTop(ref);
-  const appliedResetKey = useRef(scrollResetKey);
-  useLayoutEffect(() => {
-    // The effect also runs when a frozen tab is shown again.
-    if (appliedResetKey.current === scrollResetKey) return;
-    appliedResetKey.current = scrollResetKey;
-    ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [ref, scrollResetKey]);
+  useScrollReset(ref, scrollResetKey);
 
   // FlashList 2.0.2 can ask for the key of an index that is past the end of shortened data.
   const getItemKey = useCallback(

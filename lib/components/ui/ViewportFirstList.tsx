@@ -1,0 +1,103 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  Fragment,
+  memo,
+  use,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
+
+import { useScrollReset } from './useScrollReset';
+import { VirtualList, type VirtualListProps } from './VirtualList';
+
+const UNPAINTED_KEY = Symbol('unpainted');
+
+/** A context reaches the list's header without rendering the list, which would measure every cell. */
+const LeadingContentContext = createContext<ReactNode>(null);
+
+function LeadingContent(): ReactNode {
+  return use(LeadingContentContext);
+}
+
+/** Keeps its previous children while `isPaused` is true. */
+const PausableContent = memo(
+  function PausableContent({ children }: { isPaused: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => nextProps.isPaused
+);
+
+export interface ViewportFirstListHandle {
+  scrollToIndex(index: number): void;
+}
+
+interface Props<T> extends Omit<VirtualListProps<T>, 'items' | 'stickyHeaderIndices' | 'listRef'> {
+  /** Returns the first `maxCount` items. */
+  listItems: (maxCount: number) => readonly T[];
+  /** At least as many items as the viewport shows at scroll offset 0. */
+  leadingCount: number;
+  ref?: Ref<ViewportFirstListHandle>;
+}
+
+/**
+ * A list for content that is often replaced whole. Its leading items follow the header in normal
+ * flow, so one render draws them. After a scroll reset, the other items update once those are painted.
+ */
+export function ViewportFirstList<T>({
+  listItems,
+  leadingCount,
+  renderItem,
+  header,
+  footer,
+  scrollResetKey,
+  ref,
+  ...listProps
+}: Props<T>): ReactNode {
+  const listRef = useRef<FlashListRef<T>>(null);
+  const isPainted = useValueAfterPaint(scrollResetKey, UNPAINTED_KEY) === scrollResetKey;
+  useScrollReset(listRef, scrollResetKey);
+
+  useImperativeHandle(ref, () => ({
+    scrollToIndex(index) {
+      const list = listRef.current;
+      if (!list) return;
+      if (index >= leadingCount) {
+        void list.scrollToIndex({ index: index - leadingCount, viewPosition: 0.5 });
+        return;
+      }
+      const overflowHeight = Math.max(0, list.getFirstItemOffset() - list.getWindowSize().height);
+      list.scrollToOffset({ offset: (overflowHeight * (index + 1)) / leadingCount });
+    },
+  }));
+
+  const leadingItems = listItems(leadingCount);
+  const isShort = leadingItems.length < leadingCount;
+  const leadingContent = (
+    <>
+      {header}
+      {leadingItems.map((item, index) => (
+        <Fragment key={index}>{renderItem(item)}</Fragment>
+      ))}
+      {isShort && footer}
+    </>
+  );
+  return (
+    <LeadingContentContext value={leadingContent}>
+      <PausableContent isPaused={!isPainted && !isShort}>
+        <VirtualList
+          listRef={listRef}
+          header={<LeadingContent />}
+          items={isPainted ? listItems(Infinity).slice(leadingCount) : []}
+          renderItem={renderItem}
+          footer={isPainted && !isShort && footer}
+          {...listProps}
+        />
+      </PausableContent>
+    </LeadingContentContext>
+  );
+}

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
+import { hasDifferentValues, mapField } from '@/lib/nutrition/foodField';
 import type { Ranking } from '@/lib/nutrition/ranking/ranking';
 
 import { useCatalog } from './useCatalog';
@@ -12,15 +13,15 @@ interface FoodLabels {
 }
 
 /** A list names sources only if it mixes countries, and shows Korean names only to Korea's users. */
-export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodLabels {
+export function useFoodLabels(foodIndexes: ArrayLike<number> | undefined): FoodLabels {
   const catalog = useCatalog();
   const { country } = useHomeTables();
   return useMemo(() => {
-    const tableIds = catalog.repository.foods.getField('tableId');
-    const listedTables = catalog.tables.filter(({ id }) =>
-      foodIndexes?.some((index) => tableIds[index] === id)
+    const countries = mapField(
+      catalog.repository.foods.getField('tableId'),
+      (tableId) => catalog.tables.find(({ id }) => id === tableId)?.country
     );
-    const isMixed = catalog.hasMixedCountries(listedTables.map(({ id }) => ({ tableId: id })));
+    const isMixed = hasDifferentValues(foodIndexes ?? [], countries);
     return {
       getSourceLabel: (food) => catalog.getSourceLabel(food, isMixed),
       showsLocalName: country === 'KR',
@@ -29,5 +30,5 @@ export function useFoodLabels(foodIndexes: readonly number[] | undefined): FoodL
 }
 
 export function useRankingLabels(ranking: Ranking | undefined): FoodLabels {
-  return useFoodLabels(ranking?.listFoodIndexes());
+  return useFoodLabels(ranking?.rowIndexes);
 }

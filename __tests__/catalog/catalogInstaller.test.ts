@@ -24,12 +24,12 @@ function setAssetBytes(bytes: Uint8Array): void {
     });
 }
 
-/** Overwrites the root page of `value_block`, which opening the catalog does not read. */
+/** Overwrites the root page of `food_value`, which opening the catalog does not read. */
 async function corruptValues(bytes: Uint8Array): Promise<Uint8Array> {
   const database = await openSqlJsDatabase(bytes);
   const { offset } = await database.getFirstAsync(`
     SELECT (rootpage - 1) * page_size AS offset
-    FROM sqlite_master, pragma_page_size WHERE name = 'value_block'`);
+    FROM sqlite_master, pragma_page_size WHERE name = 'food_value'`);
   return bytes.slice().fill(0xff, offset, offset + 100);
 }
 

@@ -1,6 +1,6 @@
 import { createMemoryFoodRepository } from '@/dev/memoryFoodRepository';
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
-import { BLOCK_SIZE } from '@/lib/catalog/schema';
+import { TOP_AMOUNT_COUNT } from '@/lib/catalog/schema';
 import { createSqliteFoodRepository } from '@/lib/catalog/sqliteFoodRepository';
 import { buildDatabase } from '@/scripts/catalog/database/buildDatabase';
 
@@ -8,8 +8,8 @@ import { listNames } from '../support/loadViews';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 import { createTestTable, type TestFood } from '../support/testCatalog';
 
-/** These sort between "Anchovy" and "Spinach", so that the foods span three value blocks. */
-const FILLER_FOODS = Array.from({ length: 2 * BLOCK_SIZE }, (_, index): TestFood => [
+/** These sort between "Anchovy" and "Spinach", and outnumber the stored top amounts. */
+const FILLER_FOODS = Array.from({ length: 2 * TOP_AMOUNT_COUNT }, (_, index): TestFood => [
   `Filler ${index}`,
   { sodium: index },
 ]);
@@ -111,6 +111,24 @@ describe.each([
   test('marks a trace in a column, but not a zero', async () => {
     const spinach = await repository.get('test-spinach');
     expect((await repository.loadColumn('iron')).traceIndexes).toEqual(new Set([spinach!.index]));
+  });
+
+  test.each([
+    ['sodium', TOP_AMOUNT_COUNT - 1, 2],
+    ['sodium', 1, 2 * TOP_AMOUNT_COUNT - 2],
+    ['protein', 1, 3],
+    ['iodine', 0, 0],
+  ])(
+    'lists the foods whose serving has a %s of at least %d',
+    async (id, minAmount, expectedCount) => {
+      expect(await repository.loadHighAmounts(id, minAmount)).toHaveLength(expectedCount);
+    }
+  );
+
+  test('loads the amounts of some foods, in the requested order', async () => {
+    const spinach = await repository.get('test-spinach');
+    const { protein } = await repository.loadFoodAmounts(Int32Array.of(spinach!.index, 0, 1));
+    expect([...protein]).toEqual([2.86, 20, NaN]);
   });
 
   test.each([

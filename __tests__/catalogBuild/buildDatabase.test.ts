@@ -1,4 +1,3 @@
-import { BLOCK_SIZE } from '@/lib/catalog/schema';
 import { buildDatabase } from '@/scripts/catalog/database/buildDatabase';
 import type { ExtraNutrientDefinition, SourceFood } from '@/scripts/catalog/source';
 
@@ -51,18 +50,26 @@ test('stores a measured zero, an absent value and a sample count distinctly', as
       values: new Map([['iron', { amount: 2.5, origin: 'analysed', sampleCount: 12 }]]),
     }),
   ];
-  const rows = await queryFoods(foods, 'SELECT amounts, origins, sample_counts FROM value_block');
-  expect(rows).toEqual([['[0,2.5]', '4-1', '[0,12]']]);
-});
-
-test('omits a block without any value', async () => {
-  const foods = Array.from({ length: BLOCK_SIZE }, (_, index) => createSourceFood(`a${index}`));
-  foods.push(createSourceFood('b', { values: createValues({ iron: 1 }) }));
   const rows = await queryFoods(
     foods,
-    "SELECT block_index FROM value_block WHERE nutrient_id = 'iron'"
+    'SELECT amounts, substr(origins, 1, 1), sample_counts FROM food_value'
   );
-  expect(rows).toEqual([[1]]);
+  expect(rows).toEqual([
+    ['[0]', '4', null],
+    ['[]', '-', null],
+    ['[2.5]', '1', '[12]'],
+  ]);
+});
+
+test('stores each distinct amount of a column once', async () => {
+  const foods = [2, 1, 2].map((iron, index) =>
+    createSourceFood(`a${index}`, { values: createValues({ iron }) })
+  );
+  const rows = await queryFoods(
+    foods,
+    "SELECT amounts FROM value_column WHERE nutrient_id = 'iron'"
+  );
+  expect(rows).toEqual([['[null,2,1]']]);
 });
 
 test('lists measured and derived nutrients that have a value, but no IU column', async () => {

@@ -68,3 +68,17 @@ test('ranked and omitted foods add up to the catalog, counted in the same unit',
   });
   await fc.assert(property, { seed: 1, numRuns: 24 });
 });
+
+test('a food outside a score counts as that, even if it lacks the value of a limit', async () => {
+  const { ranking } = await loadRanking(
+    createTestCatalog(
+      ['Beef', { energy: 200 }, { isProduce: false }],
+      ['Ham', { energy: 150, sodium: 900 }, { isProduce: false }]
+    ),
+    {
+      target: { kind: 'score', id: 'powerhouse' },
+      limits: [{ nutrientId: 'sodium', bound: 'max', amount: 100, basis: 'eaten' }],
+    }
+  );
+  expect(ranking.omissions).toMatchObject([{ summary: 'outside this score', foodCount: 1 }]);
+});

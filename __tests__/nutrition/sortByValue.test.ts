@@ -2,16 +2,7 @@ import fc from 'fast-check';
 
 import { sortByValue } from '@/lib/nutrition/ranking/sortByValue';
 
-/** Clusters of values that are equal, tied or barely distinct, among unrelated ones. */
-const valueArbitrary = fc.oneof(
-  fc
-    .tuple(
-      fc.constantFrom(0, -0, 0.3, -0.3, 1 + 2 ** -24, 1e-60),
-      fc.constantFrom(0, 1e-15, -1e-15, 1e-7, -1e-7)
-    )
-    .map(([value, relativeError]) => value * (1 + relativeError)),
-  fc.double({ min: -1e6, max: 1e6, noNaN: true })
-);
+import { roundToTieDigits, valueArbitrary } from './valueArbitrary';
 
 it.each([
   ['asc', 1],
@@ -20,9 +11,11 @@ it.each([
   fc.assert(
     fc.property(fc.array(valueArbitrary, { maxLength: 60, size: 'max' }), (values) => {
       const indexes = [...values.keys()].reverse();
-      const roundValue = (index: number): number => Number(values[index].toPrecision(9));
+      const roundValue = (index: number): number => roundToTieDigits(values[index]);
       const expectedIndexes = [...indexes].sort((a, b) => sign * (roundValue(a) - roundValue(b)));
-      expect(sortByValue(indexes, Float64Array.from(values), order)).toEqual(expectedIndexes);
+      expect(sortByValue(Int32Array.from(indexes), Float64Array.from(values), order)).toEqual(
+        expectedIndexes
+      );
     }),
     { seed: 1, numRuns: 300 }
   );

@@ -3,6 +3,7 @@ import { describeDailyShare } from '@/lib/nutrition/dailyShare';
 import { listRichestRows } from '@/lib/nutrition/detail/highlights';
 import { findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import type { Ingredient } from '@/lib/nutrition/foodLabels';
+import { findHighAmounts } from '@/lib/nutrition/highAmounts';
 import { loadServingExcesses } from '@/lib/nutrition/person/loadServingExcesses';
 import type { ProfileDraft } from '@/lib/nutrition/person/profile';
 import { joinMarks } from '@/lib/nutrition/person/restrictions';
@@ -101,8 +102,12 @@ test('seaweed has no B12 mark in a ranking of iron', async () => {
   expect(await listWarnings('usda-11667', 'iron')).toEqual([]);
 });
 
-test.each([2, 30])('sparse columns give the same excesses as whole ones at age %d', async (age) => {
-  const wholeSource = { ...catalog, loadSparseColumn: catalog.loadColumn };
+test.each([2, 30])('top amounts give the same excesses as whole columns at age %d', async (age) => {
+  const wholeSource = {
+    ...catalog,
+    loadHighAmounts: async (id: string, minAmount: number) =>
+      findHighAmounts(catalog.foods, await catalog.loadColumn(id), minAmount),
+  };
   const expected = await loadServingExcesses(wholeSource, createTestPerson({ age }));
 
   expect(expected.size).toBeGreaterThan(0);

@@ -4,7 +4,7 @@ import { DEFAULT_PERSON, type Person } from '@/lib/nutrition/person/person';
 import { canSuggestFood } from '@/lib/nutrition/person/restrictions';
 import { computeBalance, listGaps } from '@/lib/nutrition/recipes/balance';
 import { describeAdditions, describeRowAmount } from '@/lib/nutrition/recipes/describeBalance';
-import { createGapIngredient, preloadGapCandidates } from '@/lib/nutrition/recipes/fillGaps';
+import { createGapIngredient } from '@/lib/nutrition/recipes/fillGaps';
 import { appendIngredient, type Recipe } from '@/lib/nutrition/recipes/recipe';
 import { loadRecipeBalance, type RecipeBalance } from '@/lib/nutrition/recipes/recipeBalance';
 import { resolveRecipe } from '@/lib/nutrition/recipes/resolveRecipe';
@@ -143,12 +143,12 @@ describe('with targets of 9 mg of iron and 900 mg of calcium, and 900 mg of sodi
     expect(createGapIngredient(food, { ...day, servingCount: 4 }).grams).toBe(200);
   });
 
-  test('no column is loaded after the preload', async () => {
+  test('a second call loads no amounts', async () => {
     const catalog = createTestCatalog(RICE, createCandidate('Kale'));
-    await preloadGapCandidates(catalog, person);
-    const loadColumn = jest.fn();
-    await loadBalance({ ...catalog, loadColumn }, day, person);
-    expect(loadColumn).not.toHaveBeenCalled();
+    await loadBalance(catalog, day, person);
+    const loadFoodAmounts = jest.fn();
+    await loadBalance({ ...catalog, loadFoodAmounts }, day, person);
+    expect(loadFoodAmounts).not.toHaveBeenCalled();
   });
 
   describe('the handout', () => {

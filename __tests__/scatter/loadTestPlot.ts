@@ -1,3 +1,4 @@
+import { filterFoods } from '@/lib/nutrition/foodList';
 import { loadScatterPlot, type ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
 
 import { loadRanking, type ViewChanges } from '../support/loadViews';
@@ -14,5 +15,5 @@ export function listFrontNames({ foods, frontIndexes }: ScatterPlot): string[] {
 }
 
 export function getFood({ foods }: ScatterPlot, name: string) {
-  return foods.get(foods.getField('name').indexOf(name));
+  return filterFoods(foods, { name: (other) => other === name })[0];
 }

@@ -36,7 +36,7 @@ describe('in the built catalog', () => {
 
   async function listFoodIds(requiredWords: string, excludedWords: string) {
     const foodIndexes = await catalog.filterByWords({ requiredWords, excludedWords });
-    return foodIndexes.map((index) => catalog.foods.get(index).id);
+    return Array.from(foodIndexes, (index) => catalog.foods.get(index).id);
   }
 
   describe.each([

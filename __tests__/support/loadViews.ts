@@ -5,6 +5,7 @@ import {
   createDefaultContext,
   createRankingQuery,
   type RankingContext,
+  type RankingQuery,
 } from '@/lib/nutrition/ranking/rankingQuery';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { DEFAULT_VIEW, type RankingView } from '@/lib/nutrition/ranking/rankingView';
@@ -12,15 +13,23 @@ import type { Formula } from '@/lib/nutrition/scores/formula';
 
 export type ViewChanges = Partial<RankingView & RankingContext>;
 
-/** Ranks the default view with `changes` applied. */
-export async function loadRanking(
+/** Resolves the default view with `changes` applied. */
+export function createTestQuery(
   catalog: FoodRepository,
   changes: ViewChanges = {},
   formulas: Formula[] = []
-): Promise<RankingResult> {
+): RankingQuery {
   const defaultContext = createDefaultContext(catalog.nutrients(), catalog.getDetails().tables);
   const context = { ...defaultContext, formulas, ...changes };
-  return rankFoods(catalog, createRankingQuery({ ...DEFAULT_VIEW, ...changes }, context));
+  return createRankingQuery({ ...DEFAULT_VIEW, ...changes }, context);
+}
+
+export async function loadRanking(
+  catalog: FoodRepository,
+  changes?: ViewChanges,
+  formulas?: Formula[]
+): Promise<RankingResult> {
+  return rankFoods(catalog, createTestQuery(catalog, changes, formulas));
 }
 
 export function loadNutrientRanking(catalog: FoodRepository, id: string, changes?: ViewChanges) {

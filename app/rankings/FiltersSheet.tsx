@@ -32,7 +32,7 @@ interface Props {
 }
 
 export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
-  const { tables, tableOptions, tableNamesByCategory } = useCatalog();
+  const { tables, tableOptions, getTableNamesByCategory } = useCatalog();
   const draft = useWordFilterDraft(view, onChange);
   const { query, result } = useRanking(draft.previewView);
   const { person } = query.context;
@@ -90,7 +90,7 @@ export function FiltersSheet({ view, onChange, onClose }: Props): ReactNode {
           </View>
         )}
         <CategoryFilter
-          tableNamesByCategory={tableNamesByCategory}
+          tableNamesByCategory={getTableNamesByCategory()}
           showsTableNames={tables.length > 1}
           categories={view.categories}
           onChange={onChange}

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { LeaveGuard } from '@/app/navigation/LeaveGuard';
 import { usePastedList } from '@/hooks/usePastedList';
-import { useBalancePreload } from '@/hooks/useRecipeBalance';
 import { useRecipeForm } from '@/hooks/useRecipeForm';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
@@ -40,7 +39,6 @@ export function RecipeEditor({ id, initialRecipe, saved }: Props): ReactNode {
   const { resolved, isSaved } = form;
   const hasIngredients = resolved.foods.length > 0;
   const hasUnsavedChanges = !isSaved && (form.isDirty || pastedList.text.trim() !== '');
-  useBalancePreload();
 
   useEffect(() => {
     if (isSaved) returnToFood(formatOwnFoodId(id));

@@ -5,7 +5,6 @@ import { useBackup } from '@/hooks/useBackup';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCatalogQuery } from '@/hooks/useCatalogQuery';
 import { usePerson } from '@/hooks/usePerson';
-import { useBalancePreload } from '@/hooks/useRecipeBalance';
 import { useSetting } from '@/hooks/useSetting';
 import { IngredientRow } from '@/lib/components/recipes/IngredientRow';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
@@ -44,7 +43,6 @@ export const RecipeOverview = memo(function RecipeOverview({
   const { data: resolved } = useCatalogQuery(
     useCallback(() => resolveRecipe(repository, recipe), [repository, recipe])
   );
-  useBalancePreload();
   if (!resolved) return null;
 
   const rows = computeBalance(resolved.profile, recipe.scope, person, nutrients);

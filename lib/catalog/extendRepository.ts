@@ -1,18 +1,22 @@
 import { concatColumns } from '@/lib/nutrition/column';
+import { createLazyValue } from '@/lib/nutrition/createLazyValue';
 import type { Food } from '@/lib/nutrition/food';
+import { createIndexRange, type FoodIndexes } from '@/lib/nutrition/foodIndexes';
 import { concatFoodLists, createFoodList, listAllFoods } from '@/lib/nutrition/foodList';
+import { findHighAmounts } from '@/lib/nutrition/highAmounts';
 import { mergeByName } from '@/lib/nutrition/mergeByName';
 import { createLayerFood, type FoodLayer } from '@/lib/nutrition/own/foodLayer';
 import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
 import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
 import { filterByWords } from '@/lib/search/filterByWords';
 import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
+import { buildNameIndex } from '@/lib/search/indexing/nameIndex';
 import { openIndex, type SearchIndex } from '@/lib/search/indexing/searchIndex';
 import { mergeSearchResults } from '@/lib/search/mergeSearchResults';
 import { searchFoods } from '@/lib/search/searchFoods';
 
-import { cacheColumns } from './cacheColumns';
 import { createRankMethod, createSearchFilter, type FoodRepository } from './foodRepository';
+import { cacheColumns, cacheWordMatches } from './sourceCaches';
 
 function buildLayerIndex(foods: readonly Food[]): SearchIndex {
   return openIndex(
@@ -30,7 +34,7 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
   const layerFoods = layer.foods.map((food, position) => createLayerFood(food, offset + position));
   const layerList = createFoodList(layerFoods);
   const foods = concatFoodLists(base.foods, layerList);
-  let indexesByName: readonly number[] | undefined;
+  let indexesByName: FoodIndexes | undefined;
   let layerIndex: SearchIndex | undefined;
 
   async function loadLayerIndex(): Promise<SearchIndex> {
@@ -38,21 +42,39 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
     return (layerIndex ??= { ...buildLayerIndex(layerFoods), wordRules });
   }
 
+  const getNameIndex = createLazyValue(() => buildNameIndex(layerFoods));
+  const wordFilterSource = {
+    foods,
+    loadSearchIndex: loadLayerIndex,
+    loadNameIndex: async () => getNameIndex(),
+  };
+
   const source: RankingSource = {
     foods,
     nutrients: base.nutrients,
-    loadColumn: cacheColumns(async (id) =>
+    hasEstimates: true,
+    loadFoodAmounts: base.loadFoodAmounts,
+    ...cacheColumns(async (id) =>
       concatColumns(...(await Promise.all([base.loadColumn(id), layer.loadColumn(id)])))
     ),
-    loadSparseColumn: async (id, minServingAmount) =>
-      concatColumns(await base.loadSparseColumn(id, minServingAmount), await layer.loadColumn(id)),
-    async filterByWords(filters) {
+    async loadHighAmounts(id, minServingAmount) {
+      const [baseAmounts, layerColumn] = await Promise.all([
+        base.loadHighAmounts(id, minServingAmount),
+        layer.loadColumn(id),
+      ]);
+      const layerAmounts = findHighAmounts(layerList, layerColumn, minServingAmount);
+      return baseAmounts.concat(
+        layerAmounts.map(([position, amount]) => [offset + position, amount])
+      );
+    },
+    ...cacheWordMatches(async (filters) => {
       const baseMatches = await base.filterByWords(filters);
-      const layerMatches = await filterByWords(layerList, loadLayerIndex, filters);
-      const mergeMatches = (): number[] => mergeByName(foods, baseMatches, layerMatches);
+      const layerIndexes = createIndexRange(layerFoods.length, offset);
+      const layerMatches = await filterByWords(layerIndexes, wordFilterSource, filters);
+      const mergeMatches = (): FoodIndexes => mergeByName(foods, baseMatches, layerMatches);
       const isUnfiltered = baseMatches.length + layerMatches.length === foods.length;
       return isUnfiltered ? (indexesByName ??= mergeMatches()) : mergeMatches();
-    },
+    }),
   };
 
   return {

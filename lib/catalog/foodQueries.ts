@@ -1,110 +1,83 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import type { ColumnSource } from '@/lib/nutrition/column';
 import type { Food, FoodProfile } from '@/lib/nutrition/food';
+import type { FoodField } from '@/lib/nutrition/foodField';
 import { createLazyFoodList, type FoodList } from '@/lib/nutrition/foodList';
 import type { WithheldValue } from '@/lib/nutrition/nutrient';
 
-import { FIRST_VALUE_CODE, type STORED_FOOD_FIELDS } from './schema';
-import { readFoodValues } from './valueQueries';
+import type { STORED_FOOD_FIELDS } from './schema';
+import { openStoredField, type FieldRow } from './storedField';
+import { parseFoodValues, type ValueRow } from './valueQueries';
 
-interface FieldRow {
-  name: string;
-  field_values: string;
-  codes: string | null;
-}
-
-interface ProfileRow {
-  food_index: number;
+interface ProfileRow extends ValueRow {
   alias_list: string;
   measures: string;
   withheld_values: string;
 }
 
-type FieldReaders = {
-  [Key in 'index' | (typeof STORED_FOOD_FIELDS)[number]]: (index: number) => Food[Key];
-};
+type StoredFields = { [Key in (typeof STORED_FOOD_FIELDS)[number]]: FoodField<Food[Key]> };
 
-function createFood(readers: FieldReaders, index: number): Food {
+const PROFILE_QUERY = `
+  SELECT food_value.*, alias_list, measures, withheld_values
+  FROM food JOIN food_value USING (food_index) WHERE id = ?`;
+
+function createFood(fields: StoredFields, index: number): Food {
   return {
     index,
-    id: readers.id(index),
-    tableId: readers.tableId(index),
-    sourceCode: readers.sourceCode(index),
-    name: readers.name(index),
-    genericId: readers.genericId(index),
-    title: readers.title(index),
-    localTitle: readers.localTitle(index),
-    subtitle: readers.subtitle(index),
-    localName: readers.localName(index),
-    group: readers.group(index),
-    category: readers.category(index),
-    family: readers.family(index),
-    commonness: readers.commonness(index),
-    variantGroup: readers.variantGroup(index),
-    formOrder: readers.formOrder(index),
-    formTags: readers.formTags(index),
-    contains: readers.contains(index),
-    mayContain: readers.mayContain(index),
-    hazards: readers.hazards(index),
-    moistureG: readers.moistureG(index),
-    energyKcal: readers.energyKcal(index),
-    serving: readers.serving(index),
-    isEveryday: readers.isEveryday(index),
-    isPlant: readers.isPlant(index),
-    isFortified: readers.isFortified(index),
-    isProduce: readers.isProduce(index),
-  };
-}
-
-function parseField({ name, field_values, codes }: FieldRow): {
-  name: string;
-  foodCount: number;
-  readValue: (index: number) => unknown;
-} {
-  const values = JSON.parse(field_values) as unknown[];
-  return {
-    name,
-    foodCount: (codes ?? values).length,
-    readValue: (index) =>
-      values[codes === null ? index : codes.charCodeAt(index) - FIRST_VALUE_CODE],
+    id: fields.id.readValue(index),
+    tableId: fields.tableId.readValue(index),
+    sourceCode: fields.sourceCode.readValue(index),
+    name: fields.name.readValue(index),
+    genericId: fields.genericId.readValue(index),
+    title: fields.title.readValue(index),
+    localTitle: fields.localTitle.readValue(index),
+    subtitle: fields.subtitle.readValue(index),
+    localName: fields.localName.readValue(index),
+    group: fields.group.readValue(index),
+    category: fields.category.readValue(index),
+    family: fields.family.readValue(index),
+    commonness: fields.commonness.readValue(index),
+    variantGroup: fields.variantGroup.readValue(index),
+    formOrder: fields.formOrder.readValue(index),
+    formTags: fields.formTags.readValue(index),
+    contains: fields.contains.readValue(index),
+    mayContain: fields.mayContain.readValue(index),
+    hazards: fields.hazards.readValue(index),
+    moistureG: fields.moistureG.readValue(index),
+    energyKcal: fields.energyKcal.readValue(index),
+    serving: fields.serving.readValue(index),
+    isEveryday: fields.isEveryday.readValue(index),
+    isPlant: fields.isPlant.readValue(index),
+    isFortified: fields.isFortified.readValue(index),
+    isProduce: fields.isProduce.readValue(index),
   };
 }
 
 export async function readFoods(database: SQLiteDatabase): Promise<FoodList> {
   const rows = await database.getAllAsync<FieldRow>('SELECT * FROM food_field');
-  const fields = rows.map(parseField);
-  const readers = Object.fromEntries([
-    ['index', (index: number) => index],
-    ...fields.map((field) => [field.name, field.readValue]),
-  ]) as FieldReaders;
-  const indexes: number[] = [];
-  for (let index = 0; index < fields[0].foodCount; index++) indexes[index] = index;
+  const fields = Object.fromEntries(
+    rows.map((row) => [row.name, openStoredField(row)])
+  ) as StoredFields;
   return createLazyFoodList(
-    indexes.length,
-    (index) => createFood(readers, index),
-    (key) => (key === 'index' ? indexes : indexes.map<Food[keyof Food]>(readers[key])),
-    (key, index) => readers[key](index)
+    rows[0].food_count,
+    (index) => createFood(fields, index),
+    (key) => fields[key]
   );
 }
 
 export async function readFoodProfile(
   database: SQLiteDatabase,
-  foods: FoodList,
+  { foods, nutrients }: ColumnSource,
   id: string
 ): Promise<FoodProfile | null> {
-  const [row, values] = await Promise.all([
-    database.getFirstAsync<ProfileRow>(
-      'SELECT food_index, alias_list, measures, withheld_values FROM food WHERE id = ?',
-      id
-    ),
-    readFoodValues(database, id),
-  ]);
+  const row = await database.getFirstAsync<ProfileRow>(PROFILE_QUERY, id);
   if (!row) return null;
   return {
     ...foods.get(row.food_index),
     aliasList: JSON.parse(row.alias_list) as FoodProfile['aliasList'],
     measures: JSON.parse(row.measures) as FoodProfile['measures'],
-    values,
+    values: parseFoodValues(row, nutrients()),
     withheldValues: new Map(JSON.parse(row.withheld_values) as [string, WithheldValue][]),
   };
 }

@@ -11,10 +11,16 @@ import { DEFAULT_VIEW } from '@/lib/nutrition/ranking/rankingView';
 import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
 import type { CatalogDetails, Country, TableDetails } from '@/lib/nutrition/table';
 import { filterByWords } from '@/lib/search/filterByWords';
-import { createIndexLoader, type ReadIndexPart } from '@/lib/search/indexing/createIndexLoader';
+import {
+  createIndexLoader,
+  createNameIndexLoader,
+  type ReadIndexPart,
+} from '@/lib/search/indexing/createIndexLoader';
 import type { SearchIndex } from '@/lib/search/indexing/searchIndex';
 import { searchFoods, type FoodSearchResult } from '@/lib/search/searchFoods';
 import { hasHangul } from '@/lib/search/words';
+
+import { cacheWordMatches } from './sourceCaches';
 
 export interface SearchOptions {
   tableIds?: readonly string[];
@@ -63,35 +69,31 @@ export function createQueryMethods(
   source: ColumnSource,
   tables: readonly TableDetails[],
   readIndexPart: ReadIndexPart
-): Pick<FoodRepository, 'search' | 'rank' | 'listFoods' | 'filterByWords' | 'loadWordRules'> {
-  const getIndex = createIndexLoader(readIndexPart);
-  // A change of any other control then does not match the words again.
-  let lastWordMatch: { key: string; foodIndexes: readonly number[] } | undefined;
-  const rankingSource: RankingSource = {
-    ...source,
-    async filterByWords(filters) {
-      const key = JSON.stringify([filters.requiredWords, filters.excludedWords]);
-      if (lastWordMatch?.key !== key) {
-        lastWordMatch = { key, foodIndexes: await filterByWords(source.foods, getIndex, filters) };
-      }
-      return lastWordMatch.foodIndexes;
-    },
-  };
+): Omit<FoodRepository, keyof ColumnSource | 'get' | 'getDetails'> {
+  const loadSearchIndex = createIndexLoader(readIndexPart);
+  const loadNameIndex = createNameIndexLoader(readIndexPart);
+  const wordFilterMethods = cacheWordMatches((filters) =>
+    filterByWords(
+      source.foods.listIndexes(),
+      { foods: source.foods, loadSearchIndex, loadNameIndex },
+      filters
+    )
+  );
   return {
+    ...wordFilterMethods,
     async search(query, groups, options) {
       const country = hasHangul(query) ? 'KR' : (options?.country ?? 'US');
       const scope = {
-        index: await getIndex(),
+        index: await loadSearchIndex(),
         foods: source.foods,
         isIncluded: createSearchFilter(groups, options),
         preferredTableIds: resolveHomeTables(tables, country, null).tableIds,
       };
       return searchFoods(scope, query);
     },
-    rank: createRankMethod(rankingSource),
+    rank: createRankMethod({ ...source, ...wordFilterMethods }),
     listFoods: () => listAllFoods(source.foods),
-    loadWordRules: async () => (await getIndex()).wordRules,
-    filterByWords: rankingSource.filterByWords,
+    loadWordRules: async () => (await loadSearchIndex()).wordRules,
   };
 }
 

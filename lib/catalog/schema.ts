@@ -1,13 +1,13 @@
 import type { Food } from '@/lib/nutrition/food';
 import { VALUE_ORIGINS, type ValueOrigin } from '@/lib/nutrition/nutrient';
 
-/**
- * Values are stored in blocks: one row holds one nutrient for this many consecutive foods. Both a
- * whole column and one food's profile are then a few hundred rows at most.
- */
-export const BLOCK_SIZE = 256;
+/** The values of a field are parsed this many at a time, when one of them is first read. */
+export const CHUNK_SIZE = 16;
 
-/** The character in `value_block.origins` for a food that has no value. */
+/** Few nutrients have more foods than this whose serving nears an upper level. */
+export const TOP_AMOUNT_COUNT = 128;
+
+/** The character in `food_value.origins` for a nutrient that is not measured. */
 export const NO_VALUE_ORIGIN = '-';
 
 const ORIGIN_RADIX = 36;
@@ -20,11 +20,6 @@ export function decodeOrigin(character: string): ValueOrigin {
   return VALUE_ORIGINS[parseInt(character, ORIGIN_RADIX)];
 }
 
-/** Returns the SQL for the JSON path of the value of the food at `offsetSql` in a block. */
-export function formatValuePath(offsetSql: string): string {
-  return `'$[' || length(replace(substr(origins, 1, ${offsetSql}), '${NO_VALUE_ORIGIN}', '')) || ']'`;
-}
-
 // prettier-ignore
 export const STORED_FOOD_FIELDS = [
   'id', 'tableId', 'sourceCode', 'name', 'genericId', 'title', 'localTitle', 'subtitle',
@@ -33,7 +28,7 @@ export const STORED_FOOD_FIELDS = [
   'isPlant', 'isFortified', 'isProduce',
 ] as const satisfies (keyof Food)[];
 
-/** The characters of `food_field.codes` lie between the control characters and the surrogates. */
+/** The characters of a `codes` column lie between the control characters and the surrogates. */
 export const FIRST_VALUE_CODE = 0x20;
 export const MAX_CODED_VALUE_COUNT = 0xd800 - FIRST_VALUE_CODE;
 
@@ -86,6 +81,8 @@ CREATE TABLE food (
 -- The two tables above by column, which the app reads at launch in place of a row for each food.
 CREATE TABLE food_field (
   name TEXT NOT NULL, -- one of STORED_FOOD_FIELDS
+  food_count INTEGER NOT NULL,
+  chunk_offsets TEXT NOT NULL, -- JSON array: the UTF-16 offset of every ${CHUNK_SIZE}th value, then the length
   field_values TEXT NOT NULL, -- JSON array: the distinct values or, without codes, each food's
   codes TEXT -- one character per food: ${FIRST_VALUE_CODE} + the index of its value
 );
@@ -104,26 +101,38 @@ CREATE TABLE nutrient (
   food_count INTEGER NOT NULL
 );
 
--- A block without any value has no row. Unlisted score inputs have blocks but no nutrient row.
-CREATE TABLE value_block (
-  nutrient_id TEXT NOT NULL,
-  block_index INTEGER NOT NULL, -- food_index / ${BLOCK_SIZE}
-  max_serving_amount REAL NOT NULL, -- the largest amount in one serving of any of its foods
-  origins TEXT NOT NULL, -- one character per food: an encoded origin, or '${NO_VALUE_ORIGIN}' if not measured
-  amounts TEXT NOT NULL, -- JSON array of amounts per 100 g, for the foods that have a value
-  sample_counts TEXT, -- JSON array like amounts, with 0 for none recorded; null if all are 0
-  PRIMARY KEY (nutrient_id, block_index)
+-- Every value, by food.
+CREATE TABLE food_value (
+  food_index INTEGER PRIMARY KEY REFERENCES food,
+  origins TEXT NOT NULL, -- one character per column_index: an encoded origin, or '${NO_VALUE_ORIGIN}' if not measured
+  amounts TEXT NOT NULL, -- JSON array of amounts per 100 g, for the nutrients that have a value
+  sample_counts TEXT -- JSON array like amounts, with 0 for none recorded; null if all are 0
 );
 
-CREATE INDEX value_block_by_serving_amount ON value_block (nutrient_id, max_serving_amount);
+-- The same amounts by nutrient, which a ranking reads in place of a row for each food.
+CREATE TABLE value_column (
+  column_index INTEGER PRIMARY KEY, -- the display_order; unlisted score inputs follow the last one
+  nutrient_id TEXT NOT NULL UNIQUE,
+  trace_indexes TEXT NOT NULL, -- JSON array of food_index
+  amounts TEXT NOT NULL, -- JSON array: null for not measured, then the distinct amounts per 100 g
+  codes TEXT NOT NULL -- one character per food: ${FIRST_VALUE_CODE} + the index of its amount
+);
+
+-- The ${TOP_AMOUNT_COUNT} foods with the most in a serving, so that upper levels need no whole column.
+CREATE TABLE top_amounts (
+  nutrient_id TEXT PRIMARY KEY,
+  food_amounts TEXT NOT NULL -- JSON array of FoodAmount, by descending amount in a serving
+);
 
 -- The values as one row each, for SQL clients.
 CREATE VIEW food_nutrient AS
 SELECT food.id AS food_id, nutrient_id,
-  json_extract(amounts, ${formatValuePath(`food_index % ${BLOCK_SIZE}`)}) AS amount_per_100g
-FROM value_block
-JOIN food ON food_index BETWEEN block_index * ${BLOCK_SIZE} AND (block_index + 1) * ${BLOCK_SIZE} - 1
-WHERE substr(origins, food_index % ${BLOCK_SIZE} + 1, 1) <> '${NO_VALUE_ORIGIN}';
+  json_extract(
+    food_value.amounts,
+    '$[' || length(replace(substr(origins, 1, column_index), '${NO_VALUE_ORIGIN}', '')) || ']'
+  ) AS amount_per_100g
+FROM value_column CROSS JOIN food CROSS JOIN food_value USING (food_index)
+WHERE substr(origins, column_index + 1, 1) <> '${NO_VALUE_ORIGIN}';
 
 CREATE TABLE search_index (
   part_key TEXT PRIMARY KEY,

@@ -2,15 +2,30 @@ import DataLoader from 'dataloader';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { ColumnSource } from '@/lib/nutrition/column';
+import { createHighAmountTest, findHighAmounts } from '@/lib/nutrition/highAmounts';
 
-import { cacheColumns } from './cacheColumns';
+import { readColumns, readTopAmounts } from './columnQueries';
 import { readFoodProfile, readFoods } from './foodQueries';
 import { createQueryMethods, type FoodRepository } from './foodRepository';
 import { readDetails, readIndexPart, readNutrients } from './metadataQueries';
-import { readColumns, type ColumnRequest } from './valueQueries';
+import { TOP_AMOUNT_COUNT } from './schema';
+import { cacheColumns } from './sourceCaches';
+import { readFoodAmounts } from './valueQueries';
 
 /** Bounds the time for which one query's result blocks the JavaScript thread. */
-const MAX_COLUMNS_PER_QUERY = 8;
+const MAX_NUTRIENTS_PER_QUERY = 24;
+
+/** Returns a loader whose calls within one task share a call of `readBatch`. */
+function createBatchLoader<Value>(
+  readBatch: (nutrientIds: readonly string[]) => Promise<Value[]>
+): (nutrientId: string) => Promise<Value> {
+  const loader = new DataLoader(readBatch, {
+    cache: false,
+    maxBatchSize: MAX_NUTRIENTS_PER_QUERY,
+    batchScheduleFn: (dispatchBatch) => void Promise.resolve().then(dispatchBatch),
+  });
+  return (nutrientId) => loader.load(nutrientId);
+}
 
 export async function createSqliteFoodRepository(
   database: SQLiteDatabase
@@ -20,28 +35,26 @@ export async function createSqliteFoodRepository(
     readNutrients(database),
     readDetails(database),
   ]);
-  const columnLoader = new DataLoader(
-    (requests: readonly ColumnRequest[]) => readColumns(database, requests, foods.length),
-    {
-      cache: false,
-      maxBatchSize: MAX_COLUMNS_PER_QUERY,
-      batchScheduleFn: (dispatchBatch) => void Promise.resolve().then(dispatchBatch),
-    }
-  );
-  const loadColumn = cacheColumns((nutrientId) =>
-    columnLoader.load({ nutrientId, minServingAmount: 0 })
-  );
+  const loadTopAmounts = createBatchLoader((ids) => readTopAmounts(database, ids));
   const source: ColumnSource = {
     foods,
     nutrients: () => nutrients,
-    loadColumn,
-    loadSparseColumn: (nutrientId, minServingAmount) =>
-      columnLoader.load({ nutrientId, minServingAmount }),
+    hasEstimates: false,
+    ...cacheColumns(createBatchLoader((ids) => readColumns(database, ids, foods.length))),
+    async loadHighAmounts(nutrientId, minServingAmount) {
+      const topAmounts = await loadTopAmounts(nutrientId);
+      const isHighAmount = createHighAmountTest(foods, minServingAmount);
+      const highCount = topAmounts.findIndex(([index, amount]) => !isHighAmount(index, amount));
+      if (highCount >= 0) return topAmounts.slice(0, highCount);
+      if (topAmounts.length < TOP_AMOUNT_COUNT) return topAmounts;
+      return findHighAmounts(foods, await source.loadColumn(nutrientId), minServingAmount);
+    },
+    loadFoodAmounts: (foodIndexes) => readFoodAmounts(database, foodIndexes, nutrients),
   };
   return {
     ...source,
     ...createQueryMethods(source, details.tables, (partKey) => readIndexPart(database, partKey)),
-    get: (id) => readFoodProfile(database, foods, id),
+    get: (id) => readFoodProfile(database, source, id),
     getDetails: () => details,
   };
 }

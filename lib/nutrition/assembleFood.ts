@@ -18,13 +18,17 @@ function compareCodeUnits(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+export function getNameSortKey(name: string): string {
+  return name.toLowerCase();
+}
+
 /** Defines name order, which breaks ties in rankings. */
 export function compareFoodNames(
   first: Pick<Food, 'id' | 'name'>,
   second: Pick<Food, 'id' | 'name'>
 ): number {
   return (
-    compareCodeUnits(first.name.toLowerCase(), second.name.toLowerCase()) ||
+    compareCodeUnits(getNameSortKey(first.name), getNameSortKey(second.name)) ||
     compareCodeUnits(first.id, second.id)
   );
 }

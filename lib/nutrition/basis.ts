@@ -1,5 +1,4 @@
 import type { Food, Serving } from './food';
-import type { FoodList } from './foodList';
 import { DERIVED_DIGITS, formatNumber, SOURCE_DIGITS } from './numbers';
 import type { NutrientUnit } from './nutrient';
 import { convertEnergy, GRAMS_PER_UNIT, type EnergyUnit } from './units';
@@ -11,7 +10,7 @@ export type Basis = (typeof BASES)[number];
 const MIN_DRY_MATTER_G = 0.5;
 
 /** Returns the grams of dry matter in 100 g, or NaN if the food has no dry-matter basis. */
-function getDryMatter(moistureG: number | null): number {
+export function getDryMatter(moistureG: number | null): number {
   return moistureG === null || 100 - moistureG < MIN_DRY_MATTER_G ? NaN : 100 - moistureG;
 }
 
@@ -23,13 +22,17 @@ export function scaleTo100Kcal(amountPer100g: number, energyKcal: number | null)
   return energyKcal ? (amountPer100g / energyKcal) * 100 : NaN;
 }
 
+/** Returns the factor that converts a mass in `unit` to grams, and leaves energy as it is. */
+export function getDryMatterFactor(unit: NutrientUnit): number {
+  return unit === 'kcal' ? 1 : GRAMS_PER_UNIT[unit];
+}
+
 function scaleToDryMatter(
   amountPer100g: number,
   unit: NutrientUnit,
   moistureG: number | null
 ): number {
-  const amount = unit === 'kcal' ? amountPer100g : amountPer100g * GRAMS_PER_UNIT[unit];
-  return (amount / getDryMatter(moistureG)) * 100;
+  return ((amountPer100g * getDryMatterFactor(unit)) / getDryMatter(moistureG)) * 100;
 }
 
 /**
@@ -51,30 +54,6 @@ export function convertToBasis(
       return scaleTo100Kcal(amountPer100g, food.energyKcal);
     case 'serving':
       return scaleToPortion(amountPer100g, food.serving.grams);
-  }
-}
-
-/** Returns `convertToBasis` for any of `foods`, from the one field that `basis` needs. */
-export function createBasisConverter(
-  foods: FoodList,
-  unit: NutrientUnit,
-  basis: Basis
-): (amountPer100g: number, foodIndex: number) => number {
-  switch (basis) {
-    case 'eaten':
-      return (amount) => amount;
-    case 'dry': {
-      const moistures = foods.getField('moistureG');
-      return (amount, index) => scaleToDryMatter(amount, unit, moistures[index]);
-    }
-    case 'kcal': {
-      const energies = foods.getField('energyKcal');
-      return (amount, index) => scaleTo100Kcal(amount, energies[index]);
-    }
-    case 'serving': {
-      const servings = foods.getField('serving');
-      return (amount, index) => scaleToPortion(amount, servings[index].grams);
-    }
   }
 }
 

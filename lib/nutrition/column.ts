@@ -1,3 +1,4 @@
+import type { FoodIndexes } from './foodIndexes';
 import type { FoodList } from './foodList';
 import type { BoundedAmount, Nutrient, NutrientValue } from './nutrient';
 
@@ -13,16 +14,27 @@ export interface NutrientColumn {
   lowerBounds?: ReadonlyMap<number, number>;
 }
 
+export type FoodAmount = [foodIndex: number, amountPer100g: number];
+
 /** The part of the food repository that whole-catalog calculations read. */
 export interface ColumnSource {
   /** All foods, by `Food.index`. */
   foods: FoodList;
   /** The listed nutrients, in display order. */
   nutrients(): readonly Nutrient[];
+  /** True if a column can have `estimatedIndexes`, which only the user's foods give it. */
+  hasEstimates: boolean;
   /** An unknown `nutrientId` gives a column in which nothing is measured. */
   loadColumn(nutrientId: string): Promise<NutrientColumn>;
-  /** Like `loadColumn`, but may give NaN for a food whose serving has under `minServingAmount`. */
-  loadSparseColumn(nutrientId: string, minServingAmount: number): Promise<NutrientColumn>;
+  /** Returns a column that `loadColumn` has loaded, unless the cache has evicted it. */
+  findCachedColumn(nutrientId: string): NutrientColumn | undefined;
+  /** Lists the amount or lower bound of each food whose serving has at least `minServingAmount`. */
+  loadHighAmounts(nutrientId: string, minServingAmount: number): Promise<FoodAmount[]>;
+  /**
+   * Gives, by listed nutrient, the amounts per 100 g at each position of `foodIndexes`, which must
+   * be foods of the catalog's tables. For a few foods it costs less than whole columns do.
+   */
+  loadFoodAmounts(foodIndexes: FoodIndexes): Promise<Record<string, Float64Array>>;
 }
 
 /** Returns the value at `index`, or null if it is not measured. */

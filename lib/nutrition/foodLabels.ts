@@ -88,8 +88,15 @@ export interface FoodContents {
   mayContain: readonly Ingredient[];
 }
 
-function includesAny(ingredients: readonly Ingredient[], labels: readonly Ingredient[]): boolean {
-  return labels.some((label) => ingredients.includes(label));
+function includesAny<Label>(excludedLabels: readonly Label[], labels: readonly Label[]): boolean {
+  return labels.some((label) => excludedLabels.includes(label));
+}
+
+/** Returns a test that a list has none of `excludedLabels`, or false if nothing is excluded. */
+export function createAbsenceTest<Label>(
+  excludedLabels: readonly Label[]
+): ((labels: readonly Label[]) => boolean) | false {
+  return excludedLabels.length > 0 && ((labels) => !includesAny(excludedLabels, labels));
 }
 
 export function isFreeOf(food: FoodContents, ingredients: readonly Ingredient[]): boolean {

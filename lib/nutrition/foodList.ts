@@ -1,31 +1,41 @@
+import { createLazyValue } from './createLazyValue';
 import type { Food } from './food';
+import { concatFields, createArrayField, selectByField, type FoodField } from './foodField';
+import { createIndexRange, type FoodIndexes } from './foodIndexes';
+
+export type FieldKey = Exclude<keyof Food, 'index'>;
+
+/** For each field, a test that a food's value must pass. False stands for no test. */
+export type FieldTests = { [Key in FieldKey]?: ((value: Food[Key]) => boolean) | false };
 
 /** Foods by position. A pass over many reads their fields, so that it creates no `Food` objects. */
 export interface FoodList {
   length: number;
   /** Returns the same object on every call. */
   get(position: number): Food;
-  /** Returns one field of every food. */
-  getField<Key extends keyof Food>(key: Key): readonly Food[Key][];
-  /** Returns one field of one food. For a small share of the foods it costs less than `getField`. */
-  readField<Key extends keyof Food>(key: Key, position: number): Food[Key];
+  getField<Key extends FieldKey>(key: Key): FoodField<Food[Key]>;
+  /** Returns every position, in order. */
+  listIndexes(): FoodIndexes;
 }
 
 /** Calls `createFood` and `createField` on the first use of each food and field. */
 export function createLazyFoodList(
   length: number,
   createFood: FoodList['get'],
-  createField: (key: keyof Food) => readonly Food[keyof Food][],
-  readField: FoodList['readField'] = (key, position) => createFood(position)[key]
+  createField: (key: FieldKey) => FoodField<unknown>
 ): FoodList {
-  const foods = new Array<Food | null>(length).fill(null);
-  const fields: Partial<Record<keyof Food, readonly unknown[]>> = {};
+  const foodsByPosition = new Map<number, Food>();
+  const fields: Partial<Record<FieldKey, FoodField<unknown>>> = {};
   return {
     length,
-    readField,
-    get: (position) => (foods[position] ??= createFood(position)),
-    getField: <Key extends keyof Food>(key: Key) =>
-      (fields[key] ??= createField(key)) as readonly Food[Key][],
+    get(position) {
+      let food = foodsByPosition.get(position);
+      if (!food) foodsByPosition.set(position, (food = createFood(position)));
+      return food;
+    },
+    getField: <Key extends FieldKey>(key: Key) =>
+      (fields[key] ??= createField(key)) as FoodField<Food[Key]>,
+    listIndexes: createLazyValue(() => createIndexRange(length)),
   };
 }
 
@@ -33,7 +43,7 @@ export function createFoodList(foods: readonly Food[]): FoodList {
   return createLazyFoodList(
     foods.length,
     (position) => foods[position],
-    (key) => foods.map((food) => food[key])
+    (key) => createArrayField(foods.map((food) => food[key]))
   );
 }
 
@@ -42,27 +52,31 @@ export function concatFoodLists(first: FoodList, second: FoodList): FoodList {
     first.length + second.length,
     (position) =>
       position < first.length ? first.get(position) : second.get(position - first.length),
-    (key) => first.getField(key).concat(second.getField(key)),
-    (key, position) =>
-      position < first.length
-        ? first.readField(key, position)
-        : second.readField(key, position - first.length)
+    (key) => concatFields(first.getField(key), second.getField(key), first.length)
   );
 }
 
-/** Lists the foods whose field `key` passes `isIncluded`. */
-export function filterByField<Key extends keyof Food>(
+/** Keeps those of `indexes` that pass all `tests`, which run in the order of their keys. */
+export function selectByFields(
   foods: FoodList,
-  key: Key,
-  isIncluded: (value: Food[Key], position: number) => boolean
-): Food[] {
-  const includedFoods: Food[] = [];
-  foods.getField(key).forEach((value, position) => {
-    if (isIncluded(value, position)) includedFoods.push(foods.get(position));
-  });
-  return includedFoods;
+  tests: FieldTests,
+  indexes = foods.listIndexes()
+): FoodIndexes {
+  function applyTest<Key extends FieldKey>(candidates: FoodIndexes, key: Key): FoodIndexes {
+    const isIncluded = tests[key];
+    return isIncluded ? selectByField(candidates, foods.getField(key), isIncluded) : candidates;
+  }
+  return (Object.keys(tests) as FieldKey[]).reduce(applyTest, indexes);
+}
+
+export function listFoodsAt(foods: FoodList, indexes: FoodIndexes): Food[] {
+  return Array.from(indexes, (index) => foods.get(index));
+}
+
+export function filterFoods(foods: FoodList, tests: FieldTests): Food[] {
+  return listFoodsAt(foods, selectByFields(foods, tests));
 }
 
 export function listAllFoods(foods: FoodList): Food[] {
-  return Array.from({ length: foods.length }, (_, position) => foods.get(position));
+  return listFoodsAt(foods, foods.listIndexes());
 }

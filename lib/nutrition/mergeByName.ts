@@ -1,37 +1,46 @@
-import { compareFoodNames } from './assembleFood';
+import { compareFoodNames, getNameSortKey } from './assembleFood';
 import type { Food } from './food';
-import type { FoodList } from './foodList';
+import type { FoodIndexes } from './foodIndexes';
+import { listFoodsAt, type FoodList } from './foodList';
 
 /**
- * Inserts `addedIndexes` into `sortedIndexes`, which are in name order. A binary search compares
- * few names of the sorted list.
+ * Inserts `addedIndexes` into `sortedIndexes`, which are in name order. A binary search reads few
+ * names of the sorted list.
  */
 export function mergeByName(
   foods: FoodList,
-  sortedIndexes: readonly number[],
-  addedIndexes: readonly number[]
-): number[] {
-  const ids = foods.getField('id');
-  const names = foods.getField('name');
+  sortedIndexes: FoodIndexes,
+  addedIndexes: FoodIndexes
+): FoodIndexes {
+  const readName = foods.getField('name').readValue;
 
-  function findInsertionPosition(food: Food, start: number): number {
-    let low = start;
+  function findInsertionPosition(food: Food): number {
+    const sortKey = getNameSortKey(food.name);
+    // Searches over the same range visit the same first positions, whose names are already parsed.
+    let low = 0;
     let high = sortedIndexes.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
       const index = sortedIndexes[middle];
-      if (compareFoodNames({ id: ids[index], name: names[index] }, food) < 0) low = middle + 1;
+      const middleKey = getNameSortKey(readName(index));
+      const isBefore =
+        middleKey === sortKey ? compareFoodNames(foods.get(index), food) < 0 : middleKey < sortKey;
+      if (isBefore) low = middle + 1;
       else high = middle;
     }
     return low;
   }
 
-  const indexes: number[] = [];
-  let position = 0;
-  for (const food of addedIndexes.map(foods.get).sort(compareFoodNames)) {
-    const end = findInsertionPosition(food, position);
-    while (position < end) indexes.push(sortedIndexes[position++]);
-    indexes.push(food.index);
-  }
-  return indexes.concat(sortedIndexes.slice(position));
+  const indexes = new Int32Array(sortedIndexes.length + addedIndexes.length);
+  let start = 0;
+  listFoodsAt(foods, addedIndexes)
+    .sort(compareFoodNames)
+    .forEach((food, insertedCount) => {
+      const end = findInsertionPosition(food);
+      indexes.set(sortedIndexes.subarray(start, end), start + insertedCount);
+      indexes[end + insertedCount] = food.index;
+      start = end;
+    });
+  indexes.set(sortedIndexes.subarray(start), start + addedIndexes.length);
+  return indexes;
 }

@@ -1,6 +1,8 @@
 export const DERIVED_DIGITS = 3;
 export const SOURCE_DIGITS = 6;
 const TIE_DIGITS = 9;
+/** Values whose relative difference is larger cannot round to the same `TIE_DIGITS` digits. */
+export const MAX_TIE_DIFFERENCE = 1e-7;
 const MAX_DECIMALS = 20;
 
 /** Returns how many decimals show `significantDigits` digits of `value`. */
@@ -35,9 +37,9 @@ export function formatCount(count: number, noun: string): string {
 /** Tests equality to nine significant digits, so that floating-point error splits no tie. */
 export function isTie(first: number, second: number): boolean {
   if (first === second) return true;
-  // toPrecision is slow, and values this far apart cannot round to the same digits.
+  // toPrecision is slow, so only close values reach it.
   const ratio = first / second;
-  if (ratio < 1 - 1e-7 || ratio > 1 + 1e-7) return false;
+  if (ratio < 1 - MAX_TIE_DIFFERENCE || ratio > 1 + MAX_TIE_DIFFERENCE) return false;
   return first.toPrecision(TIE_DIGITS) === second.toPrecision(TIE_DIGITS);
 }
 

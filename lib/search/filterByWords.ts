@@ -1,6 +1,9 @@
+import { selectByField } from '@/lib/nutrition/foodField';
+import { partitionByFlag, setFlags, type FoodIndexes } from '@/lib/nutrition/foodIndexes';
 import type { FoodList } from '@/lib/nutrition/foodList';
 import type { WordFilters } from '@/lib/nutrition/ranking/rankingView';
 
+import { flagNameMatches, NAME_FIELDS, type NameIndex } from './indexing/nameIndex';
 import type { SearchIndex } from './indexing/searchIndex';
 import { getPhraseKey, isLatinWord, listInflections, splitWords } from './words';
 
@@ -8,9 +11,16 @@ import { getPhraseKey, isLatinWord, listInflections, splitWords } from './words'
 const MIN_PREFIX_LENGTH = 4;
 const MAX_ALIAS_WORD_COUNT = 4;
 
-interface MatchContext {
+export interface WordFilterSource {
   foods: FoodList;
+  loadSearchIndex(): Promise<SearchIndex>;
+  loadNameIndex(): Promise<NameIndex>;
+}
+
+interface MatchContext {
   searchIndex: SearchIndex;
+  nameIndex: NameIndex;
+  foods: FoodList;
   canBePrefix: boolean;
 }
 
@@ -21,9 +31,13 @@ function parsePhrases(text: string): string[][] {
     .filter((words) => words.length > 0);
 }
 
+function createSubstringPattern(text: string): RegExp {
+  return new RegExp(text.normalize('NFC'), 'i');
+}
+
 /** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
 function createWordPattern(word: string, canBePrefix: boolean): RegExp {
-  if (!isLatinWord(word)) return new RegExp(word.normalize('NFC'), 'i');
+  if (!isLatinWord(word)) return createSubstringPattern(word);
   const alternatives = listInflections(word).map(
     (inflection) => `${inflection.replace(/s$/, "'?s")}(?!\\w)`
   );
@@ -31,23 +45,33 @@ function createWordPattern(word: string, canBePrefix: boolean): RegExp {
   return new RegExp(`\\b(${alternatives.join('|')})`, 'i');
 }
 
-/** Returns the indexes of the foods that have `word` in their own name. */
-function findByName(word: string, { foods, canBePrefix }: MatchContext): number[] {
-  const pattern = createWordPattern(word, canBePrefix);
-  const names = foods.getField('name');
-  const titles = foods.getField('title');
-  const localNames = foods.getField('localName');
-  const hasWord = (text: string | null): boolean => text !== null && pattern.test(text);
-  return foods
-    .getField('index')
-    .filter(
-      (_, position) =>
-        hasWord(names[position]) || hasWord(titles[position]) || hasWord(localNames[position])
-    );
+/** The name index has single words, so for a phrase it only narrows the names to test. */
+function flagSynonymMatches(
+  synonym: string,
+  { foods, nameIndex }: MatchContext,
+  flags: Uint8Array
+): void {
+  const pattern = createWordPattern(synonym, false);
+  if (!synonym.includes(' ')) return flagNameMatches(nameIndex, pattern, flags);
+  let candidates = foods.listIndexes();
+  // The last word can be inflected.
+  for (const word of synonym.split(' ').slice(0, -1)) {
+    const wordFlags = new Uint8Array(foods.length);
+    flagNameMatches(nameIndex, createSubstringPattern(word), wordFlags);
+    [candidates] = partitionByFlag(candidates, wordFlags);
+  }
+  const hasSynonym = (text: string | null): boolean => text !== null && pattern.test(text);
+  for (const key of NAME_FIELDS) {
+    setFlags(flags, selectByField(candidates, foods.getField(key), hasSynonym));
+  }
 }
 
-/** Returns the indexes of the foods that Search knows by the name `words`. */
-function findByAlias(words: readonly string[], context: MatchContext): number[] {
+/** Flags the foods that Search knows by the name `words`. */
+function flagAliasMatches(
+  words: readonly string[],
+  context: MatchContext,
+  flags: Uint8Array
+): void {
   const { vocabulary, wordRules, getPosting, getHead } = context.searchIndex;
   const phraseKey = getPhraseKey(words);
   const isPhrase = (termIds: number[]): boolean =>
@@ -57,54 +81,72 @@ function findByAlias(words: readonly string[], context: MatchContext): number[] 
     .flatMap((termId) => getPosting(termId)[1])
     .map(getHead)
     .flatMap(([names, formIndexes]) => (names.some(isPhrase) ? formIndexes : []));
+  setFlags(flags, namedIndexes);
 
   const rule = wordRules.get(words.join(' '));
-  if (rule?.role !== 'required') return namedIndexes;
-  const synonymIndexes = rule.synonyms.flatMap((synonym) =>
-    findByName(synonym, { ...context, canBePrefix: false })
-  );
-  return [...namedIndexes, ...synonymIndexes];
+  for (const synonym of rule?.role === 'required' ? rule.synonyms : []) {
+    flagSynonymMatches(synonym, context, flags);
+  }
 }
 
-/** Returns the indexes of the foods that match all of `words`. Source names invert word order. */
-function findByPhrase(words: readonly string[], context: MatchContext): number[] {
-  const matchesByWord = words.map((word) => new Set(findByName(word, context)));
-  for (let start = 0; start < words.length; start++) {
+/** Flags the foods whose name has `words[wordIndex]`, or that an alias with that word names. */
+function flagWordMatches(
+  words: readonly string[],
+  wordIndex: number,
+  context: MatchContext
+): Uint8Array {
+  const flags = new Uint8Array(context.foods.length);
+  const pattern = createWordPattern(words[wordIndex], context.canBePrefix);
+  flagNameMatches(context.nameIndex, pattern, flags);
+  for (let start = 0; start <= wordIndex; start++) {
     const maxEnd = Math.min(words.length, start + MAX_ALIAS_WORD_COUNT);
-    for (let end = start + 1; end <= maxEnd; end++) {
-      const foodIndexes = findByAlias(words.slice(start, end), context);
-      for (const matches of matchesByWord.slice(start, end)) {
-        foodIndexes.forEach((index) => matches.add(index));
-      }
+    for (let end = wordIndex + 1; end <= maxEnd; end++) {
+      flagAliasMatches(words.slice(start, end), context, flags);
     }
   }
-  return [...matchesByWord[0]].filter((index) =>
-    matchesByWord.every((matches) => matches.has(index))
-  );
+  return flags;
+}
+
+/** Flags the foods that match all words of some phrase, in any order, as source names invert it. */
+function flagPhraseMatches(
+  foodIndexes: FoodIndexes,
+  phrases: readonly string[][],
+  context: MatchContext
+): Uint8Array {
+  const flags = new Uint8Array(context.foods.length);
+  for (const words of phrases) {
+    let matches = foodIndexes;
+    for (const wordIndex of words.keys()) {
+      [matches] = partitionByFlag(matches, flagWordMatches(words, wordIndex, context));
+    }
+    setFlags(flags, matches);
+  }
+  return flags;
 }
 
 /**
- * Returns the indexes of the `foods` that match any required phrase and no excluded one. Their
- * search index is loaded only if a filter has a word.
+ * Keeps those of `foodIndexes` that match any required phrase and no excluded one. The search and
+ * name indexes are loaded only if a filter has a word.
  */
 export async function filterByWords(
-  foods: FoodList,
-  getIndex: () => Promise<SearchIndex>,
+  foodIndexes: FoodIndexes,
+  { foods, loadSearchIndex, loadNameIndex }: WordFilterSource,
   { requiredWords, excludedWords }: WordFilters
-): Promise<readonly number[]> {
+): Promise<FoodIndexes> {
   const requiredPhrases = parsePhrases(requiredWords);
   const excludedPhrases = parsePhrases(excludedWords);
-  if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foods.getField('index');
+  if (requiredPhrases.length === 0 && excludedPhrases.length === 0) return foodIndexes;
 
-  const searchIndex = await getIndex();
-  const findMatches = (phrases: string[][], canBePrefix: boolean): Set<number> =>
-    new Set(phrases.flatMap((words) => findByPhrase(words, { foods, searchIndex, canBePrefix })));
-  const requiredIndexes = findMatches(requiredPhrases, true);
-  const excludedIndexes = findMatches(excludedPhrases, false);
-  return foods
-    .getField('index')
-    .filter(
-      (index) =>
-        (requiredPhrases.length === 0 || requiredIndexes.has(index)) && !excludedIndexes.has(index)
-    );
+  const [searchIndex, nameIndex] = await Promise.all([loadSearchIndex(), loadNameIndex()]);
+  const context = { searchIndex, nameIndex, foods };
+  let matches = foodIndexes;
+  if (requiredPhrases.length > 0) {
+    const flags = flagPhraseMatches(matches, requiredPhrases, { ...context, canBePrefix: true });
+    [matches] = partitionByFlag(matches, flags);
+  }
+  const excludedFlags = flagPhraseMatches(matches, excludedPhrases, {
+    ...context,
+    canBePrefix: false,
+  });
+  return partitionByFlag(matches, excludedFlags)[1];
 }

@@ -1,6 +1,7 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
+import { createLazyValue } from '@/lib/nutrition/createLazyValue';
 import type { Food } from '@/lib/nutrition/food';
-import type { FoodList } from '@/lib/nutrition/foodList';
+import { selectByFields, type FoodList } from '@/lib/nutrition/foodList';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 import { isOwnFood, OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import { COUNTRIES, type Country, type TableDetails } from '@/lib/nutrition/table';
@@ -13,8 +14,10 @@ export interface Catalog {
   tables: readonly TableDetails[];
   /** What a table filter offers: the tables, and the user's foods if there are any. */
   tableOptions: readonly Pick<TableDetails, 'id' | 'shortName'>[];
-  /** The sources' own categories, each with the short names of the tables that use it. */
-  tableNamesByCategory: ReadonlyMap<string, readonly string[]>;
+  /** The sources' own categories, sorted. */
+  categories: readonly string[];
+  /** Returns the categories in display order, each with the short names of the tables that use it. */
+  getTableNamesByCategory(): ReadonlyMap<string, readonly string[]>;
   findFood(foodId: string): Food | undefined;
   /** Returns "Mine" for the user's food, and for another its country's source if `showsTables`. */
   getSourceLabel(food: Food, showsTables?: boolean): string | null;
@@ -26,15 +29,14 @@ function mapCategoriesToTables(
   foods: FoodList,
   tables: readonly TableDetails[]
 ): Map<string, string[]> {
-  const categoriesByTableId = new Map(tables.map(({ id }) => [id, new Set<string>()]));
-  const categories = foods.getField('category');
-  foods
-    .getField('tableId')
-    .forEach((id, index) => categoriesByTableId.get(id)?.add(categories[index]));
-
+  const categories = foods.getField('category').listValues();
+  const categoryCodes = foods.getField('category').listCodes();
   const tableNamesByCategory = new Map<string, string[]>();
   for (const { id, shortName } of tables) {
-    for (const category of [...(categoriesByTableId.get(id) ?? [])].sort()) {
+    const usedFlags = new Uint8Array(categories.length);
+    const foodIndexes = selectByFields(foods, { tableId: (tableId) => tableId === id });
+    foodIndexes.forEach((index) => (usedFlags[categoryCodes[index]] = 1));
+    for (const category of new Set(categories.filter((_, code) => usedFlags[code]).sort())) {
       tableNamesByCategory.set(category, [
         ...(tableNamesByCategory.get(category) ?? []),
         shortName,
@@ -51,7 +53,8 @@ function createIdLookup(foods: FoodList): Catalog['findFood'] {
   const indexesById = new Map<string, number>();
   let searchCount = 0;
   return (foodId) => {
-    const ids = foods.getField('id');
+    // Ids are distinct, so their dictionary is in the order of the foods.
+    const ids = foods.getField('id').listValues();
     if (++searchCount === MAX_LINEAR_SEARCH_COUNT) {
       ids.forEach((id, index) => indexesById.set(id, index));
     }
@@ -69,7 +72,10 @@ export function createCatalog(repository: FoodRepository, baseRepository = repos
     nutrients: repository.nutrients(),
     tables,
     tableOptions: repository === baseRepository ? tables : [...tables, OWN_TABLE],
-    tableNamesByCategory: mapCategoriesToTables(foods, tables),
+    categories: [...new Set(baseRepository.foods.getField('category').listValues())].sort(),
+    getTableNamesByCategory: createLazyValue(() =>
+      mapCategoriesToTables(baseRepository.foods, tables)
+    ),
     findFood: createIdLookup(foods),
     getSourceLabel(food, showsTables = true) {
       if (isOwnFood(food)) return OWN_TABLE.shortName;

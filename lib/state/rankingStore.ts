@@ -22,13 +22,13 @@ import { saveSetting, useUserDataStore } from './userDataStore';
 export const useRankingStore = create<{ view: RankingView }>(() => ({ view: INITIAL_VIEW }));
 
 export function getViewContext(): ViewContext {
-  const { nutrients, tables, tableNamesByCategory } = selectCatalog(useServicesStore.getState());
+  const { nutrients, tables, categories } = selectCatalog(useServicesStore.getState());
   const data = useUserDataStore.getState();
   return {
     nutrients,
     formulas: data.formulas,
     tableIds: [...tables, OWN_TABLE].map((table) => table.id),
-    categories: [...tableNamesByCategory.keys()],
+    categories,
     defaultBasis: getSetting(data, 'defaultBasis'),
   };
 }

@@ -91,7 +91,7 @@ export function ChartPane({
   );
   // An edit or a deletion among the user's foods replaces the selected food, and can move it.
   const selectedIndex =
-    plot && selection.food ? plot.foods.getField('id').indexOf(selection.food.id) : -1;
+    plot && selection.food ? plot.foods.getField('id').listValues().indexOf(selection.food.id) : -1;
   const currentFood = selectedIndex < 0 ? undefined : plot?.foods.get(selectedIndex);
   const selectedFood = plot && currentFood && isPlotted(plot, currentFood) ? currentFood : null;
 

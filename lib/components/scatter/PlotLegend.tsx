@@ -36,7 +36,7 @@ export const PlotLegend = memo(function PlotLegend({ plot, hasFavourites }: Prop
   const { foods, foodIndexes } = plot;
   const { partialFlags } = plot.y.metric;
   const groups = FOOD_GROUPS.filter((group) =>
-    foodIndexes.some((index) => foods.getField('group')[index] === group)
+    foodIndexes.some((index) => foods.getField('group').readValue(index) === group)
   );
   return (
     <View aria-hidden style={styles.legend}>

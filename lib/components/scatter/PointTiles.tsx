@@ -43,7 +43,7 @@ const PointTile = memo(function PointTile({ plot, tile, zoom, size }: TileProps)
   const completeCenters = new Map<FoodGroup, Point[]>();
   const partialCenters = new Map<FoodGroup, Point[]>();
   tile.foodIndexes.forEach((index) => {
-    const group = plot.foods.getField('group')[index];
+    const group = plot.foods.getField('group').readValue(index);
     const centersByGroup = plot.y.metric.partialFlags?.[index] ? partialCenters : completeCenters;
     if (!centersByGroup.has(group)) centersByGroup.set(group, []);
     centersByGroup.get(group)?.push(projectFood(plot, index, origin, size));

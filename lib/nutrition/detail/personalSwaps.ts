@@ -1,12 +1,13 @@
 import type { SwapGoal } from './swapGoals';
 import { loadSwaps, type Swap } from './swaps';
 import type { ColumnSource } from '../column';
-import type { DailyShare } from '../dailyShare';
+import { listDailyShareInputs, type DailyShare } from '../dailyShare';
 import type { Food } from '../food';
+import { loadColumns } from '../loadedColumns';
 import { listB12Marks, loadMarkReader } from '../person/foodMarks';
 import type { Person } from '../person/person';
 import { canSuggestFood, hasRestrictions, type FoodMark } from '../person/restrictions';
-import { loadDailyShareReader } from '../ranking/subjects/dailyShareReader';
+import { createDailyShareReader } from '../ranking/subjects/dailyShareReader';
 
 export interface PersonalSwap extends Swap {
   /** Of the goal nutrient in 100 g. */
@@ -27,12 +28,13 @@ export async function loadPersonalSwaps(
   person: Person,
   canOffer: (other: Food) => boolean = () => true
 ): Promise<PersonalSwaps> {
-  const [swaps, unrestrictedSwaps, readDailyShare, readMarks] = await Promise.all([
+  const [swaps, unrestrictedSwaps, shareColumns, readMarks] = await Promise.all([
     loadSwaps(source, food, goal, (other) => canOffer(other) && canSuggestFood(other, person)),
     hasRestrictions(person) ? loadSwaps(source, food, goal, canOffer) : [],
-    loadDailyShareReader(source, goal.nutrientId, person.targets),
+    loadColumns(source, listDailyShareInputs(goal.nutrientId)),
     loadMarkReader(source, person, goal.nutrientId),
   ]);
+  const readDailyShare = createDailyShareReader(shareColumns, goal.nutrientId, person.targets);
   return {
     swaps: swaps.map((swap) => ({
       ...swap,

@@ -1,4 +1,4 @@
-import { filterByField } from '../foodList';
+import { filterFoods } from '../foodList';
 import { findCloseMatches, findSimilarFoods } from './similarFoods';
 import type { SwapGoal } from './swapGoals';
 import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swapTradeOff';
@@ -50,11 +50,9 @@ export async function loadSwaps(
     );
   }
 
-  const familyFoods = filterByField(
-    source.foods,
-    'family',
-    (family) => family === food.family && family !== UNMAPPED_FAMILY
-  ).filter(canOffer);
+  const familyFoods = filterFoods(source.foods, {
+    family: (family) => family === food.family && family !== UNMAPPED_FAMILY,
+  }).filter(canOffer);
   const { ownForms, otherFoods } = findSimilarFoods(food, familyFoods);
   // Forms with one amount, such as the salted and the unsalted, are one swap.
   const isFirstWithAmount = (form: Food): boolean =>

@@ -1,9 +1,10 @@
 import { listExcesses, listExcessMarks } from './excesses';
-import { loadServingExcesses } from './loadServingExcesses';
+import { loadServingExcesses, type ServingExcesses } from './loadServingExcesses';
 import type { Person } from './person';
 import { listRestrictionMarks, type FoodMark } from './restrictions';
 import { readBoundedAmount, type ColumnSource } from '../column';
 import { getMinimumAmount, type Food, type FoodProfile } from '../food';
+import { loadColumns, type LoadedColumns } from '../loadedColumns';
 import type { Nutrient } from '../nutrient';
 
 /** Foods that are mostly seaweed, but belong to another family. */
@@ -50,23 +51,20 @@ export type MarkReader = (foodIndex: number) => FoodMark[];
  * `source` has the catalog's servings, which the reader scales for `person`. If a list shows the
  * nutrient `per100gNutrientId` per 100 g, that amount is also tested against its upper level.
  */
-export async function loadMarkReader(
-  source: ColumnSource,
+export function createMarkReader(
+  source: LoadedColumns,
+  servingExcesses: ServingExcesses,
   person: Person,
   per100gNutrientId?: string
-): Promise<MarkReader> {
+): MarkReader {
   const shownMaximums = person.maximums.filter(
     ({ nutrientId }) => nutrientId === per100gNutrientId
   );
-  const [servingExcesses, shownColumn] = await Promise.all([
-    loadServingExcesses(source, person),
-    ...shownMaximums.map(({ nutrientId }) => source.loadColumn(nutrientId)),
-  ]);
 
   return (foodIndex) => {
     const food = source.foods.get(foodIndex);
-    const readAmount = (): number | null =>
-      readBoundedAmount(shownColumn, foodIndex)?.amount ?? null;
+    const readAmount = (nutrientId: string): number | null =>
+      readBoundedAmount(source.getColumn(nutrientId), foodIndex)?.amount ?? null;
     const inServing = servingExcesses.get(foodIndex) ?? [];
     const in100g = listExcesses(shownMaximums, 100, readAmount).filter(
       ({ kind, maximum }) =>
@@ -80,4 +78,16 @@ export async function loadMarkReader(
       ...listExcessMarks(in100g, source.nutrients(), '100 g'),
     ];
   };
+}
+
+export async function loadMarkReader(
+  source: ColumnSource,
+  person: Person,
+  per100gNutrientId?: string
+): Promise<MarkReader> {
+  const [columns, servingExcesses] = await Promise.all([
+    loadColumns(source, per100gNutrientId ? [per100gNutrientId] : []),
+    loadServingExcesses(source, person),
+  ]);
+  return createMarkReader(columns, servingExcesses, person, per100gNutrientId);
 }

@@ -1,28 +1,26 @@
-import { createFoodListCache } from './createFoodListCache';
 import { findExcess, NEAR_UPPER_LEVEL_SHARE, type Excess } from './excesses';
 import type { Person } from './person';
 import { scaleToPortion } from '../basis';
-import { getMinimumAmounts, type ColumnSource } from '../column';
+import type { ColumnSource } from '../column';
+import { createPairCache } from '../createPairCache';
 
 /** By `Food.index`. A food whose serving has no excess has no entry. */
-type ServingExcesses = ReadonlyMap<number, readonly Excess[]>;
+export type ServingExcesses = ReadonlyMap<number, readonly Excess[]>;
 
 async function computeServingExcesses(
   source: ColumnSource,
   { maximums, servingScale }: Person
 ): Promise<ServingExcesses> {
-  const columns = await Promise.all(
+  const highAmountLists = await Promise.all(
     maximums.map(({ nutrientId, amount }) =>
-      source.loadSparseColumn(nutrientId, (amount * NEAR_UPPER_LEVEL_SHARE) / servingScale)
+      source.loadHighAmounts(nutrientId, (amount * NEAR_UPPER_LEVEL_SHARE) / servingScale)
     )
   );
+  const readServing = source.foods.getField('serving').readValue;
   const excesses = new Map<number, Excess[]>();
   maximums.forEach((maximum, maximumIndex) => {
-    const amounts = getMinimumAmounts(columns[maximumIndex]);
-    for (let index = 0; index < amounts.length; index++) {
-      if (Number.isNaN(amounts[index])) continue;
-      const { grams } = source.foods.readField('serving', index);
-      const amount = scaleToPortion(amounts[index], grams * servingScale);
+    for (const [index, amountPer100g] of highAmountLists[maximumIndex]) {
+      const amount = scaleToPortion(amountPer100g, readServing(index).grams * servingScale);
       const excess = findExcess(maximum, amount);
       if (excess) excesses.set(index, [...(excesses.get(index) ?? []), excess]);
     }
@@ -31,7 +29,7 @@ async function computeServingExcesses(
 }
 
 // An entry holds the resolved value, so that a failed load is retried.
-const getCacheEntry = createFoodListCache<{ excesses?: ServingExcesses }>();
+const getCacheEntry = createPairCache<{ excesses?: ServingExcesses }>();
 
 /** `source` has the catalog's servings, which are scaled for `person`. */
 export async function loadServingExcesses(
@@ -41,4 +39,11 @@ export async function loadServingExcesses(
   const entry = getCacheEntry(source.foods, person, () => ({}));
   entry.excesses ??= await computeServingExcesses(source, person);
   return entry.excesses;
+}
+
+export function findCachedServingExcesses(
+  source: ColumnSource,
+  person: Person
+): ServingExcesses | undefined {
+  return getCacheEntry(source.foods, person, () => ({})).excesses;
 }

@@ -1,6 +1,7 @@
-import { createBasisConverter, scaleTo100Kcal, scaleToPortion } from '../basis';
+import { scaleTo100Kcal, scaleToPortion } from '../basis';
 import { listDailyShareInputs, type DailyTarget, type DailyTargets } from '../dailyShare';
-import type { Food } from '../food';
+import { mapField, selectByField, type FoodField } from '../foodField';
+import { setFlags, type FoodIndexes } from '../foodIndexes';
 import type { FoodList } from '../foodList';
 import { isDefaultGoal } from '../isDefaultGoal';
 import type { Nutrient } from '../nutrient';
@@ -60,42 +61,44 @@ export function listScoreTerms(
   };
 }
 
-/** Returns the amount eaten ÷ 100 g, or NaN for 100 kcal of a food without energy. */
-export function getPortionFactor(food: Food, basis: 'kcal' | 'serving'): number {
+/** Returns each food's amount eaten ÷ 100 g, which is NaN for 100 kcal of a food without energy. */
+export function getPortionFactors(foods: FoodList, basis: 'kcal' | 'serving'): FoodField<number> {
   return basis === 'kcal'
-    ? scaleTo100Kcal(1, food.energyKcal)
-    : scaleToPortion(1, food.serving.grams);
+    ? mapField(foods.getField('energyKcal'), (energyKcal) => scaleTo100Kcal(1, energyKcal))
+    : mapField(foods.getField('serving'), ({ grams }) => scaleToPortion(1, grams));
 }
 
 /** A goal's share is capped at one day, and an `amount` of NaN gives no points. */
 export function computeTermPoints({ target, fullPoints }: ScoreTerm, amount: number): number {
-  if (Number.isNaN(amount)) return 0;
   const share = amount / target.amount;
-  return fullPoints * (target.isCeiling ? share : Math.min(1, share));
+  return amount >= 0 ? fullPoints * (share > 1 && !target.isCeiling ? 1 : share) : 0;
 }
 
 /** Both results are indexed by `Food.index`. A food is partial if it lacks a ceiling's value. */
 export function computePersonalScores(
   foods: FoodList,
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   columns: readonly TermColumn[],
   basis: 'kcal' | 'serving'
 ): { values: Float64Array; partialFlags: Uint8Array } {
   const values = new Float64Array(foods.length);
   const partialFlags = new Uint8Array(foods.length);
-  const convertAmount = createBasisConverter(foods, 'g', basis);
-  for (const foodIndex of foodIndexes) {
-    const factor = convertAmount(1, foodIndex);
-    let score = Number.isNaN(factor) ? NaN : 0;
-    for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
-      const column = columns[columnIndex];
-      const amount = column.amounts[foodIndex];
-      score += computeTermPoints(column, amount * factor);
-      if (column.target.isCeiling && (Number.isNaN(amount) || column.lowerBounds?.has(foodIndex))) {
-        partialFlags[foodIndex] = 1;
-      }
+  const factorField = getPortionFactors(foods, basis);
+  const factors = factorField.listValues();
+  const factorCodes = factorField.listCodes();
+  const count = foodIndexes.length;
+  for (const column of columns) {
+    const { amounts, lowerBounds } = column;
+    const { isCeiling } = column.target;
+    for (let position = 0; position < count; position++) {
+      const index = foodIndexes[position];
+      const amount = amounts[index];
+      if (amount >= 0)
+        values[index] += computeTermPoints(column, amount * factors[factorCodes[index]]);
+      else if (isCeiling) partialFlags[index] = 1;
     }
-    values[foodIndex] = score;
+    if (isCeiling && lowerBounds) setFlags(partialFlags, [...lowerBounds.keys()]);
   }
+  for (const index of selectByField(foodIndexes, factorField, Number.isNaN)) values[index] = NaN;
   return { values, partialFlags };
 }

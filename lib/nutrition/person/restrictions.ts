@@ -1,10 +1,11 @@
-import type { FoodList } from '../foodList';
-import { createFoodListCache } from './createFoodListCache';
 import { INGREDIENT_NAMES } from './diets';
 import { HAZARD_ADVICE } from './hazardAdvice';
 import type { Person } from './person';
+import { createPairCache } from '../createPairCache';
 import type { Food } from '../food';
-import { isFreeOf, type Ingredient } from '../foodLabels';
+import { setFlags } from '../foodIndexes';
+import { createAbsenceTest, isFreeOf, type Ingredient } from '../foodLabels';
+import { selectByFields, type FoodList } from '../foodList';
 import { joinNames } from '../nutrientNames';
 
 const CHECK_LABEL_NOTE = 'Products vary, so always check the label.';
@@ -44,29 +45,26 @@ export function hasRestrictions({
   return excludedIngredients.length + avoidedHazards.length + hiddenGenericIds.size > 0;
 }
 
-export type RestrictionTest = (foodIndex: number) => boolean;
-
-/** Evaluates each food on first use, because a first ranking selects few of them. */
-function createRestrictionTest(foods: FoodList, person: Person): RestrictionTest {
-  if (!hasRestrictions(person)) return () => false;
-  const results = new Array<boolean | null>(foods.length).fill(null);
-  return (index) =>
-    (results[index] ??= !canSuggestFood(
-      {
-        genericId: foods.readField('genericId', index),
-        contains: foods.readField('contains', index),
-        mayContain: foods.readField('mayContain', index),
-        hazards: foods.readField('hazards', index),
-      },
-      person
-    ));
+/** Applies the conditions of `canSuggestFood` to each field. */
+function createRestrictedFlags(foods: FoodList, person: Person): Uint8Array {
+  const { excludedIngredients, avoidedHazards, hiddenGenericIds } = person;
+  const allowedIndexes = selectByFields(foods, {
+    contains: createAbsenceTest(excludedIngredients),
+    mayContain: createAbsenceTest(excludedIngredients),
+    hazards: createAbsenceTest(avoidedHazards),
+    genericId: hiddenGenericIds.size > 0 && ((genericId) => !hiddenGenericIds.has(genericId)),
+  });
+  const flags = new Uint8Array(foods.length).fill(1);
+  setFlags(flags, allowedIndexes, 0);
+  return flags;
 }
 
-const getCachedTest = createFoodListCache<RestrictionTest>();
+const getCachedFlags = createPairCache<Uint8Array>();
 
-/** Returns a test of whether the food at an index of `foods` may not be suggested to `person`. */
-export function getRestrictionTest(foods: FoodList, person: Person): RestrictionTest {
-  return getCachedTest(foods, person, () => createRestrictionTest(foods, person));
+/** Has 1 for each of `foods` that may not be suggested. Undefined if `person` has no restriction. */
+export function getRestrictedFlags(foods: FoodList, person: Person): Uint8Array | undefined {
+  if (!hasRestrictions(person)) return undefined;
+  return getCachedFlags(foods, person, () => createRestrictedFlags(foods, person));
 }
 
 function listIngredientMarks(

@@ -1,8 +1,8 @@
 import { createLazyFoodList, type FoodList } from '../foodList';
-import { createFoodListCache } from './createFoodListCache';
 import type { Person } from './person';
-import type { ColumnSource } from '../column';
+import { createPairCache } from '../createPairCache';
 import type { Food, Serving } from '../food';
+import { mapField } from '../foodField';
 import { formatNumber, isTie } from '../numbers';
 import { splitAmount } from '../parseAmount';
 import { parseNumber, UNKNOWN_LOCALE } from '../parseNumber';
@@ -51,26 +51,16 @@ function scaleServing({ label, grams }: Serving, scale: number): Serving {
   };
 }
 
-/** Foods share their `Serving` objects, so each distinct one is scaled once. */
-function scaleServings(servings: readonly Serving[], scale: number): Serving[] {
-  const scaledServings = new Map<Serving, Serving>();
-  return servings.map((serving) => {
-    const scaledServing = scaledServings.get(serving) ?? scaleServing(serving, scale);
-    scaledServings.set(serving, scaledServing);
-    return scaledServing;
-  });
-}
-
 /** Returns a catalog's `food` with the person's serving. */
 export function scaleFoodServing<T extends Food>(food: T, { servingScale }: Person): T {
   if (servingScale === 1) return food;
   return { ...food, serving: scaleServing(food.serving, servingScale) };
 }
 
-const getScaledFoods = createFoodListCache<FoodList>();
+const getScaledFoods = createPairCache<FoodList>();
 
 /** Returns `source` with the person's servings in `foods`. */
-export function scaleSourceServings<T extends ColumnSource>(source: T, person: Person): T {
+export function scaleSourceServings<T extends { foods: FoodList }>(source: T, person: Person): T {
   if (person.servingScale === 1) return source;
   const { foods } = source;
   const scaledFoods = getScaledFoods(foods, person, () =>
@@ -79,7 +69,7 @@ export function scaleSourceServings<T extends ColumnSource>(source: T, person: P
       (index) => scaleFoodServing(foods.get(index), person),
       (key) =>
         key === 'serving'
-          ? scaleServings(foods.getField(key), person.servingScale)
+          ? mapField(foods.getField(key), (serving) => scaleServing(serving, person.servingScale))
           : foods.getField(key)
     )
   );

@@ -1,6 +1,7 @@
 import { describeBasisOfUnit, type Basis } from '../basis';
-import { loadBasisColumn, type BasisColumn } from '../basisColumn';
+import { getBasisColumn, type BasisColumn } from '../basisColumn';
 import type { ColumnSource } from '../column';
+import type { LoadedColumns } from '../loadedColumns';
 import type { Nutrient } from '../nutrient';
 import { createQuantity, getDisplayUnit, type Quantity } from '../quantity';
 import type { EnergyUnit } from '../units';
@@ -14,16 +15,24 @@ export interface AmountColumn extends BasisColumn {
   getQuantity(foodIndex: number): Quantity;
 }
 
-export async function loadAmountColumn(
-  source: ColumnSource,
+/** Lists the columns that `getAmountColumn` reads besides the nutrient's own. */
+export function listBasisColumnIds(
+  { hasEstimates }: Pick<ColumnSource, 'hasEstimates'>,
+  basis: Basis | null
+): string[] {
+  // A dry-matter value is an estimate if the food's water is one.
+  return basis === 'dry' && hasEstimates ? ['water'] : [];
+}
+
+export function getAmountColumn(
+  columns: LoadedColumns,
   nutrient: Nutrient,
   basis: Basis,
   energyUnit: EnergyUnit
-): Promise<AmountColumn> {
-  const column = await loadBasisColumn(source, nutrient.id, basis);
+): AmountColumn {
+  const column = getBasisColumn(columns, nutrient, basis);
   const { minimumValues, traceIndexes, lowerBounds, estimatedIndexes } = column;
-  // Only a source with the user's foods has estimates, and so needs the water column.
-  const water = basis === 'dry' && estimatedIndexes ? await source.loadColumn('water') : null;
+  const water = listBasisColumnIds(columns, basis).map(columns.getColumn).pop();
   const unit = getDisplayUnit(nutrient.unit, basis, energyUnit);
   return {
     ...column,

@@ -1,21 +1,31 @@
 import type { ActiveFilter } from './activeFilters';
 import type { RankingQuery } from './rankingQuery';
+import { loadMetric } from './rankingSubject';
 import { NO_FILTERS } from './rankingView';
-import { selectFoods, type FoodSelection, type RankingSource } from './selectFoods';
+import {
+  listLimitColumnIds,
+  selectFoods,
+  type FoodSelection,
+  type RankingSource,
+} from './selectFoods';
 import { changeView } from './viewChanges';
-import { getRestrictionTest } from '../person/restrictions';
+import { createFlags, partitionByFlag, partitionByValue, type FoodIndexes } from '../foodIndexes';
+import { loadColumns } from '../loadedColumns';
+import { getRestrictedFlags } from '../person/restrictions';
 
 export interface BlockingFilter extends ActiveFilter {
   /** How many foods are ranked without this filter. */
   foodCount: number;
 }
 
-function selectByFilter(
+async function selectByFilter(
   source: RankingSource,
   { context }: RankingQuery,
   { condition }: ActiveFilter
 ): Promise<FoodSelection> {
-  return selectFoods(source, { ...NO_FILTERS, ...condition }, context);
+  const filters = { ...NO_FILTERS, ...condition };
+  const columns = await loadColumns(source, listLimitColumnIds(source, filters.limits));
+  return selectFoods(columns, await source.filterByWords(filters), filters, context);
 }
 
 /** Lists the filters that the food at `foodIndex` does not pass. */
@@ -36,23 +46,21 @@ export async function listHidingFilters(
 async function listSolelyBlockedIndexes(
   source: RankingSource,
   query: RankingQuery
-): Promise<number[][]> {
-  const allIndexes = source.foods.getField('index');
-  const { values } = (await query.subject.loadMetric(source))(allIndexes);
-  const isRestricted = getRestrictionTest(source.foods, query.context.person);
-  let passingIndexes = allIndexes.filter(
-    (index) => !Number.isNaN(values[index]) && !isRestricted(index)
-  );
-  let blockedLists: number[][] = [];
+): Promise<FoodIndexes[]> {
+  const { foods } = source;
+  const { values } = await loadMetric(source, query.subject, foods.listIndexes());
+  const [valuedIndexes] = partitionByValue(foods.listIndexes(), values);
+  const restrictedFlags = getRestrictedFlags(foods, query.context.person);
+  let [, passingIndexes] = partitionByFlag(valuedIndexes, restrictedFlags);
+  let blockedLists: FoodIndexes[] = [];
   for (const filter of query.activeFilters) {
-    const passFlags = new Uint8Array(allIndexes.length);
-    for (const index of (await selectByFilter(source, query, filter)).foodIndexes)
-      passFlags[index] = 1;
-    const keepPassing = (indexes: number[]): number[] =>
-      indexes.filter((index) => passFlags[index] === 1);
-    const blockedIndexes = passingIndexes.filter((index) => passFlags[index] === 0);
+    const { foodIndexes } = await selectByFilter(source, query, filter);
+    const passFlags = createFlags(foodIndexes, foods.length);
+    const keepPassing = (indexes: FoodIndexes): FoodIndexes =>
+      indexes.length > 0 ? partitionByFlag(indexes, passFlags)[0] : indexes;
+    const [remainingIndexes, blockedIndexes] = partitionByFlag(passingIndexes, passFlags);
     blockedLists = [...blockedLists.map(keepPassing), blockedIndexes];
-    passingIndexes = keepPassing(passingIndexes);
+    passingIndexes = remainingIndexes;
   }
   return blockedLists;
 }
@@ -65,12 +73,12 @@ export async function findBlockingFilter(
   source: RankingSource,
   query: RankingQuery
 ): Promise<BlockingFilter | null> {
-  const variantGroups = source.foods.getField('variantGroup');
+  const readVariantGroup = source.foods.getField('variantGroup').readValue;
   const blockedLists = await listSolelyBlockedIndexes(source, query);
   const candidates = query.activeFilters.map((filter, filterIndex) => {
     const indexes = blockedLists[filterIndex];
     const foodCount = changeView(query.view, filter.removal).groupVariants
-      ? new Set(indexes.map((index) => variantGroups[index])).size
+      ? new Set(indexes.map(readVariantGroup)).size
       : indexes.length;
     return { ...filter, foodCount };
   });

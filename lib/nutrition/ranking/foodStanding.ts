@@ -5,6 +5,7 @@ import { formatQuantity } from '../quantity';
 import { listHidingFilters } from './blockingFilters';
 import { listOmissions } from './omissions';
 import type { RankingResult } from './rankingResult';
+import { loadMetric } from './rankingSubject';
 import type { RankingView } from './rankingView';
 import type { RankingSource } from './selectFoods';
 import { changeView } from './viewChanges';
@@ -37,10 +38,11 @@ export async function loadFoodStanding(
   const marks = listRestrictionMarks(food, result.context.person);
   if (marks.length > 0) return { text: `Not ranked. ${joinMarks(marks)}.`, isListed: false };
 
-  const evaluateMetric = await result.subject.loadMetric(source);
-  const { values, requiredInputs, exclusion } = evaluateMetric([food.index], result.view.order);
+  const foodIndexes = Int32Array.of(food.index);
+  const metric = await loadMetric(source, result.subject, foodIndexes, result.view.order);
+  const { values, requiredInputs, exclusion } = metric;
   if (Number.isNaN(values[food.index])) {
-    const [omission] = listOmissions(source.foods, [food.index], requiredInputs, exclusion);
+    const [omission] = listOmissions(source.foods, foodIndexes, requiredInputs, exclusion);
     return { text: `Not ranked. ${omission.describeFood(food)}.`, isListed: false };
   }
 

@@ -1,7 +1,7 @@
 import type { DailyShare } from '../dailyShare';
+import type { FoodIndexes } from '../foodIndexes';
 import type { Quantity } from '../quantity';
 import type { AmountColumn } from './amountColumn';
-import type { SortOrder } from './rankingView';
 import type { ScoreBreakdown } from './scoreBreakdown';
 
 /** A nutrient without whose value a food cannot be ranked. */
@@ -43,11 +43,5 @@ export interface Metric {
   /** Returns marks such as "High sodium" for the nutrients that a score penalises. */
   getWarnings?(foodIndex: number): string[];
   /** Returns a caution about the list of `foodIndexes` as a whole. */
-  getCaution?(foodIndexes: readonly number[]): string | null;
+  getCaution?(foodIndexes: FoodIndexes): string | null;
 }
-
-/**
- * Evaluates a metric, whose columns are already loaded, for the foods at `foodIndexes`. A lower bound
- * counts as a value only if `order` is "desc", where it cannot rank a food too well.
- */
-export type MetricEvaluator = (foodIndexes: readonly number[], order?: SortOrder) => Metric;

@@ -1,6 +1,13 @@
 import { capitalizeFirst } from '../capitalizeFirst';
 import type { Food } from '../food';
-import type { FoodList } from '../foodList';
+import {
+  createFlags,
+  NO_INDEXES,
+  partitionByFlag,
+  partitionByTest,
+  type FoodIndexes,
+} from '../foodIndexes';
+import { listFoodsAt, type FoodList } from '../foodList';
 import { formatInteger } from '../numbers';
 import { joinNames } from '../nutrientNames';
 import type { Exclusion, RequiredInput } from './metric';
@@ -30,21 +37,31 @@ export function describeOmission({ foodCount, summary }: Omission): string {
 
 export function createOmission(
   foods: FoodList,
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   reason: OmissionReason
 ): Omission {
-  return { ...reason, foodCount: foodIndexes.length, listFoods: () => foodIndexes.map(foods.get) };
+  return {
+    ...reason,
+    foodCount: foodIndexes.length,
+    listFoods: () => listFoodsAt(foods, foodIndexes),
+  };
+}
+
+function countUnmeasured(foodIndexes: FoodIndexes, amounts: Float64Array): number {
+  const count = foodIndexes.length;
+  let measuredCount = 0;
+  for (let position = 0; position < count; position++) {
+    if (amounts[foodIndexes[position]] >= 0) measuredCount++;
+  }
+  return count - measuredCount;
 }
 
 /** Names the inputs that any food at `foodIndexes` lacks, the most often missing first. */
-function listMissingNames(
-  inputs: readonly RequiredInput[],
-  foodIndexes: readonly number[]
-): string[] {
+function listMissingNames(inputs: readonly RequiredInput[], foodIndexes: FoodIndexes): string[] {
   const missingInputs = inputs
     .map(({ name, amounts }) => ({
       name,
-      count: foodIndexes.filter((index) => Number.isNaN(amounts[index])).length,
+      count: countUnmeasured(foodIndexes, amounts),
     }))
     .filter(({ count }) => count > 0)
     .sort((first, second) => second.count - first.count);
@@ -52,7 +69,7 @@ function listMissingNames(
 }
 
 function describeUnmeasured(
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   inputs: readonly RequiredInput[]
 ): OmissionReason {
   const names = listMissingNames(inputs, foodIndexes);
@@ -65,7 +82,7 @@ function describeUnmeasured(
     shortSummary: 'not measured',
     explanation: `These foods have no value for ${joinNames(names, 'or')}. That does not mean they have none.`,
     describeFood: ({ index }) =>
-      `No value for ${joinNames(listMissingNames(inputs, [index]), 'or')}`,
+      `No value for ${joinNames(listMissingNames(inputs, Int32Array.of(index)), 'or')}`,
   };
 }
 
@@ -74,36 +91,37 @@ function describeLowerBounds(inputs: readonly RequiredInput[]): OmissionReason {
     summary: 'with only an “at least” value',
     explanation: 'A part of each of these foods is not measured, so its true amount may be higher.',
     describeFood: ({ index }) =>
-      `Only an “at least” value for ${joinNames(listMissingNames(inputs, [index]), 'and')}`,
+      `Only an “at least” value for ${joinNames(listMissingNames(inputs, Int32Array.of(index)), 'and')}`,
   };
 }
 
-/** Tests whether the food at `index` has a lower bound for some input, and lacks no input entirely. */
-function hasOnlyLowerBounds(index: number, inputs: readonly RequiredInput[]): boolean {
-  return (
-    inputs.some(({ lowerBounds }) => lowerBounds?.has(index)) &&
+/** Flags the foods that have a lower bound for some input, and lack no input entirely. */
+function createBoundedFlags(
+  inputs: readonly RequiredInput[],
+  foodCount: number
+): Uint8Array | undefined {
+  const candidates = new Set(inputs.flatMap(({ lowerBounds }) => [...(lowerBounds?.keys() ?? [])]));
+  const hasAllInputs = (index: number): boolean =>
     inputs.every(
       ({ amounts, lowerBounds }) => !Number.isNaN(amounts[index]) || lowerBounds?.has(index)
-    )
-  );
+    );
+  return createFlags([...candidates].filter(hasAllInputs), foodCount);
 }
 
 /** Assigns each of `omittedIndexes` to one reason: `exclusion`, a missing input or a lower bound. */
 export function listOmissions(
   foods: FoodList,
-  omittedIndexes: readonly number[],
+  omittedIndexes: FoodIndexes,
   inputs: readonly RequiredInput[],
   exclusion: Exclusion | null
 ): Omission[] {
-  const excludedIndexes: number[] = [];
-  const boundedIndexes: number[] = [];
-  const unmeasuredIndexes: number[] = [];
-  const hasLowerBounds = inputs.some(({ lowerBounds }) => lowerBounds?.size);
-  omittedIndexes.forEach((index) => {
-    if (exclusion?.appliesTo(index)) excludedIndexes.push(index);
-    else if (hasLowerBounds && hasOnlyLowerBounds(index, inputs)) boundedIndexes.push(index);
-    else unmeasuredIndexes.push(index);
-  });
+  const [excludedIndexes, incompleteIndexes] = exclusion
+    ? partitionByTest(omittedIndexes, exclusion.appliesTo, foods.length)
+    : [NO_INDEXES, omittedIndexes];
+  const [boundedIndexes, unmeasuredIndexes] = partitionByFlag(
+    incompleteIndexes,
+    createBoundedFlags(inputs, foods.length)
+  );
   const omissions = [
     createOmission(foods, unmeasuredIndexes, describeUnmeasured(unmeasuredIndexes, inputs)),
     createOmission(foods, boundedIndexes, describeLowerBounds(inputs)),

@@ -1,58 +1,64 @@
+import type { FoodIndexes } from '../foodIndexes';
+import { findCachedColumns, loadColumns, type LoadedColumns } from '../loadedColumns';
+import { createPersonalSelection } from './personalSelection';
 import { createRanking } from './ranking';
 import type { RankingQuery } from './rankingQuery';
 import type { RankingResult } from './rankingResult';
-import { selectFoods, type RankingSource } from './selectFoods';
-import { passesMaximum } from '../person/excesses';
-import { loadMarkReader } from '../person/foodMarks';
-import { loadServingExcesses } from '../person/loadServingExcesses';
-import type { Person } from '../person/person';
-import { getRestrictionTest, hasRestrictions } from '../person/restrictions';
+import { listMetricColumnIds } from './rankingSubject';
+import { listLimitColumnIds, selectFoods, type RankingSource } from './selectFoods';
+import { createMarkReader } from '../person/foodMarks';
+import {
+  findCachedServingExcesses,
+  loadServingExcesses,
+  type ServingExcesses,
+} from '../person/loadServingExcesses';
 import { scaleSourceServings } from '../person/servingScale';
 
-/** Returns those of `foodIndexes` whose serving passes one of the person's maximums. */
-async function findExcessIndexes(
-  source: RankingSource,
-  foodIndexes: readonly number[],
-  person: Person
-): Promise<Set<number>> {
-  const excesses = await loadServingExcesses(source, person);
-  return new Set(foodIndexes.filter((index) => excesses.get(index)?.some(passesMaximum)));
+function listColumnIds(source: RankingSource, { subject, filters }: RankingQuery): string[] {
+  return [...listMetricColumnIds(source, subject), ...listLimitColumnIds(source, filters.limits)];
+}
+
+function computeRanking(
+  query: RankingQuery,
+  columns: LoadedColumns,
+  wordMatches: FoodIndexes,
+  servingExcesses: ServingExcesses
+): RankingResult {
+  const { view, subject, filters, context } = query;
+  const filterSelection = selectFoods(columns, wordMatches, filters, context);
+  const selection = createPersonalSelection(columns.foods, filterSelection, servingExcesses, query);
+  const isAmountPer100g = subject.valueName === 'Amount' && subject.basis === 'eaten';
+  const per100gNutrientId = isAmountPer100g ? subject.inputIds[0] : undefined;
+  const ranking = createRanking(
+    scaleSourceServings(columns, context.person).foods,
+    selection,
+    subject.evaluateMetric(columns, selection.foodIndexes, view.order),
+    createMarkReader(columns, servingExcesses, context.person, per100gNutrientId),
+    query
+  );
+  return { ...query, ranking };
 }
 
 export async function rankFoods(
   source: RankingSource,
   query: RankingQuery
 ): Promise<RankingResult> {
-  const { view, subject, context } = query;
-  const { person } = context;
-  const isAmountPer100g = subject.valueName === 'Amount' && subject.basis === 'eaten';
-  const [evaluateMetric, selection, readMarks] = await Promise.all([
-    subject.loadMetric(source),
-    selectFoods(source, query.filters, context),
-    loadMarkReader(source, person, isAmountPer100g ? subject.inputIds[0] : undefined),
+  const [columns, wordMatches, servingExcesses] = await Promise.all([
+    loadColumns(source, listColumnIds(source, query)),
+    source.filterByWords(query.filters),
+    loadServingExcesses(source, query.context.person),
   ]);
+  return computeRanking(query, columns, wordMatches, servingExcesses);
+}
 
-  // The person's restrictions are not filters, so nothing that changes a view can lift them.
-  const isRestricted = getRestrictionTest(source.foods, person);
-  let { foodIndexes } = selection;
-  const restrictedIndexes = hasRestrictions(person) ? foodIndexes.filter(isRestricted) : [];
-  if (restrictedIndexes.length > 0) {
-    foodIndexes = foodIndexes.filter((index) => !isRestricted(index));
-  }
-
-  const omitsExcesses = subject.isRecommendation && view.everydayOnly;
-  const excessIndexes = omitsExcesses
-    ? await findExcessIndexes(source, foodIndexes, person)
-    : new Set<number>();
-  if (excessIndexes.size > 0) {
-    foodIndexes = foodIndexes.filter((index) => !excessIndexes.has(index));
-  }
-
-  const ranking = createRanking(
-    scaleSourceServings(source, person).foods,
-    { ...selection, foodIndexes, restrictedIndexes, excessIndexes, isRestricted, readMarks },
-    evaluateMetric(foodIndexes, view.order),
-    query
-  );
-  return { ...query, ranking };
+/** Computes the result of `rankFoods` synchronously. Returns undefined if an input is not cached. */
+export function rankCachedFoods(
+  source: RankingSource,
+  query: RankingQuery
+): RankingResult | undefined {
+  const columns = findCachedColumns(source, listColumnIds(source, query));
+  const wordMatches = source.findCachedWordMatches(query.filters);
+  const servingExcesses = findCachedServingExcesses(source, query.context.person);
+  if (!columns || !wordMatches || !servingExcesses) return undefined;
+  return computeRanking(query, columns, wordMatches, servingExcesses);
 }

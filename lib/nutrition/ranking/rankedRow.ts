@@ -3,8 +3,8 @@ import type { Food } from '../food';
 import { formatQuantityRange, type Quantity } from '../quantity';
 import type { AmountColumn } from './amountColumn';
 import type { Ranking } from './ranking';
-import type { ValueRange } from './rankOrder';
 import { sortByValue } from './sortByValue';
+import type { ValueRange } from './sortedList';
 
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
 export type Medal = (typeof MEDALS)[number];
@@ -82,7 +82,7 @@ export function getRankedRow(ranking: Ranking, position: number): RankedRow {
     ...row,
     rank: ranking.getRank(position),
     medal: getMedal(ranking, position),
-    formCount: ranking.formsByGroup.get(row.food.variantGroup)?.length ?? 1,
+    formCount: ranking.countForms(row.food),
   };
 }
 
@@ -94,13 +94,9 @@ export function listTopRows(ranking: Ranking, maxCount: number): RankedRow[] {
   );
 }
 
-export function listForms({ formsByGroup, metric, order }: Ranking, food: Food): FormList {
+export function listForms({ listFormIndexes, metric, order }: Ranking, food: Food): FormList {
   const { values, getQuantity } = metric;
-  const foodIndexes = sortByValue(
-    formsByGroup.get(food.variantGroup) ?? [food.index],
-    values,
-    order
-  );
+  const foodIndexes = sortByValue(listFormIndexes(food), values, order);
   const endIndexes = [foodIndexes[0], foodIndexes[foodIndexes.length - 1]];
   const [lowestIndex, highestIndex] = order === 'asc' ? endIndexes : endIndexes.reverse();
   return {

@@ -1,12 +1,15 @@
 import type { Basis } from '../basis';
 import type { ColumnSource } from '../column';
 import type { DailyTarget } from '../dailyShare';
+import type { FoodIndexes } from '../foodIndexes';
+import { loadColumns, type LoadedColumns } from '../loadedColumns';
 import type { Nutrient } from '../nutrient';
 import type { Person } from '../person/person';
 import type { EnergyUnit } from '../units';
+import { listBasisColumnIds } from './amountColumn';
 import type { Limit } from './limit';
-import type { MetricEvaluator } from './metric';
-import type { RankingTarget } from './rankingView';
+import type { Metric } from './metric';
+import type { RankingTarget, SortOrder } from './rankingView';
 import type { Formula } from '../scores/formula';
 
 export interface SubjectContext {
@@ -47,7 +50,27 @@ export interface RankingSubject {
   isRecommendation?: boolean;
   /** A preset's own limits. */
   limits?: readonly Limit[];
-  loadMetric(source: ColumnSource): Promise<MetricEvaluator>;
+  /** The columns that `evaluateMetric` reads: the inputs, and those of shares and warnings. */
+  columnIds: readonly string[];
+  /**
+   * Evaluates the foods at `foodIndexes`. A lower bound counts as a value only if `order` is "desc",
+   * where it cannot rank a food too well.
+   */
+  evaluateMetric(columns: LoadedColumns, foodIndexes: FoodIndexes, order?: SortOrder): Metric;
+}
+
+export function listMetricColumnIds(source: ColumnSource, subject: RankingSubject): string[] {
+  return [...subject.columnIds, ...listBasisColumnIds(source, subject.basis)];
+}
+
+export async function loadMetric(
+  source: ColumnSource,
+  subject: RankingSubject,
+  foodIndexes: FoodIndexes,
+  order?: SortOrder
+): Promise<Metric> {
+  const columns = await loadColumns(source, listMetricColumnIds(source, subject));
+  return subject.evaluateMetric(columns, foodIndexes, order);
 }
 
 /** Returns text such as "Iron, per serving". A ratio's name already states its basis. */

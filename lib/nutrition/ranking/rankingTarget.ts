@@ -44,7 +44,8 @@ export function applyServingScale(
 ): RankingSubject {
   return {
     ...subject,
-    loadMetric: (source) => subject.loadMetric(scaleSourceServings(source, person)),
+    evaluateMetric: (columns, foodIndexes, order) =>
+      subject.evaluateMetric(scaleSourceServings(columns, person), foodIndexes, order),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { FoodIndexes } from '../foodIndexes';
 import type { FoodList } from '../foodList';
 import { createOmission, type Omission } from './omissions';
 import type { Food } from '../food';
@@ -8,13 +9,13 @@ import { joinMarks, listRestrictionMarks } from '../person/restrictions';
 /** Returns one omission for the foods that may not be suggested to `person`, if there are any. */
 export function listRestrictedOmissions(
   foods: FoodList,
-  restrictedIndexes: readonly number[],
+  restrictedIndexes: FoodIndexes,
   person: Person
 ): Omission[] {
   if (restrictedIndexes.length === 0) return [];
   const describeFood = (food: Food): string => joinMarks(listRestrictionMarks(food, person));
   const texts = restrictedIndexes.every((index) =>
-    person.hiddenGenericIds.has(foods.readField('genericId', index))
+    person.hiddenGenericIds.has(foods.getField('genericId').readValue(index))
   )
     ? { summary: 'hidden by you', explanation: 'Open one to show it again.' }
     : {
@@ -29,7 +30,7 @@ export function listRestrictedOmissions(
 /** Returns one omission for the foods whose serving passes a daily maximum, if there are any. */
 export function listExcessOmissions(
   foods: FoodList,
-  excessIndexes: readonly number[],
+  excessIndexes: FoodIndexes,
   readMarks: MarkReader
 ): Omission[] {
   if (excessIndexes.length === 0) return [];

@@ -1,10 +1,12 @@
 import type { ColumnSource } from '../column';
-import type { Food } from '../food';
-import { isFreeOf } from '../foodLabels';
-import type { FoodList } from '../foodList';
+import { NO_INDEXES, partitionByFlag, type FoodIndexes } from '../foodIndexes';
+import { createAbsenceTest } from '../foodLabels';
+import { selectByFields, type FieldTests } from '../foodList';
+import type { LoadedColumns } from '../loadedColumns';
+import { MAX_TIE_DIFFERENCE } from '../numbers';
 import { getNutrient } from '../nutrientNames';
-import { loadAmountColumn, type AmountColumn } from './amountColumn';
-import { meetsLimit } from './limit';
+import { getAmountColumn, listBasisColumnIds, type AmountColumn } from './amountColumn';
+import { meetsLimit, type Limit } from './limit';
 import type { RankingContext } from './rankingQuery';
 import { HOME_TABLES_ID, type RankingFilters, type WordFilters } from './rankingView';
 import { listExcludedIngredients } from '../person/diets';
@@ -13,51 +15,41 @@ import { scaleSourceServings } from '../person/servingScale';
 /** The part of the food repository that a ranking reads. */
 export interface RankingSource extends ColumnSource {
   /** Resolves to the indexes of the foods that pass both word filters, in name order. */
-  filterByWords(filters: WordFilters): Promise<readonly number[]>;
+  filterByWords(filters: WordFilters): Promise<FoodIndexes>;
+  /** Returns the result of a recent call of `filterByWords` with the same words. */
+  findCachedWordMatches(filters: WordFilters): FoodIndexes | undefined;
 }
 
 export interface FoodSelection {
   /** Indexes of the foods that pass every filter, in name order. */
-  foodIndexes: readonly number[];
+  foodIndexes: FoodIndexes;
   /** Indexes of the foods that fail only because a limit's nutrient is not measured. */
-  unmeasuredIndexes: number[];
+  unmeasuredIndexes: FoodIndexes;
   /** One for each limit. */
   limitColumns: readonly AmountColumn[];
 }
 
-function filterByAttributes(
-  foods: FoodList,
-  foodIndexes: readonly number[],
+function createFieldTests(
   filters: RankingFilters,
   { favouriteIds, homeTables }: RankingContext
-): readonly number[] {
-  const { groups, categories } = filters;
+): FieldTests {
+  const { groups, categories, basicOnly } = filters;
   const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
-  const ingredients = listExcludedIngredients(filters);
-  let indexes = foodIndexes;
-
-  function applyFilter<Key extends keyof Food>(
-    key: Key,
-    isIncluded: (value: Food[Key]) => boolean
-  ): void {
-    const field = foods.getField(key);
-    indexes = indexes.filter((index) => isIncluded(field[index]));
-  }
-
-  if (filters.everydayOnly) applyFilter('isEveryday', (isEveryday) => isEveryday);
-  if (filters.basicOnly) applyFilter('group', (group) => group !== 'other');
-  if (filters.plantOnly) applyFilter('isPlant', (isPlant) => isPlant);
-  if (filters.hideFortified) applyFilter('isFortified', (isFortified) => !isFortified);
-  if (filters.favouritesOnly) applyFilter('id', (id) => favouriteIds.has(id));
-  if (groups.length > 0) applyFilter('group', (group) => groups.includes(group));
-  if (tableIds.length > 0) applyFilter('tableId', (tableId) => tableIds.includes(tableId));
-  if (categories.length > 0) applyFilter('category', (category) => categories.includes(category));
-  if (ingredients.length === 0) return indexes;
-
-  const [contains, mayContain] = [foods.getField('contains'), foods.getField('mayContain')];
-  return indexes.filter((index) =>
-    isFreeOf({ contains: contains[index], mayContain: mayContain[index] }, ingredients)
-  );
+  const lacksExcludedIngredients = createAbsenceTest(listExcludedIngredients(filters));
+  return {
+    isEveryday: filters.everydayOnly && ((isEveryday) => isEveryday),
+    group:
+      (groups.length > 0 || basicOnly) &&
+      ((group) =>
+        (groups.length === 0 || groups.includes(group)) && !(basicOnly && group === 'other')),
+    isPlant: filters.plantOnly && ((isPlant) => isPlant),
+    isFortified: filters.hideFortified && ((isFortified) => !isFortified),
+    tableId: tableIds.length > 0 && ((tableId) => tableIds.includes(tableId)),
+    category: categories.length > 0 && ((category) => categories.includes(category)),
+    contains: lacksExcludedIngredients,
+    mayContain: lacksExcludedIngredients,
+    id: filters.favouritesOnly && ((id) => favouriteIds.has(id)),
+  };
 }
 
 /** Replaces the id that stands for the home tables with their own ids. */
@@ -68,42 +60,64 @@ export function expandTableIds(
   return tableIds.flatMap((id) => (id === HOME_TABLES_ID ? homeTableIds : id));
 }
 
-export async function selectFoods(
-  source: RankingSource,
+/** Removes the foods that fail `limit`. It keeps, and flags, those that cannot be tested. */
+function applyLimit(
+  foodIndexes: FoodIndexes,
+  limit: Limit,
+  { amounts, minimumValues }: AmountColumn,
+  unmeasuredFlags: Uint8Array
+): FoodIndexes {
+  const { amount, bound } = limit;
+  const isMinimum = bound === 'min';
+  const minTiedMargin = -Math.abs(amount) * MAX_TIE_DIFFERENCE;
+  const count = foodIndexes.length;
+  const keptIndexes = new Int32Array(count);
+  let keptCount = 0;
+  for (let position = 0; position < count; position++) {
+    const index = foodIndexes[position];
+    const value = minimumValues[index];
+    const margin = isMinimum ? value - amount : amount - value;
+    // Only a near miss needs the slower test for a tie.
+    const isMet = margin >= 0 || (margin > minTiedMargin && meetsLimit(value, limit));
+    const isMeasured = amounts[index] >= 0;
+    if (isMeasured && !isMet) continue;
+    // A lower bound can show that a minimum is met, and nothing else.
+    if (!isMeasured && !(isMet && isMinimum)) unmeasuredFlags[index] = 1;
+    keptIndexes[keptCount++] = index;
+  }
+  return keptIndexes.subarray(0, keptCount);
+}
+
+/** Lists the columns that `selectFoods` reads. */
+export function listLimitColumnIds(source: ColumnSource, limits: readonly Limit[]): string[] {
+  return limits.flatMap(({ nutrientId, basis }) => [
+    nutrientId,
+    ...listBasisColumnIds(source, basis),
+  ]);
+}
+
+/** Applies all other `filters` to `wordMatches`, the foods that pass the word filters. */
+export function selectFoods(
+  columns: LoadedColumns,
+  wordMatches: FoodIndexes,
   filters: RankingFilters,
   context: RankingContext
-): Promise<FoodSelection> {
-  const { limits } = filters;
-  const scaledSource = scaleSourceServings(source, context.person);
-  const pendingColumns = limits.map(({ nutrientId, basis }) =>
-    loadAmountColumn(
-      scaledSource,
-      getNutrient(context.nutrients, nutrientId),
-      basis,
-      context.energyUnit
-    )
-  );
-  const [matchingIndexes, limitColumns] = await Promise.all([
-    source.filterByWords(filters),
-    Promise.all(pendingColumns),
-  ]);
-  const candidateIndexes = filterByAttributes(source.foods, matchingIndexes, filters, context);
-  if (limits.length === 0)
-    return { foodIndexes: candidateIndexes, unmeasuredIndexes: [], limitColumns };
+): FoodSelection {
+  const { foods } = columns;
+  let indexes = selectByFields(foods, createFieldTests(filters, context), wordMatches);
+  if (filters.limits.length === 0) {
+    return { foodIndexes: indexes, unmeasuredIndexes: NO_INDEXES, limitColumns: [] };
+  }
 
-  const foodIndexes: number[] = [];
-  const unmeasuredIndexes: number[] = [];
-  candidateIndexes.forEach((index) => {
-    let isUnmeasured = false;
-    for (let limitIndex = 0; limitIndex < limits.length; limitIndex++) {
-      const limit = limits[limitIndex];
-      const { amounts, minimumValues } = limitColumns[limitIndex];
-      const isMet = meetsLimit(minimumValues[index], limit);
-      // A lower bound can show that a minimum is met, and nothing else.
-      if (Number.isNaN(amounts[index])) isUnmeasured ||= !(isMet && limit.bound === 'min');
-      else if (!isMet) return;
-    }
-    (isUnmeasured ? unmeasuredIndexes : foodIndexes).push(index);
-  });
+  const scaledColumns = scaleSourceServings(columns, context.person);
+  const unmeasuredFlags = new Uint8Array(foods.length);
+  const limitColumns: AmountColumn[] = [];
+  for (const limit of filters.limits) {
+    const nutrient = getNutrient(context.nutrients, limit.nutrientId);
+    const column = getAmountColumn(scaledColumns, nutrient, limit.basis, context.energyUnit);
+    indexes = applyLimit(indexes, limit, column, unmeasuredFlags);
+    limitColumns.push(column);
+  }
+  const [unmeasuredIndexes, foodIndexes] = partitionByFlag(indexes, unmeasuredFlags);
   return { foodIndexes, unmeasuredIndexes, limitColumns };
 }

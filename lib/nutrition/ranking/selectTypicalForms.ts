@@ -1,26 +1,57 @@
+import type { FoodIndexes } from '../foodIndexes';
 import type { FoodList } from '../foodList';
 
-/**
- * Keeps the most typical form of each variant group among `foodIndexes`, in their order. A form
- * with a lower `getPriority` is kept before a more typical one.
- */
+/** Exceeds every `Food.formOrder`, so that a preference outweighs how typical a form is. */
+const PREFERENCE_STEP = 1e6;
+
+interface FormPreferences {
+  /** This form is kept before any other. */
+  focusedFoodIndex?: number;
+  /** A form without a flag is kept before one with a flag. */
+  partialFlags?: Uint8Array;
+}
+
+export interface TypicalForms {
+  typicalIndexes: FoodIndexes;
+  /** How many of the input's forms each `Food.variantGroup` has. */
+  formCounts: Uint16Array;
+}
+
+/** Keeps the most typical form of each variant group among `foodIndexes`, in their order. */
 export function selectTypicalForms(
   foods: FoodList,
-  foodIndexes: readonly number[],
-  getPriority: (foodIndex: number) => number = () => 0
-): number[] {
-  const formOrders = foods.getField('formOrder');
-  const variantGroups = foods.getField('variantGroup');
-  const compareForms = (first: number, second: number): number =>
-    getPriority(first) - getPriority(second) || formOrders[first] - formOrders[second];
+  foodIndexes: FoodIndexes,
+  { focusedFoodIndex, partialFlags }: FormPreferences = {}
+): TypicalForms {
+  const formOrders = foods.getField('formOrder').listValues();
+  const orderCodes = foods.getField('formOrder').listCodes();
+  const variantGroups = foods.getField('variantGroup').listValues();
+  const groupCodes = foods.getField('variantGroup').listCodes();
 
-  const formByGroup = new Map<number, number>();
-  foodIndexes.forEach((index) => {
-    const variantGroup = variantGroups[index];
-    const bestIndex = formByGroup.get(variantGroup);
-    if (bestIndex === undefined || compareForms(index, bestIndex) < 0) {
-      formByGroup.set(variantGroup, index);
+  const count = foodIndexes.length;
+  const formCounts = new Uint16Array(foods.length);
+  const bestOrders = new Float64Array(foods.length);
+  const bestPositions = new Int32Array(foods.length);
+  const keptFlags = new Uint8Array(count);
+  for (let position = 0; position < count; position++) {
+    const index = foodIndexes[position];
+    const group = variantGroups[groupCodes[index]];
+    let order = formOrders[orderCodes[index]];
+    if (index === focusedFoodIndex) order -= PREFERENCE_STEP;
+    else if (partialFlags?.[index]) order += PREFERENCE_STEP;
+    if (formCounts[group]++ > 0) {
+      if (order >= bestOrders[group]) continue;
+      keptFlags[bestPositions[group]] = 0;
     }
-  });
-  return foodIndexes.filter((index) => formByGroup.get(variantGroups[index]) === index);
+    keptFlags[position] = 1;
+    bestOrders[group] = order;
+    bestPositions[group] = position;
+  }
+
+  const typicalIndexes = new Int32Array(count);
+  let typicalCount = 0;
+  for (let position = 0; position < count; position++) {
+    if (keptFlags[position]) typicalIndexes[typicalCount++] = foodIndexes[position];
+  }
+  return { typicalIndexes: typicalIndexes.subarray(0, typicalCount), formCounts };
 }

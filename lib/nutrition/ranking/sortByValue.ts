@@ -1,3 +1,4 @@
+import type { FoodIndexes } from '../foodIndexes';
 import { isTie } from '../numbers';
 import type { SortOrder } from './rankingView';
 
@@ -6,11 +7,7 @@ const DIGIT_BITS = 10;
 const SIGN_BIT = 1 << 31;
 
 /** Returns integers that rise with `sign` × each food's value, rounded to about six digits. */
-function createSortKeys(
-  foodIndexes: readonly number[],
-  values: Float64Array,
-  sign: number
-): Int32Array {
+function createSortKeys(foodIndexes: FoodIndexes, values: Float64Array, sign: number): Int32Array {
   const count = foodIndexes.length;
   const roundedValues = new Float32Array(count);
   const keys = new Int32Array(roundedValues.buffer);
@@ -53,7 +50,7 @@ function sortPositions(keys: Int32Array): Int32Array {
  * times slower than a radix sort, so it orders only the runs of values too close for their keys.
  */
 export function sortByValue(
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   values: Float64Array,
   order: SortOrder
 ): number[] {
@@ -68,7 +65,7 @@ export function sortByValue(
     return isTie(firstValue, secondValue) ? first - second : sign * (firstValue - secondValue);
   }
 
-  const sortedIndexes = foodIndexes.slice();
+  const sortedIndexes = new Array<number>(count);
 
   function sortRun(start: number, end: number): void {
     const run = positions.subarray(start, end).sort(comparePositions);

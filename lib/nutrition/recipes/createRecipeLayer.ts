@@ -1,22 +1,39 @@
-import { filterByField } from '../foodList';
+import { selectByFields, type FoodList } from '../foodList';
 import { createFallbackProfile } from './foodSnapshot';
 import type { Recipe } from './recipe';
-import { createRecipeFood, UNLISTED_INDEX } from './recipeFood';
+import { createRecipeFood, UNLISTED_INDEX, type IngredientFood } from './recipeFood';
 import { sortByDependency } from './recipeGraph';
 import { resolveRecipe, type ProfileSource } from './resolveRecipe';
 import { sumNutrient } from './sumIngredients';
 import { createColumn, readBoundedAmount, type ColumnSource, type NutrientColumn } from '../column';
-import type { Food, FoodProfile } from '../food';
+import type { FoodProfile } from '../food';
 import type { NutrientValue } from '../nutrient';
 import { createLayerFood, type FoodLayer } from '../own/foodLayer';
 import { formatOwnFoodId } from '../own/ownTable';
 
-function findIngredientFoods(recipes: readonly Recipe[], source: ColumnSource): Map<string, Food> {
+/** Returns the `Food.index` of each ingredient that `foods` has, by its id. */
+function findIngredientIndexes(recipes: readonly Recipe[], foods: FoodList): Map<string, number> {
   const foodIds = new Set<string>();
   for (const { ingredients } of recipes) ingredients.forEach(({ foodId }) => foodIds.add(foodId));
-  if (foodIds.size === 0) return new Map();
-  const foods = filterByField(source.foods, 'id', (id) => foodIds.has(id));
-  return new Map(foods.map((food) => [food.id, food]));
+  const indexesById = new Map<string, number>();
+  if (foodIds.size === 0) return indexesById;
+  const readId = foods.getField('id').readValue;
+  const foodIndexes = selectByFields(foods, { id: (id) => foodIds.has(id) });
+  foodIndexes.forEach((index) => indexesById.set(readId(index), index));
+  return indexesById;
+}
+
+function readIngredientFood({ getField }: FoodList, index: number): IngredientFood {
+  return {
+    group: getField('group').readValue(index),
+    family: getField('family').readValue(index),
+    contains: getField('contains').readValue(index),
+    mayContain: getField('mayContain').readValue(index),
+    hazards: getField('hazards').readValue(index),
+    isFortified: getField('isFortified').readValue(index),
+    moistureG: getField('moistureG').readValue(index),
+    energyKcal: getField('energyKcal').readValue(index),
+  };
 }
 
 /** Returns `storedRecipes` as foods, calculated from those of `source` and from each other. */
@@ -25,9 +42,12 @@ export function createRecipeLayer(
   source: ColumnSource & ProfileSource
 ): FoodLayer {
   const recipes = sortByDependency(storedRecipes);
-  const sourceFoodsById = findIngredientFoods(recipes, source);
+  const sourceIndexesById = findIngredientIndexes(recipes, source.foods);
 
-  const foodsById = new Map(sourceFoodsById);
+  const foodsById = new Map<string, IngredientFood>();
+  sourceIndexesById.forEach((index, id) =>
+    foodsById.set(id, readIngredientFood(source.foods, index))
+  );
   const foods = recipes.map((recipe) => {
     const ingredientFoods = recipe.ingredients.map(
       (ingredient) => foodsById.get(ingredient.foodId) ?? createFallbackProfile(ingredient)
@@ -42,8 +62,8 @@ export function createRecipeLayer(
     const totalsByFoodId = new Map<string, NutrientValue | undefined>();
     for (const recipe of recipes) {
       const values = recipe.ingredients.map(({ foodId, snapshot }) => {
-        const food = sourceFoodsById.get(foodId);
-        if (food) return readBoundedAmount(sourceColumn, food.index);
+        const index = sourceIndexesById.get(foodId);
+        if (index !== undefined) return readBoundedAmount(sourceColumn, index);
         return totalsByFoodId.has(foodId)
           ? totalsByFoodId.get(foodId)
           : snapshot?.values[nutrientId];

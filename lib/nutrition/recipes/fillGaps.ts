@@ -1,5 +1,5 @@
 import { computeBalance, isMaximum, listGaps, type BalanceRow } from './balance';
-import { getGapCandidates, type GapCandidates } from './gapCandidates';
+import { loadGapCandidates, type GapCandidates } from './gapCandidates';
 import { createIngredient, type RecipeDraft, type RecipeIngredient } from './recipe';
 import type { ResolvedRecipe } from './resolveRecipe';
 import { scaleToPortion } from '../basis';
@@ -9,9 +9,7 @@ import { SOURCE_DIGITS, sumValues } from '../numbers';
 import type { Nutrient } from '../nutrient';
 import { createStagePerson } from '../person/createPerson';
 import type { Person } from '../person/person';
-import { getRestrictionTest } from '../person/restrictions';
 import { scaleFoodServing } from '../person/servingScale';
-import { selectTypicalForms } from '../ranking/selectTypicalForms';
 
 const MAX_SUGGESTION_COUNT = 10;
 const MAX_SUGGESTIONS_PER_GROUP = 3;
@@ -69,25 +67,15 @@ function getRemainder({ kind, status, amount, targetAmount }: BalanceRow): numbe
   return isExhausted ? targetAmount * LOW_SHARE : targetAmount - (amount ?? 0);
 }
 
-/** Runs one query at a time, so that a screen's own queries wait for at most one of them. */
-async function loadTargetColumns(
-  { loadAmounts }: GapCandidates,
+function createTargetColumns(
+  { amountsById }: GapCandidates,
   rows: readonly BalanceRow[]
-): Promise<TargetColumn[]> {
-  const columns: TargetColumn[] = [];
-  for (const row of rows) {
-    const amounts = await loadAmounts(row.nutrient.id);
-    columns.push({ ...row, remainder: getRemainder(row), amounts });
-  }
-  return columns;
-}
-
-/** Loads all that `fillGaps` can read for `person`, so that its first call runs no query. */
-export async function preloadGapCandidates(source: ColumnSource, person: Person): Promise<void> {
-  const { targets, maximums } = addDefaultUpperLevels(person);
-  const { loadAmounts } = getGapCandidates(source);
-  for (const id of targets.byNutrientId.keys()) await loadAmounts(id);
-  for (const { nutrientId } of maximums) await loadAmounts(nutrientId);
+): TargetColumn[] {
+  return rows.map((row) => ({
+    ...row,
+    remainder: getRemainder(row),
+    amounts: amountsById[row.nutrient.id],
+  }));
 }
 
 /** A food must have a value for each ceiling. Few foods have one for every upper level. */
@@ -153,39 +141,28 @@ export async function fillGaps(
   homeTableIds: readonly string[]
 ): Promise<GapSuggestion[]> {
   const { profile, recipe } = resolved;
-  const candidates = getGapCandidates(source);
+  const candidates = await loadGapCandidates(source, person, homeTableIds);
   const rows = computeBalance(
     profile,
     recipe.scope,
     addDefaultUpperLevels(person),
     source.nutrients()
   );
-  const gaps = await loadTargetColumns(candidates, listGaps(rows));
-  const maximums = await loadTargetColumns(candidates, rows.filter(isMaximum));
+  const gaps = createTargetColumns(candidates, listGaps(rows));
+  const maximums = createTargetColumns(candidates, rows.filter(isMaximum));
   const lackingShare = sumValues(gaps.map((gap) => gap.remainder / gap.targetAmount));
 
-  const { foods } = candidates;
-  const isRestricted = getRestrictionTest(foods, person);
   const usedGenericIds = new Set(resolved.foods.map(({ genericId }) => genericId));
-  const eligiblePositions = [...Array(foods.length).keys()].filter((position) => {
-    const { tableId, genericId } = foods.get(position);
-    return (
-      !isRestricted(position) && homeTableIds.includes(tableId) && !usedGenericIds.has(genericId)
-    );
+  const options = candidates.foods.flatMap((food, position): ScoredFood | [] => {
+    if (usedGenericIds.has(food.genericId)) return [];
+    const grams = food.serving.grams * person.servingScale;
+    if (!maximums.every((maximum) => isWithinMaximum(maximum, position, grams))) return [];
+    const closedShare = gaps.reduce((sum, gap) => sum + getClosedShare(gap, position, grams), 0);
+    if (closedShare === 0 || closedShare < MIN_CLOSED_FRACTION * lackingShare) return [];
+    const servingKcal = scaleToPortion(food.energyKcal ?? NaN, grams);
+    const score = closedShare / Math.max(servingKcal, MIN_SERVING_KCAL);
+    return { food, position, grams, servingKcal, closedShare, score };
   });
-
-  const options = selectTypicalForms(foods, eligiblePositions).flatMap(
-    (position): ScoredFood | [] => {
-      const food = foods.get(position);
-      const grams = food.serving.grams * person.servingScale;
-      if (!maximums.every((maximum) => isWithinMaximum(maximum, position, grams))) return [];
-      const closedShare = gaps.reduce((sum, gap) => sum + getClosedShare(gap, position, grams), 0);
-      if (closedShare === 0 || closedShare < MIN_CLOSED_FRACTION * lackingShare) return [];
-      const servingKcal = scaleToPortion(food.energyKcal ?? NaN, grams);
-      const score = closedShare / Math.max(servingKcal, MIN_SERVING_KCAL);
-      return { food, position, grams, servingKcal, closedShare, score };
-    }
-  );
 
   options.sort((first, second) => second.score - first.score);
   const bestSources = gaps

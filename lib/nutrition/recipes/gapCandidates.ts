@@ -1,10 +1,14 @@
 import type { ColumnSource } from '../column';
+import { createPairCache } from '../createPairCache';
 import type { Family } from '../families';
 import type { Food } from '../food';
-import type { FormTag, Hazard } from '../foodLabels';
-import { createFoodList, filterByField, type FoodList } from '../foodList';
-import type { Nutrient } from '../nutrient';
-import { isOwnFood } from '../own/ownTable';
+import { partitionByFlag } from '../foodIndexes';
+import { createAbsenceTest, type FormTag, type Hazard } from '../foodLabels';
+import { listFoodsAt, selectByFields, type FieldTests } from '../foodList';
+import { OWN_TABLE_ID } from '../own/ownTable';
+import type { Person } from '../person/person';
+import { getRestrictedFlags } from '../person/restrictions';
+import { selectTypicalForms } from '../ranking/selectTypicalForms';
 
 /** The plain foods that dietary guidelines recommend. Seaweed is absent, as its iodine varies widely. */
 const SUGGESTED_FAMILIES: ReadonlySet<Family> = new Set([
@@ -57,58 +61,49 @@ const EXCLUDED_GENERIC_IDS = new Set([
 const EXCLUDED_FORM_TAGS: readonly FormTag[] = ['unprepared', 'fried', 'restaurant', 'sweetened'];
 const EXCLUDED_HAZARDS: readonly Hazard[] = ['raw-meat', 'raw-seafood', 'raw-egg', 'high-mercury'];
 
-/** The foods that can be suggested to anyone, with columns that hold only those foods. */
+const CANDIDATE_TESTS: FieldTests = {
+  commonness: (commonness) => commonness === 'staple',
+  family: (family) => SUGGESTED_FAMILIES.has(family),
+  isEveryday: (isEveryday) => isEveryday,
+  genericId: (genericId) => !EXCLUDED_GENERIC_IDS.has(genericId),
+  energyKcal: (energyKcal) => energyKcal !== null,
+  hazards: createAbsenceTest(EXCLUDED_HAZARDS),
+  formTags: createAbsenceTest(EXCLUDED_FORM_TAGS),
+};
+
+/** The typical form of each food that can be suggested to a person. */
 export interface GapCandidates {
-  foods: FoodList;
-  /** Amounts per 100 g, by position in `foods`. NaN is not measured. */
-  loadAmounts(nutrientId: string): Promise<Float64Array>;
+  foods: readonly Food[];
+  /** Amounts per 100 g, by nutrient id and then by position in `foods`. NaN is not measured. */
+  amountsById: Record<string, Float64Array>;
 }
 
-function isCandidate(food: Food): boolean {
-  return (
-    !EXCLUDED_GENERIC_IDS.has(food.genericId) &&
-    food.energyKcal !== null &&
-    !isOwnFood(food) &&
-    !food.hazards.some((hazard) => EXCLUDED_HAZARDS.includes(hazard)) &&
-    !food.formTags.some((tag) => EXCLUDED_FORM_TAGS.includes(tag))
-  );
-}
-
-function listCandidates(foods: FoodList): FoodList {
-  const everydayFlags = foods.getField('isEveryday');
-  const commonnesses = foods.getField('commonness');
-  const staples = filterByField(
-    foods,
-    'family',
-    (family, index) =>
-      everydayFlags[index] && commonnesses[index] === 'staple' && SUGGESTED_FAMILIES.has(family)
-  );
-  return createFoodList(staples.filter(isCandidate));
-}
-
-/** A catalog's nutrient list and food indexes stay the same when the user's foods change. */
-const cachesByNutrients = new WeakMap<
-  readonly Nutrient[],
-  { foods: FoodList; amountsById: Map<string, Float64Array> }
->();
-
-/** Suggestions read more columns than the repository caches, so these short ones are kept. */
-export function getGapCandidates(source: ColumnSource): GapCandidates {
-  const cache = cachesByNutrients.get(source.nutrients()) ?? {
-    foods: listCandidates(source.foods),
-    amountsById: new Map<string, Float64Array>(),
+async function readGapCandidates(
+  source: ColumnSource,
+  person: Person,
+  tableIds: readonly string[]
+): Promise<GapCandidates> {
+  const { foods } = source;
+  const candidateIndexes = selectByFields(foods, {
+    ...CANDIDATE_TESTS,
+    tableId: (tableId) => tableId !== OWN_TABLE_ID && tableIds.includes(tableId),
+  });
+  const [, allowedIndexes] = partitionByFlag(candidateIndexes, getRestrictedFlags(foods, person));
+  const { typicalIndexes } = selectTypicalForms(foods, allowedIndexes);
+  return {
+    foods: listFoodsAt(foods, typicalIndexes),
+    amountsById: await source.loadFoodAmounts(typicalIndexes),
   };
-  cachesByNutrients.set(source.nutrients(), cache);
-  const { foods, amountsById } = cache;
+}
 
-  async function loadAmounts(nutrientId: string): Promise<Float64Array> {
-    const cachedAmounts = amountsById.get(nutrientId);
-    if (cachedAmounts) return cachedAmounts;
-    const column = await source.loadColumn(nutrientId);
-    const amounts = Float64Array.from(foods.getField('index'), (index) => column.amounts[index]);
-    amountsById.set(nutrientId, amounts);
-    return amounts;
-  }
+const getCandidatesByTables = createPairCache<Partial<Record<string, GapCandidates>>>();
 
-  return { foods, loadAmounts };
+/** The result is cached, because every change of a recipe asks for it again. */
+export async function loadGapCandidates(
+  source: ColumnSource,
+  person: Person,
+  tableIds: readonly string[]
+): Promise<GapCandidates> {
+  const cache = getCandidatesByTables(source.foods, person, () => ({}));
+  return (cache[tableIds.join()] ??= await readGapCandidates(source, person, tableIds));
 }

@@ -14,6 +14,19 @@ export const COOKING_LOSS_NOTE =
 
 const MEASURE_GRAMS_DIGITS = 4;
 
+/** The fields of an ingredient that decide those of its recipe. */
+export type IngredientFood = Pick<
+  Food,
+  | 'group'
+  | 'family'
+  | 'contains'
+  | 'mayContain'
+  | 'hazards'
+  | 'isFortified'
+  | 'moistureG'
+  | 'energyKcal'
+>;
+
 function createMeasure(label: string, grams: number): Measure {
   return { label, grams: Number(grams.toPrecision(MEASURE_GRAMS_DIGITS)) };
 }
@@ -22,22 +35,25 @@ function getServingMeasure(recipe: RecipeDraft): Measure {
   return createMeasure('1 serving', getTotalGrams(recipe) / recipe.servingCount);
 }
 
-function listDistinct<T>(foods: readonly Food[], listItems: (food: Food) => readonly T[]): T[] {
+function listDistinct<T>(
+  foods: readonly IngredientFood[],
+  listItems: (food: IngredientFood) => readonly T[]
+): T[] {
   const items = new Set<T>();
   for (const food of foods) listItems(food).forEach((item) => items.add(item));
   return [...items];
 }
 
-function findSharedValue<Key extends keyof Food>(
-  foods: readonly Food[],
+function findSharedValue<Key extends keyof IngredientFood>(
+  foods: readonly IngredientFood[],
   key: Key
-): Food[Key] | undefined {
+): IngredientFood[Key] | undefined {
   const value = foods.at(0)?.[key];
   return foods.every((food) => food[key] === value) ? value : undefined;
 }
 
 /** Describes `recipe` as a food, without loading any values. `foods` has one for each ingredient. */
-export function createRecipeFood(recipe: Recipe, foods: readonly Food[]): LayerFood {
+export function createRecipeFood(recipe: Recipe, foods: readonly IngredientFood[]): LayerFood {
   function sumField(nutrientId: string, field: 'moistureG' | 'energyKcal'): number | null {
     const values = foods.map(({ [field]: amount }) => (amount === null ? undefined : { amount }));
     return getExactAmount(sumNutrient(recipe, nutrientId, values));

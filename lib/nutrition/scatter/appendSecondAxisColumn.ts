@@ -1,8 +1,10 @@
 import type { ColumnSource } from '../column';
 import { resolveSecondAxis } from './secondAxis';
+import { loadColumns } from '../loadedColumns';
 import { scaleSourceServings } from '../person/servingScale';
-import { loadAmountColumn } from '../ranking/amountColumn';
+import { getAmountColumn } from '../ranking/amountColumn';
 import type { RankingResult } from '../ranking/rankingResult';
+import { listMetricColumnIds } from '../ranking/rankingSubject';
 
 /** Returns `result` with the chart's second nutrient among each row's amounts, for its exports. */
 export async function appendSecondAxisColumn(
@@ -17,7 +19,8 @@ export async function appendSecondAxisColumn(
   );
   if (hasColumn) return result;
 
-  const scaledSource = scaleSourceServings(source, context.person);
-  const column = await loadAmountColumn(scaledSource, nutrient, basis, context.energyUnit);
+  const columns = await loadColumns(source, listMetricColumnIds(source, subject));
+  const scaledColumns = scaleSourceServings(columns, context.person);
+  const column = getAmountColumn(scaledColumns, nutrient, basis, context.energyUnit);
   return { ...result, ranking: { ...ranking, amountColumns: [...ranking.amountColumns, column] } };
 }

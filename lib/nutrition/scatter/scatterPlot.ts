@@ -6,7 +6,7 @@ import { findParetoFront } from './findParetoFront';
 import type { Metric } from '../ranking/metric';
 import { listOmissions, type Omission } from '../ranking/omissions';
 import type { RankingResult } from '../ranking/rankingResult';
-import type { RankingSubject } from '../ranking/rankingSubject';
+import { loadMetric, type RankingSubject } from '../ranking/rankingSubject';
 import type { SortOrder } from '../ranking/rankingView';
 import { convertEnergy } from '../units';
 import { resolveSecondAxis } from './secondAxis';
@@ -62,8 +62,10 @@ export async function loadScatterPlot(
   const { foods, metric, order, firstPosition, partialPosition } = ranking;
   const secondAxis = resolveSecondAxis(result);
   const rankedIndexes = ranking.listFoodIndexes().slice(firstPosition);
-  const secondMetric = (await secondAxis.subject.loadMetric(source))(
-    rankedIndexes,
+  const secondMetric = await loadMetric(
+    source,
+    secondAxis.subject,
+    new Int32Array(rankedIndexes),
     secondAxis.order
   );
 
@@ -89,7 +91,7 @@ export async function loadScatterPlot(
     y: createAxis({ subject, metric, order }, foodIndexes),
     omissions: listOmissions(
       foods,
-      omittedIndexes,
+      new Int32Array(omittedIndexes),
       secondMetric.requiredInputs,
       secondMetric.exclusion
     ),

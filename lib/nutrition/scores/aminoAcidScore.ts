@@ -45,9 +45,9 @@ export function isProteinSource(
 /** Amino acids that sum to far more than the protein indicate an error in the source. */
 export function hasPlausibleAminoAcids(readAmount: AmountReader): boolean {
   let measuredTotal = 0;
-  for (const nutrientId of AMINO_ACID_IDS) {
-    const amount = readAmount(nutrientId);
-    if (!Number.isNaN(amount)) measuredTotal += amount;
+  for (let position = 0; position < AMINO_ACID_IDS.length; position++) {
+    const amount = readAmount(AMINO_ACID_IDS[position]);
+    if (amount > 0) measuredTotal += amount;
   }
   return isAtLeast(readAmount('protein') * MAX_AMINO_ACID_TO_PROTEIN_RATIO, measuredTotal);
 }
@@ -74,10 +74,11 @@ export const AMINO_ACID_SCORE: PublishedScore = {
   aggregation: 'minimum',
   maxScore: Infinity,
   penalisedNutrientIds: [],
-  scopeNutrientIds: AMINO_ACID_IDS,
+  scopeNutrientIds: ['energy', ...AMINO_ACID_IDS],
   scopeNote:
     'The score needs 3 g of protein per 100 g, 10% of energy from protein, and amino acids that ' +
     'do not add up to far more than that protein.',
-  isInScope: (food, readAmount) =>
-    isProteinSource(food, readAmount('protein')) && hasPlausibleAminoAcids(readAmount),
+  isInScope: (readAmount) =>
+    isProteinSource({ energyKcal: readAmount('energy') }, readAmount('protein')) &&
+    hasPlausibleAminoAcids(readAmount),
 };

@@ -1,4 +1,5 @@
 import type { FormulaTerm } from './formula';
+import type { FoodIndexes } from '../foodIndexes';
 import { isTie, sumValues } from '../numbers';
 
 /** The norm of a missing value, and of every value in a term whose minimum equals its maximum. */
@@ -30,12 +31,13 @@ export interface CompositeScores {
 
 function measureScale(
   { values, weight }: TermColumn,
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   totalWeight: number
 ): TermScale {
   let minimum = Infinity;
   let maximum = -Infinity;
-  for (let position = 0; position < foodIndexes.length; position++) {
+  const count = foodIndexes.length;
+  for (let position = 0; position < count; position++) {
     const value = values[foodIndexes[position]];
     if (value < minimum) minimum = value;
     if (value > maximum) maximum = value;
@@ -49,16 +51,46 @@ function computePoints(value: number, { minimum, range, maxPoints }: TermScale):
   return maxPoints * norm;
 }
 
-function removeRoundingError(score: number): number {
-  if (score > 100) return 100;
-  if (score < -100) return -100;
-  return score > -ZERO_TOLERANCE && score < ZERO_TOLERANCE ? 0 : score;
+/** Adds `computePoints` of each food to its total. A call for each would double the time on Hermes. */
+function addTermPoints(
+  values: Float64Array,
+  { minimum, range, maxPoints }: TermScale,
+  foodIndexes: FoodIndexes,
+  totals: Float64Array,
+  partialFlags: Uint8Array
+): void {
+  const count = foodIndexes.length;
+  const neutralPoints = maxPoints * NEUTRAL_NORM;
+  for (let position = 0; position < count; position++) {
+    const index = foodIndexes[position];
+    const value = values[index];
+    if (value >= minimum) {
+      totals[index] += range > 0 ? maxPoints * ((value - minimum) / range) : neutralPoints;
+    } else {
+      totals[index] += neutralPoints;
+      partialFlags[index] = 1;
+    }
+  }
+}
+
+/** Returns the `totals` at `foodIndexes` without their floating-point error, and NaN elsewhere. */
+function removeRoundingErrors(totals: Float64Array, foodIndexes: FoodIndexes): Float64Array {
+  const scores = new Float64Array(totals.length).fill(NaN);
+  const count = foodIndexes.length;
+  for (let position = 0; position < count; position++) {
+    const index = foodIndexes[position];
+    const total = totals[index];
+    if (total >= ZERO_TOLERANCE) scores[index] = total > 100 ? 100 : total;
+    else if (total <= -ZERO_TOLERANCE) scores[index] = total < -100 ? -100 : total;
+    else scores[index] = 0;
+  }
+  return scores;
 }
 
 /** Scores the foods at `foodIndexes`, with each term min-max normalised across those foods. */
 export function computeCompositeScores(
   terms: readonly TermColumn[],
-  foodIndexes: readonly number[],
+  foodIndexes: FoodIndexes,
   foodCount: number
 ): CompositeScores {
   // Floating-point addition is not associative, so a fixed order keeps term order out of the score.
@@ -69,25 +101,11 @@ export function computeCompositeScores(
   const partialFlags = new Uint8Array(foodCount);
 
   for (const term of sortedTerms) {
-    const scale = scales[terms.indexOf(term)];
-    const { values } = term;
-    for (let position = 0; position < foodIndexes.length; position++) {
-      const foodIndex = foodIndexes[position];
-      const value = values[foodIndex];
-      totals[foodIndex] += computePoints(value, scale);
-      const isMeasured = value >= scale.minimum;
-      if (!isMeasured) partialFlags[foodIndex] = 1;
-    }
-  }
-
-  const scores = new Float64Array(foodCount).fill(NaN);
-  for (let position = 0; position < foodIndexes.length; position++) {
-    const foodIndex = foodIndexes[position];
-    scores[foodIndex] = removeRoundingError(totals[foodIndex]);
+    addTermPoints(term.values, scales[terms.indexOf(term)], foodIndexes, totals, partialFlags);
   }
 
   return {
-    scores,
+    scores: removeRoundingErrors(totals, foodIndexes),
     partialFlags,
     getPoints: (foodIndex) =>
       terms.map((term, termIndex) => computePoints(term.values[foodIndex], scales[termIndex])),

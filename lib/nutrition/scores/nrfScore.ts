@@ -53,5 +53,5 @@ export const NRF_SCORE: PublishedScore = {
   penalisedNutrientIds: LIMITED_INPUTS.map(([id]) => id),
   scopeNutrientIds: [],
   scopeNote: 'The score is per 100 kcal, and these foods have no energy.',
-  isInScope: (food) => Boolean(food.energyKcal),
+  isInScope: (readAmount) => readAmount('energy') > 0,
 };

@@ -49,5 +49,5 @@ export const POWERHOUSE_SCORE: PublishedScore = {
   penalisedNutrientIds: [],
   scopeNutrientIds: [],
   scopeNote: 'The score was published for USDA’s fruits and vegetables only.',
-  isInScope: (food) => food.isProduce && Boolean(food.energyKcal),
+  isInScope: (readAmount, isProduce) => isProduce && readAmount('energy') > 0,
 };

@@ -1,5 +1,3 @@
-import type { Food } from '../food';
-
 /** Returns one food's amount per 100 g, or NaN if it is not measured. */
 export type AmountReader = (nutrientId: string) => number;
 
@@ -31,7 +29,7 @@ export interface PublishedScore {
   scopeNutrientIds: readonly string[];
   /** Tells users which foods `isInScope` accepts. */
   scopeNote: string;
-  isInScope(food: Pick<Food, 'energyKcal' | 'isProduce'>, readAmount: AmountReader): boolean;
+  isInScope(readAmount: AmountReader, isProduce: boolean): boolean;
 }
 
 export interface TermResult {
@@ -54,11 +52,15 @@ export function listScoreInputs(score: PublishedScore): string[] {
 /** Returns NaN if an input is not measured. The caller checks `isInScope`. */
 export function computePublishedScore(score: PublishedScore, readAmount: AmountReader): number {
   const baseAmount = readAmount(score.baseNutrientId);
-  let total = score.aggregation === 'sum' ? 0 : Infinity;
-  for (const term of score.terms) {
-    const points = term.computePoints(readTermAmount(term, readAmount), baseAmount);
-    if (Number.isNaN(points)) return NaN;
-    total = score.aggregation === 'sum' ? total + points : Math.min(total, points);
+  const { terms, aggregation } = score;
+  let total = aggregation === 'sum' ? 0 : Infinity;
+  for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+    const term = terms[termIndex];
+    const amount = readTermAmount(term, readAmount);
+    const isMeasured = amount >= 0;
+    if (!isMeasured) return NaN;
+    const points = term.computePoints(amount, baseAmount);
+    total = aggregation === 'sum' ? total + points : Math.min(total, points);
   }
   return Math.min(total, score.maxScore);
 }

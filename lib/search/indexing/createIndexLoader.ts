@@ -1,22 +1,40 @@
+import { NAME_INDEX_PART_KEYS, type NameIndex } from './nameIndex';
 import { INDEX_PART_KEYS, openIndex, type IndexParts, type SearchIndex } from './searchIndex';
 
-export type ReadIndexPart = (partKey: keyof IndexParts) => Promise<string>;
+export type ReadIndexPart<Key = keyof IndexParts | keyof NameIndex> = (
+  partKey: Key
+) => Promise<string>;
 
-async function loadIndex(readIndexPart: ReadIndexPart): Promise<SearchIndex> {
+async function readParts<Key extends string>(
+  partKeys: readonly Key[],
+  readIndexPart: ReadIndexPart<Key>
+): Promise<Record<Key, string>> {
   const entries = await Promise.all(
-    INDEX_PART_KEYS.map(async (partKey) => [partKey, await readIndexPart(partKey)])
+    partKeys.map(async (partKey) => [partKey, await readIndexPart(partKey)])
   );
-  return openIndex(Object.fromEntries(entries) as IndexParts);
+  return Object.fromEntries(entries) as Record<Key, string>;
 }
 
-/** Returns a function that loads the index once. If that fails, the next call retries. */
-export function createIndexLoader(readIndexPart: ReadIndexPart): () => Promise<SearchIndex> {
-  let indexPromise: Promise<SearchIndex> | null = null;
+/** Returns a function that calls `loadIndex` once. If that fails, the next call retries. */
+function cacheIndex<Index>(loadIndex: () => Promise<Index>): () => Promise<Index> {
+  let indexPromise: Promise<Index> | null = null;
   return () => {
-    indexPromise ??= loadIndex(readIndexPart).catch((error: unknown) => {
+    indexPromise ??= loadIndex().catch((error: unknown) => {
       indexPromise = null;
       throw error;
     });
     return indexPromise;
   };
+}
+
+export function createIndexLoader(
+  readIndexPart: ReadIndexPart<keyof IndexParts>
+): () => Promise<SearchIndex> {
+  return cacheIndex(async () => openIndex(await readParts(INDEX_PART_KEYS, readIndexPart)));
+}
+
+export function createNameIndexLoader(
+  readIndexPart: ReadIndexPart<keyof NameIndex>
+): () => Promise<NameIndex> {
+  return cacheIndex(() => readParts(NAME_INDEX_PART_KEYS, readIndexPart));
 }

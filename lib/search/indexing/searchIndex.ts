@@ -66,10 +66,13 @@ export interface SearchIndex {
 }
 
 /** Parses a JSON line on its first use, so that opening an index parses none. */
-function createLineReader<T>(text: string): (lineIndex: number) => T {
-  const lines = text.split('\n');
-  const values = new Array<T | null>(lines.length).fill(null);
-  return (lineIndex) => (values[lineIndex] ??= JSON.parse(lines[lineIndex]) as T);
+function createLineReader<T extends object>(text: string): (lineIndex: number) => T {
+  let lines: (string | T)[] | undefined;
+  return (lineIndex) => {
+    lines ??= text.split('\n');
+    const line = lines[lineIndex];
+    return typeof line === 'string' ? (lines[lineIndex] = JSON.parse(line) as T) : line;
+  };
 }
 
 export function openIndex(parts: IndexParts): SearchIndex {

@@ -3,6 +3,7 @@ import initSqlJs, { type Database } from 'sql.js';
 import { CATALOG_SCHEMA } from '@/lib/catalog/schema';
 import type { CatalogDetails } from '@/lib/nutrition/table';
 import { buildFoodIndex } from '@/lib/search/indexing/buildFoodIndex';
+import { buildNameIndex } from '@/lib/search/indexing/nameIndex';
 
 import { assertValidValues } from './assertValidValues';
 import {
@@ -11,9 +12,9 @@ import {
   createGenericFoodRows,
   createNutrientRows,
   createSearchIndexRows,
-  createValueBlockRows,
   type Row,
 } from './createRows';
+import { createFoodValueRows, createTopAmountRows, createValueColumnRows } from './createValueRows';
 import { mergeFoods } from './mergeFoods';
 import { computeSha256 } from '../computeSha256';
 import { UNLISTED_NUTRIENT_IDS } from '../nutrients/baseNutrients';
@@ -59,10 +60,11 @@ function insertContent(database: Database, tables: readonly SourceTable[]): void
   insertRows(database, 'food', createFoodRows(foods));
   insertRows(database, 'food_field', createFoodFieldRows(foods));
   insertRows(database, 'nutrient', createNutrientRows(nutrients));
-  for (const nutrientId of [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS]) {
-    insertRows(database, 'value_block', createValueBlockRows(nutrientId, foods));
-  }
-  const indexParts = buildFoodIndex(foods, readLexicon(foods));
+  const nutrientIds = [...nutrients.map(({ id }) => id), ...UNLISTED_NUTRIENT_IDS];
+  insertRows(database, 'food_value', createFoodValueRows(nutrientIds, foods));
+  insertRows(database, 'value_column', createValueColumnRows(nutrientIds, foods));
+  insertRows(database, 'top_amounts', createTopAmountRows(nutrientIds, foods));
+  const indexParts = { ...buildFoodIndex(foods, readLexicon(foods)), ...buildNameIndex(foods) };
   insertRows(database, 'search_index', createSearchIndexRows(indexParts));
 }
 

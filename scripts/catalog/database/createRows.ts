@@ -1,18 +1,11 @@
 import type { SqlValue } from 'sql.js';
 
-import {
-  BLOCK_SIZE,
-  encodeOrigin,
-  FIRST_VALUE_CODE,
-  MAX_CODED_VALUE_COUNT,
-  NO_VALUE_ORIGIN,
-  STORED_FOOD_FIELDS,
-} from '@/lib/catalog/schema';
-import { scaleToPortion } from '@/lib/nutrition/basis';
+import { CHUNK_SIZE, MAX_CODED_VALUE_COUNT, STORED_FOOD_FIELDS } from '@/lib/catalog/schema';
 import { FORM_TAGS, HAZARDS, INGREDIENTS } from '@/lib/nutrition/foodLabels';
 import { encodeLabelMask } from '@/lib/nutrition/labelMasks';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
 
+import { encodeCodes } from './encodeCodes';
 import type { CatalogFood } from './mergeFoods';
 
 /** Values by column name. */
@@ -61,24 +54,33 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
   }));
 }
 
+/** Returns the JSON array of `valueTexts`, and where each chunk of them starts in it. */
+function encodeValues(valueTexts: readonly string[]): Row {
+  const chunkOffsets: number[] = [];
+  let offset = '['.length;
+  valueTexts.forEach((text, index) => {
+    if (index % CHUNK_SIZE === 0) chunkOffsets.push(offset);
+    offset += text.length + ','.length;
+  });
+  return {
+    chunk_offsets: JSON.stringify([...chunkOffsets, offset]),
+    field_values: `[${valueTexts.join()}]`,
+  };
+}
+
 /** Uses a dictionary for a field whose values mostly repeat. */
 function encodeField(valueTexts: readonly string[]): Row {
   const distinctTexts = [...new Set(valueTexts)];
   if (distinctTexts.length > Math.min(valueTexts.length / 2, MAX_CODED_VALUE_COUNT)) {
-    return { field_values: `[${valueTexts.join()}]`, codes: null };
+    return { ...encodeValues(valueTexts), codes: null };
   }
-  const codesByText = new Map(
-    distinctTexts.map((text, index) => [text, String.fromCharCode(FIRST_VALUE_CODE + index)])
-  );
-  return {
-    field_values: `[${distinctTexts.join()}]`,
-    codes: valueTexts.map((text) => codesByText.get(text)).join(''),
-  };
+  return { ...encodeValues(distinctTexts), codes: encodeCodes(valueTexts, distinctTexts) };
 }
 
 export function createFoodFieldRows(foods: readonly CatalogFood[]): Row[] {
   return STORED_FOOD_FIELDS.map((name) => ({
     name,
+    food_count: foods.length,
     ...encodeField(foods.map((food) => JSON.stringify(food[name]))),
   }));
 }
@@ -97,32 +99,6 @@ export function createNutrientRows(nutrients: readonly Nutrient[]): Row[] {
     derivation: nutrient.derivation,
     food_count: nutrient.foodCount,
   }));
-}
-
-/** Omits a block in which no food has a value. */
-export function createValueBlockRows(nutrientId: string, foods: readonly CatalogFood[]): Row[] {
-  const rows: Row[] = [];
-  for (let startIndex = 0; startIndex < foods.length; startIndex += BLOCK_SIZE) {
-    const blockFoods = foods.slice(startIndex, startIndex + BLOCK_SIZE);
-    const values = blockFoods.map((food) => food.values.get(nutrientId));
-    const measuredValues = values.filter((value) => value !== undefined);
-    if (measuredValues.length === 0) continue;
-    const sampleCounts = measuredValues.map((value) => value.sampleCount ?? 0);
-    const servingAmounts = values.flatMap((value, offset) =>
-      value ? scaleToPortion(value.amount, blockFoods[offset].serving.grams) : []
-    );
-    rows.push({
-      nutrient_id: nutrientId,
-      block_index: startIndex / BLOCK_SIZE,
-      max_serving_amount: Math.max(0, ...servingAmounts),
-      origins: values
-        .map((value) => (value ? encodeOrigin(value.origin) : NO_VALUE_ORIGIN))
-        .join(''),
-      amounts: JSON.stringify(measuredValues.map((value) => value.amount)),
-      sample_counts: sampleCounts.some((count) => count > 0) ? JSON.stringify(sampleCounts) : null,
-    });
-  }
-  return rows;
 }
 
 export function createSearchIndexRows(parts: Record<string, string>): Row[] {

@@ -1,8 +1,11 @@
-import { createBasisConverter, type Basis } from '../../basis';
+import type { Basis } from '../../basis';
+import { getBasisField } from '../../basisColumn';
+import { selectByField } from '../../foodField';
+import type { FoodIndexes } from '../../foodIndexes';
 import type { FoodList } from '../../foodList';
 import type { Exclusion } from '../metric';
 
-const EXCLUSION_TEXTS: Partial<Record<Basis, Omit<Exclusion, 'appliesTo'>>> = {
+const EXCLUSION_TEXTS = {
   dry: {
     summary: 'without a dry weight',
     explanation:
@@ -14,10 +17,28 @@ const EXCLUSION_TEXTS: Partial<Record<Basis, Omit<Exclusion, 'appliesTo'>>> = {
   },
 };
 
+function canExclude(basis: Basis): basis is keyof typeof EXCLUSION_TEXTS {
+  return basis in EXCLUSION_TEXTS;
+}
+
 /** Returns null for a basis that every food has. */
 export function createBasisExclusion(foods: FoodList, basis: Basis): Exclusion | null {
-  const texts = EXCLUSION_TEXTS[basis];
-  if (!texts) return null;
-  const convertAmount = createBasisConverter(foods, 'g', basis);
-  return { ...texts, appliesTo: (index) => Number.isNaN(convertAmount(1, index)) };
+  if (!canExclude(basis)) return null;
+  const field = getBasisField(foods, basis);
+  const basisAmounts = field.listValues();
+  const codes = field.listCodes();
+  return {
+    ...EXCLUSION_TEXTS[basis],
+    appliesTo: (index) => Number.isNaN(basisAmounts[codes[index]]),
+  };
+}
+
+/** Keeps those of `foodIndexes` that `basis` does not exclude. */
+export function selectByBasis(
+  foods: FoodList,
+  foodIndexes: FoodIndexes,
+  basis: Basis
+): FoodIndexes {
+  if (!canExclude(basis)) return foodIndexes;
+  return selectByField(foodIndexes, getBasisField(foods, basis), (amount) => !Number.isNaN(amount));
 }

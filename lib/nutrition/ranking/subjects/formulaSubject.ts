@@ -1,8 +1,10 @@
-import { createBasisExclusion } from './basisExclusion';
-import { loadHighNutrientWarnings } from './highNutrientWarnings';
+import { createBasisExclusion, selectByBasis } from './basisExclusion';
+import { createHighNutrientWarnings } from './highNutrientWarnings';
 import { BASES, describeBasis, describeServing, getAllowedBasis, type Basis } from '../../basis';
-import type { ColumnSource } from '../../column';
+import { listDailyShareInputs } from '../../dailyShare';
 import type { Food } from '../../food';
+import type { FoodIndexes } from '../../foodIndexes';
+import type { LoadedColumns } from '../../loadedColumns';
 import type { Nutrient } from '../../nutrient';
 import { findNutrient, getNutrientName, joinNames } from '../../nutrientNames';
 import { createScoreQuantity, SCORE_UNIT } from '../../quantity';
@@ -10,8 +12,8 @@ import { computeCompositeScores } from '../../scores/compositeScore';
 import { formatWeight, type Formula, type FormulaTerm } from '../../scores/formula';
 import { findPreset } from '../../scores/presets';
 import type { EnergyUnit } from '../../units';
-import { loadAmountColumn } from '../amountColumn';
-import type { MetricEvaluator } from '../metric';
+import { getAmountColumn } from '../amountColumn';
+import type { Metric } from '../metric';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
 import { createSummedBreakdown, type ScorePart } from '../scoreBreakdown';
 
@@ -30,23 +32,23 @@ function describeAmounts(food: Food, basis: Basis, energyUnit: EnergyUnit): stri
   return `Amounts are ${describeBasis(basis, energyUnit)}.`;
 }
 
-async function loadFormulaMetric(
-  source: ColumnSource,
+function listPenalisedIds(terms: readonly FormulaTerm[]): string[] {
+  return terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
+}
+
+function evaluateFormula(
+  source: LoadedColumns,
+  foodIndexes: FoodIndexes,
   terms: readonly FormulaTerm[],
   basis: Basis,
   { nutrients, energyUnit, person }: SubjectContext
-): Promise<MetricEvaluator> {
+): Metric {
   const { foods } = source;
-  const penalisedIds = terms.filter((term) => term.weight < 0).map((term) => term.nutrientId);
-  const pendingColumns = terms.map(({ nutrientId }) => {
+  const columns = terms.map(({ nutrientId }) => {
     const nutrient = findNutrient(nutrients, nutrientId);
     const termBasis = getTermBasis(nutrientId, basis);
-    return nutrient && loadAmountColumn(source, nutrient, termBasis, energyUnit);
+    return nutrient && getAmountColumn(source, nutrient, termBasis, energyUnit);
   });
-  const [columns, getWarnings] = await Promise.all([
-    Promise.all(pendingColumns),
-    loadHighNutrientWarnings(source, penalisedIds, person.targets),
-  ]);
   const termColumns = terms.map((term, termIndex) => ({
     ...term,
     // A lower bound earns the points of its known part, but a penalty cannot rest on it.
@@ -54,7 +56,6 @@ async function loadFormulaMetric(
       columns[termIndex]?.[term.weight > 0 ? 'minimumValues' : 'values'] ??
       new Float64Array(foods.length).fill(NaN),
   }));
-  const exclusion = createBasisExclusion(foods, basis);
 
   function listScoreParts(foodIndex: number, points: readonly number[]): ScorePart[] {
     return termColumns.map(({ nutrientId, weight }, termIndex) => {
@@ -66,30 +67,26 @@ async function loadFormulaMetric(
     });
   }
 
-  return (foodIndexes) => {
-    const scoredIndexes = exclusion
-      ? foodIndexes.filter((index) => !exclusion.appliesTo(index))
-      : foodIndexes;
-    const result = computeCompositeScores(termColumns, scoredIndexes, foods.length);
-    for (const column of columns) {
-      for (const index of column?.lowerBounds?.keys() ?? []) result.partialFlags[index] = 1;
-    }
-    return {
-      values: result.scores,
-      requiredInputs: [],
-      exclusion,
-      isRelative: true,
-      partialFlags: result.partialFlags,
-      getQuantity: (index) => createScoreQuantity(result.scores[index]),
-      getBreakdown: (index) => ({
-        ...createSummedBreakdown(
-          listScoreParts(index, result.getPoints(index)),
-          result.scores[index]
-        ),
-        note: describeAmounts(foods.get(index), basis, energyUnit),
-      }),
-      getWarnings,
-    };
+  const scoredIndexes = selectByBasis(foods, foodIndexes, basis);
+  const result = computeCompositeScores(termColumns, scoredIndexes, foods.length);
+  for (const column of columns) {
+    for (const index of column?.lowerBounds?.keys() ?? []) result.partialFlags[index] = 1;
+  }
+  return {
+    values: result.scores,
+    requiredInputs: [],
+    exclusion: createBasisExclusion(foods, basis),
+    isRelative: true,
+    partialFlags: result.partialFlags,
+    getQuantity: (index) => createScoreQuantity(result.scores[index]),
+    getBreakdown: (index) => ({
+      ...createSummedBreakdown(
+        listScoreParts(index, result.getPoints(index)),
+        result.scores[index]
+      ),
+      note: describeAmounts(foods.get(index), basis, energyUnit),
+    }),
+    getWarnings: createHighNutrientWarnings(source, listPenalisedIds(terms), person.targets),
   };
 }
 
@@ -109,6 +106,7 @@ export function createFormulaSubject(
   basis: Basis,
   context: SubjectContext
 ): RankingSubject {
+  const inputIds = terms.map((term) => term.nutrientId);
   const weights = terms.map(
     (term) => `${getNutrientName(context.nutrients, term.nutrientId)} ${formatWeight(term.weight)}`
   );
@@ -119,10 +117,12 @@ export function createFormulaSubject(
     bases: BASES,
     basis,
     basisText: describeBasis(basis, context.energyUnit),
-    inputIds: terms.map((term) => term.nutrientId),
+    inputIds,
     summary: summarizeTerms(terms, context.nutrients),
     method: [`Weights: ${weights.join(', ')}.`, SCALING_NOTE],
     limits: findPreset(id)?.limits,
-    loadMetric: (source) => loadFormulaMetric(source, terms, basis, context),
+    columnIds: [...inputIds, ...listPenalisedIds(terms).flatMap(listDailyShareInputs)],
+    evaluateMetric: (columns, foodIndexes) =>
+      evaluateFormula(columns, foodIndexes, terms, basis, context),
   };
 }

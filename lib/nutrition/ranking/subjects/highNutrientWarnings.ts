@@ -1,21 +1,19 @@
-import { loadDailyShareReader } from './dailyShareReader';
-import type { ColumnSource } from '../../column';
+import { createDailyShareReader } from './dailyShareReader';
 import { HIGH_SHARE_PERCENT, type DailyTargets } from '../../dailyShare';
 import { DAILY_VALUE_TARGETS } from '../../dailyValues';
+import type { LoadedColumns } from '../../loadedColumns';
 import { isAtLeast } from '../../numbers';
 import { getNutrientName, uncapitalizeName } from '../../nutrientNames';
 
 /** Returns a function that names those of `nutrientIds` in which one serving of a food is high. */
-export async function loadHighNutrientWarnings(
-  source: ColumnSource,
+export function createHighNutrientWarnings(
+  source: LoadedColumns,
   nutrientIds: readonly string[],
   targets: DailyTargets
-): Promise<(foodIndex: number) => string[]> {
+): (foodIndex: number) => string[] {
   // Without a target of the person's own, "high" has its meaning on US labels.
-  const shareReaders = await Promise.all(
-    nutrientIds.map((id) =>
-      loadDailyShareReader(source, id, targets.byNutrientId.has(id) ? targets : DAILY_VALUE_TARGETS)
-    )
+  const shareReaders = nutrientIds.map((id) =>
+    createDailyShareReader(source, id, targets.byNutrientId.has(id) ? targets : DAILY_VALUE_TARGETS)
   );
   return (foodIndex) => {
     const { grams } = source.foods.get(foodIndex).serving;

@@ -1,5 +1,5 @@
 import { createBasisExclusion } from './basisExclusion';
-import { loadDailyShareReader } from './dailyShareReader';
+import { createDailyShareReader } from './dailyShareReader';
 import {
   describeBasis,
   describeBasisOfUnit,
@@ -7,16 +7,19 @@ import {
   listAllowedBases,
   type Basis,
 } from '../../basis';
-import { readBoundedAmount, type ColumnSource } from '../../column';
-import type { DailyShare } from '../../dailyShare';
+import { getMinimumAmounts } from '../../column';
+import { listDailyShareInputs, type DailyShare } from '../../dailyShare';
+import type { FoodList } from '../../foodList';
+import type { LoadedColumns } from '../../loadedColumns';
 import { isAtLeast } from '../../numbers';
 import type { Nutrient } from '../../nutrient';
 import { getShortName, uncapitalizeName } from '../../nutrientNames';
 import { NUTRIENT_ROLES } from '../../nutrientRoles';
 import { getDisplayUnit } from '../../quantity';
-import { loadAmountColumn } from '../amountColumn';
-import type { Metric, MetricEvaluator } from '../metric';
+import { getAmountColumn, type AmountColumn } from '../amountColumn';
+import type { Exclusion, Metric } from '../metric';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
+import type { SortOrder } from '../rankingView';
 
 /** The FDA's guide to labels calls a serving with less than this share of the day low. */
 const USEFUL_SHARE_PERCENT = 5;
@@ -25,21 +28,28 @@ function isAmountEaten(basis: Basis): boolean {
   return basis === 'eaten' || basis === 'serving';
 }
 
-async function loadNutrientMetric(
-  source: ColumnSource,
+/** An unmeasured food is counted as such on every basis, so the exclusion does not apply to it. */
+function createExclusion(foods: FoodList, column: AmountColumn): Exclusion | null {
+  const exclusion = createBasisExclusion(foods, column.basis);
+  if (!exclusion) return null;
+  const amounts = getMinimumAmounts(column);
+  return { ...exclusion, appliesTo: (index) => amounts[index] >= 0 && exclusion.appliesTo(index) };
+}
+
+function evaluateNutrient(
+  columns: LoadedColumns,
   nutrient: Nutrient,
   basis: Basis,
-  { energyUnit, person }: SubjectContext
-): Promise<MetricEvaluator> {
-  const { foods } = source;
-  const [column, readDailyShare] = await Promise.all([
-    loadAmountColumn(source, nutrient, basis, energyUnit),
-    loadDailyShareReader(source, nutrient.id, person.targets),
-  ]);
-  const basisExclusion = createBasisExclusion(foods, basis);
+  { energyUnit, person }: SubjectContext,
+  order?: SortOrder
+): Metric {
+  const { foods } = columns;
+  const column = getAmountColumn(columns, nutrient, basis, energyUnit);
+  const readDailyShare = createDailyShareReader(columns, nutrient.id, person.targets);
+  const readServing = foods.getField('serving').readValue;
 
   function getServingShare(foodIndex: number): DailyShare | null {
-    return readDailyShare(foodIndex, foods.readField('serving', foodIndex).grams);
+    return readDailyShare(foodIndex, readServing(foodIndex).grams);
   }
 
   function isPoorSource(foodIndex: number): boolean {
@@ -47,18 +57,13 @@ async function loadNutrientMetric(
     return share !== null && !share.isCeiling && !isAtLeast(share.percent, USEFUL_SHARE_PERCENT);
   }
 
-  const metric: Metric = {
-    values: column.values,
+  return {
+    values: order === 'desc' ? column.minimumValues : column.values,
     valueColumn: column,
     requiredInputs: [
       { name: getShortName(nutrient), amounts: column.amounts, lowerBounds: column.lowerBounds },
     ],
-    // An unmeasured food is counted as such on every basis.
-    exclusion: basisExclusion && {
-      ...basisExclusion,
-      appliesTo: (index) =>
-        readBoundedAmount(column, index) !== undefined && basisExclusion.appliesTo(index),
-    },
+    exclusion: createExclusion(foods, column),
     getQuantity: column.getQuantity,
     getServingShare,
     getDailyShare(index) {
@@ -71,7 +76,6 @@ async function loadNutrientMetric(
       return `None of these foods is a useful source of ${name}: no serving gives ${USEFUL_SHARE_PERCENT}% of your day.`;
     },
   };
-  return (_, order) => (order === 'desc' ? { ...metric, values: column.minimumValues } : metric);
 }
 
 export function createNutrientSubject(
@@ -98,6 +102,8 @@ export function createNutrientSubject(
     dailyTarget: isAmountEaten(basis)
       ? context.person.targets.byNutrientId.get(nutrient.id)
       : undefined,
-    loadMetric: (source) => loadNutrientMetric(source, nutrient, basis, context),
+    columnIds: listDailyShareInputs(nutrient.id),
+    evaluateMetric: (columns, _foodIndexes, order) =>
+      evaluateNutrient(columns, nutrient, basis, context, order),
   };
 }

@@ -1,19 +1,21 @@
 import { createBasisExclusion } from './basisExclusion';
 import { describeBasis, describeServing, type Basis } from '../../basis';
-import { getMinimumAmounts, type ColumnSource } from '../../column';
+import { getMinimumAmounts } from '../../column';
 import { describeDailyShare, listDailyShareInputs } from '../../dailyShare';
+import type { FoodIndexes } from '../../foodIndexes';
+import type { LoadedColumns } from '../../loadedColumns';
 import { getNutrientName, getShortName, joinNames } from '../../nutrientNames';
 import {
   computePersonalScores,
   computeTermPoints,
-  getPortionFactor,
+  getPortionFactors,
   listScoreTerms,
   type ScoreTerm,
   type TermColumn,
 } from '../../person/personalScore';
 import { isAlwaysCeiling } from '../../person/profile';
 import { createQuantity, createScoreQuantity, SCORE_UNIT } from '../../quantity';
-import type { Exclusion, Metric, MetricEvaluator } from '../metric';
+import type { Exclusion, Metric } from '../metric';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
 import { createSummedBreakdown, type ScorePart } from '../scoreBreakdown';
 
@@ -42,9 +44,8 @@ interface ScoreOptions extends ReturnType<typeof listScoreTerms> {
 }
 
 /** Takes a food's equivalents where they are known, as `getDailyShare` does. */
-async function loadTermColumn(source: ColumnSource, term: ScoreTerm): Promise<TermColumn> {
-  const inputIds = listDailyShareInputs(term.nutrient.id);
-  const [column, equivalents] = await Promise.all(inputIds.map((id) => source.loadColumn(id)));
+function getTermColumn({ getColumn }: LoadedColumns, term: ScoreTerm): TermColumn {
+  const [column, equivalents] = listDailyShareInputs(term.nutrient.id).map(getColumn);
   const { lowerBounds } = column;
   const amounts = getMinimumAmounts(column);
   if (!equivalents) return { ...term, lowerBounds, amounts };
@@ -85,19 +86,18 @@ function createScorePart(
   };
 }
 
-async function loadPersonalMetric(
-  source: ColumnSource,
+function evaluatePersonalScore(
+  source: LoadedColumns,
+  foodIndexes: FoodIndexes,
   { goals, ceilings, basis, caution }: ScoreOptions,
   context: SubjectContext
-): Promise<MetricEvaluator> {
+): Metric {
   const { foods } = source;
-  const columns = await Promise.all(
-    [...ceilings, ...goals].map((term) => loadTermColumn(source, term))
-  );
+  const columns = [...ceilings, ...goals].map((term) => getTermColumn(source, term));
 
   /** The ceilings come first, then the goals by their points, with the unmeasured ones last. */
   function listScoreParts(foodIndex: number): ScorePart[] {
-    const factor = getPortionFactor(foods.get(foodIndex), basis);
+    const factor = getPortionFactors(foods, basis).readValue(foodIndex);
     const parts = columns.map((column) =>
       createScorePart(
         column,
@@ -121,22 +121,20 @@ async function loadPersonalMetric(
     return names.length > 0 ? [`No value for ${joinNames(names, 'or')}`] : [];
   }
 
-  return (foodIndexes): Metric => {
-    const { values, partialFlags } = computePersonalScores(foods, foodIndexes, columns, basis);
-    if (goals.length === 0) values.fill(NaN);
-    return {
-      values,
-      partialFlags,
-      requiredInputs: [],
-      exclusion: goals.length === 0 ? NO_GOAL_EXCLUSION : createBasisExclusion(foods, basis),
-      getQuantity: (index) => createScoreQuantity(values[index]),
-      getBreakdown: (index) => ({
-        ...createSummedBreakdown(listScoreParts(index), values[index]),
-        note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods.get(index).serving)}.`,
-      }),
-      getWarnings,
-      getCaution: () => (goals.length === 0 ? NO_GOAL_EXCLUSION.explanation : caution),
-    };
+  const { values, partialFlags } = computePersonalScores(foods, foodIndexes, columns, basis);
+  if (goals.length === 0) values.fill(NaN);
+  return {
+    values,
+    partialFlags,
+    requiredInputs: [],
+    exclusion: goals.length === 0 ? NO_GOAL_EXCLUSION : createBasisExclusion(foods, basis),
+    getQuantity: (index) => createScoreQuantity(values[index]),
+    getBreakdown: (index) => ({
+      ...createSummedBreakdown(listScoreParts(index), values[index]),
+      note: `Amounts are per ${basis === 'kcal' ? '100 kcal' : describeServing(foods.get(index).serving)}.`,
+    }),
+    getWarnings,
+    getCaution: () => (goals.length === 0 ? NO_GOAL_EXCLUSION.explanation : caution),
   };
 }
 
@@ -168,6 +166,7 @@ export function createPersonalSubject(
   const goalText =
     nutrientIds.length > 0 && goals.length > 0 ? `your ${joinTermNames(goals)}` : 'what you need';
   const ceilingText = ceilings.length > 0 ? `, with the least ${joinTermNames(ceilings)}` : '';
+  const inputIds = [...goals, ...ceilings].map(({ nutrient }) => nutrient.id);
   return {
     name: 'Best for you',
     valueName: 'Score',
@@ -175,12 +174,13 @@ export function createPersonalSubject(
     bases: ['kcal', 'serving'],
     basis,
     basisText: describeBasis(basis, energyUnit),
-    inputIds: [...goals, ...ceilings].map(({ nutrient }) => nutrient.id),
+    inputIds,
     summary: `The most of ${goalText}${ceilingText}.`,
     method: [...METHOD, `A day is measured by ${person.targets.description}.`],
     selectedNutrientIds: nutrientIds,
     isRecommendation: true,
-    loadMetric: (source) =>
-      loadPersonalMetric(source, { goals, ceilings, basis, caution }, context),
+    columnIds: inputIds.flatMap(listDailyShareInputs),
+    evaluateMetric: (columns, foodIndexes) =>
+      evaluatePersonalScore(columns, foodIndexes, { goals, ceilings, basis, caution }, context),
   };
 }

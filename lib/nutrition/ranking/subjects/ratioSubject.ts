@@ -1,12 +1,12 @@
-import type { ColumnSource } from '../../column';
 import { computeQuantile } from '../../computeQuantile';
+import type { LoadedColumns } from '../../loadedColumns';
 import { DERIVED_DIGITS } from '../../numbers';
 import type { Nutrient } from '../../nutrient';
 import { getShortName, uncapitalizeName } from '../../nutrientNames';
 import { createQuantity, formatQuantity, getDisplayUnit, RATIO_UNIT } from '../../quantity';
 import { convertEnergy, type EnergyUnit } from '../../units';
-import { loadAmountColumn, type AmountColumn } from '../amountColumn';
-import type { Metric, MetricEvaluator } from '../metric';
+import { getAmountColumn, type AmountColumn } from '../amountColumn';
+import type { Metric } from '../metric';
 import { findNamedRatio } from '../namedRatios';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
 
@@ -37,19 +37,30 @@ function disableUnitScaling(column: AmountColumn): AmountColumn {
   };
 }
 
-async function loadRatioMetric(
-  source: ColumnSource,
+const thresholdsByAmounts = new WeakMap<Float64Array, number>();
+
+/** The quantile takes a sort, so it is cached for as long as the column is. */
+function getThreshold(denominators: Float64Array): number {
+  let threshold = thresholdsByAmounts.get(denominators);
+  if (threshold === undefined) {
+    const positiveAmounts = denominators.filter((amount) => amount > 0);
+    threshold = computeQuantile(positiveAmounts, MIN_DENOMINATOR_QUANTILE);
+    thresholdsByAmounts.set(denominators, threshold);
+  }
+  return threshold;
+}
+
+function evaluateRatio(
+  source: LoadedColumns,
   numerator: Nutrient,
   denominator: Nutrient,
   energyUnit: EnergyUnit
-): Promise<MetricEvaluator> {
-  const columns = await Promise.all([
-    loadAmountColumn(source, numerator, 'eaten', energyUnit),
-    loadAmountColumn(source, denominator, 'eaten', energyUnit),
-  ]);
+): Metric {
+  const columns = [numerator, denominator].map((nutrient) =>
+    getAmountColumn(source, nutrient, 'eaten', energyUnit)
+  );
   const [numerators, denominators] = columns.map((column) => column.amounts);
-  const positiveAmounts = denominators.filter((amount) => amount > 0);
-  const threshold = computeQuantile(positiveAmounts, MIN_DENOMINATOR_QUANTILE);
+  const threshold = getThreshold(denominators);
   const thresholdText = formatQuantity({
     ...createQuantity(threshold, denominator, 'eaten', energyUnit),
     significantDigits: DERIVED_DIGITS,
@@ -62,7 +73,7 @@ async function loadRatioMetric(
     amount >= threshold ? (factor * numerators[index]) / amount : NaN
   );
 
-  const metric: Metric = {
+  return {
     values,
     inputColumns: columns.map(disableUnitScaling),
     requiredInputs: columns.map(({ nutrient, amounts, lowerBounds }) => ({
@@ -83,7 +94,6 @@ async function loadRatioMetric(
       isTrace: columns[0].traceIndexes.has(index),
     }),
   };
-  return () => metric;
 }
 
 function getRatioName(numerator: Nutrient, denominator: Nutrient): string {
@@ -115,6 +125,7 @@ export function createRatioSubject(
       describeThresholdRule(denominator),
     ],
     inverseTarget: { kind: 'ratio', id: denominator.id, perId: numerator.id },
-    loadMetric: (source) => loadRatioMetric(source, numerator, denominator, energyUnit),
+    columnIds: [numerator.id, denominator.id],
+    evaluateMetric: (columns) => evaluateRatio(columns, numerator, denominator, energyUnit),
   };
 }

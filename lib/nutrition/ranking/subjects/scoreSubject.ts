@@ -1,6 +1,8 @@
-import { loadHighNutrientWarnings } from './highNutrientWarnings';
+import { createHighNutrientWarnings } from './highNutrientWarnings';
 import { describeBasis } from '../../basis';
-import type { ColumnSource } from '../../column';
+import { listDailyShareInputs } from '../../dailyShare';
+import type { FoodIndexes } from '../../foodIndexes';
+import type { LoadedColumns } from '../../loadedColumns';
 import { SOURCE_DIGITS } from '../../numbers';
 import { createScoreQuantity, SCORE_UNIT } from '../../quantity';
 import {
@@ -10,7 +12,8 @@ import {
   type AmountReader,
   type PublishedScore,
 } from '../../scores/publishedScore';
-import type { Exclusion, MetricEvaluator } from '../metric';
+import { getScoreColumn } from '../../scores/scoreColumn';
+import type { Metric } from '../metric';
 import type { RankingSubject, SubjectContext } from '../rankingSubject';
 import {
   createMinimumBreakdown,
@@ -44,55 +47,31 @@ function createBreakdown(
   };
 }
 
-async function loadScoreMetric(
-  source: ColumnSource,
+function evaluateScore(
+  columns: LoadedColumns,
+  foodIndexes: FoodIndexes,
   score: PublishedScore,
   context: SubjectContext
-): Promise<MetricEvaluator> {
-  const { foods } = source;
-  const inputIds = listScoreInputs(score);
-  const [columns, getWarnings] = await Promise.all([
-    Promise.all(inputIds.map((id) => source.loadColumn(id))),
-    loadHighNutrientWarnings(source, score.penalisedNutrientIds, context.person.targets),
-  ]);
-  const amountsById = Object.fromEntries(inputIds.map((id, index) => [id, columns[index].amounts]));
-  const requiredInputs = score.terms.flatMap(({ label, nutrientIds }) =>
-    nutrientIds.map((id) => ({ name: label, ...columns[inputIds.indexOf(id)] }))
-  );
-
-  function createReader(foodIndex: number): AmountReader {
-    return (nutrientId) => amountsById[nutrientId][foodIndex];
-  }
-
-  const energies = foods.getField('energyKcal');
-  const produceFlags = foods.getField('isProduce');
-  // A ranking asks about a food again when it lists the omissions.
-  const scopeResults = new Array<boolean | null>(foods.length).fill(null);
-  const exclusion: Exclusion = {
-    summary: 'outside this score',
-    explanation: score.scopeNote,
-    appliesTo: (index) =>
-      !(scopeResults[index] ??= score.isInScope(
-        { energyKcal: energies[index], isProduce: produceFlags[index] },
-        createReader(index)
-      )),
-  };
-
-  return (foodIndexes) => {
-    const values = new Float64Array(foods.length);
-    for (const index of foodIndexes) {
-      values[index] = exclusion.appliesTo(index)
-        ? NaN
-        : computePublishedScore(score, createReader(index));
-    }
-    return {
-      values,
-      requiredInputs,
-      exclusion,
-      getQuantity: (index) => createScoreQuantity(values[index]),
-      getBreakdown: (index) => createBreakdown(score, createReader(index), context),
-      getWarnings,
-    };
+): Metric {
+  const { values, isOutOfScope } = getScoreColumn(columns, foodIndexes, score);
+  return {
+    values,
+    requiredInputs: score.terms.flatMap(({ label, nutrientIds }) =>
+      nutrientIds.map((id) => ({ name: label, ...columns.getColumn(id) }))
+    ),
+    exclusion: {
+      summary: 'outside this score',
+      explanation: score.scopeNote,
+      appliesTo: isOutOfScope,
+    },
+    getQuantity: (index) => createScoreQuantity(values[index]),
+    getBreakdown: (index) =>
+      createBreakdown(score, (id) => columns.getColumn(id).amounts[index], context),
+    getWarnings: createHighNutrientWarnings(
+      columns,
+      score.penalisedNutrientIds,
+      context.person.targets
+    ),
   };
 }
 
@@ -108,6 +87,10 @@ export function createScoreSubject(score: PublishedScore, context: SubjectContex
     inputIds: [score.baseNutrientId, ...score.terms.flatMap((term) => term.nutrientIds)],
     summary: score.summary,
     method: [score.explanation, `Source: ${score.citation}.`],
-    loadMetric: (source) => loadScoreMetric(source, score, context),
+    columnIds: [
+      ...listScoreInputs(score),
+      ...score.penalisedNutrientIds.flatMap(listDailyShareInputs),
+    ],
+    evaluateMetric: (columns, foodIndexes) => evaluateScore(columns, foodIndexes, score, context),
   };
 }

@@ -1,5 +1,5 @@
 import { createQueryMethods, type FoodRepository } from '@/lib/catalog/foodRepository';
-import { cacheColumns } from '@/lib/catalog/sourceCaches';
+import { cacheColumns, cacheProfiles } from '@/lib/catalog/sourceCaches';
 import { createColumn, type ColumnSource, type NutrientColumn } from '@/lib/nutrition/column';
 import { createFoodList } from '@/lib/nutrition/foodList';
 import { findHighAmounts } from '@/lib/nutrition/highAmounts';
@@ -33,7 +33,7 @@ export function createMemoryFoodRepository(table: SourceTable): FoodRepository {
   return {
     ...source,
     ...createQueryMethods(source, [table.details], async (partKey) => indexParts[partKey]),
-    get: async (id) => foods.find((food) => food.id === id) ?? null,
+    ...cacheProfiles(async (id) => foods.find((food) => food.id === id) ?? null),
     getDetails: () => ({ version: 'stand-in', tables: [table.details] }),
   };
 }

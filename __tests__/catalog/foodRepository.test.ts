@@ -97,6 +97,12 @@ describe.each([
     expect(await repository.get(id)).toBeNull();
   });
 
+  test('finds a cached profile only after it has loaded', async () => {
+    const pendingProfile = repository.get('test-anchovy');
+    expect(repository.findCachedProfile('test-anchovy')).toBeUndefined();
+    expect(await pendingProfile).toBe(repository.findCachedProfile('test-anchovy'));
+  });
+
   test.each(['sodium', 'protein', 'iodine'])(
     'aligns the %s column with the foods',
     async (nutrientId) => {
@@ -158,7 +164,7 @@ describe.each([
   );
 });
 
-describe('the SQLite column cache', () => {
+describe('the SQLite repository’s cache', () => {
   let repository: FoodRepository;
   let querySpy: jest.SpyInstance;
 
@@ -175,6 +181,11 @@ describe('the SQLite column cache', () => {
 
   test('runs one query for several columns', async () => {
     await Promise.all([repository.loadColumn('iron'), repository.loadColumn('protein')]);
+    expect(querySpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('runs one query for several profiles', async () => {
+    await Promise.all([repository.get('test-anchovy'), repository.get('test-spinach')]);
     expect(querySpy).toHaveBeenCalledTimes(1);
   });
 

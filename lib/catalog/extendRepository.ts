@@ -16,7 +16,7 @@ import { mergeSearchResults } from '@/lib/search/mergeSearchResults';
 import { searchFoods } from '@/lib/search/searchFoods';
 
 import { createRankMethod, createSearchFilter, type FoodRepository } from './foodRepository';
-import { cacheColumns, cacheWordMatches } from './sourceCaches';
+import { cacheColumns, cacheProfiles, cacheWordMatches } from './sourceCaches';
 
 function buildLayerIndex(foods: readonly Food[]): SearchIndex {
   return openIndex(
@@ -93,11 +93,11 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
       };
       return mergeSearchResults(baseResult, searchFoods(scope, query));
     },
-    async get(id) {
+    ...cacheProfiles(async (id) => {
       const food = layerFoods.find((other) => other.id === id);
       if (!food) return base.get(id);
       const details = await layer.loadDetails(food.index - offset);
       return { ...food, ...details, aliasList: [], withheldValues: new Map() };
-    },
+    }),
   };
 }

@@ -18,9 +18,10 @@ interface ProfileRow extends ValueRow {
 
 type StoredFields = { [Key in (typeof STORED_FOOD_FIELDS)[number]]: FoodField<Food[Key]> };
 
-const PROFILE_QUERY = `
+const PROFILES_QUERY = `
   SELECT food_value.*, alias_list, measures, withheld_values
-  FROM food JOIN food_value USING (food_index) WHERE id = ?`;
+  FROM food JOIN food_value USING (food_index)
+  WHERE id IN (SELECT value FROM json_each(?))`;
 
 function createFood(fields: StoredFields, index: number): Food {
   return {
@@ -66,13 +67,7 @@ export async function readFoods(database: SQLiteDatabase): Promise<FoodList> {
   );
 }
 
-export async function readFoodProfile(
-  database: SQLiteDatabase,
-  { foods, nutrients }: ColumnSource,
-  id: string
-): Promise<FoodProfile | null> {
-  const row = await database.getFirstAsync<ProfileRow>(PROFILE_QUERY, id);
-  if (!row) return null;
+function parseProfile(row: ProfileRow, { foods, nutrients }: ColumnSource): FoodProfile {
   return {
     ...foods.get(row.food_index),
     aliasList: JSON.parse(row.alias_list) as FoodProfile['aliasList'],
@@ -80,4 +75,15 @@ export async function readFoodProfile(
     values: parseFoodValues(row, nutrients()),
     withheldValues: new Map(JSON.parse(row.withheld_values) as [string, WithheldValue][]),
   };
+}
+
+/** Reads one profile for each of `ids`, or null for an unknown one, in one query. */
+export async function readFoodProfiles(
+  database: SQLiteDatabase,
+  source: ColumnSource,
+  ids: readonly string[]
+): Promise<(FoodProfile | null)[]> {
+  const rows = await database.getAllAsync<ProfileRow>(PROFILES_QUERY, JSON.stringify(ids));
+  const profiles = rows.map((row) => parseProfile(row, source));
+  return ids.map((id) => profiles.find((profile) => profile.id === id) ?? null);
 }

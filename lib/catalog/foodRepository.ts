@@ -40,6 +40,8 @@ export interface FoodRepository extends RankingSource {
   rank(nutrientId: string, basis: Basis, groups: readonly FoodGroup[]): Promise<Ranking>;
   /** Resolves to null for an unknown id. */
   get(id: string): Promise<FoodProfile | null>;
+  /** Returns the result of a recent call of `get`, or undefined if there is none. */
+  findCachedProfile(id: string): FoodProfile | null | undefined;
   /** Creates an object for every food, which `foods` avoids. */
   listFoods(): readonly Food[];
   getDetails(): CatalogDetails;
@@ -69,7 +71,7 @@ export function createQueryMethods(
   source: ColumnSource,
   tables: readonly TableDetails[],
   readIndexPart: ReadIndexPart
-): Omit<FoodRepository, keyof ColumnSource | 'get' | 'getDetails'> {
+): Omit<FoodRepository, keyof ColumnSource | 'get' | 'findCachedProfile' | 'getDetails'> {
   const loadSearchIndex = createIndexLoader(readIndexPart);
   const loadNameIndex = createNameIndexLoader(readIndexPart);
   const wordFilterMethods = cacheWordMatches((filters) =>

@@ -2,9 +2,12 @@ import QuickLRU from 'quick-lru';
 
 import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
 
+import type { FoodRepository } from './foodRepository';
+
 /** QuickLRU retains at least this many entries, and at most twice as many. */
 const COLUMN_CACHE_SIZE = 48;
 const WORD_MATCH_CACHE_SIZE = 3;
+const PROFILE_CACHE_SIZE = 24;
 
 interface CacheEntry<Value> {
   promise: Promise<Value>;
@@ -57,4 +60,11 @@ export function cacheWordMatches(
     WORD_MATCH_CACHE_SIZE
   );
   return { filterByWords: load, findCachedWordMatches: findCached };
+}
+
+export function cacheProfiles(
+  loadProfile: FoodRepository['get']
+): Pick<FoodRepository, 'get' | 'findCachedProfile'> {
+  const { load, findCached } = createCachedLoader(loadProfile, (id) => id, PROFILE_CACHE_SIZE);
+  return { get: load, findCachedProfile: findCached };
 }

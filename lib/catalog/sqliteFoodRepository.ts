@@ -5,26 +5,26 @@ import type { ColumnSource } from '@/lib/nutrition/column';
 import { createHighAmountTest, findHighAmounts } from '@/lib/nutrition/highAmounts';
 
 import { readColumns, readTopAmounts } from './columnQueries';
-import { readFoodProfile, readFoods } from './foodQueries';
+import { readFoodProfiles, readFoods } from './foodQueries';
 import { createQueryMethods, type FoodRepository } from './foodRepository';
 import { readDetails, readIndexPart, readNutrients } from './metadataQueries';
 import { TOP_AMOUNT_COUNT } from './schema';
-import { cacheColumns } from './sourceCaches';
+import { cacheColumns, cacheProfiles } from './sourceCaches';
 import { readFoodAmounts } from './valueQueries';
 
 /** Bounds the time for which one query's result blocks the JavaScript thread. */
-const MAX_NUTRIENTS_PER_QUERY = 24;
+const MAX_IDS_PER_QUERY = 24;
 
 /** Returns a loader whose calls within one task share a call of `readBatch`. */
 function createBatchLoader<Value>(
-  readBatch: (nutrientIds: readonly string[]) => Promise<Value[]>
-): (nutrientId: string) => Promise<Value> {
+  readBatch: (ids: readonly string[]) => Promise<Value[]>
+): (id: string) => Promise<Value> {
   const loader = new DataLoader(readBatch, {
     cache: false,
-    maxBatchSize: MAX_NUTRIENTS_PER_QUERY,
+    maxBatchSize: MAX_IDS_PER_QUERY,
     batchScheduleFn: (dispatchBatch) => void Promise.resolve().then(dispatchBatch),
   });
-  return (nutrientId) => loader.load(nutrientId);
+  return (id) => loader.load(id);
 }
 
 export async function createSqliteFoodRepository(
@@ -54,7 +54,7 @@ export async function createSqliteFoodRepository(
   return {
     ...source,
     ...createQueryMethods(source, details.tables, (partKey) => readIndexPart(database, partKey)),
-    get: (id) => readFoodProfile(database, source, id),
+    ...cacheProfiles(createBatchLoader((ids) => readFoodProfiles(database, source, ids))),
     getDetails: () => details,
   };
 }

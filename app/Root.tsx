@@ -1,10 +1,11 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useSplashScreen } from '@/hooks/useSplashScreen';
 import { useStartup } from '@/hooks/useStartup';
 import { TILE_FONT_ASSETS } from '@/lib/components/common/IconTile';
 import { ICON_FONT_ASSETS } from '@/lib/components/ui/Icon';
@@ -33,10 +34,7 @@ export function Root({ providers }: { providers: ServiceProviders }): ReactNode 
   useNativeColorScheme(themeChoice);
   const systemScheme = useColorScheme();
   const canRender = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    if (canRender) SplashScreen.hide();
-  }, [canRender]);
+  const isSplashVisible = useSplashScreen(canRender);
 
   if (!canRender) return null;
   return (
@@ -45,7 +43,7 @@ export function Root({ providers }: { providers: ServiceProviders }): ReactNode 
         <ThemeProvider isDark={(themeChoice === 'system' ? systemScheme : themeChoice) !== 'light'}>
           <RecoveryBoundary>
             <OverlayHost>
-              <StartupGate />
+              <StartupGate isSplashVisible={isSplashVisible} />
             </OverlayHost>
           </RecoveryBoundary>
           <ToastHost />

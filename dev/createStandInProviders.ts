@@ -33,6 +33,7 @@ export function createStandInProviders({
     acquireStorage: async () => 'granted',
     catalogInstaller: {
       isInstalled: async () => false,
+      preload: async () => {},
       async open() {
         if (openError) throw openError;
         return createMemoryFoodRepository(table);

@@ -6,6 +6,7 @@ import { IsCoveredContext } from '@/lib/components/ui/overlay/overlayContext';
 import { OverlayHost } from '@/lib/components/ui/overlay/OverlayHost';
 
 import { ScreenBoundary } from './ScreenBoundary';
+import { ServicesGate } from '../startup/ServicesGate';
 
 /** A swipe on a sheet would pop the screen under it, with whatever was typed in the sheet. */
 function BackSwipeLock(): ReactNode {
@@ -27,6 +28,15 @@ function StackScreenLayout({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function renderStackScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <StackScreenLayout>{children}</StackScreenLayout>;
+interface LayoutArgs {
+  route: { name: string };
+  children: ReactNode;
+}
+
+export function renderStackScreenLayout({ route, children }: LayoutArgs): ReactElement {
+  return (
+    <StackScreenLayout>
+      {route.name === 'Tabs' ? children : <ServicesGate>{children}</ServicesGate>}
+    </StackScreenLayout>
+  );
 }

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { StackParamList } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
+import { ServicesGate } from '../startup/ServicesGate';
 
 /** Mounts a tab when it is first shown, so that a link to a pushed screen loads nothing beneath it. */
 function TabScreenLayout({ children }: { children: ReactNode }): ReactNode {
@@ -27,7 +28,9 @@ function TabScreenLayout({ children }: { children: ReactNode }): ReactNode {
 export function renderTabScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <TabScreenLayout>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenBoundary>
+        <ServicesGate>{children}</ServicesGate>
+      </ScreenBoundary>
     </TabScreenLayout>
   );
 }

@@ -74,6 +74,9 @@ export const RankingPane = memo(function RankingPane({
     [result, openFood, person]
   );
 
+  // The controls and the first rows are drawn in one render, unless the rows are slow.
+  if (!result && !isStale) return null;
+
   const scrollProps = {
     ref: listRef,
     header: (

@@ -10,15 +10,16 @@ import { useStartupStore } from '@/lib/state/startupStore';
 import { STARTUP_MESSAGES } from './startupMessages';
 import { AppNavigator } from '../navigation/AppNavigator';
 
-/** Shows the app once the disclaimer is accepted and the services are open. */
-export function StartupGate(): ReactNode {
+/** Shows the disclaimer, a start-up fault or the app, which mounts behind the splash screen. */
+export function StartupGate({ isSplashVisible }: { isSplashVisible: boolean }): ReactNode {
   const status = useStartupStore((state) => state.status);
   const isAccepted = usePreferencesStore((state) => state.disclaimerAcceptedAt !== null);
 
   if (!isAccepted && status !== 'blocked-by-other-tab')
     return <Welcome onAccept={acceptDisclaimer} />;
-  if (status === 'opening') return <LoadingScreen label="Opening the food data" />;
-  if (status !== 'ready' && status !== 'reinstalling')
+  if (status === 'opening' && !isSplashVisible)
+    return <LoadingScreen label="Opening the food data" />;
+  if (status !== 'opening' && status !== 'ready' && status !== 'reinstalling')
     return <FaultScreen {...STARTUP_MESSAGES[status]} />;
   return (
     <>

@@ -14,6 +14,11 @@ const DATABASE_NAME = 'catalog.db';
 export interface CatalogInstaller {
   /** Tests whether an earlier launch installed a catalog of any version. */
   isInstalled(): Promise<boolean>;
+  /**
+   * Starts to read an installed catalog of the bundled version, for the next `open`. It installs
+   * nothing, never rejects, and resolves as soon as another database can be opened.
+   */
+  preload(): Promise<void>;
   /** Installs the bundled catalog if none or another version is installed. Rejects if it is corrupt. */
   open(): Promise<FoodRepository>;
   /** Replaces the installed catalog with the bundled one, and opens it. */
@@ -44,6 +49,7 @@ async function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
 
 export function createCatalogInstaller(assetId: number, bundledVersion: string): CatalogInstaller {
   let connection: SQLiteDatabase | null = null;
+  let preloadedRepository: Promise<FoodRepository | null> | null = null;
   // The file is never replaced while a check has it open.
   const enqueueTask = pLimit(1);
 
@@ -55,6 +61,7 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
   async function reinstall(): Promise<FoodRepository> {
     const previousConnection = connection;
     connection = null;
+    preloadedRepository = null;
     await previousConnection?.closeAsync();
     await copyCatalogAsset(assetId, DATABASE_NAME);
 
@@ -67,10 +74,21 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
     return createSqliteFoodRepository(database);
   }
 
-  async function open(): Promise<FoodRepository> {
+  /** Resolves to null if the installed version is not the bundled one. */
+  async function readInstalledCatalog(): Promise<FoodRepository | null> {
     const database = await getConnection();
     const isCurrent = (await readInstalledVersion(database)) === bundledVersion;
-    return isCurrent ? createSqliteFoodRepository(database) : reinstall();
+    return isCurrent ? createSqliteFoodRepository(database) : null;
+  }
+
+  async function preload(): Promise<void> {
+    if (!(await isFulfilled(getConnection()))) return;
+    // `open` repeats a failed read, and reports its error.
+    preloadedRepository = enqueueTask(readInstalledCatalog).catch(() => null);
+  }
+
+  async function open(): Promise<FoodRepository> {
+    return (await preloadedRepository) ?? (await readInstalledCatalog()) ?? reinstall();
   }
 
   const runCheckStep: RunCheckStep = (task) =>
@@ -85,6 +103,7 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
 
   return {
     isInstalled: () => isFulfilled(getConnection().then(readDetails)),
+    preload,
     open,
     reinstall: () => enqueueTask(reinstall),
     checkIntegrity: () => isFulfilled(runCheckStep(assertIntegrity)),

@@ -87,7 +87,8 @@ async function openServices(
   if (access === 'unavailable') return 'storage-unavailable';
   setStatus('opening');
 
-  // The two databases open in sequence, because parallel opens fail in the browser.
+  // The databases open in sequence, because parallel opens fail in the browser. Their reads overlap.
+  if (!reinstallCatalog) await providers.catalogInstaller.preload();
   try {
     if (!useServicesStore.getState().user) await openUserData(providers, isLossAccepted);
   } catch (error) {

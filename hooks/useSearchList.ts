@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { Food } from '@/lib/nutrition/food';
 import { isOwnFood } from '@/lib/nutrition/own/ownTable';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 import { listResultItems, type FoodItem, type SearchListItem } from '@/lib/search/searchListItems';
 import { hasHangul } from '@/lib/search/words';
 import { listPersonalItems } from '@/lib/state/listPersonalItems';
@@ -12,12 +13,14 @@ import { useCatalog } from './useCatalog';
 import { useHomeTables } from './useHomeTables';
 import type { SearchResults } from './useSearchResults';
 
+const NO_IDS: readonly string[] = [];
+
 export interface SearchList {
   items: readonly SearchListItem[];
   /** Changes with the criteria. */
   listKey: string;
   favouriteIds: ReadonlySet<string>;
-  expandedFoodId: string | null;
+  expandedFoodIds: readonly string[];
   toggleForms: (foodId: string) => void;
   /** Null for a food from the same country as the first. */
   getSourceLabel: (food: Food) => string | null;
@@ -35,12 +38,12 @@ export function useSearchList({ criteria, foodResult, findFood }: SearchResults)
   const recentViews = useUserDataStore((data) => (foodResult ? EMPTY_USER_DATA : data).recentViews);
   const favouriteIds = useMemo(() => new Set(favourites.map(({ foodId }) => foodId)), [favourites]);
   const listKey = JSON.stringify(criteria);
-  const [expansion, setExpansion] = useState<{ listKey: string; foodId: string } | null>(null);
-  const expandedFoodId = expansion?.listKey === listKey ? expansion.foodId : null;
+  const [expansion, setExpansion] = useState({ listKey, foodIds: NO_IDS });
+  const expandedFoodIds = expansion.listKey === listKey ? expansion.foodIds : NO_IDS;
 
   const resultItems = useMemo(
-    () => foodResult && listResultItems(foodResult, expandedFoodId),
-    [foodResult, expandedFoodId]
+    () => foodResult && listResultItems(foodResult, expandedFoodIds),
+    [foodResult, expandedFoodIds]
   );
   const personalItems = useMemo(
     () => listPersonalItems(criteria, { favourites, recentViews, ownFoods, recipes }, findFood),
@@ -55,8 +58,9 @@ export function useSearchList({ criteria, foodResult, findFood }: SearchResults)
     items,
     listKey,
     favouriteIds,
-    expandedFoodId,
-    toggleForms: (foodId) => setExpansion(foodId === expandedFoodId ? null : { listKey, foodId }),
+    expandedFoodIds,
+    toggleForms: (foodId) =>
+      setExpansion({ listKey, foodIds: toggleItem(expandedFoodIds, foodId) }),
     getSourceLabel: (food) => getSourceLabel(food, hasMixedCountries([firstFood ?? food, food])),
     showsLocalName: country === 'KR' || hasHangul(criteria.query),
   };

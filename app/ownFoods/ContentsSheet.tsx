@@ -5,9 +5,9 @@ import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { BottomSheet } from '@/lib/components/ui/BottomSheet';
 import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { SwitchRow } from '@/lib/components/ui/SwitchRow';
-import { toggleItem } from '@/lib/components/ui/toggleItem';
 import { INGREDIENTS, type Ingredient } from '@/lib/nutrition/foodLabels';
 import type { LabelForm } from '@/lib/nutrition/own/label/labelForm';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 
 type Contents = Pick<LabelForm, 'contains' | 'freeOf'>;
 

@@ -7,13 +7,13 @@ import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { Caption } from '@/lib/components/ui/Caption';
 import { Section } from '@/lib/components/ui/Section';
 import { ToggleChip } from '@/lib/components/ui/ToggleChip';
-import { toggleItem } from '@/lib/components/ui/toggleItem';
 import { groupByCategory } from '@/lib/nutrition/groupByCategory';
 import { getShortName } from '@/lib/nutrition/nutrientNames';
 import { listGoalNutrients } from '@/lib/nutrition/person/personalScore';
 import type { RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import { createPersonalTarget } from '@/lib/nutrition/ranking/rankingTarget';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 interface Props {

@@ -10,7 +10,8 @@ import { RankingOffer } from '@/lib/components/search/RankingOffer';
 import { Caption } from '@/lib/components/ui/Caption';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { Section } from '@/lib/components/ui/Section';
-import { VirtualList } from '@/lib/components/ui/VirtualList';
+import { useVisibleRowCount } from '@/lib/components/ui/useVisibleRowCount';
+import { ViewportFirstList } from '@/lib/components/ui/ViewportFirstList';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import type { QueryAmount } from '@/lib/search/extractAmount';
 import type { NutrientRequest } from '@/lib/search/nutrientSearch';
@@ -23,6 +24,9 @@ import { ResultRow } from './ResultRow';
 import { SearchStatus } from './SearchStatus';
 import { MyFoodsActions } from '../ownFoods/MyFoodsActions';
 import { NewFoodOffer } from '../ownFoods/NewFoodOffer';
+
+const MIN_ROW_HEIGHT = 108;
+const MIN_CONTROLS_HEIGHT = 200;
 
 const getItemType = (item: SearchListItem): string => item.type;
 const getItemKey = (item: SearchListItem): string => item.key;
@@ -65,6 +69,7 @@ export const FoodList = memo(function FoodList({
   onRank,
 }: Props): ReactNode {
   const list = useSearchList(results);
+  const leadingCount = useVisibleRowCount(MIN_ROW_HEIGHT, MIN_CONTROLS_HEIGHT);
   const readMarks = useMarkReader();
   const checkLabelNote = getCheckLabelNote(usePerson());
   const { criteria, foodResult, nutrientRequest } = results;
@@ -90,8 +95,9 @@ export const FoodList = memo(function FoodList({
   }
 
   return (
-    <VirtualList
-      items={list.items}
+    <ViewportFirstList
+      listItems={(maxCount) => list.items.slice(0, maxCount)}
+      leadingCount={leadingCount}
       renderItem={renderItem}
       getItemType={getItemType}
       keyExtractor={getItemKey}

@@ -56,7 +56,7 @@ export function ResultRow({
   const formsButton = {
     count: forms.length,
     hasFavourite: forms.some(({ id }) => list.favouriteIds.has(id)),
-    isExpanded: list.expandedFoodId === food.id,
+    isExpanded: list.expandedFoodIds.includes(food.id),
     onToggle() {
       Keyboard.dismiss();
       list.toggleForms(food.id);

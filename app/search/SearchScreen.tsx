@@ -10,7 +10,7 @@ import { formatSearchParams, parseSearchParams } from '@/lib/search/searchCriter
 import { FoodFinder } from './FoodFinder';
 import { useResultActions } from './useResultActions';
 
-export function SearchScreen(): ReactNode {
+function LinkedFinder(): ReactNode {
   const { repository, tables } = useCatalog();
   const actions = useResultActions();
   const [criteria, setCriteria] = useLinkedView(
@@ -20,13 +20,19 @@ export function SearchScreen(): ReactNode {
 
   const subtitle = `${formatCount(repository.foods.length, 'food')}, with values per 100 g`;
   return (
+    <FoodFinder
+      title={<TabTitle title="Search" subtitle={subtitle} />}
+      criteria={criteria}
+      onChange={setCriteria}
+      {...actions}
+    />
+  );
+}
+
+export function SearchScreen(): ReactNode {
+  return (
     <ScreenFrame>
-      <FoodFinder
-        title={<TabTitle title="Search" subtitle={subtitle} />}
-        criteria={criteria}
-        onChange={setCriteria}
-        {...actions}
-      />
+      <LinkedFinder />
     </ScreenFrame>
   );
 }

@@ -15,10 +15,10 @@ import { RowGroup } from '@/lib/components/ui/RowGroup';
 import { SwitchRow } from '@/lib/components/ui/SwitchRow';
 import { TextButton } from '@/lib/components/ui/TextButton';
 import { TextField } from '@/lib/components/ui/TextField';
-import { toggleItem } from '@/lib/components/ui/toggleItem';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 import { createHandout, type HandoutContent, type HandoutRow } from '@/lib/export/handouts/handout';
 import { shareFile } from '@/lib/export/shareFile';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 interface Props {

@@ -19,7 +19,7 @@ export const EMPTY_CRITERIA: SearchCriteria = {
   isFavouritesOnly: false,
 };
 
-export function isMyFoods({ tableIds }: SearchCriteria): boolean {
+export function isMyFoods({ tableIds }: Pick<SearchCriteria, 'tableIds'>): boolean {
   return tableIds.length === 1 && tableIds[0] === OWN_TABLE.id;
 }
 

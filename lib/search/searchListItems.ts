@@ -24,16 +24,15 @@ export function addHeading(heading: string, items: SearchListItem[]): SearchList
   return items.length === 0 ? [] : [{ type: 'heading', key: heading }, ...items];
 }
 
-/** Lists the matches or else the suggestions, with the other forms of `expandedFoodId` under it. */
+/** Lists the matches or else the suggestions, each of `expandedFoodIds` above its other forms. */
 export function listResultItems(
   { matches, suggestions }: FoodSearchResult,
-  expandedFoodId: string | null
+  expandedFoodIds: readonly string[]
 ): SearchListItem[] {
   function listMatchItems(match: FoodMatch): FoodItem[] {
-    const otherForms =
-      match.food.id === expandedFoodId
-        ? match.listForms().filter((form) => form !== match.food)
-        : [];
+    const otherForms = expandedFoodIds.includes(match.food.id)
+      ? match.listForms().filter((form) => form !== match.food)
+      : [];
     return [match.food, ...otherForms].map((food) => createFoodItem(food, match));
   }
   return [

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DENSE_PADDING, radius } from '@/lib/theme/tokens';
+import { DENSE_PADDING } from '@/lib/theme/tokens';
 
-import { Panel } from '../ui/Panel';
+import { usePanelStyles } from '../ui/Panel';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
@@ -15,15 +15,8 @@ interface Props {
 }
 
 /** A pressable card in a list of foods. */
-export function FoodCard({ children, ...touchableProps }: Props): ReactNode {
-  return (
-    <Touchable style={styles.target} {...touchableProps}>
-      <Panel style={styles.card}>{children}</Panel>
-    </Touchable>
-  );
+export function FoodCard(props: Props): ReactNode {
+  return <Touchable style={[usePanelStyles().panel, styles.card]} {...props} />;
 }
 
-const styles = StyleSheet.create({
-  target: { marginBottom: 6, borderRadius: radius.card },
-  card: { gap: 6, padding: DENSE_PADDING },
-});
+const styles = StyleSheet.create({ card: { gap: 6, marginBottom: 6, padding: DENSE_PADDING } });

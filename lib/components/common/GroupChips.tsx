@@ -2,9 +2,9 @@ import { memo, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { FOOD_GROUP_LABELS, FOOD_GROUPS, type FoodGroup } from '@/lib/nutrition/food';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 
 import { ToggleChip } from '../ui/ToggleChip';
-import { toggleItem } from '../ui/toggleItem';
 import { useMountedChipCount } from '../ui/useMountedChipCount';
 
 interface ChipProps {
@@ -13,7 +13,7 @@ interface ChipProps {
   onToggle: (group: FoodGroup) => void;
 }
 
-function GroupChip({ group, isSelected, onToggle }: ChipProps): ReactNode {
+const GroupChip = memo(function GroupChip({ group, isSelected, onToggle }: ChipProps): ReactNode {
   return (
     <ToggleChip
       text={FOOD_GROUP_LABELS[group]}
@@ -21,15 +21,21 @@ function GroupChip({ group, isSelected, onToggle }: ChipProps): ReactNode {
       onPress={() => onToggle(group)}
     />
   );
-}
+});
 
 interface Props {
   groups: readonly FoodGroup[];
+  /** A lower bound on the width of the row's earlier controls. */
+  leadingWidth?: number;
   onChange: (changes: { groups: FoodGroup[] }) => void;
 }
 
-export const GroupChips = memo(function GroupChips({ groups, onChange }: Props): ReactNode {
-  const mountedCount = useMountedChipCount();
+export const GroupChips = memo(function GroupChips({
+  groups,
+  leadingWidth,
+  onChange,
+}: Props): ReactNode {
+  const mountedCount = useMountedChipCount(leadingWidth);
   // Groups selected elsewhere, as by a link, come first so that they show. A tap moves no chip.
   const [lastTap, setLastTap] = useState<{
     selections: (readonly FoodGroup[])[];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { TableDetails } from '@/lib/nutrition/table';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 
 import { ToggleChip } from '../ui/ToggleChip';
-import { toggleItem } from '../ui/toggleItem';
 
 interface Props {
   tables: readonly Pick<TableDetails, 'id' | 'shortName'>[];

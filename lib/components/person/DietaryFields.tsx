@@ -11,11 +11,11 @@ import {
   type DietaryChoices,
 } from '@/lib/nutrition/person/diets';
 import { EXCLUSION_NOTE } from '@/lib/nutrition/person/restrictions';
+import { toggleItem } from '@/lib/nutrition/toggleItem';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 
 import { Section } from '../ui/Section';
 import { ToggleChip } from '../ui/ToggleChip';
-import { toggleItem } from '../ui/toggleItem';
 
 interface Props extends DietaryChoices {
   onChangeDiet: (diet: Diet) => void;

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { toggleItem } from '@/lib/nutrition/toggleItem';
+
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { toggleItem } from '../ui/toggleItem';
 
 interface Props {
   tableNamesByCategory: ReadonlyMap<string, readonly string[]>;

@@ -37,6 +37,7 @@ export function RankingBar({
   const styles = useStyles();
   const { isSingleColumn } = useLayout();
   const showsSubject = !isSingleColumn && isCollapsed;
+  const aboutLabel = `About ${subject.name}`;
   return (
     <View
       style={[
@@ -55,7 +56,7 @@ export function RankingBar({
         {!showsSubject && (
           <IconButton
             icon="information-circle-outline"
-            label={`About ${subject.name}`}
+            label={aboutLabel}
             onPress={() => onOpenSheet('about')}
           />
         )}

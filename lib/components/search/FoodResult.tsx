@@ -55,7 +55,7 @@ export function FoodResult(props: Props): ReactNode {
           maxDetailsWidth={props.isShortened ? detailsWidth : undefined}
           splitText={props.splitText}
         >
-          <MarkLine marks={props.marks} />
+          {props.marks.length > 0 && <MarkLine marks={props.marks} />}
         </FoodLine>
         <MacroBar macros={props.macros} legendStyle={forms && formsInset} />
         {(isFavourite || forms?.hasFavourite) && (
@@ -71,10 +71,8 @@ export function FoodResult(props: Props): ReactNode {
           onPress={forms.onToggle}
           style={styles.formsButton}
         >
-          <View style={styles.formsLabel}>
-            <Caption tone="accent">{formatCount(forms.count, 'form')}</Caption>
-            <Icon name={forms.isExpanded ? 'chevron-up' : 'chevron-down'} size={14} tone="accent" />
-          </View>
+          <Caption tone="accent">{formatCount(forms.count, 'form')}</Caption>
+          <Icon name={forms.isExpanded ? 'chevron-up' : 'chevron-down'} size={14} tone="accent" />
         </Touchable>
       )}
     </View>
@@ -95,8 +93,10 @@ const useStyles = createThemedStyles((theme) => ({
     position: 'absolute',
     right: 0,
     bottom: 5,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
     paddingHorizontal: DENSE_PADDING,
     borderRadius: radius.card,
   },
-  formsLabel: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

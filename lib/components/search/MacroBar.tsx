@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { Text, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { COMPONENT_LABELS, type CompositionPart } from '@/lib/nutrition/detail/composition';
@@ -15,6 +15,10 @@ function formatGrams(grams: number | null): string {
   if (grams === null) return MISSING_VALUE_TEXT;
   return `${formatNumber(Number(grams.toFixed(grams < 10 ? 1 : 0)))}\u00a0g`;
 }
+
+const LegendDot = memo(function LegendDot({ color }: { color: string }): ReactNode {
+  return <Text style={{ color }}>●</Text>;
+});
 
 interface Props {
   macros: readonly CompositionPart[];
@@ -37,7 +41,7 @@ export function MacroBar({ macros, legendStyle }: Props): ReactNode {
       <Caption style={legendStyle}>
         {macros.map(({ id, grams }) => (
           <Fragment key={id}>
-            <Text style={{ color: compositionColors[id] }}>●</Text>
+            <LegendDot color={compositionColors[id]} />
             {`\u00a0${isCompact ? COMPONENT_LABELS[id][0] : COMPONENT_LABELS[id]}\u00a0${formatGrams(grams)}  `}
           </Fragment>
         ))}

@@ -10,11 +10,11 @@ interface Props extends ViewProps {
 }
 
 export function Panel({ isFlush, style, ...viewProps }: Props): ReactNode {
-  const styles = useStyles();
+  const styles = usePanelStyles();
   return <View style={[styles.panel, !isFlush && styles.padded, style]} {...viewProps} />;
 }
 
-const useStyles = createThemedStyles((theme) => ({
+export const usePanelStyles = createThemedStyles((theme) => ({
   panel: {
     borderWidth: 1,
     borderColor: theme.isDark ? theme.raised : theme.hairline,

@@ -6,11 +6,11 @@ const MIN_LEADING_WIDTH = 110;
 const MIN_CHIP_WIDTH = 70;
 
 /**
- * Returns how many chips to mount after the first control of a `ChipRow`: those that can be in view
- * until they are painted, and then all.
+ * Returns how many chips to mount after the first `leadingWidth` of a `ChipRow`: those that can be
+ * in view until they are painted, and then all.
  */
-export function useMountedChipCount(): number {
+export function useMountedChipCount(leadingWidth = MIN_LEADING_WIDTH): number {
   const { width, isWide } = useLayout();
-  const visibleCount = Math.ceil((width - MIN_LEADING_WIDTH) / MIN_CHIP_WIDTH);
+  const visibleCount = Math.ceil((width - leadingWidth) / MIN_CHIP_WIDTH);
   return useValueAfterPaint(Infinity, isWide ? Infinity : visibleCount);
 }

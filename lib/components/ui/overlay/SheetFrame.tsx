@@ -3,6 +3,7 @@ import { useContext, useEffect, useMemo, useRef, useState, type ReactNode } from
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH, radius, spacing } from '@/lib/theme/tokens';
@@ -61,11 +62,12 @@ export function SheetFrame({ height, onClose, children }: Props): ReactNode {
     return () => clearTimeout(timeout);
   }, [isClosing, dismissCount]);
 
-  function handleDismiss(): void {
+  // Its identity is stable, so that closing does not render the library's sheet again.
+  const handleDismiss = useLatestCallback(() => {
     if (isClosing) return;
     setDismissCount((count) => count + 1);
     onClose();
-  }
+  });
 
   return (
     <>

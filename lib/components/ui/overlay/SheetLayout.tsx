@@ -36,6 +36,16 @@ function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>):
   );
 }
 
+function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  // Until the sheet is measured its height is unbounded, and a list would mount every row.
+  const style = [layoutStyles.fill, { maxHeight: useLayout().height }];
+  return (
+    <View style={style} {...getCoveredProps(useContext(IsClosingContext))}>
+      {children}
+    </View>
+  );
+}
+
 /** A header and a footer around scrolling content, in a sheet that is as high as the three. */
 export function SheetLayout({
   title,
@@ -45,8 +55,6 @@ export function SheetLayout({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const windowHeight = useLayout().height;
-  const isClosing = useContext(IsClosingContext);
   const scrollRef = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
   const [headerHeight, headerProps] = useMeasuredHeight();
   const [contentHeight, contentProps] = useMeasuredHeight();
@@ -55,11 +63,7 @@ export function SheetLayout({
 
   return (
     <SheetFrame height={hasOwnList ? '100%' : fittedHeight} onClose={onClose}>
-      {/* Until the sheet is measured its height is unbounded, and a list would mount every row. */}
-      <View
-        style={[layoutStyles.fill, { maxHeight: windowHeight }]}
-        {...getCoveredProps(isClosing)}
-      >
+      <SheetBody>
         <View {...headerProps}>
           <SheetHeader title={title} onClose={onClose} />
         </View>
@@ -80,7 +84,7 @@ export function SheetLayout({
         <View {...footerProps} style={{ paddingBottom: insets.bottom }}>
           {footer && <FooterBar>{footer}</FooterBar>}
         </View>
-      </View>
+      </SheetBody>
     </SheetFrame>
   );
 }

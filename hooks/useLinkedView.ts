@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { LinkParams } from '@/lib/nutrition/linkParams';
@@ -10,11 +11,13 @@ export function useLinkedView<View>(
   parseParams: (params: LinkParams) => { view: View; ignoredParams: readonly string[] },
   formatParams: (view: View) => LinkParams
 ): [View, Dispatch<SetStateAction<View>>] {
-  const [initialParams] = useState(useLinkParams());
-  const [view, setView] = useState(() => parseParams(initialParams).view);
+  const routeParams = useRoute().params;
+  const linkParams = useLinkParams();
+  const [initialRouteParams] = useState(routeParams);
+  const [view, setView] = useState(() => parseParams(linkParams).view);
   useIncomingLink((params) => {
     const link = parseParams(params);
-    if (params !== initialParams) setView(link.view);
+    if (routeParams !== initialRouteParams) setView(link.view);
     return link.ignoredParams;
   });
   useAddressParams(formatParams(view));

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, type UseControllerReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { createNameSchema } from '@/lib/nutrition/recordName';
 import {
@@ -11,20 +11,17 @@ import { listOtherFormulaNames, saveFormula } from '@/lib/state/formulaActions';
 import { describeWriteFailure } from '@/lib/user/describeWriteFailure';
 
 import { useFormAction } from './useAsyncAction';
-import { useUndoToast } from './useUndoToast';
 
-interface FormulaForm {
-  name: UseControllerReturn<FormulaDraft, 'name'>;
-  terms: UseControllerReturn<FormulaDraft, 'terms'>;
-  isDirty: boolean;
+export interface FormulaForm extends Pick<UseFormReturn<FormulaDraft>, 'control' | 'getValues'> {
+  savedDraft: FormulaDraft;
   saveError: string | null;
-  changeWeight: (nutrientId: string, weight: number) => void;
-  /** Removes a term, and offers Undo for as long as the form is open. */
-  removeTerm: (nutrientId: string, nutrientName: string) => void;
   submitForm: () => void;
 }
 
-/** The editor's form for the formula `id`. `saved` is undefined until it is first saved. */
+/**
+ * The editor's form for the formula `id`. `saved` is undefined until it is first saved. The caller
+ * subscribes to no field, so a slider step renders only the components that read the terms.
+ */
 export function useFormulaForm(id: string, saved: FormulaDraft | undefined): FormulaForm {
   const { runAction, error } = useFormAction(describeWriteFailure);
   const savedDraft = { name: saved?.name ?? '', terms: saved?.terms ?? [] };
@@ -35,44 +32,17 @@ export function useFormulaForm(id: string, saved: FormulaDraft | undefined): For
     },
     defaultValues: savedDraft,
   });
-  const name = useController({ control, name: 'name' });
-  const terms = useController({ control, name: 'terms' });
-  const { onChange: changeTerms } = terms.field;
-
-  const showUndoToast = useUndoToast();
-
-  function changeWeight(nutrientId: string, weight: number): void {
-    changeTerms(
-      getValues('terms').map((term) =>
-        term.nutrientId === nutrientId ? { ...term, weight } : term
-      )
-    );
-  }
-
-  function removeTerm(nutrientId: string, nutrientName: string): void {
-    const listOtherTerms = (): FormulaDraft['terms'] =>
-      getValues('terms').filter((term) => term.nutrientId !== nutrientId);
-    const index = getValues('terms').findIndex((term) => term.nutrientId === nutrientId);
-    if (index === -1) return;
-    const removedTerm = getValues('terms')[index];
-
-    changeTerms(listOtherTerms());
-    showUndoToast(`Removed ${nutrientName}.`, () => {
-      const restoredTerms = listOtherTerms();
-      restoredTerms.splice(index, 0, removedTerm);
-      changeTerms(restoredTerms);
-    });
-  }
-
-  // Compared with the stored formula, so that an edit made during a save still counts as unsaved.
-  const areTermsDirty = !areTermsEqual(terms.field.value, savedDraft.terms);
   return {
-    name,
-    terms,
-    isDirty: areTermsDirty || name.field.value.trim() !== savedDraft.name,
+    control,
+    getValues,
+    savedDraft,
     saveError: error,
-    changeWeight,
-    removeTerm,
     submitForm: () => runAction(handleSubmit((validDraft) => saveFormula(id, validDraft))),
   };
+}
+
+/** Compares with the stored formula, so that an edit made during a save still counts as unsaved. */
+export function useHasUnsavedChanges({ control, savedDraft }: FormulaForm): boolean {
+  const [name, terms] = useWatch({ control, name: ['name', 'terms'] });
+  return !areTermsEqual(terms, savedDraft.terms) || name.trim() !== savedDraft.name;
 }

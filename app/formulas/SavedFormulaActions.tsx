@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useScreenAction } from '@/hooks/useAsyncAction';
 import { useBackup } from '@/hooks/useBackup';
 import { useDependentRankings } from '@/hooks/useDependentRankings';
+import { useHasUnsavedChanges, type FormulaForm } from '@/hooks/useFormulaForm';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ButtonRow } from '@/lib/components/ui/ButtonRow';
 import { ConfirmDialog } from '@/lib/components/ui/ConfirmDialog';
@@ -14,10 +15,11 @@ import { useDuplicateFormula } from './useDuplicateFormula';
 
 interface Props {
   formula: UserFormula;
-  hasUnsavedChanges: boolean;
+  form: FormulaForm;
 }
 
-export function SavedFormulaActions({ formula, hasUnsavedChanges }: Props): ReactNode {
+export function SavedFormulaActions({ formula, form }: Props): ReactNode {
+  const hasUnsavedChanges = useHasUnsavedChanges(form);
   const { shareFormula } = useBackup();
   const duplicateFormula = useDuplicateFormula();
   const runAction = useScreenAction(describeWriteFailure);

@@ -1,6 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import type { FormulaForm } from '@/hooks/useFormulaForm';
+import { useFormulaTerms, type FormulaTerms } from '@/hooks/useFormulaTerms';
 import { TermEditor } from '@/lib/components/formulas/TermEditor';
 import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
@@ -11,19 +13,17 @@ import type { FormulaTerm } from '@/lib/nutrition/scores/formula';
 
 import { NutrientPicker } from '../sheets/NutrientPicker';
 
-const INITIAL_WEIGHT = 0.5;
-
-interface TermActions {
-  onChangeWeight: (nutrientId: string, weight: number) => void;
-  onRemove: (nutrientId: string, nutrientName: string) => void;
+interface RowProps extends FormulaTerm {
+  onChangeWeight: FormulaTerms['changeWeight'];
+  onRemove: FormulaTerms['removeTerm'];
 }
 
-function TermRow({
+const TermRow = memo(function TermRow({
   nutrientId,
   weight,
   onChangeWeight,
   onRemove,
-}: FormulaTerm & TermActions): ReactNode {
+}: RowProps): ReactNode {
   const { nutrients } = useCatalog();
   const name = getNutrientName(nutrients, nutrientId);
   return (
@@ -35,17 +35,14 @@ function TermRow({
       onRemove={() => onRemove(nutrientId, name)}
     />
   );
-}
+});
 
-interface Props extends TermActions {
-  terms: readonly FormulaTerm[];
-  error: string | undefined;
-  onChange: (terms: FormulaTerm[]) => void;
-}
-
-export function TermsField({ terms, error, onChange, ...actions }: Props): ReactNode {
+export function TermsField({ form }: { form: FormulaForm }): ReactNode {
+  const { terms, error, addTerm, changeWeight, removeTerm } = useFormulaTerms(form);
   const [isPicking, setIsPicking] = useState(false);
-  const rows = terms.map((term) => <TermRow key={term.nutrientId} {...term} {...actions} />);
+  const rows = terms.map((term) => (
+    <TermRow key={term.nutrientId} {...term} onChangeWeight={changeWeight} onRemove={removeTerm} />
+  ));
   return (
     <Section
       title="Weights"
@@ -62,7 +59,7 @@ export function TermsField({ terms, error, onChange, ...actions }: Props): React
       {isPicking && (
         <NutrientPicker
           disabledIds={terms.map((term) => term.nutrientId)}
-          onSelect={({ id }) => onChange([...terms, { nutrientId: id, weight: INITIAL_WEIGHT }])}
+          onSelect={({ id }) => addTerm(id)}
           onClose={() => setIsPicking(false)}
         />
       )}

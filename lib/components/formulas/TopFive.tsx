@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/lib/nutrition/joinDetails';
-import { getMarkedSubtitle } from '@/lib/nutrition/own/ownTable';
-import { formatQuantity } from '@/lib/nutrition/quantity';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
-import { useLayout } from '@/lib/theme/useLayout';
 
-import { FoodIcon } from '../common/FoodIcon';
+import { TopFiveRow } from './TopFiveRow';
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';
@@ -26,7 +22,6 @@ interface Props {
 }
 
 export function TopFive({ rows, caption, cautions, isPending, isDense }: Props): ReactNode {
-  const { isSingleColumn } = useLayout();
   return (
     <Panel testID="top-five" style={isDense && styles.denseCard}>
       <View style={layoutStyles.spread}>
@@ -40,27 +35,8 @@ export function TopFive({ rows, caption, cautions, isPending, isDense }: Props):
           isPending={isPending}
           style={isDense ? styles.denseRows : layoutStyles.tightStack}
         >
-          {rows.map(({ rank, food, quantity, isPartial }) => (
-            <View key={food.id} accessible style={layoutStyles.row}>
-              <AppText variant="cellStrong" tone="muted">
-                {rank}
-              </AppText>
-              {!isSingleColumn && <FoodIcon food={food} size={isDense ? 20 : 30} />}
-              <AppText
-                variant="bodyStrong"
-                tone="strong"
-                numberOfLines={isSingleColumn ? undefined : 1}
-                style={layoutStyles.fill}
-              >
-                {food.title}{' '}
-                <Caption>
-                  {joinDetails([isPartial && 'Partial data', getMarkedSubtitle(food)])}
-                </Caption>
-              </AppText>
-              <AppText variant="cellStrong" tone="strong">
-                {formatQuantity(quantity)}
-              </AppText>
-            </View>
+          {rows.map((row, position) => (
+            <TopFiveRow key={position} row={row} iconSize={isDense ? 20 : 30} />
           ))}
         </PendingContent>
       )}

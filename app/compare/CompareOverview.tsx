@@ -41,7 +41,7 @@ export function CompareOverview({
   // A summary of up to six statements would push the radar off the first screen.
   const isSummaryFirst = comparison !== null && isPair(comparison);
   return (
-    <View style={styles.stack}>
+    <>
       <View style={[styles.stack, hasTwoColumns && styles.columns]}>
         <View style={columnStyle}>
           {slots}
@@ -57,7 +57,7 @@ export function CompareOverview({
         </PendingContent>
       </View>
       {!isSummaryFirst && summary}
-    </View>
+    </>
   );
 }
 

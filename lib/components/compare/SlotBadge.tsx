@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Slot } from '@/lib/nutrition/compare/compareView';
 import { hasRoundMarker } from '@/lib/nutrition/compare/radarGeometry';
@@ -10,13 +10,19 @@ import { getGradientStyle } from '../ui/getGradientStyle';
 
 const SIZE = 20;
 
+interface Props {
+  slot: Slot;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** The slot's letter, on the shape of its markers on the radar. */
-export function SlotBadge({ slot }: { slot: Slot }): ReactNode {
+export function SlotBadge({ slot, style }: Props): ReactNode {
   return (
     <View
       style={[
         styles.badge,
         hasRoundMarker(slot) && styles.round,
+        style,
         getGradientStyle(SLOT_COLORS[slot].fill),
       ]}
     >

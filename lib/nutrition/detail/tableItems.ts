@@ -44,15 +44,17 @@ function listFoldedItems(
   isExpanded: IsExpanded
 ): TableItem[] {
   const mainRows = rows.filter(isMainRow);
-  const mainIds = mainRows.map((row) => row.nutrient.id);
+  const childRowsByParentId = new Map<string, NutrientTableRow[]>(
+    mainRows.map((row) => [row.nutrient.id, []])
+  );
+  const orphanRows: NutrientTableRow[] = [];
+  for (const row of rows) {
+    const parentId = getParentId(row.nutrient.id);
+    if (parentId !== undefined) (childRowsByParentId.get(parentId) ?? orphanRows).push(row);
+  }
 
   function createFold(id: string): { fold: Fold | null; childItems: TableItem[] } {
-    const childRows = rows.filter(({ nutrient }) => {
-      const parentId = getParentId(nutrient.id);
-      return (
-        parentId !== undefined && id === (mainIds.includes(parentId) ? parentId : orphanFoldId)
-      );
-    });
+    const childRows = childRowsByParentId.get(id) ?? orphanRows;
     if (childRows.length === 0) return { fold: null, childItems: [] };
     return {
       fold: { id, rowCount: childRows.length, isExpanded: isExpanded(id) },

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Comparison } from '@/lib/nutrition/compare/comparison';
 import { getAxisPoint } from '@/lib/nutrition/compare/radarGeometry';
@@ -7,7 +6,7 @@ import { createThemedStyles } from '@/lib/theme/themeContext';
 import { radius, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { describeRadarValue } from './describeRadarValue';
+import { describeRadarValues } from './describeRadarValues';
 import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
 
@@ -40,61 +39,58 @@ export function RadarAxisButton({
   const { radarAxes, foods } = comparison;
   const axis = radarAxes[axisIndex];
   const { name } = axis.row.nutrient;
-  const values = foods.map(
-    (food, index) => `${food.label} ${describeRadarValue(comparison, axis, index)}`
+  const values = describeRadarValues(comparison, axis).map(
+    (valueText, index) => `${foods[index].label} ${valueText}`
   );
   const missingSlots = foods.filter((_, index) => !axis.values[index]).map((food) => food.slot);
 
   const { x, y } = getAxisPoint(axisIndex, radarAxes.length, chartRadius + LABEL_GAP);
   const side = Math.sign(Math.round(x));
-  const translateX = x + side * SIDE_LABEL_SHIFT.x;
+  const offsetX = x + side * SIDE_LABEL_SHIFT.x;
   // The note goes on the name's outer side, clear of the arrows.
   const noteShift = missingSlots.length > 0 ? NOTE_HEIGHT / 2 : 0;
-  const translateY = y + Math.sign(y) * (Math.abs(side) * SIDE_LABEL_SHIFT.y + noteShift);
+  const offsetY = y + Math.sign(y) * (Math.abs(side) * SIDE_LABEL_SHIFT.y + noteShift);
+  const position = { marginLeft: offsetX - LABEL_WIDTH / 2, marginTop: offsetY - TOUCH_TARGET / 2 };
   return (
-    <View style={[styles.anchor, { transform: [{ translateX }, { translateY }] }]}>
-      <Touchable
-        label={`${name} axis: ${values.join('; ')}`}
-        onPress={onPress}
-        style={[styles.button, y < 0 && styles.upperButton]}
+    <Touchable
+      label={`${name} axis: ${values.join('; ')}`}
+      onPress={onPress}
+      style={[styles.button, y < 0 && styles.upperButton, position]}
+    >
+      <AppText
+        variant={fontScale > 1 ? 'tiny' : 'captionStrong'}
+        tone={isSelected ? 'strong' : 'muted'}
+        style={[styles.name, isSelected && styles.selectedName]}
       >
-        <View style={[styles.face, isSelected && styles.selectedFace]}>
-          <AppText
-            variant={fontScale > 1 ? 'tiny' : 'captionStrong'}
-            tone={isSelected ? 'strong' : 'muted'}
-          >
-            {name}
-          </AppText>
-        </View>
-        {missingSlots.length > 0 && (
-          <AppText variant="tiny" tone="caution" style={styles.missingText}>
-            {missingSlots.length > MAX_LISTED_SLOTS ? missingSlots.length : missingSlots.join(', ')}{' '}
-            missing
-          </AppText>
-        )}
-      </Touchable>
-    </View>
+        {name}
+      </AppText>
+      {missingSlots.length > 0 && (
+        <AppText variant="tiny" tone="caution" style={styles.missingText}>
+          {missingSlots.length > MAX_LISTED_SLOTS ? missingSlots.length : missingSlots.join(', ')}{' '}
+          missing
+        </AppText>
+      )}
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  anchor: {
+  button: {
     position: 'absolute',
     top: '50%',
     left: '50%',
     width: LABEL_WIDTH,
-    marginTop: -TOUCH_TARGET / 2,
-    marginLeft: -LABEL_WIDTH / 2,
+    alignItems: 'center',
+    borderRadius: radius.badge,
   },
-  button: { alignItems: 'center', borderRadius: radius.badge },
   upperButton: { flexDirection: 'column-reverse' },
-  face: {
+  name: {
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius.badge,
   },
-  selectedFace: { borderColor: theme.outline, backgroundColor: theme.raised },
+  selectedName: { borderColor: theme.outline, backgroundColor: theme.raised },
   missingText: { textAlign: 'center' },
 }));

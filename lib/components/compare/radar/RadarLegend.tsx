@@ -9,7 +9,7 @@ import { createThemedStyles, useTheme } from '@/lib/theme/themeContext';
 import { radius, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-import { describeRadarValue } from './describeRadarValue';
+import { describeRadarValues } from './describeRadarValues';
 import { AppText } from '../../ui/AppText';
 import { Caption } from '../../ui/Caption';
 import { Touchable } from '../../ui/Touchable';
@@ -28,9 +28,10 @@ export function RadarLegend({ comparison, axis, focusedFood, onPressFood }: Prop
   const styles = useStyles();
   const theme = useTheme();
   const { isSingleColumn } = useLayout();
+  const valueTexts = describeRadarValues(comparison, axis);
 
   function renderFood(food: ComparedFood, index: number): ReactNode {
-    const valueText = describeRadarValue(comparison, axis, index);
+    const valueText = valueTexts[index];
     const isFocused = food === focusedFood;
     return (
       <View key={food.slot} style={[styles.cell, isSingleColumn && styles.fullCell]}>

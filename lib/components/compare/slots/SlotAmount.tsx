@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   describeAmount,
@@ -20,20 +20,18 @@ interface Props extends Pick<SlotProps, 'basis' | 'onEditPortion'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** How much of a food is compared. Its height is the same on every basis, so the toggle stays put. */
+/** How much of a food is compared. On the serving basis, a press edits it. */
 export function SlotAmount({ food, basis, showsMeasure, style, onEditPortion }: Props): ReactNode {
   const text = showsMeasure ? describeAmount(food, basis) : describeWeight(food, basis);
   if (basis !== 'serving') {
     return (
-      <View style={[styles.line, style]}>
-        <AppText
-          variant="captionStrong"
-          tone={food.grams === null ? 'caution' : 'muted'}
-          style={layoutStyles.shrink}
-        >
-          {text}
-        </AppText>
-      </View>
+      <AppText
+        variant="captionStrong"
+        tone={food.grams === null ? 'caution' : 'muted'}
+        style={style}
+      >
+        {text}
+      </AppText>
     );
   }
   return (

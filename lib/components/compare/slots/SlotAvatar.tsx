@@ -24,9 +24,7 @@ export function SlotAvatar({ slot, food }: Pick<SlotContent, 'slot' | 'food'>): 
           <Icon name="add" size={22} />
         </View>
       )}
-      <View style={styles.badge}>
-        <SlotBadge slot={slot} />
-      </View>
+      <SlotBadge slot={slot} style={styles.badge} />
     </View>
   );
 }

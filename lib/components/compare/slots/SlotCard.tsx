@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { useTheme } from '@/lib/theme/themeContext';
 import { getTint } from '@/lib/theme/themes';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
@@ -16,23 +17,32 @@ import { SLOT_COLORS } from '../slotColors';
 
 interface Props extends SlotProps {
   content: SlotContent;
-  /** Reserves the amount's line, so that nothing moves when the comparison has loaded. */
+  /** Reserves the amount's line, so that nothing moves when the comparison loads or changes. */
   hasAmount: boolean;
 }
 
 export function SlotCard({ content, hasAmount, onPick, ...amountProps }: Props): ReactNode {
   const { slot, food, title, detail, compared } = content;
-  const { isCompact } = useLayout();
+  const { isCompact, isSingleColumn } = useLayout();
   const { isDark, card } = useTheme();
   const [color] = SLOT_COLORS[slot].bar;
   const fillStyle = { backgroundColor: isDark ? getTint(color) : card };
   return (
-    <View style={[styles.card, { borderColor: color }, food ? fillStyle : styles.empty]}>
+    <View
+      style={[
+        styles.card,
+        !isSingleColumn && layoutStyles.fill,
+        { borderColor: color },
+        food ? fillStyle : styles.empty,
+      ]}
+    >
       <Touchable label={getSlotLabel(content)} onPress={() => onPick(slot)} style={styles.button}>
-        <View style={styles.header}>
-          <SlotAvatar slot={slot} food={food} />
-        </View>
-        <AppText variant={isCompact ? 'bodyStrong' : 'name'} tone={food ? 'strong' : 'muted'}>
+        <SlotAvatar slot={slot} food={food} />
+        <AppText
+          variant={isCompact ? 'bodyStrong' : 'name'}
+          tone={food ? 'strong' : 'muted'}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Caption numberOfLines={2}>{detail}</Caption>
@@ -49,7 +59,7 @@ export function SlotCard({ content, hasAmount, onPick, ...amountProps }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderWidth: 1, borderRadius: radius.card },
+  card: { borderWidth: 1, borderRadius: radius.card },
   empty: { borderStyle: 'dashed' },
   button: {
     flexGrow: 1,
@@ -58,7 +68,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderRadius: radius.card,
   },
-  header: { marginBottom: 10 },
-  footer: { minHeight: TOUCH_TARGET + 1, borderTopWidth: 1 },
+  title: { marginTop: 10 },
+  footer: { minHeight: TOUCH_TARGET + 1, justifyContent: 'center', borderTopWidth: 1 },
   amount: { paddingHorizontal: DENSE_PADDING },
 });

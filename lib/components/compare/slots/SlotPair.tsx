@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
@@ -23,10 +22,9 @@ interface Props extends SlotProps {
 export function SlotPair({ slots, onSwap, ...slotProps }: Props): ReactNode {
   const styles = useStyles();
   const { isSingleColumn } = useLayout();
+  const hasAmounts = slots.every(({ food }) => food);
   const [cardA, cardB] = slots.map((content) => (
-    <View key={content.slot} style={!isSingleColumn && layoutStyles.fill}>
-      <SlotCard content={content} hasAmount={slots.every(({ food }) => food)} {...slotProps} />
-    </View>
+    <SlotCard key={content.slot} content={content} hasAmount={hasAmounts} {...slotProps} />
   ));
   return (
     <View style={!isSingleColumn && styles.row}>

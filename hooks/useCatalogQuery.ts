@@ -14,11 +14,26 @@ type Outcome<T> = { query: () => Promise<T> } & ({ data: T } | { error: unknown 
 /**
  * Runs the memoised `query` whenever it changes. A slow result never replaces a newer one. A failure
  * leads to the catalog's error screen if the catalog is corrupt, else to the error boundary.
+ *
+ * If `findCachedData` returns the query's result, the same render has it and `query` does not run.
  */
-export function useCatalogQuery<T>(query: () => Promise<T>): QueryState<T> {
-  const [outcome, setOutcome] = useState<Outcome<T>>();
+export function useCatalogQuery<T>(
+  query: () => Promise<T>,
+  findCachedData?: () => T | undefined
+): QueryState<T> {
+  function findCachedOutcome(): Outcome<T> | undefined {
+    const data = findCachedData?.();
+    return data === undefined ? undefined : { query, data };
+  }
+
+  const [storedOutcome, setOutcome] = useState(findCachedOutcome);
+  const cachedOutcome = storedOutcome?.query === query ? undefined : findCachedOutcome();
+  if (cachedOutcome) setOutcome(cachedOutcome);
+  const outcome = cachedOutcome ?? storedOutcome;
+  const isPending = outcome?.query !== query;
 
   useEffect(() => {
+    if (!isPending) return;
     let isCurrent = true;
     query().then(
       (data) => {
@@ -32,8 +47,8 @@ export function useCatalogQuery<T>(query: () => Promise<T>): QueryState<T> {
     return () => {
       isCurrent = false;
     };
-  }, [query]);
+  }, [query, isPending]);
 
   if (outcome && 'error' in outcome) throw outcome.error;
-  return { data: outcome?.data, isPending: outcome?.query !== query };
+  return { data: outcome?.data, isPending };
 }

@@ -1,40 +1,54 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { CompareView } from '@/lib/nutrition/compare/compareView';
+import type { Comparison } from '@/lib/nutrition/compare/comparison';
 import {
   createComparisonTable,
   type ComparisonTable,
 } from '@/lib/nutrition/compare/comparisonTable';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 
-import { useComparison } from './useComparison';
 import { useNutrientMatches } from './useNutrientMatches';
 
 interface ComparisonTableState {
-  /** Null without two foods. It is stale while `isPending` is true. */
+  /** Null until a comparison has been painted. It is stale while `isTablePending` is true. */
   table: ComparisonTable | null;
-  isPending: boolean;
+  isTablePending: boolean;
   query: string;
   setQuery: (query: string) => void;
   toggleCategory: (title: string) => void;
 }
 
-export function useComparisonTable(view: CompareView): ComparisonTableState {
-  const { significantOnly, sort } = view;
-  const { data: comparison = null, isPending } = useComparison(view);
+/** The rows start below the first screen, so they are computed after the overview is painted. */
+export function useComparisonTable(
+  comparison: Comparison | null,
+  { significantOnly, sort }: CompareView
+): ComparisonTableState {
   const [query, setQuery] = useState('');
   const [expandedTitles, setExpandedTitles] = useState<readonly string[]>([]);
   const matchingIds = useNutrientMatches(query);
 
+  const request = useMemo(
+    () =>
+      comparison && { comparison, options: { significantOnly, sort, matchingIds, expandedTitles } },
+    [comparison, significantOnly, sort, matchingIds, expandedTitles]
+  );
+  const paintedRequest = useValueAfterPaint(request, null);
   const table = useMemo(
     () =>
-      comparison &&
-      createComparisonTable(comparison, { significantOnly, sort, matchingIds, expandedTitles }),
-    [comparison, significantOnly, sort, matchingIds, expandedTitles]
+      paintedRequest && createComparisonTable(paintedRequest.comparison, paintedRequest.options),
+    [paintedRequest]
   );
   const toggleCategory = useCallback((title: string) => {
     setExpandedTitles((titles) =>
       titles.includes(title) ? titles.filter((other) => other !== title) : [...titles, title]
     );
   }, []);
-  return { table, isPending, query, setQuery, toggleCategory };
+  return {
+    table: comparison && table,
+    isTablePending: request !== paintedRequest,
+    query,
+    setQuery,
+    toggleCategory,
+  };
 }

@@ -16,7 +16,7 @@ import { useCatalogQuery } from './useCatalogQuery';
 export function useFoodProfile(foodId: string, person: Person): FoodProfile | null | undefined {
   const { repository } = useCatalog();
   const runQuery = useCallback(() => repository.get(foodId), [repository, foodId]);
-  const { data, isPending } = useCatalogQuery(runQuery);
+  const { data, isPending } = useCatalogQuery(runQuery, () => repository.findCachedProfile(foodId));
   const isLoaded = data?.id === foodId;
   // The food stays on screen while it reloads after a change to the user's foods.
   const food = isPending && !isLoaded ? undefined : data;

@@ -1,10 +1,10 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { formatCount } from '@/lib/nutrition/numbers';
 import { listB12Marks } from '@/lib/nutrition/person/foodMarks';
 import { getCheckLabelNote } from '@/lib/nutrition/person/restrictions';
 import { listTopRows, type RankedRow } from '@/lib/nutrition/ranking/rankedRow';
-import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
+import { rankCachedFoods, rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import { createRankingQuery, type RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import { selectTarget } from '@/lib/nutrition/ranking/viewChanges';
@@ -25,6 +25,8 @@ interface FormulaPreview {
   cautions?: readonly string[];
 }
 
+const EMPTY_FORMULA_PREVIEW: FormulaPreview = { rows: [], caption: 'Add a nutrient to see it' };
+
 function describeQuery({ view, subject, activeFilters }: RankingQuery): string {
   const filterCount = activeFilters.filter((filter) => filter.control !== 'scope').length;
   const text = `${view.everydayOnly ? 'Everyday' : 'All'} foods, ${subject.basisText}`;
@@ -41,6 +43,15 @@ function listCautions(result: RankingResult, rows: readonly RankedRow[]): string
   return note ? [...markTexts, note] : markTexts;
 }
 
+function createPreview(result: RankingResult): FormulaPreview {
+  const rows = listTopRows(result.ranking, PREVIEW_ROW_COUNT);
+  return {
+    rows,
+    cautions: listCautions(result, rows),
+    caption: rows.length > 0 ? describeQuery(result) : 'No food passes the filters in Rankings',
+  };
+}
+
 /** Gives the first rows of the view that selecting the formula in Rankings opens. */
 export function useFormulaPreview(
   terms: readonly FormulaTerm[],
@@ -49,21 +60,20 @@ export function useFormulaPreview(
   const { repository } = useCatalog();
   const tabView = useRankingStore((state) => state.view);
   const context = useRankingContext(tabView);
-  const deferredTerms = useDeferredValue(terms);
-
-  const loadPreview = useCallback(async (): Promise<FormulaPreview> => {
-    if (deferredTerms.length === 0) return { rows: [], caption: 'Add a nutrient to see it' };
+  const query = useMemo(() => {
+    if (terms.length === 0) return null;
     const view = selectTarget(tabView, { kind: 'formula', id: formulaId });
-    const formulas = [{ id: formulaId, name: '', terms: [...deferredTerms] }];
-    const result = await rankFoods(repository, createRankingQuery(view, { ...context, formulas }));
-    const rows = listTopRows(result.ranking, PREVIEW_ROW_COUNT);
-    return {
-      rows,
-      cautions: listCautions(result, rows),
-      caption: rows.length > 0 ? describeQuery(result) : 'No food passes the filters in Rankings',
-    };
-  }, [repository, tabView, context, formulaId, deferredTerms]);
+    const formulas = [{ id: formulaId, name: '', terms: [...terms] }];
+    return createRankingQuery(view, { ...context, formulas });
+  }, [tabView, context, formulaId, terms]);
 
-  const { data, isPending } = useCatalogQuery(loadPreview);
-  return { rows: [], caption: '', ...data, isPending: isPending || terms !== deferredTerms };
+  const loadPreview = useCallback(
+    async () => (query ? createPreview(await rankFoods(repository, query)) : EMPTY_FORMULA_PREVIEW),
+    [repository, query]
+  );
+  const { data, isPending } = useCatalogQuery(loadPreview, () => {
+    const result = query && rankCachedFoods(repository, query);
+    return result ? createPreview(result) : undefined;
+  });
+  return { rows: [], caption: '', ...data, isPending };
 }

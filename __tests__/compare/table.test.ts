@@ -27,7 +27,7 @@ describe('rows', () => {
       ['Tea', { caffeine: 20 }],
       ['Cod', { iron: 1, iodine: 99 }]
     );
-    const { rows } = await compareFoods(catalog, ['test-kale', 'test-tea']);
+    const rows = (await compareFoods(catalog, ['test-kale', 'test-tea'])).listRows();
     expect(rows.map((row) => row.nutrient.id)).toEqual(['iron', 'glycine', 'caffeine']);
   });
 

@@ -5,7 +5,6 @@ import { writeDataCsv } from '@/lib/export/data/writeDataCsv';
 import { createFoodHandoutContent } from '@/lib/export/handouts/foodHandout';
 import { formatRow } from '@/lib/nutrition/compare/formatRow';
 import { sortFoods } from '@/lib/nutrition/compare/sortFoods';
-import { summarizeDifferences } from '@/lib/nutrition/compare/summarizeDifferences';
 import { formatRowShare } from '@/lib/nutrition/detail/describeTable';
 import { createNutrientTable, findTableRow } from '@/lib/nutrition/detail/nutrientTable';
 import { loadSwaps } from '@/lib/nutrition/detail/swaps';
@@ -128,8 +127,7 @@ describe('in a comparison, a lower bound', () => {
   });
 
   test('is left out of the summary', async () => {
-    const { foods, rows } = await compareWithKale();
-    expect(summarizeDifferences(foods, rows)).toEqual([]);
+    expect((await compareWithKale()).summary).toEqual([]);
   });
 
   test('is last when sorted lowest first', async () => {

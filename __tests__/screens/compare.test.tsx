@@ -117,6 +117,7 @@ describe('Compare', () => {
       await screen.findByTestId('nutrient-row-calcium');
       const slowResponse = createDeferred();
       const { get: getFood } = repository;
+      jest.spyOn(repository, 'findCachedProfile').mockReturnValue(undefined);
       jest
         .spyOn(repository, 'get')
         .mockImplementation((id) => slowResponse.promise.then(() => getFood(id)));

@@ -92,7 +92,7 @@ describe('the nutrient table', () => {
   it("shows a withheld value with the source's figure and the reason", async () => {
     const { providers, repository } = await createSpyableProviders();
     const food = (await repository.get('sample-1'))!;
-    jest.spyOn(repository, 'get').mockResolvedValue({
+    jest.spyOn(repository, 'findCachedProfile').mockReturnValue({
       ...food,
       values: new Map([...food.values].filter(([id]) => id !== 'fat')),
       withheldValues: new Map([['fat', { amount: 50, reason: 'It exceeds the dry matter.' }]]),

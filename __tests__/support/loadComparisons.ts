@@ -1,7 +1,7 @@
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import type { CompareBasis } from '@/lib/nutrition/compare/compareBasis';
 import { SLOTS } from '@/lib/nutrition/compare/compareView';
-import { loadComparison, type Comparison } from '@/lib/nutrition/compare/comparison';
+import { createComparison, type Comparison } from '@/lib/nutrition/compare/comparison';
 import {
   createComparisonTable,
   DEFAULT_TABLE_OPTIONS,
@@ -32,7 +32,7 @@ export async function compareFoods(
     profile: (await catalog.get(id))!,
     portion: portions[index] ?? null,
   }));
-  return loadComparison(catalog, await Promise.all(slots), basis, energyUnit, person);
+  return createComparison(catalog.nutrients(), await Promise.all(slots), basis, energyUnit, person);
 }
 
 export function compareTestFoods(foods: TestFood[], options?: CompareOptions) {
@@ -52,8 +52,8 @@ export function createTable(comparison: Comparison, options: Partial<TableOption
   return createComparisonTable(comparison, { ...DEFAULT_TABLE_OPTIONS, ...options });
 }
 
-export function getRow({ rows }: Comparison, nutrientId: string) {
-  return rows.find((row) => row.nutrient.id === nutrientId)!;
+export function getRow({ listRows }: Comparison, nutrientId: string) {
+  return listRows().find((row) => row.nutrient.id === nutrientId)!;
 }
 
 export function listValues(comparison: Comparison, nutrientId: string) {

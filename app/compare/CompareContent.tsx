@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { useComparison } from '@/hooks/useComparison';
 import { useComparisonTable } from '@/hooks/useComparisonTable';
 import { AddFoodButton } from '@/lib/components/compare/slots/AddFoodButton';
 import { ComparisonList } from '@/lib/components/compare/table/ComparisonList';
@@ -41,13 +42,7 @@ interface Props {
 export function CompareContent({ view, onChange, renderTitle }: Props): ReactNode {
   const { findFood } = useCatalog();
   const { width, fontScale } = useLayout();
-  const {
-    table: loadedTable,
-    isPending,
-    query,
-    setQuery,
-    toggleCategory,
-  } = useComparisonTable(view);
+  const { data: loadedComparison = null, isPending } = useComparison(view);
   const [sheet, setSheet] = useState<CompareSheetState | null>(null);
   const removeFood = useRemoveFood(view, onChange);
   const sortByNutrient = useCallback(
@@ -59,8 +54,11 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
   const foodCount = listFoodIds(view).filter(hasFood).length;
   const freeSlot = findFreeSlot(view, hasFood);
   const canCompare = foodCount >= MIN_SLOT_COUNT;
-  const table = canCompare ? loadedTable : null;
-  const comparison = table?.comparison ?? null;
+  const comparison = canCompare ? loadedComparison : null;
+  const { table, isTablePending, query, setQuery, toggleCategory } = useComparisonTable(
+    comparison,
+    view
+  );
   const hasTwoColumns = canCompare && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const openPicker = (slot: Slot): void => setSheet({ name: 'picker', slot });
 
@@ -143,7 +141,7 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
         <CompareSheet
           sheet={sheet}
           view={view}
-          table={isPending ? null : table}
+          table={isPending || isTablePending ? null : table}
           onChange={onChange}
           onRemove={removeFood}
           onClose={() => setSheet(null)}

@@ -36,7 +36,7 @@ function getExportOptions(table: ComparisonTable | null): ExportOptions {
   const { comparison, rows } = table;
   if (rows.length === 0) return { blockingReason: 'The table is empty. Remove a filter first.' };
   const nutrientsText = formatCount(rows.length, 'nutrient');
-  const isFiltered = rows.length < comparison.rows.length;
+  const isFiltered = rows.length < comparison.listRows().length;
   return {
     description: `${formatCount(comparison.foods.length, 'food')}, ${comparison.basisText}.`,
     csv: {

@@ -11,7 +11,7 @@ import { Caption } from '../ui/Caption';
 import { Panel } from '../ui/Panel';
 
 function describeEmptySummary(comparison: Comparison): string {
-  if (comparison.rows.every((row) => row.differencePercent === null)) {
+  if (comparison.listRows().every((row) => row.differencePercent === null)) {
     return 'These foods cannot be compared on this basis. Try 100 g.';
   }
   return isPair(comparison)

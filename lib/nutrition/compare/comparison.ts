@@ -1,6 +1,6 @@
 import { describeServing, isBasisAllowed } from '../basis';
-import type { ColumnSource } from '../column';
 import { explainDailyShares } from '../dailyShare';
+import type { Nutrient } from '../nutrient';
 import { getShortName, joinNames } from '../nutrientNames';
 import { listPortionMarks } from '../person/foodMarks';
 import { DEFAULT_PERSON, type Person } from '../person/person';
@@ -10,7 +10,7 @@ import { describeCompareBasis, getConversionBasis, type CompareBasis } from './c
 import { listComparedFoods, type ComparedFood, type FilledSlot } from './comparedFood';
 import { MIN_SLOT_COUNT } from './compareView';
 import { createComparisonRow, type ComparisonRow } from './comparisonRow';
-import { listRadarAxes, type RadarAxis } from './radar';
+import { createRadarAxis, type RadarAxis } from './radar';
 import { summarizeDifferences, type DifferenceStatement } from './summarizeDifferences';
 
 export interface Comparison {
@@ -22,8 +22,11 @@ export interface Comparison {
   basis: CompareBasis;
   /** Such as "per 100 g". */
   basisText: string;
-  /** The core nutrients, and every other one that any of the foods has. */
-  rows: readonly ComparisonRow[];
+  /**
+   * Lists the rows of the core nutrients and of every other one that a food has, if they pass
+   * `isIncluded`. Each row is computed on first use.
+   */
+  listRows: (isIncluded?: (nutrient: Nutrient) => boolean) => ComparisonRow[];
   radarAxes: readonly RadarAxis[];
   /** What each food leads in, the most important statement first. */
   summary: readonly DifferenceStatement[];
@@ -34,20 +37,19 @@ export function isPair({ foods }: Pick<Comparison, 'foods'>): boolean {
 }
 
 /** Returns a caveat if a food that lacks a value could have more than the summary's leader. */
-export function getSummaryCaveat({ foods, summary, rows }: Comparison): string | null {
+export function getSummaryCaveat({ foods, summary, listRows }: Comparison): string | null {
   const summarizedIds = summary.flatMap((statement) => statement.nutrientIds);
-  const names = rows
-    .filter((row) => summarizedIds.includes(row.nutrient.id))
+  const names = listRows(({ id }) => summarizedIds.includes(id))
     .filter((row) => foods.some((food, index) => food.grams !== null && !row.cells[index].quantity))
     .map((row) => getShortName(row.nutrient));
   return names.length === 0 ? null : `Not every food has a value for ${joinNames(names, 'or')}.`;
 }
 
 /** Returns the footnote on the cells' shares of the day, which is empty if none has one. */
-export function explainCellShares({ person, rows }: Comparison): string {
+export function explainCellShares({ person, listRows }: Comparison): string {
   const text = explainDailyShares(
     person.targets,
-    rows.flatMap((row) => row.cells.map((cell) => cell.dailyShare))
+    listRows().flatMap((row) => row.cells.map((cell) => cell.dailyShare))
   );
   return text && `Under a value is its share of your day, or of your daily limit. ${text}`;
 }
@@ -57,36 +59,47 @@ function listFoodMarks(
   { profile, portion, grams }: ComparedFood,
   basis: CompareBasis,
   person: Person,
-  source: ColumnSource
+  nutrients: readonly Nutrient[]
 ): FoodMark[] {
   const markedGrams = Math.max(portion.grams, basis === 'dry' ? 0 : (grams ?? 0));
   const portionName = describeServing({ label: null, grams: markedGrams });
-  return listPortionMarks(profile, markedGrams, person, source.nutrients(), portionName);
+  return listPortionMarks(profile, markedGrams, person, nutrients, portionName);
 }
 
-export async function loadComparison(
-  source: ColumnSource,
+export function createComparison(
+  nutrients: readonly Nutrient[],
   slots: readonly FilledSlot[],
   basis: CompareBasis,
   energyUnit: EnergyUnit,
   person = DEFAULT_PERSON
-): Promise<Comparison> {
+): Comparison {
   const foods = listComparedFoods(slots, basis);
-  const rows = source
-    .nutrients()
-    .filter(({ id }) => isBasisAllowed(id, getConversionBasis(basis)))
-    .filter(
-      ({ id, isCompareCore }) => isCompareCore || foods.some((food) => food.profile.values.has(id))
-    )
-    .map((nutrient) => createComparisonRow(foods, nutrient, basis, energyUnit, person));
+  const conversionBasis = getConversionBasis(basis);
+  const listedNutrients = nutrients.filter(
+    ({ id, isCompareCore }) =>
+      isBasisAllowed(id, conversionBasis) &&
+      (isCompareCore || foods.some((food) => food.profile.values.has(id)))
+  );
+  const rowsById = new Map<string, ComparisonRow>();
+
+  function getRow(nutrient: Nutrient): ComparisonRow {
+    const row =
+      rowsById.get(nutrient.id) ?? createComparisonRow(foods, nutrient, basis, energyUnit, person);
+    rowsById.set(nutrient.id, row);
+    return row;
+  }
+
+  const listRows: Comparison['listRows'] = (isIncluded = () => true) =>
+    listedNutrients.filter(isIncluded).map(getRow);
+  const radarRows = listRows((nutrient) => nutrient.isRadarAxis);
   return {
     foods,
     person,
-    marks: foods.map((food) => listFoodMarks(food, basis, person, source)),
+    marks: foods.map((food) => listFoodMarks(food, basis, person, nutrients)),
     basis,
     basisText: describeCompareBasis(basis, energyUnit),
-    rows,
-    radarAxes: listRadarAxes(rows, basis),
-    summary: summarizeDifferences(foods, rows),
+    listRows,
+    radarAxes: radarRows.map((row) => createRadarAxis(row, basis)),
+    summary: summarizeDifferences(foods, listedNutrients, getRow),
   };
 }

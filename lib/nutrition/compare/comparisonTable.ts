@@ -44,7 +44,8 @@ export function createComparisonTable(
   options = DEFAULT_TABLE_OPTIONS
 ): ComparisonTable {
   const { significantOnly, sort, matchingIds, expandedTitles } = options;
-  const rows = comparison.rows
+  const rows = comparison
+    .listRows()
     .filter((row) => !significantOnly || isSignificant(row.differencePercent))
     .filter((row) => !matchingIds || matchingIds.has(row.nutrient.id));
 
@@ -73,9 +74,9 @@ const TABLE_NOTE =
 const LOWER_BOUND_NOTE = `${LOWER_BOUND_SIGN} means “at least”: a part of the food is not measured.`;
 
 export function explainTable(comparison: Comparison): string {
-  const hasLowerBound = comparison.rows.some(({ cells }) =>
-    cells.some(({ quantity }) => quantity?.isLowerBound)
-  );
+  const hasLowerBound = comparison
+    .listRows()
+    .some(({ cells }) => cells.some(({ quantity }) => quantity?.isLowerBound));
   return [TABLE_NOTE, hasLowerBound && LOWER_BOUND_NOTE, explainCellShares(comparison)]
     .filter(Boolean)
     .join(' ');

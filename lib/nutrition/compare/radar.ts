@@ -26,11 +26,7 @@ function getRadarValue({ quantity }: ComparisonCell, scale: number): RadarValue 
   };
 }
 
-export function listRadarAxes(rows: readonly ComparisonRow[], basis: CompareBasis): RadarAxis[] {
-  return rows
-    .filter((row) => row.nutrient.isRadarAxis)
-    .map((row) => {
-      const scale = row.nutrient.radarScales?.[basis] ?? 0;
-      return { row, values: row.cells.map((cell) => getRadarValue(cell, scale)) };
-    });
+export function createRadarAxis(row: ComparisonRow, basis: CompareBasis): RadarAxis {
+  const scale = row.nutrient.radarScales?.[basis] ?? 0;
+  return { row, values: row.cells.map((cell) => getRadarValue(cell, scale)) };
 }

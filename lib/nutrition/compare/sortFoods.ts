@@ -14,8 +14,8 @@ export interface FoodColumn {
 
 /** Returns the table's columns from left to right. Foods without a value go last. */
 export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodColumn[] {
-  const { foods, rows } = comparison;
-  const sortedRow = rows.find((row) => row.nutrient.id === sort?.nutrientId);
+  const { foods, listRows } = comparison;
+  const [sortedRow] = listRows(({ id }) => id === sort?.nutrientId);
   if (!sort || !sortedRow || isPair(comparison)) {
     return foods.map((food, index) => ({ food, index, rank: null }));
   }
@@ -44,6 +44,6 @@ export function sortFoods(comparison: Comparison, sort: FoodSort | null): FoodCo
 /** Names the sorted nutrient, whose row can be folded or filtered out, or else says how to sort. */
 export function describeSort(comparison: Comparison, sort: FoodSort | null): string | null {
   if (isPair(comparison)) return null;
-  const row = comparison.rows.find(({ nutrient }) => nutrient.id === sort?.nutrientId);
+  const [row] = comparison.listRows(({ id }) => id === sort?.nutrientId);
   return row ? `Sorted by ${uncapitalizeName(getShortName(row.nutrient))}` : 'Tap a row to sort';
 }

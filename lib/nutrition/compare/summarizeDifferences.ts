@@ -27,14 +27,16 @@ export interface DifferenceStatement {
 interface Lead {
   food: ComparedFood;
   nutrient: Nutrient;
-  row: ComparisonRow;
   amount: number;
   secondAmount: number;
   importance: number;
 }
 
-function findLead(foods: readonly ComparedFood[], row: ComparisonRow): Lead | null {
-  const { nutrient } = row;
+interface StatedLead extends Lead {
+  row: ComparisonRow;
+}
+
+function findLead(foods: readonly ComparedFood[], nutrient: Nutrient): Lead | null {
   // A food with only a lower bound may have any amount above it.
   if (foods.some(({ profile }) => profile.values.get(nutrient.id)?.isLowerBound)) return null;
   const [first, second] = foods
@@ -49,7 +51,7 @@ function findLead(foods: readonly ComparedFood[], row: ComparisonRow): Lead | nu
   const importance =
     computeGapImportance(nutrient, first.amount - second.amount) * differencePercent;
   if (!isSignificant(differencePercent) || importance === 0) return null;
-  return { ...first, nutrient, row, secondAmount: second.amount, importance };
+  return { ...first, nutrient, secondAmount: second.amount, importance };
 }
 
 /** Nutrients with the same topic, such as sodium and salt, would repeat each other. */
@@ -68,7 +70,11 @@ function hasStatedMultiple({ amount, secondAmount }: Lead): boolean {
 }
 
 /** Returns text such as "483 mcg of vitamin K (vs 1.7)". `foodIndex` is 0 or 1. */
-function describeAmounts({ row, secondAmount }: Lead, foodIndex: number, name: string): string {
+function describeAmounts(
+  { row, secondAmount }: StatedLead,
+  foodIndex: number,
+  name: string
+): string {
   // 1% of dry matter is 1 g in 100 g of it.
   const { amounts, numbers } = formatRow(row.unit === '%' ? { ...row, unit: 'g' } : row);
   const otherIndex = 1 - foodIndex;
@@ -77,7 +83,7 @@ function describeAmounts({ row, secondAmount }: Lead, foodIndex: number, name: s
   return `${amounts[foodIndex]} of ${name} (vs ${otherText})`;
 }
 
-function describeLeads(leads: readonly Lead[], foods: readonly ComparedFood[]): string {
+function describeLeads(leads: readonly StatedLead[], foods: readonly ComparedFood[]): string {
   const names = leads.map((lead) => uncapitalizeName(getShortName(lead.nutrient)));
   if (foods.length > MIN_SLOT_COUNT) return `the most ${joinNames(names, 'and')}`;
   const phrases = leads.map((lead, index) =>
@@ -92,17 +98,20 @@ function describeLeads(leads: readonly Lead[], foods: readonly ComparedFood[]): 
 /** Returns a statement for each food that leads in something, the most important first. */
 export function summarizeDifferences(
   foods: readonly ComparedFood[],
-  rows: readonly ComparisonRow[]
+  nutrients: readonly Nutrient[],
+  getRow: (nutrient: Nutrient) => ComparisonRow
 ): DifferenceStatement[] {
-  const allLeads = rows
-    .flatMap((row) => findLead(foods, row) ?? [])
+  const allLeads = nutrients
+    .flatMap((nutrient) => findLead(foods, nutrient) ?? [])
     .sort((first, second) => second.importance - first.importance);
   const leads = allLeads.filter(
     (lead) => lead.importance >= allLeads[0].importance * MIN_RELATIVE_IMPORTANCE
   );
   return Array.from(new Set(leads.map((lead) => lead.food)), (food) => {
     const distinctLeads = keepFirstOfEachTopic(leads.filter((lead) => lead.food === food));
-    const statedLeads = distinctLeads.slice(0, MAX_LEADS_PER_FOOD);
+    const statedLeads = distinctLeads
+      .slice(0, MAX_LEADS_PER_FOOD)
+      .map((lead) => ({ ...lead, row: getRow(lead.nutrient) }));
     return {
       food,
       nutrientIds: statedLeads.map((lead) => lead.nutrient.id),

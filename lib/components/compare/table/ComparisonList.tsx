@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
-import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -35,7 +34,7 @@ interface Props {
 
 /** The screen's one scrolling list: `header`, then the table under its pinned food headings. */
 export function ComparisonList({
-  table: latestTable,
+  table,
   isPending,
   header,
   controls,
@@ -43,12 +42,9 @@ export function ComparisonList({
   onToggleCategory,
   ...listProps
 }: Props): ReactNode {
-  // The rows start below the first screen, so they render after the header has been painted.
-  const deferredTable = useValueAfterPaint<ComparisonTable | null>(latestTable, null);
-  const table = latestTable && deferredTable;
   const comparison = table?.comparison;
   // Evaluated once for all rows, so that a quick query renders each of them only once.
-  const isStale = useIsSlow(isPending || comparison !== latestTable?.comparison);
+  const isStale = useIsSlow(isPending);
 
   const { width, fontScale } = useLayout();
   const insets = useSafeAreaInsets();

@@ -9,7 +9,9 @@ import { Caption } from '../../ui/Caption';
 import { StatusMessage } from '../../ui/StatusMessage';
 
 function EmptyTable({ table: { comparison, options } }: { table: ComparisonTable }): ReactNode {
-  const hasMatch = comparison.rows.some((row) => options.matchingIds?.has(row.nutrient.id) ?? true);
+  const hasMatch = comparison
+    .listRows()
+    .some((row) => options.matchingIds?.has(row.nutrient.id) ?? true);
   return hasMatch ? (
     <StatusMessage
       icon="git-compare-outline"

@@ -17,8 +17,8 @@ import { AppText } from '../../ui/AppText';
 import { Caption } from '../../ui/Caption';
 import { TextButton } from '../../ui/TextButton';
 
-function hasDailyShares({ rows }: Comparison): boolean {
-  return rows.some((row) => row.cells.some((cell) => cell.dailyShare !== null));
+function hasDailyShares({ listRows }: Comparison): boolean {
+  return listRows().some((row) => row.cells.some((cell) => cell.dailyShare !== null));
 }
 
 interface Props {

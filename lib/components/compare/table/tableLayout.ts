@@ -41,7 +41,9 @@ export function computeTableLayout(
   const overhang = isNarrow ? spacing.sm : 0;
   const width = tableWidth + 2 * (overhang - ROW_PADDING);
 
-  const amounts = hasUnitsInCells ? comparison.rows.flatMap((row) => formatRow(row).amounts) : [];
+  const amounts = hasUnitsInCells
+    ? comparison.listRows().flatMap((row) => formatRow(row).amounts)
+    : [];
   const minCellWidth = Math.max(
     MIN_INLINE_CELL_WIDTH,
     estimateMaxWidth(amounts, 'cell') + CELL_GAP

@@ -11,6 +11,7 @@ import { EMPTY_USER_DATA } from '@/lib/user/userData';
 
 import { useCatalog } from './useCatalog';
 import { useHomeTables } from './useHomeTables';
+import { useProfilePreload } from './useProfilePreload';
 import type { SearchResults } from './useSearchResults';
 
 const NO_IDS: readonly string[] = [];
@@ -50,6 +51,9 @@ export function useSearchList({ criteria, foodResult, findFood }: SearchResults)
     [criteria, favourites, recentViews, ownFoods, recipes, findFood]
   );
   const items = resultItems ?? personalItems;
+  useProfilePreload((maxCount) =>
+    items.slice(0, maxCount).flatMap((item) => ('food' in item ? item.food.id : []))
+  );
 
   const firstFood = items.find(
     (item): item is FoodItem => 'food' in item && !isOwnFood(item.food)

@@ -8,6 +8,7 @@ import type { Person } from '@/lib/nutrition/person/person';
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useHomeTables } from './useHomeTables';
+import { useProfilePreload } from './useProfilePreload';
 
 /** Gives undefined until the swaps for this `goal` have loaded. */
 export function useSwaps(food: Food, goal: SwapGoal, person: Person): PersonalSwaps | undefined {
@@ -19,5 +20,6 @@ export function useSwaps(food: Food, goal: SwapGoal, person: Person): PersonalSw
     return loadPersonalSwaps(repository, food, goal, person, canOffer);
   }, [repository, food, goal, person, tableIds]);
   const { data, isPending } = useCatalogQuery(runQuery);
+  useProfilePreload((maxCount) => data?.swaps.slice(0, maxCount).map((swap) => swap.food.id) ?? []);
   return isPending ? undefined : data;
 }

@@ -12,6 +12,7 @@ import { SCROLL_KEYBOARD_PROPS } from '@/lib/components/ui/keyboard/scrollKeyboa
 import { SearchField } from '@/lib/components/ui/SearchField';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
 import { TextButton } from '@/lib/components/ui/TextButton';
+import { useVisibleRowCount } from '@/lib/components/ui/useVisibleRowCount';
 import { describeColumns } from '@/lib/nutrition/detail/describeTable';
 import {
   exceedsDryMatter,
@@ -27,8 +28,9 @@ import { useLayout } from '@/lib/theme/useLayout';
 
 /** In screen heights. It spans the expanded table, so that a screen reader reaches every heading. */
 const EXPANDED_WINDOW_SIZE = 51;
-/** A heading and three rows, which can show under a short overview. */
-const INITIAL_ITEM_COUNT = 4;
+const MIN_ROW_HEIGHT = 54;
+/** The title bar, the shortest overview, the table's controls and first heading, and the footer bar. */
+const MIN_CONTROLS_HEIGHT = 740;
 
 interface Props {
   table: NutrientTable;
@@ -40,7 +42,7 @@ interface Props {
   onScroll: ScrollViewProps['onScroll'];
 }
 
-/** The table's rows start below the first view, so the list mounts them in batches after it. */
+/** The list mounts the rows below the first view in batches, after its first paint. */
 export function NutrientList({
   table,
   overview,
@@ -56,6 +58,7 @@ export function NutrientList({
     showsAllNutrients
   );
   const { height } = useLayout();
+  const visibleRowCount = useVisibleRowCount(MIN_ROW_HEIGHT, MIN_CONTROLS_HEIGHT);
   const listRef = useRef<SectionList<TableItem, TableItemSection>>(null);
   const overviewHeight = useRef(0);
   const isFiltered = query.trim() !== '';
@@ -110,7 +113,8 @@ export function NutrientList({
       testID="nutrient-list"
       sections={sections}
       stickySectionHeadersEnabled
-      initialNumToRender={INITIAL_ITEM_COUNT}
+      // The first heading counts as an item.
+      initialNumToRender={1 + visibleRowCount}
       windowSize={showsAllNutrients ? EXPANDED_WINDOW_SIZE : undefined}
       // Android's view clipping fails on sticky headers whose indexes change.
       removeClippedSubviews={false}

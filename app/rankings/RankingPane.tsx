@@ -2,12 +2,14 @@ import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRankingLabels } from '@/hooks/useFoodLabels';
+import { useProfilePreload } from '@/hooks/useProfilePreload';
 import { useRanking } from '@/hooks/useRanking';
 import { RankingBar } from '@/lib/components/rankings/RankingBar';
 import { RankingList, type RankingListHandle } from '@/lib/components/rankings/RankingList';
 import { useIsSlow } from '@/lib/components/ui/useIsSlow';
 import type { Food } from '@/lib/nutrition/food';
 import { formatPersonParams } from '@/lib/nutrition/person/person';
+import { listTopRows } from '@/lib/nutrition/ranking/rankedRow';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
 import { getScopeChanges, type ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { isChartView } from '@/lib/nutrition/scatter/chartView';
@@ -22,6 +24,8 @@ import { useAddToCompare } from './useAddToCompare';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const TITLE_HEIGHT = TOUCH_TARGET;
+/** A ranking that is replaced within this time preloads no food. */
+const PRELOAD_DELAY_MS = 300;
 
 interface Props {
   view: RankingView;
@@ -47,6 +51,10 @@ export const RankingPane = memo(function RankingPane({
   const [sheet, setSheet] = useState<RankingSheetState | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const listRef = useRef<RankingListHandle>(null);
+  useProfilePreload(
+    (maxCount) => (result ? listTopRows(result.ranking, maxCount).map(({ food }) => food.id) : []),
+    PRELOAD_DELAY_MS
+  );
 
   // The list and the chart each start at their top.
   const isChart = isChartView(view);

@@ -1,8 +1,8 @@
-/** Runs `callback` once the next frame is drawn. Returns a function that cancels it. */
-export function runAfterPaint(callback: () => void): () => void {
+/** Runs `callback` `delayMs` after the next frame is drawn. Returns a function that cancels it. */
+export function runAfterPaint(callback: () => void, delayMs = 0): () => void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   const frameRequestId = requestAnimationFrame(() => {
-    timeout = setTimeout(callback);
+    timeout = setTimeout(callback, delayMs);
   });
   return () => {
     cancelAnimationFrame(frameRequestId);

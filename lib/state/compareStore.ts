@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { preloadProfiles } from '@/lib/catalog/preloadProfiles';
 import { formatCompareParams, parseCompareLink } from '@/lib/nutrition/compare/compareParams';
 import {
   fillSlot,
   findFreeSlot,
+  listFoodIds,
   SLOTS,
   type CompareView,
   type CompareViewUpdate,
@@ -63,6 +65,11 @@ export function applyCompareParams(params: LinkParams): string[] {
   return ignoredParams;
 }
 
+export function preloadComparedFoods(): void {
+  const { repository } = selectCatalog(useServicesStore.getState());
+  preloadProfiles(repository, listFoodIds(useCompareStore.getState()));
+}
+
 /** Puts `food` in the first free slot, replacing none, and reports the outcome in a toast. */
 export function addToComparison(food: Food, onOpenCompare: () => void): void {
   const view = useCompareStore.getState();
@@ -73,6 +80,7 @@ export function addToComparison(food: Food, onOpenCompare: () => void): void {
     showToast(`${food.title} is already food ${currentSlot}.`, action);
   } else if (freeSlot) {
     updateCompareView(fillSlot(view, freeSlot, food.id));
+    preloadComparedFoods();
     showToast(`${food.title} is now food ${freeSlot}.`, action);
   } else {
     showToast('Compare is full with six foods. Remove one first.', action);

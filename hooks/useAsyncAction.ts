@@ -34,10 +34,10 @@ function useExclusiveRunner(
       await action();
     } catch (error) {
       onFailure(typeof failureMessage === 'string' ? failureMessage : failureMessage(error));
-    } finally {
-      isRunning.current = false;
-      onEnd?.();
     }
+    // The React Compiler skips a function that has a `finally` clause.
+    isRunning.current = false;
+    onEnd?.();
   };
 }
 

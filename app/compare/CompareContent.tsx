@@ -122,15 +122,17 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
         isPending={isPending}
         header={header}
         controls={
-          <TableControls
-            query={query}
-            significantOnly={view.significantOnly}
-            sortText={comparison && describeSort(comparison, view.sort)}
-            onChangeQuery={setQuery}
-            onChangeSignificantOnly={(significantOnly) =>
-              onChange((current) => ({ ...current, significantOnly }))
-            }
-          />
+          table && (
+            <TableControls
+              query={query}
+              significantOnly={view.significantOnly}
+              sortText={describeSort(table.comparison, view.sort)}
+              onChangeQuery={setQuery}
+              onChangeSignificantOnly={(significantOnly) =>
+                onChange((current) => ({ ...current, significantOnly }))
+              }
+            />
+          )
         }
         maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : CONTENT_WIDTH}
         scrollResetKey={listFoodIds(view).join()}

@@ -52,13 +52,21 @@ const MAX_LINEAR_SEARCH_COUNT = 60;
 function createIdLookup(foods: FoodList): Catalog['findFood'] {
   const indexesById = new Map<string, number>();
   let searchCount = 0;
-  return (foodId) => {
+
+  function searchIndex(foodId: string): number {
+    if (searchCount === MAX_LINEAR_SEARCH_COUNT) return -1;
     // Ids are distinct, so their dictionary is in the order of the foods.
     const ids = foods.getField('id').listValues();
     if (++searchCount === MAX_LINEAR_SEARCH_COUNT) {
       ids.forEach((id, index) => indexesById.set(id, index));
     }
-    const foodIndex = indexesById.size > 0 ? (indexesById.get(foodId) ?? -1) : ids.indexOf(foodId);
+    const foodIndex = ids.indexOf(foodId);
+    indexesById.set(foodId, foodIndex);
+    return foodIndex;
+  }
+
+  return (foodId) => {
+    const foodIndex = indexesById.get(foodId) ?? searchIndex(foodId);
     return foodIndex < 0 ? undefined : foods.get(foodIndex);
   };
 }

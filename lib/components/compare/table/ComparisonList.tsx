@@ -97,7 +97,7 @@ export function ComparisonList({
           >
             {header}
           </View>
-          {table && controls}
+          {controls}
         </>
       }
       items={items}

@@ -1,36 +1,33 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { useTableSections } from '@/hooks/useTableSections';
 import { AminoAcidChart } from '@/lib/components/food/AminoAcidChart';
 import { CategoryHeading } from '@/lib/components/food/CategoryHeading';
+import { NutrientControls } from '@/lib/components/food/NutrientControls';
 import { TableItemRow } from '@/lib/components/food/TableItemRow';
-import { AppText } from '@/lib/components/ui/AppText';
 import { Caption } from '@/lib/components/ui/Caption';
 import { revealFocusedInput } from '@/lib/components/ui/keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from '@/lib/components/ui/keyboard/scrollKeyboardProps';
-import { SearchField } from '@/lib/components/ui/SearchField';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
-import { TextButton } from '@/lib/components/ui/TextButton';
 import { useVisibleRowCount } from '@/lib/components/ui/useVisibleRowCount';
 import { describeColumns } from '@/lib/nutrition/detail/describeTable';
-import {
-  exceedsDryMatter,
-  OVER_100_PERCENT_NOTE,
-  type NutrientTable,
-} from '@/lib/nutrition/detail/nutrientTable';
+import type { NutrientTable } from '@/lib/nutrition/detail/nutrientTable';
 import { formatPortionWeight } from '@/lib/nutrition/detail/portion';
-import type { TableItem, TableItemSection } from '@/lib/nutrition/detail/tableItems';
+import type { TableItemSection } from '@/lib/nutrition/detail/tableItems';
 import { NUTRIENT_CATEGORY_LABELS } from '@/lib/nutrition/nutrient';
+import { useBatchedCount } from '@/lib/scheduling/useBatchedCount';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
+import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
-/** In screen heights. It spans the expanded table, so that a screen reader reaches every heading. */
-const EXPANDED_WINDOW_SIZE = 51;
 const MIN_ROW_HEIGHT = 54;
 /** The title bar, the shortest overview, the table's controls and first heading, and the footer bar. */
 const MIN_CONTROLS_HEIGHT = 740;
+/** About one screen of rows. */
+const BATCH_SIZE = 16;
+/** The scroll view's children before the table: the overview and the controls. */
+const HEADER_CHILD_COUNT = 2;
 
 interface Props {
   table: NutrientTable;
@@ -42,7 +39,10 @@ interface Props {
   onScroll: ScrollViewProps['onScroll'];
 }
 
-/** The list mounts the rows below the first view in batches, after its first paint. */
+/**
+ * The rows below the first view mount in batches after its paint. All stay mounted, so that a
+ * screen reader reaches every heading.
+ */
 export function NutrientList({
   table,
   overview,
@@ -59,14 +59,15 @@ export function NutrientList({
   );
   const { height } = useLayout();
   const visibleRowCount = useVisibleRowCount(MIN_ROW_HEIGHT, MIN_CONTROLS_HEIGHT);
-  const listRef = useRef<SectionList<TableItem, TableItemSection>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const overviewHeight = useRef(0);
   const isFiltered = query.trim() !== '';
+  const { food } = table;
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
     // With the field at the top, the matches show between it and the keyboard.
-    listRef.current?.getScrollResponder()?.scrollTo({ y: overviewHeight.current, animated: false });
+    scrollRef.current?.scrollTo({ y: overviewHeight.current, animated: false });
   }
 
   function toggleAllFolds(): void {
@@ -74,9 +75,47 @@ export function NutrientList({
     onChangeShowsAllNutrients(!showsAllNutrients);
   }
 
-  const footnote = `The source files this food under ${table.food.category}. ${describeColumns(table)}`;
-  const header = (
-    <>
+  const renderSection = ({ title, data }: TableItemSection): ReactElement[] => [
+    <CategoryHeading key={title} title={title} portionWeight={formatPortionWeight(portion)} />,
+    ...data.map((item, index) => (
+      <TableItemRow
+        key={`${title} ${item.key}`}
+        item={item}
+        sectionTitle={title}
+        isLast={index === data.length - 1}
+        onSelect={onSelect}
+        onToggleFold={toggleFold}
+      />
+    )),
+    <View key={`${title} footer`} style={styles.sectionFooter}>
+      {title === NUTRIENT_CATEGORY_LABELS['amino-acid'] && !isFiltered && (
+        <AminoAcidChart
+          key={String(showsAllNutrients)}
+          food={food}
+          isInitiallyExpanded={showsAllNutrients}
+        />
+      )}
+    </View>,
+  ];
+  const elements = sections.flatMap(renderSection);
+  // The first element is a heading.
+  const mountedCount = useBatchedCount(elements.length, 1 + visibleRowCount, BATCH_SIZE);
+  const mountedElements = elements.slice(0, mountedCount);
+  const headingIndexes = mountedElements.flatMap((element, index) =>
+    element.type === CategoryHeading ? HEADER_CHILD_COUNT + index : []
+  );
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="nutrient-list"
+      stickyHeaderIndices={headingIndexes}
+      contentContainerStyle={[layoutStyles.column, layoutStyles.scrollEnd]}
+      scrollEventThrottle={16}
+      onLayout={() => revealFocusedInput(scrollRef.current)}
+      onScroll={onScroll}
+      {...SCROLL_KEYBOARD_PROPS}
+    >
       <View
         onLayout={(event) => {
           overviewHeight.current = event.nativeEvent.layout.height;
@@ -84,85 +123,29 @@ export function NutrientList({
       >
         {overview}
       </View>
-      <View style={styles.controls}>
-        <View style={layoutStyles.spread}>
-          <AppText variant="heading" tone="strong" headingLevel={2}>
-            Nutrients
-          </AppText>
-          <TextButton
-            text={showsAllNutrients ? 'Collapse all' : 'Expand all'}
-            onPress={toggleAllFolds}
-          />
-        </View>
-        <SearchField
-          label="Filter nutrients"
-          placeholder="Filter: iron, B12, omega-3…"
-          value={query}
-          onChangeText={changeQuery}
-        />
-        {table.rows.some(exceedsDryMatter) && (
-          <Caption tone="caution">{OVER_100_PERCENT_NOTE}</Caption>
-        )}
-      </View>
-    </>
-  );
-
-  return (
-    <SectionList
-      ref={listRef}
-      testID="nutrient-list"
-      sections={sections}
-      stickySectionHeadersEnabled
-      // The first heading counts as an item.
-      initialNumToRender={1 + visibleRowCount}
-      windowSize={showsAllNutrients ? EXPANDED_WINDOW_SIZE : undefined}
-      // Android's view clipping fails on sticky headers whose indexes change.
-      removeClippedSubviews={false}
-      contentContainerStyle={[layoutStyles.column, layoutStyles.scrollEnd]}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
+      <NutrientControls
+        table={table}
+        query={query}
+        showsAllNutrients={showsAllNutrients}
+        onChangeQuery={changeQuery}
+        onToggleAllFolds={toggleAllFolds}
+      />
+      {mountedElements}
+      {sections.length === 0 && (
         <StatusMessage
           icon="search-outline"
           title="No nutrients found"
           message="Check the spelling, or try another name for it."
           actions={[{ label: 'Clear filter', emphasis: 'outlined', onPress: () => setQuery('') }]}
         />
-      }
-      // The spacer keeps the field in place when few rows match.
-      ListFooterComponent={
-        isFiltered ? <View style={{ height: height * 0.65 }} /> : <Caption>{footnote}</Caption>
-      }
-      renderSectionHeader={({ section }) => (
-        <CategoryHeading title={section.title} portionWeight={formatPortionWeight(portion)} />
       )}
-      renderSectionFooter={({ section }) => (
-        <View style={styles.sectionFooter}>
-          {section.title === NUTRIENT_CATEGORY_LABELS['amino-acid'] && !isFiltered && (
-            <AminoAcidChart
-              key={String(showsAllNutrients)}
-              food={table.food}
-              isInitiallyExpanded={showsAllNutrients}
-            />
-          )}
-        </View>
+      {/* The spacer keeps the field in place when few rows match. */}
+      {isFiltered && <View style={{ height: height * 0.65 }} />}
+      {!isFiltered && mountedCount >= elements.length && (
+        <Caption>{`The source files this food under ${food.category}. ${describeColumns(table)}`}</Caption>
       )}
-      renderItem={({ item, index, section }) => (
-        <TableItemRow
-          item={item}
-          sectionTitle={section.title}
-          isLast={index === section.data.length - 1}
-          onSelect={onSelect}
-          onToggleFold={toggleFold}
-        />
-      )}
-      onLayout={() => revealFocusedInput(listRef.current?.getScrollResponder())}
-      onScroll={onScroll}
-      {...SCROLL_KEYBOARD_PROPS}
-    />
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingBottom: DENSE_PADDING },
-  sectionFooter: { paddingTop: spacing.md },
-});
+const styles = StyleSheet.create({ sectionFooter: { paddingTop: spacing.md } });

@@ -1,6 +1,7 @@
 import { loadPersonalSwaps } from '@/lib/nutrition/detail/personalSwaps';
 import { createStagePerson } from '@/lib/nutrition/person/createPerson';
 import { DEFAULT_PERSON } from '@/lib/nutrition/person/person';
+import { canSuggestFood, getRestrictedFlags } from '@/lib/nutrition/person/restrictions';
 import { findBlockingFilter } from '@/lib/nutrition/ranking/blockingFilters';
 import { loadFoodStanding } from '@/lib/nutrition/ranking/foodStanding';
 import { describeOmission } from '@/lib/nutrition/ranking/omissions';
@@ -25,6 +26,16 @@ const catalog = createTestCatalog(
 );
 const person = createTestPerson({ excludedIngredients: ['milk'] });
 const ALLOWED_NAMES = ['Boiled', 'Kale', 'Alfalfa'];
+
+test('the flags of restricted foods agree with the test of one food', () => {
+  const toddler = {
+    ...createTestPerson({ age: 2, excludedIngredients: ['milk'] }),
+    hiddenGenericIds: new Set(['Kale']),
+  };
+  expect([...getRestrictedFlags(catalog.foods, toddler)!]).toEqual(
+    catalog.listFoods().map((food) => (canSuggestFood(food, toddler) ? 0 : 1))
+  );
+});
 
 describe('a ranking', () => {
   test('keeps only the foods that are labelled free of the ingredient', async () => {

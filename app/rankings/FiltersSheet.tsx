@@ -18,7 +18,7 @@ import { formatCount } from '@/lib/nutrition/numbers';
 import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { describeExclusions } from '@/lib/nutrition/person/diets';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
-import { expandTableIds } from '@/lib/nutrition/ranking/selectFoods';
+import { expandTableIds } from '@/lib/nutrition/ranking/selectByAttributes';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 

@@ -2,11 +2,10 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { ColumnSource } from '@/lib/nutrition/column';
 import type { Food, FoodProfile } from '@/lib/nutrition/food';
-import type { FoodField } from '@/lib/nutrition/foodField';
-import { createLazyFoodList, type FoodList } from '@/lib/nutrition/foodList';
+import { mapField, type FoodField } from '@/lib/nutrition/foodField';
+import { createLazyFoodList, type FieldKey, type FoodList } from '@/lib/nutrition/foodList';
 import type { WithheldValue } from '@/lib/nutrition/nutrient';
 
-import type { STORED_FOOD_FIELDS } from './schema';
 import { openStoredField, type FieldRow } from './storedField';
 import { parseFoodValues, type ValueRow } from './valueQueries';
 
@@ -16,14 +15,14 @@ interface ProfileRow extends ValueRow {
   withheld_values: string;
 }
 
-type StoredFields = { [Key in (typeof STORED_FOOD_FIELDS)[number]]: FoodField<Food[Key]> };
+type FoodFields = { [Key in FieldKey]: FoodField<Food[Key]> };
 
 const PROFILES_QUERY = `
   SELECT food_value.*, alias_list, measures, withheld_values
   FROM food JOIN food_value USING (food_index)
   WHERE id IN (SELECT value FROM json_each(?))`;
 
-function createFood(fields: StoredFields, index: number): Food {
+function createFood(fields: FoodFields, index: number): Food {
   return {
     index,
     id: fields.id.readValue(index),
@@ -59,7 +58,8 @@ export async function readFoods(database: SQLiteDatabase): Promise<FoodList> {
   const rows = await database.getAllAsync<FieldRow>('SELECT * FROM food_field');
   const fields = Object.fromEntries(
     rows.map((row) => [row.name, openStoredField(row)])
-  ) as StoredFields;
+  ) as FoodFields;
+  fields.sourceCode = mapField(fields.id, (id) => id.slice(id.indexOf('-') + 1));
   return createLazyFoodList(
     rows[0].food_count,
     (index) => createFood(fields, index),

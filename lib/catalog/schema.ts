@@ -2,7 +2,7 @@ import type { Food } from '@/lib/nutrition/food';
 import { VALUE_ORIGINS, type ValueOrigin } from '@/lib/nutrition/nutrient';
 
 /** The values of a field are parsed this many at a time, when one of them is first read. */
-export const CHUNK_SIZE = 16;
+export const FIELD_CHUNK_SIZE = 4;
 
 /** Few nutrients have more foods than this whose serving nears an upper level. */
 export const TOP_AMOUNT_COUNT = 128;
@@ -22,7 +22,7 @@ export function decodeOrigin(character: string): ValueOrigin {
 
 // prettier-ignore
 export const STORED_FOOD_FIELDS = [
-  'id', 'tableId', 'sourceCode', 'name', 'genericId', 'title', 'localTitle', 'subtitle',
+  'id', 'tableId', 'name', 'genericId', 'title', 'localTitle', 'subtitle',
   'localName', 'group', 'category', 'family', 'commonness', 'variantGroup', 'formOrder', 'formTags',
   'contains', 'mayContain', 'hazards', 'moistureG', 'energyKcal', 'serving', 'isEveryday',
   'isPlant', 'isFortified', 'isProduce',
@@ -82,8 +82,7 @@ CREATE TABLE food (
 CREATE TABLE food_field (
   name TEXT NOT NULL, -- one of STORED_FOOD_FIELDS
   food_count INTEGER NOT NULL,
-  chunk_offsets TEXT NOT NULL, -- JSON array: the UTF-16 offset of every ${CHUNK_SIZE}th value, then the length
-  field_values TEXT NOT NULL, -- JSON array: the distinct values or, without codes, each food's
+  field_values TEXT NOT NULL, -- a chunked array of the distinct values or, without codes, each food's
   codes TEXT -- one character per food: ${FIRST_VALUE_CODE} + the index of its value
 );
 

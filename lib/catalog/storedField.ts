@@ -1,13 +1,13 @@
+import { openChunkedArray } from '@/lib/nutrition/chunkedArray';
 import { createLazyValue } from '@/lib/nutrition/createLazyValue';
 import type { FoodField } from '@/lib/nutrition/foodField';
 import { createIndexRange } from '@/lib/nutrition/foodIndexes';
 
-import { CHUNK_SIZE, FIRST_VALUE_CODE } from './schema';
+import { FIELD_CHUNK_SIZE, FIRST_VALUE_CODE } from './schema';
 
 export interface FieldRow {
   name: string;
   food_count: number;
-  chunk_offsets: string;
   field_values: string;
   codes: string | null;
 }
@@ -20,29 +20,16 @@ function decodeCodes(text: string): Int32Array {
   return codes;
 }
 
-/** Parses nothing until it is read, and then only the chunk of values that holds a food's. */
+/** Parses nothing until a value is read. */
 export function openStoredField(row: FieldRow): FoodField<unknown> {
-  const { field_values: text, codes } = row;
-  const getOffsets = createLazyValue(() => JSON.parse(row.chunk_offsets) as number[]);
-  let chunks: (unknown[] | undefined)[] | undefined;
-  let allValues: unknown[] | undefined;
-
-  function parseChunk(chunkIndex: number): unknown[] {
-    const offsets = getOffsets();
-    const chunkText = text.slice(offsets[chunkIndex], offsets[chunkIndex + 1] - 1);
-    return JSON.parse('[' + chunkText + ']') as unknown[];
-  }
-
+  const { codes } = row;
+  const { readValue, listValues } = openChunkedArray(row.field_values, FIELD_CHUNK_SIZE);
   return {
-    readValue(position) {
-      const code = codes === null ? position : codes.charCodeAt(position) - FIRST_VALUE_CODE;
-      if (allValues) return allValues[code];
-      chunks ??= new Array(getOffsets().length);
-      const valueOffset = code % CHUNK_SIZE;
-      const chunkIndex = (code - valueOffset) / CHUNK_SIZE;
-      return (chunks[chunkIndex] ??= parseChunk(chunkIndex))[valueOffset];
-    },
-    listValues: () => (allValues ??= JSON.parse(text) as unknown[]),
+    readValue:
+      codes === null
+        ? readValue
+        : (position) => readValue(codes.charCodeAt(position) - FIRST_VALUE_CODE),
+    listValues,
     listCodes: createLazyValue(() =>
       codes === null ? createIndexRange(row.food_count) : decodeCodes(codes)
     ),

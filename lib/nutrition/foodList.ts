@@ -3,6 +3,9 @@ import type { Food } from './food';
 import { concatFields, createArrayField, selectByField, type FoodField } from './foodField';
 import { createIndexRange, type FoodIndexes } from './foodIndexes';
 
+/** For a smaller share of the foods, reading each one's value costs less than decoding the field. */
+const MAX_DIRECT_READ_SHARE = 1 / 16;
+
 export type FieldKey = Exclude<keyof Food, 'index'>;
 
 /** For each field, a test that a food's value must pass. False stands for no test. */
@@ -64,7 +67,11 @@ export function selectByFields(
 ): FoodIndexes {
   function applyTest<Key extends FieldKey>(candidates: FoodIndexes, key: Key): FoodIndexes {
     const isIncluded = tests[key];
-    return isIncluded ? selectByField(candidates, foods.getField(key), isIncluded) : candidates;
+    if (!isIncluded) return candidates;
+    const field = foods.getField(key);
+    return candidates.length < foods.length * MAX_DIRECT_READ_SHARE
+      ? candidates.filter((index) => isIncluded(field.readValue(index)))
+      : selectByField(candidates, field, isIncluded);
   }
   return (Object.keys(tests) as FieldKey[]).reduce(applyTest, indexes);
 }

@@ -5,7 +5,7 @@ export type Country = (typeof COUNTRIES)[number];
 
 /** One national food composition table in the catalog. */
 export interface TableDetails {
-  /** The prefix of its food ids, and its value in a link's `tables` parameter. */
+  /** The prefix of its food ids, and its value in a link's `tables` parameter. It has no hyphen. */
   id: string;
   /** The country whose foods the table describes. */
   country: Country;

@@ -3,9 +3,14 @@ import { partitionByFlag, setFlags, type FoodIndexes } from '@/lib/nutrition/foo
 import type { FoodList } from '@/lib/nutrition/foodList';
 import type { WordFilters } from '@/lib/nutrition/ranking/rankingView';
 
-import { flagNameMatches, NAME_FIELDS, type NameIndex } from './indexing/nameIndex';
+import {
+  flagNameMatches,
+  NAME_FIELDS,
+  type NameIndex,
+  type WordPattern,
+} from './indexing/nameIndex';
 import type { SearchIndex } from './indexing/searchIndex';
-import { getPhraseKey, isLatinWord, listInflections, splitWords } from './words';
+import { getPhraseKey, isLatinWord, listInflections, splitWords, STOP_WORDS } from './words';
 
 /** A shorter word must match whole, so that "pea" does not find peaches. */
 const MIN_PREFIX_LENGTH = 4;
@@ -31,18 +36,26 @@ function parsePhrases(text: string): string[][] {
     .filter((words) => words.length > 0);
 }
 
-function createSubstringPattern(text: string): RegExp {
-  return new RegExp(text.normalize('NFC'), 'i');
+function createSubstringPattern(text: string): WordPattern {
+  const substring = text.normalize('NFC');
+  return { substring, regExp: new RegExp(substring) };
 }
 
 /** Matches a Latin word as its singular or plural, and a word in another script anywhere. */
-function createWordPattern(word: string, canBePrefix: boolean): RegExp {
+function createWordPattern(word: string, canBePrefix: boolean): WordPattern {
   if (!isLatinWord(word)) return createSubstringPattern(word);
   const alternatives = listInflections(word).map(
     (inflection) => `${inflection.replace(/s$/, "'?s")}(?!\\w)`
   );
   if (canBePrefix && word.length >= MIN_PREFIX_LENGTH) alternatives.push(word);
-  return new RegExp(`\\b(${alternatives.join('|')})`, 'i');
+  const isShared = (offset: number): boolean =>
+    alternatives.every((alternative) => alternative[offset] === word[offset]);
+  let sharedLength = 1;
+  while (sharedLength < word.length && isShared(sharedLength)) sharedLength++;
+  return {
+    substring: word.slice(0, sharedLength),
+    regExp: new RegExp(`\\b(${alternatives.join('|')})`),
+  };
 }
 
 /** The name index has single words, so for a phrase it only narrows the names to test. */
@@ -54,13 +67,13 @@ function flagSynonymMatches(
   const pattern = createWordPattern(synonym, false);
   if (!synonym.includes(' ')) return flagNameMatches(nameIndex, pattern, flags);
   let candidates = foods.listIndexes();
-  // The last word can be inflected.
-  for (const word of synonym.split(' ').slice(0, -1)) {
+  for (const word of synonym.split(' ')) {
     const wordFlags = new Uint8Array(foods.length);
     flagNameMatches(nameIndex, createSubstringPattern(word), wordFlags);
     [candidates] = partitionByFlag(candidates, wordFlags);
   }
-  const hasSynonym = (text: string | null): boolean => text !== null && pattern.test(text);
+  const hasSynonym = (text: string | null): boolean =>
+    text !== null && pattern.regExp.test(text.toLowerCase());
   for (const key of NAME_FIELDS) {
     setFlags(flags, selectByField(candidates, foods.getField(key), hasSynonym));
   }
@@ -74,7 +87,10 @@ function flagAliasMatches(
 ): void {
   const { vocabulary, wordRules, getPosting, getHead } = context.searchIndex;
   const phraseKey = getPhraseKey(words);
+  const keyWordCount = words.filter((word) => !STOP_WORDS.includes(word)).length;
+  // Most names fail the first test, which costs less than stemming them.
   const isPhrase = (termIds: number[]): boolean =>
+    termIds.filter((termId) => !vocabulary.stopWordIds.has(termId)).length === keyWordCount &&
     getPhraseKey(termIds.map((termId) => vocabulary.terms[termId])) === phraseKey;
   const namedIndexes = vocabulary
     .findWord(words[0])

@@ -1,4 +1,7 @@
+import { createPairCache } from '../createPairCache';
+import { UNMAPPED_FAMILY } from '../families';
 import type { Food } from '../food';
+import { selectByFields, type FieldTests, type FoodList } from '../foodList';
 
 /** Keeps dry foods from being offered for wet ones, which are not eaten in the same amounts. */
 const MAX_MOISTURE_GAP_G = 25;
@@ -14,43 +17,76 @@ export interface SimilarFoods {
   otherFoods: Food[];
 }
 
-function isComparable(food: Food, other: Food): boolean {
-  if (other.id === food.id) return false;
-  const isUncommon = other.commonness === 'rare' || other.formTags.includes('unusual');
-  if (isUncommon && other.variantGroup !== food.variantGroup) return false;
-  if (UNSUITABLE_TAGS.some((tag) => other.formTags.includes(tag) && !food.formTags.includes(tag))) {
-    return false;
-  }
-  if (other.formTags.includes('unprepared') !== food.formTags.includes('unprepared')) return false;
-  if (food.moistureG === null || other.moistureG === null) return true;
-  return Math.abs(food.moistureG - other.moistureG) <= MAX_MOISTURE_GAP_G;
+/** In each list, the forms in the same state as the food come first, and then the more typical. */
+interface ComparableForms {
+  ownIndexes: readonly number[];
+  otherIndexes: readonly number[];
 }
 
-/** Returns the foods that can take the place of `food`: raw for raw, dry for dry. */
-export function findSimilarFoods(food: Food, familyFoods: readonly Food[]): SimilarFoods {
-  const isRaw = food.formTags.includes('raw');
-  const hasSameState = (other: Food): boolean => other.formTags.includes('raw') === isRaw;
-  const forms = familyFoods
-    .filter((other) => isComparable(food, other))
-    .sort(
-      (first, second) =>
-        Number(hasSameState(second)) - Number(hasSameState(first)) ||
-        first.formOrder - second.formOrder
-    );
-
-  const firstForms = new Map<number, Food>();
-  for (const form of forms) {
-    if (!firstForms.has(form.variantGroup)) firstForms.set(form.variantGroup, form);
-  }
-  firstForms.delete(food.variantGroup);
+function createComparableTests({ family, formTags, moistureG }: Food): FieldTests {
+  const unsuitableTags = UNSUITABLE_TAGS.filter((tag) => !formTags.includes(tag));
   return {
-    // Another table's entry for the same form differs only by its samples.
-    ownForms: forms.filter(
-      (form) =>
-        form.variantGroup === food.variantGroup &&
-        form.tableId === food.tableId &&
-        hasSameState(form)
-    ),
+    family: (otherFamily) => otherFamily === family && family !== UNMAPPED_FAMILY,
+    formTags: (otherTags) =>
+      otherTags.includes('unprepared') === formTags.includes('unprepared') &&
+      !unsuitableTags.some((tag) => otherTags.includes(tag)),
+    moistureG:
+      moistureG !== null &&
+      ((otherG) => otherG === null || Math.abs(moistureG - otherG) <= MAX_MOISTURE_GAP_G),
+  };
+}
+
+function listComparableForms(foods: FoodList, food: Food): ComparableForms {
+  const readFormOrder = foods.getField('formOrder').readValue;
+  const readFormTags = foods.getField('formTags').readValue;
+  const hasSameState = (formTags: Food['formTags']): boolean =>
+    formTags.includes('raw') === food.formTags.includes('raw');
+  const comparableIndexes = selectByFields(foods, createComparableTests(food));
+
+  function listSortedIndexes(tests: FieldTests): number[] {
+    return Array.from(selectByFields(foods, tests, comparableIndexes), (index) => ({
+      index,
+      stateOrder: hasSameState(readFormTags(index)) ? 0 : 1,
+      formOrder: readFormOrder(index),
+    }))
+      .sort((a, b) => a.stateOrder - b.stateOrder || a.formOrder - b.formOrder)
+      .map(({ index }) => index);
+  }
+
+  return {
+    ownIndexes: listSortedIndexes({
+      variantGroup: (group) => group === food.variantGroup,
+      // Another table's entry for the same form differs only by its samples.
+      tableId: (tableId) => tableId === food.tableId,
+      formTags: hasSameState,
+      id: (id) => id !== food.id,
+    }),
+    otherIndexes: listSortedIndexes({
+      commonness: (commonness) => commonness !== 'rare',
+      variantGroup: (group) => group !== food.variantGroup,
+      formTags: (formTags) => !formTags.includes('unusual'),
+    }),
+  };
+}
+
+const getComparableForms = createPairCache<ComparableForms>();
+
+/** Returns the foods that can take the place of `food`: raw for raw, dry for dry. */
+export function findSimilarFoods(
+  foods: FoodList,
+  food: Food,
+  canOffer: (other: Food) => boolean
+): SimilarFoods {
+  const forms = getComparableForms(foods, food, () => listComparableForms(foods, food));
+  const readVariantGroup = foods.getField('variantGroup').readValue;
+  const firstForms = new Map<number, Food>();
+  for (const index of forms.otherIndexes) {
+    if (firstForms.has(readVariantGroup(index))) continue;
+    const form = foods.get(index);
+    if (form.id !== food.id && canOffer(form)) firstForms.set(form.variantGroup, form);
+  }
+  return {
+    ownForms: forms.ownIndexes.map(foods.get).filter(canOffer),
     otherFoods: [...firstForms.values()],
   };
 }

@@ -1,11 +1,9 @@
-import { filterFoods } from '../foodList';
 import { findCloseMatches, findSimilarFoods } from './similarFoods';
 import type { SwapGoal } from './swapGoals';
 import { computeTradeOff, loadMonitoredColumns, type SwapTradeOff } from './swapTradeOff';
 import type { ColumnSource } from '../column';
 import { computeDifferencePercent, isSignificant } from '../compare/difference';
 import { getDailyIntakePercent } from '../dailyValues';
-import { UNMAPPED_FAMILY } from '../families';
 import type { Food } from '../food';
 
 const MAX_SWAP_COUNT = 12;
@@ -50,10 +48,7 @@ export async function loadSwaps(
     );
   }
 
-  const familyFoods = filterFoods(source.foods, {
-    family: (family) => family === food.family && family !== UNMAPPED_FAMILY,
-  }).filter(canOffer);
-  const { ownForms, otherFoods } = findSimilarFoods(food, familyFoods);
+  const { ownForms, otherFoods } = findSimilarFoods(source.foods, food, canOffer);
   // Forms with one amount, such as the salted and the unsalted, are one swap.
   const isFirstWithAmount = (form: Food): boolean =>
     ownForms.find((other) => getGain(other) === getGain(form)) === form;

@@ -51,10 +51,17 @@ function scaleServing({ label, grams }: Serving, scale: number): Serving {
   };
 }
 
+const getScaledServing = createPairCache<Serving>();
+
+/** Foods share their `Serving` objects, so each distinct one is scaled once. */
+function getPersonServing(serving: Serving, person: Person): Serving {
+  return getScaledServing(person, serving, () => scaleServing(serving, person.servingScale));
+}
+
 /** Returns a catalog's `food` with the person's serving. */
-export function scaleFoodServing<T extends Food>(food: T, { servingScale }: Person): T {
-  if (servingScale === 1) return food;
-  return { ...food, serving: scaleServing(food.serving, servingScale) };
+export function scaleFoodServing<T extends Food>(food: T, person: Person): T {
+  if (person.servingScale === 1) return food;
+  return { ...food, serving: getPersonServing(food.serving, person) };
 }
 
 const getScaledFoods = createPairCache<FoodList>();
@@ -69,7 +76,7 @@ export function scaleSourceServings<T extends { foods: FoodList }>(source: T, pe
       (index) => scaleFoodServing(foods.get(index), person),
       (key) =>
         key === 'serving'
-          ? mapField(foods.getField(key), (serving) => scaleServing(serving, person.servingScale))
+          ? mapField(foods.getField(key), (serving) => getPersonServing(serving, person))
           : foods.getField(key)
     )
   );

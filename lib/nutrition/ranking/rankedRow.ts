@@ -78,12 +78,11 @@ function getMedal(ranking: Ranking, position: number): Medal | null {
 
 export function getRankedRow(ranking: Ranking, position: number): RankedRow {
   const row = getValueRow(ranking, ranking.getFoodIndex(position), ranking.valueRange);
-  return {
-    ...row,
+  return Object.assign(row, {
     rank: ranking.getRank(position),
     medal: getMedal(ranking, position),
     formCount: ranking.countForms(row.food),
-  };
+  });
 }
 
 /** Returns the first `maxCount` rows as displayed. */

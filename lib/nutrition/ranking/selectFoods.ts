@@ -1,15 +1,13 @@
 import type { ColumnSource } from '../column';
 import { NO_INDEXES, partitionByFlag, type FoodIndexes } from '../foodIndexes';
-import { createAbsenceTest } from '../foodLabels';
-import { selectByFields, type FieldTests } from '../foodList';
 import type { LoadedColumns } from '../loadedColumns';
 import { MAX_TIE_DIFFERENCE } from '../numbers';
 import { getNutrient } from '../nutrientNames';
 import { getAmountColumn, listBasisColumnIds, type AmountColumn } from './amountColumn';
 import { meetsLimit, type Limit } from './limit';
 import type { RankingContext } from './rankingQuery';
-import { HOME_TABLES_ID, type RankingFilters, type WordFilters } from './rankingView';
-import { listExcludedIngredients } from '../person/diets';
+import type { RankingFilters, WordFilters } from './rankingView';
+import { selectByAttributes } from './selectByAttributes';
 import { scaleSourceServings } from '../person/servingScale';
 
 /** The part of the food repository that a ranking reads. */
@@ -27,37 +25,6 @@ export interface FoodSelection {
   unmeasuredIndexes: FoodIndexes;
   /** One for each limit. */
   limitColumns: readonly AmountColumn[];
-}
-
-function createFieldTests(
-  filters: RankingFilters,
-  { favouriteIds, homeTables }: RankingContext
-): FieldTests {
-  const { groups, categories, basicOnly } = filters;
-  const tableIds = expandTableIds(filters.tableIds, homeTables.tableIds);
-  const lacksExcludedIngredients = createAbsenceTest(listExcludedIngredients(filters));
-  return {
-    isEveryday: filters.everydayOnly && ((isEveryday) => isEveryday),
-    group:
-      (groups.length > 0 || basicOnly) &&
-      ((group) =>
-        (groups.length === 0 || groups.includes(group)) && !(basicOnly && group === 'other')),
-    isPlant: filters.plantOnly && ((isPlant) => isPlant),
-    isFortified: filters.hideFortified && ((isFortified) => !isFortified),
-    tableId: tableIds.length > 0 && ((tableId) => tableIds.includes(tableId)),
-    category: categories.length > 0 && ((category) => categories.includes(category)),
-    contains: lacksExcludedIngredients,
-    mayContain: lacksExcludedIngredients,
-    id: filters.favouritesOnly && ((id) => favouriteIds.has(id)),
-  };
-}
-
-/** Replaces the id that stands for the home tables with their own ids. */
-export function expandTableIds(
-  tableIds: readonly string[],
-  homeTableIds: readonly string[]
-): string[] {
-  return tableIds.flatMap((id) => (id === HOME_TABLES_ID ? homeTableIds : id));
 }
 
 /** Removes the foods that fail `limit`. It keeps, and flags, those that cannot be tested. */
@@ -104,7 +71,7 @@ export function selectFoods(
   context: RankingContext
 ): FoodSelection {
   const { foods } = columns;
-  let indexes = selectByFields(foods, createFieldTests(filters, context), wordMatches);
+  let indexes = selectByAttributes(foods, wordMatches, filters, context);
   if (filters.limits.length === 0) {
     return { foodIndexes: indexes, unmeasuredIndexes: NO_INDEXES, limitColumns: [] };
   }

@@ -33,25 +33,25 @@ export function selectTypicalForms(
   const bestOrders = new Float64Array(foods.length);
   const bestPositions = new Int32Array(foods.length);
   const keptFlags = new Uint8Array(count);
+  let groupCount = 0;
   for (let position = 0; position < count; position++) {
     const index = foodIndexes[position];
     const group = variantGroups[groupCodes[index]];
     let order = formOrders[orderCodes[index]];
     if (index === focusedFoodIndex) order -= PREFERENCE_STEP;
     else if (partialFlags?.[index]) order += PREFERENCE_STEP;
-    if (formCounts[group]++ > 0) {
-      if (order >= bestOrders[group]) continue;
-      keptFlags[bestPositions[group]] = 0;
-    }
+    if (formCounts[group]++ === 0) groupCount++;
+    else if (order < bestOrders[group]) keptFlags[bestPositions[group]] = 0;
+    else continue;
     keptFlags[position] = 1;
     bestOrders[group] = order;
     bestPositions[group] = position;
   }
 
-  const typicalIndexes = new Int32Array(count);
-  let typicalCount = 0;
-  for (let position = 0; position < count; position++) {
-    if (keptFlags[position]) typicalIndexes[typicalCount++] = foodIndexes[position];
+  const typicalIndexes = new Int32Array(groupCount);
+  for (let row = 0, position = -1; row < groupCount; row++) {
+    position = keptFlags.indexOf(1, position + 1);
+    typicalIndexes[row] = foodIndexes[position];
   }
-  return { typicalIndexes: typicalIndexes.subarray(0, typicalCount), formCounts };
+  return { typicalIndexes, formCounts };
 }

@@ -23,17 +23,26 @@ function findIngredientIndexes(recipes: readonly Recipe[], foods: FoodList): Map
   return indexesById;
 }
 
-function readIngredientFood({ getField }: FoodList, index: number): IngredientFood {
-  return {
-    group: getField('group').readValue(index),
-    family: getField('family').readValue(index),
-    contains: getField('contains').readValue(index),
-    mayContain: getField('mayContain').readValue(index),
-    hazards: getField('hazards').readValue(index),
-    isFortified: getField('isFortified').readValue(index),
-    moistureG: getField('moistureG').readValue(index),
-    energyKcal: getField('energyKcal').readValue(index),
-  };
+/** Reads only the fields that a recipe needs, because a whole food would parse its names too. */
+function createIngredientReader({ getField }: FoodList): (index: number) => IngredientFood {
+  const group = getField('group');
+  const family = getField('family');
+  const contains = getField('contains');
+  const mayContain = getField('mayContain');
+  const hazards = getField('hazards');
+  const isFortified = getField('isFortified');
+  const moistureG = getField('moistureG');
+  const energyKcal = getField('energyKcal');
+  return (index) => ({
+    group: group.readValue(index),
+    family: family.readValue(index),
+    contains: contains.readValue(index),
+    mayContain: mayContain.readValue(index),
+    hazards: hazards.readValue(index),
+    isFortified: isFortified.readValue(index),
+    moistureG: moistureG.readValue(index),
+    energyKcal: energyKcal.readValue(index),
+  });
 }
 
 /** Returns `storedRecipes` as foods, calculated from those of `source` and from each other. */
@@ -44,10 +53,9 @@ export function createRecipeLayer(
   const recipes = sortByDependency(storedRecipes);
   const sourceIndexesById = findIngredientIndexes(recipes, source.foods);
 
+  const readIngredientFood = createIngredientReader(source.foods);
   const foodsById = new Map<string, IngredientFood>();
-  sourceIndexesById.forEach((index, id) =>
-    foodsById.set(id, readIngredientFood(source.foods, index))
-  );
+  sourceIndexesById.forEach((index, id) => foodsById.set(id, readIngredientFood(index)));
   const foods = recipes.map((recipe) => {
     const ingredientFoods = recipe.ingredients.map(
       (ingredient) => foodsById.get(ingredient.foodId) ?? createFallbackProfile(ingredient)

@@ -1,5 +1,14 @@
+import { formatChunkedArray } from '@/lib/nutrition/chunkedArray';
+
 import { serializeMissingFoods } from './missingFoods';
-import type { Detail, DocumentHead, IndexParts, Lexicon, Posting } from './searchIndex';
+import {
+  INDEX_CHUNK_SIZE,
+  type Detail,
+  type DocumentHead,
+  type IndexParts,
+  type Lexicon,
+  type Posting,
+} from './searchIndex';
 import { splitWords } from '../words';
 
 export interface DetailText {
@@ -38,8 +47,9 @@ function mergeDetails({ names, forms }: SearchDocument): DetailWords[] {
   return [...detailsByKey.values()];
 }
 
-function formatJsonLines(values: readonly unknown[]): string {
-  return values.map((value) => JSON.stringify(value)).join('\n');
+function formatEntries(entries: readonly unknown[]): string {
+  const entryTexts = entries.map((entry) => JSON.stringify(entry));
+  return formatChunkedArray(entryTexts, INDEX_CHUNK_SIZE);
 }
 
 export function buildIndex(documents: readonly SearchDocument[], lexicon: Lexicon): IndexParts {
@@ -75,9 +85,9 @@ export function buildIndex(documents: readonly SearchDocument[], lexicon: Lexico
   );
   return {
     terms: terms.join('\n'),
-    postings: formatJsonLines(terms.map((term) => postings.get(term))),
-    heads: formatJsonLines(heads),
-    details: formatJsonLines(details),
+    postings: formatEntries(terms.map((term) => postings.get(term))),
+    heads: formatEntries(heads),
+    details: formatEntries(details),
     lexicon: JSON.stringify({ wordRules: lexicon.wordRules }),
     missingFoods: serializeMissingFoods(lexicon.missingFoods),
   };

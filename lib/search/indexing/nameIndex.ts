@@ -1,5 +1,7 @@
 import type { Food } from '@/lib/nutrition/food';
 
+import { findLines } from './findLines';
+
 /**
  * An index for word filters, from each token of the foods' own names to those foods. Both parts have
  * a line for each token, in one order. A line of `nameTokenFoods` is the token, a space and a JSON
@@ -8,6 +10,13 @@ import type { Food } from '@/lib/nutrition/food';
 export const NAME_INDEX_PART_KEYS = ['nameTokens', 'nameTokenFoods'] as const;
 
 export type NameIndex = Record<(typeof NAME_INDEX_PART_KEYS)[number], string>;
+
+/** Matches lower-case text. */
+export interface WordPattern {
+  regExp: RegExp;
+  /** A non-empty part of every match, which is much faster to scan for. */
+  substring: string;
+}
 
 export const NAME_FIELDS = ['name', 'title', 'localName'] as const;
 
@@ -32,30 +41,20 @@ export function buildNameIndex(foods: readonly Food[]): NameIndex {
     return `${token} ${JSON.stringify(differences)}`;
   });
   return {
-    nameTokens: `\n${[...indexesByToken.keys()].join('\n')}\n`,
+    nameTokens: [...indexesByToken.keys()].join('\n'),
     nameTokenFoods: `\n${foodLines.join('\n')}\n`,
   };
 }
 
-function findTokens(text: string, pattern: RegExp): string[] {
-  const globalPattern = new RegExp(pattern.source, `${pattern.flags}g`);
-  const tokens: string[] = [];
-  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
-    const lineEnd = text.indexOf('\n', match.index);
-    tokens.push(text.slice(text.lastIndexOf('\n', match.index) + 1, lineEnd));
-    globalPattern.lastIndex = lineEnd;
-  }
-  return tokens;
-}
-
-/** Sets the flag of each food whose name has a match of `pattern`, whose matches are not empty. */
+/** Sets the flag of each food whose name has a match of `pattern`. */
 export function flagNameMatches(
   { nameTokens, nameTokenFoods }: NameIndex,
-  pattern: RegExp,
+  pattern: WordPattern,
   flags: Uint8Array
 ): void {
   let lineEnd = 0;
-  for (const token of findTokens(nameTokens, pattern)) {
+  for (const token of findLines(nameTokens, pattern.substring)) {
+    if (!pattern.regExp.test(token)) continue;
     const prefix = `\n${token} `;
     const start = nameTokenFoods.indexOf(prefix, lineEnd) + prefix.length;
     lineEnd = nameTokenFoods.indexOf('\n', start);

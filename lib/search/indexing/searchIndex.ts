@@ -1,3 +1,4 @@
+import { openChunkedArray } from '@/lib/nutrition/chunkedArray';
 import type { FoodGroup } from '@/lib/nutrition/food';
 
 import { findSimilarTitles, type MissingFood } from './missingFoods';
@@ -43,7 +44,7 @@ export type DocumentHead = [names: number[][], formIndexes: number[]];
 /** A phrase that describes the forms at `formOffsets` in the document's `formIndexes`. */
 export type Detail = [kind: number, termIds: number[], formOffsets: number[]];
 
-/** Except for `lexicon` and `missingFoods`, each part has a line for each term or document. */
+/** `terms` has a line for each term. The next three are chunked arrays, by term or document. */
 export const INDEX_PART_KEYS = [
   'terms',
   'postings',
@@ -52,6 +53,9 @@ export const INDEX_PART_KEYS = [
   'lexicon',
   'missingFoods',
 ] as const;
+
+/** A query reads scattered entries, so each is parsed by itself. */
+export const INDEX_CHUNK_SIZE = 1;
 
 export type IndexParts = Record<(typeof INDEX_PART_KEYS)[number], string>;
 
@@ -65,24 +69,14 @@ export interface SearchIndex {
   getDetails(documentIndex: number): Detail[];
 }
 
-/** Parses a JSON line on its first use, so that opening an index parses none. */
-function createLineReader<T extends object>(text: string): (lineIndex: number) => T {
-  let lines: (string | T)[] | undefined;
-  return (lineIndex) => {
-    lines ??= text.split('\n');
-    const line = lines[lineIndex];
-    return typeof line === 'string' ? (lines[lineIndex] = JSON.parse(line) as T) : line;
-  };
-}
-
 export function openIndex(parts: IndexParts): SearchIndex {
   const { wordRules } = JSON.parse(parts.lexicon) as Pick<Lexicon, 'wordRules'>;
   return {
     vocabulary: new Vocabulary(parts.terms),
     wordRules: new Map(wordRules.map((rule) => [rule.typed, rule])),
     findSimilarTitles: (words) => findSimilarTitles(parts.missingFoods, words),
-    getPosting: createLineReader(parts.postings),
-    getHead: createLineReader(parts.heads),
-    getDetails: createLineReader(parts.details),
+    getPosting: openChunkedArray<Posting>(parts.postings, INDEX_CHUNK_SIZE).readValue,
+    getHead: openChunkedArray<DocumentHead>(parts.heads, INDEX_CHUNK_SIZE).readValue,
+    getDetails: openChunkedArray<Detail[]>(parts.details, INDEX_CHUNK_SIZE).readValue,
   };
 }

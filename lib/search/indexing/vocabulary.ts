@@ -1,3 +1,4 @@
+import { findLines } from './findLines';
 import { listInflections, STOP_WORDS } from '../words';
 
 /** Finds term ids. A term's id is its line in `text`, which is sorted by code unit. */
@@ -26,16 +27,7 @@ export class Vocabulary {
 
   /** Finds the terms that contain `substring`, which must not be empty. */
   findBySubstring(substring: string): number[] {
-    const { text } = this;
-    const termIds = [];
-    let offset = text.indexOf(substring);
-    while (offset >= 0) {
-      const lineEnd = text.indexOf('\n', offset);
-      const end = lineEnd < 0 ? text.length : lineEnd;
-      termIds.push(this.findLowerBound(text.slice(text.lastIndexOf('\n', offset) + 1, end)));
-      offset = text.indexOf(substring, end);
-    }
-    return termIds;
+    return findLines(this.text, substring).map((term) => this.findLowerBound(term));
   }
 
   findTerm(term: string): number[] {

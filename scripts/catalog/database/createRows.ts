@@ -1,6 +1,7 @@
 import type { SqlValue } from 'sql.js';
 
-import { CHUNK_SIZE, MAX_CODED_VALUE_COUNT, STORED_FOOD_FIELDS } from '@/lib/catalog/schema';
+import { FIELD_CHUNK_SIZE, MAX_CODED_VALUE_COUNT, STORED_FOOD_FIELDS } from '@/lib/catalog/schema';
+import { formatChunkedArray } from '@/lib/nutrition/chunkedArray';
 import { FORM_TAGS, HAZARDS, INGREDIENTS } from '@/lib/nutrition/foodLabels';
 import { encodeLabelMask } from '@/lib/nutrition/labelMasks';
 import type { Nutrient } from '@/lib/nutrition/nutrient';
@@ -54,34 +55,31 @@ export function createFoodRows(foods: readonly CatalogFood[]): Row[] {
   }));
 }
 
-/** Returns the JSON array of `valueTexts`, and where each chunk of them starts in it. */
-function encodeValues(valueTexts: readonly string[]): Row {
-  const chunkOffsets: number[] = [];
-  let offset = '['.length;
-  valueTexts.forEach((text, index) => {
-    if (index % CHUNK_SIZE === 0) chunkOffsets.push(offset);
-    offset += text.length + ','.length;
-  });
-  return {
-    chunk_offsets: JSON.stringify([...chunkOffsets, offset]),
-    field_values: `[${valueTexts.join()}]`,
-  };
+/** One character outside ASCII makes an engine decode and hold a whole text at two bytes each. */
+function formatAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+  );
 }
 
 /** Uses a dictionary for a field whose values mostly repeat. */
 function encodeField(valueTexts: readonly string[]): Row {
   const distinctTexts = [...new Set(valueTexts)];
   if (distinctTexts.length > Math.min(valueTexts.length / 2, MAX_CODED_VALUE_COUNT)) {
-    return { ...encodeValues(valueTexts), codes: null };
+    return { field_values: formatChunkedArray(valueTexts, FIELD_CHUNK_SIZE), codes: null };
   }
-  return { ...encodeValues(distinctTexts), codes: encodeCodes(valueTexts, distinctTexts) };
+  return {
+    field_values: formatChunkedArray(distinctTexts, FIELD_CHUNK_SIZE),
+    codes: encodeCodes(valueTexts, distinctTexts),
+  };
 }
 
 export function createFoodFieldRows(foods: readonly CatalogFood[]): Row[] {
   return STORED_FOOD_FIELDS.map((name) => ({
     name,
     food_count: foods.length,
-    ...encodeField(foods.map((food) => JSON.stringify(food[name]))),
+    ...encodeField(foods.map((food) => formatAsciiJson(food[name]))),
   }));
 }
 

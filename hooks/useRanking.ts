@@ -1,6 +1,6 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import { rankFoods } from '@/lib/nutrition/ranking/rankFoods';
+import { rankCachedFoods, rankFoods } from '@/lib/nutrition/ranking/rankFoods';
 import { createRankingQuery, type RankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import type { RankingView } from '@/lib/nutrition/ranking/rankingView';
@@ -24,9 +24,8 @@ export function useRanking(view: RankingView, focusedFoodIndex?: number): Rankin
     [view, context, focusedFoodIndex]
   );
   const loadResult = useCallback(() => rankFoods(repository, query), [repository, query]);
-  const { data: result, isPending } = useCatalogQuery(loadResult);
-  const state = useMemo(() => ({ query, result, isPending }), [query, result, isPending]);
-  // Most results arrive within the tap's own task, and the pending state is then never rendered.
-  const deferredState = useDeferredValue(state);
-  return isPending && deferredState.result === result ? deferredState : state;
+  const { data: result, isPending } = useCatalogQuery(loadResult, () =>
+    rankCachedFoods(repository, query)
+  );
+  return useMemo(() => ({ query, result, isPending }), [query, result, isPending]);
 }

@@ -1,4 +1,3 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
@@ -20,7 +19,7 @@ import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 
 import { revealFocusedInput } from './keyboard/revealFocusedInput';
 import { SCROLL_KEYBOARD_PROPS } from './keyboard/scrollKeyboardProps';
-import { SheetPhaseContext } from './overlay/sheetContext';
+import { SheetScrollViewContext } from './overlay/sheetContext';
 import { RecyclingList } from './RecyclingList';
 import { useScrollReset } from './useScrollReset';
 
@@ -68,8 +67,7 @@ export function VirtualList<T>({
   ...listProps
 }: VirtualListProps<T>): ReactNode {
   const styles = useStyles();
-  const isInSheet = useContext(SheetPhaseContext) !== null;
-  const SheetScrollView = useBottomSheetScrollableCreator();
+  const SheetScrollView = useContext(SheetScrollViewContext);
   const [isMeasured, setIsMeasured] = useState(false);
   // A list that grows paints its viewport first, and only then lays out and mounts further rows.
   const paintedCount = useValueAfterPaint(isMeasured ? items.length : 0, 0);
@@ -118,7 +116,7 @@ export function VirtualList<T>({
         ListHeaderComponent={<View style={columnStyle}>{header}</View>}
         ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        renderScrollComponent={isInSheet ? SheetScrollView : undefined}
+        renderScrollComponent={SheetScrollView}
         contentContainerStyle={layoutStyles.scrollEnd}
         {...SCROLL_KEYBOARD_PROPS}
         {...listProps}

@@ -67,7 +67,7 @@ const MIGRATIONS: readonly string[] = [
 
 export const LATEST_SCHEMA_VERSION = MIGRATIONS.length;
 
-export async function readSchemaVersion(database: SQLiteDatabase): Promise<number> {
+async function readSchemaVersion(database: SQLiteDatabase): Promise<number> {
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version');
   return row.user_version;
 }

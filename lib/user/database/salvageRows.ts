@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { hasAllTables, readTableNames } from './inspectDatabase';
-import { readSchemaVersion, TABLES_BY_VERSION } from './migrations';
+import { hasAllTables, readSchema } from './inspectDatabase';
+import { TABLES_BY_VERSION } from './migrations';
 import type { RecordRow } from './recordRows';
 
 export interface Salvage {
@@ -65,16 +65,15 @@ export async function salvageRows(database: SQLiteDatabase): Promise<Salvage> {
   try {
     // With writable_schema, SQLite reads a file that is shorter than its header says.
     await database.execAsync('PRAGMA writable_schema = ON; PRAGMA query_only = ON;');
-    const tableNames = await readTableNames(database);
+    const schema = await readSchema(database);
     const salvages: Salvage[] = [];
     for (const [table, columns] of TABLES_BY_VERSION.flatMap((tables) => Object.entries(tables))) {
-      if (tableNames.includes(table)) salvages.push(await salvageTable(database, table, columns));
+      if (schema.tableNames.includes(table))
+        salvages.push(await salvageTable(database, table, columns));
     }
     return {
       rows: salvages.flatMap((salvage) => salvage.rows),
-      isComplete:
-        hasAllTables(tableNames, await readSchemaVersion(database)) &&
-        salvages.every((salvage) => salvage.isComplete),
+      isComplete: hasAllTables(schema) && salvages.every((salvage) => salvage.isComplete),
     };
   } catch {
     return { rows: [], isComplete: false };

@@ -1,4 +1,8 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetScrollView,
+  useBottomSheetScrollableCreator,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useContext, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +14,7 @@ import { useLayout } from '@/lib/theme/useLayout';
 import { getCoveredProps } from './getCoveredProps';
 import { IsClosingContext } from './overlayContext';
 import { OverlayTitle } from './OverlayTitle';
-import { SheetPhaseContext } from './sheetContext';
+import { SheetPhaseContext, SheetScrollViewContext } from './sheetContext';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from './SheetFrame';
 import { useMeasuredHeight } from './useMeasuredHeight';
 import { FooterBar } from '../FooterBar';
@@ -55,6 +59,7 @@ export function SheetLayout({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const ListScrollView = useBottomSheetScrollableCreator();
   const scrollRef = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
   const [headerHeight, headerProps] = useMeasuredHeight();
   const [contentHeight, contentProps] = useMeasuredHeight();
@@ -68,7 +73,9 @@ export function SheetLayout({
           <SheetHeader title={title} onClose={onClose} />
         </View>
         {hasOwnList ? (
-          <View style={layoutStyles.fill}>{children}</View>
+          <View style={layoutStyles.fill}>
+            <SheetScrollViewContext value={ListScrollView}>{children}</SheetScrollViewContext>
+          </View>
         ) : (
           <BottomSheetScrollView
             ref={scrollRef}

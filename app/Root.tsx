@@ -1,54 +1,16 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDeferredValue, type ReactNode } from 'react';
 
-import { useSplashScreen } from '@/hooks/useSplashScreen';
 import { useStartup } from '@/hooks/useStartup';
-import { TILE_FONT_ASSETS } from '@/lib/components/common/IconTile';
-import { ICON_FONT_ASSETS } from '@/lib/components/ui/Icon';
-import { OverlayHost } from '@/lib/components/ui/overlay/OverlayHost';
-import { RecoveryBoundary } from '@/lib/components/ui/RecoveryBoundary';
-import { usePreferencesStore } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
-import { ThemeProvider } from '@/lib/theme/ThemeProvider';
-import { FONT_ASSETS } from '@/lib/theme/typography';
-import { useNativeColorScheme } from '@/lib/theme/useNativeColorScheme';
 
-import { StartupGate } from './startup/StartupGate';
-import { ToastHost } from './ToastHost';
+import { AppShell } from './AppShell';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function Root({ providers }: { providers: ServiceProviders }): ReactNode {
   useStartup(providers);
-  const [areFontsLoaded, fontError] = useFonts({
-    ...FONT_ASSETS,
-    ...ICON_FONT_ASSETS,
-    ...TILE_FONT_ASSETS,
-  });
-  const arePreferencesLoaded = usePreferencesStore((state) => state.isLoaded);
-  const themeChoice = usePreferencesStore((state) => state.themeChoice);
-  useNativeColorScheme(themeChoice);
-  const systemScheme = useColorScheme();
-  const canRender = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
-  const isSplashVisible = useSplashScreen(canRender);
-
-  if (!canRender) return null;
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider isDark={(themeChoice === 'system' ? systemScheme : themeChoice) !== 'light'}>
-          <RecoveryBoundary>
-            <OverlayHost>
-              <StartupGate isSplashVisible={isSplashVisible} />
-            </OverlayHost>
-          </RecoveryBoundary>
-          <ToastHost />
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
+  // SQLite starts on its own thread before the interface's modules are evaluated.
+  const hasStarted = useDeferredValue(true, false);
+  return hasStarted && <AppShell />;
 }

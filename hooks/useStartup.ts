@@ -21,8 +21,8 @@ export function useStartup(providers: ServiceProviders): void {
   const isReady = useStartupStore((state) => state.status === 'ready');
 
   useEffect(() => {
-    void loadPreferences();
     void startServices(providers);
+    void loadPreferences();
   }, [providers]);
 
   useEffect(() => {

@@ -47,6 +47,13 @@ export function restoreRankingView(): void {
   useRankingStore.setState({ view });
 }
 
+/** Loads the view's column. The screen repeats a failed load, and reports its error. */
+export async function preloadRankingColumn(): Promise<void> {
+  const { target } = useRankingStore.getState().view;
+  const { repository } = selectCatalog(useServicesStore.getState());
+  if (target.kind === 'nutrient') await repository.loadColumn(target.id).catch(() => {});
+}
+
 /** Applies `update` at once, and stores the view in the background. */
 export function updateRankingView(update: ViewUpdate): void {
   const previousParams = getRankingParams();

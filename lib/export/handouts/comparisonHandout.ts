@@ -97,7 +97,7 @@ function renderOverview(comparison: Comparison): Markup {
 function renderShare({ dailyShare }: ComparisonCell, hasRoom: boolean): Markup | null {
   if (!dailyShare) return null;
   return hasRoom
-    ? html` <span class="muted small">· ${describeDailyShare(dailyShare)}</span>`
+    ? html` <span class="muted small">&middot; ${describeDailyShare(dailyShare)}</span>`
     : html`<div class="muted small">${formatDailyShare(dailyShare)}</div>`;
 }
 

@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useComparison } from '@/hooks/useComparison';
@@ -9,6 +8,7 @@ import { ComparisonList } from '@/lib/components/compare/table/ComparisonList';
 import { TableControls } from '@/lib/components/compare/table/TableControls';
 import { IconButton } from '@/lib/components/ui/IconButton';
 import { StatusMessage } from '@/lib/components/ui/StatusMessage';
+import type { CompareBasis } from '@/lib/nutrition/compare/compareBasis';
 import {
   cycleSort,
   findFreeSlot,
@@ -20,7 +20,7 @@ import {
   type Slot,
 } from '@/lib/nutrition/compare/compareView';
 import { describeSort } from '@/lib/nutrition/compare/sortFoods';
-import { CONTENT_WIDTH, DENSE_PADDING } from '@/lib/theme/tokens';
+import { CONTENT_WIDTH } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { CompareOverview } from './CompareOverview';
@@ -45,6 +45,10 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
   const { data: loadedComparison = null, isPending } = useComparison(view);
   const [sheet, setSheet] = useState<CompareSheetState | null>(null);
   const removeFood = useRemoveFood(view, onChange);
+  const changeBasis = useCallback(
+    (basis: CompareBasis) => onChange((current) => ({ ...current, basis })),
+    [onChange]
+  );
   const sortByNutrient = useCallback(
     (nutrientId: string) => onChange((current) => cycleSort(current, nutrientId)),
     [onChange]
@@ -90,7 +94,7 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
   );
   const countWord = COUNT_WORDS[Math.max(0, foodCount - MIN_SLOT_COUNT)];
   const header = (
-    <View style={styles.header}>
+    <>
       {renderTitle(`${countWord} foods, nutrient by nutrient`, buttons)}
       {canCompare ? (
         <CompareOverview
@@ -99,7 +103,7 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
           isPending={isPending}
           hasTwoColumns={hasTwoColumns}
           slots={slots}
-          onChangeBasis={(basis) => onChange((current) => ({ ...current, basis }))}
+          onChangeBasis={changeBasis}
         />
       ) : (
         slots
@@ -112,7 +116,7 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
           actions={[{ label: `Choose food ${freeSlot}`, onPress: () => openPicker(freeSlot) }]}
         />
       )}
-    </View>
+    </>
   );
 
   return (
@@ -152,5 +156,3 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: DENSE_PADDING } });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { useCatalog } from '@/hooks/useCatalog';
@@ -23,7 +23,6 @@ import { findRecipe } from '@/lib/nutrition/recipes/recipe';
 import { createCompareView } from '@/lib/state/compareStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { DENSE_PADDING } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { FoodExportMenu } from './FoodExportMenu';
@@ -79,7 +78,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
     />
   );
   const overview = (
-    <View style={styles.overview}>
+    <>
       <FoodHeading food={food} tables={tables} ownFoodBar={<OwnFoodBar food={food} />} />
       <PortionPicker food={food} {...portionField} />
       <MarksNotice marks={table.marks} />
@@ -94,7 +93,7 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
       </View>
       {/* With large text, a footer would cover too much of the screen. */}
       {isSingleColumn && actions}
-    </View>
+    </>
   );
 
   return (
@@ -128,7 +127,3 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  overview: { gap: DENSE_PADDING, paddingBottom: DENSE_PADDING },
-});

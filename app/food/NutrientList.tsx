@@ -18,7 +18,7 @@ import type { TableItemSection } from '@/lib/nutrition/detail/tableItems';
 import { NUTRIENT_CATEGORY_LABELS } from '@/lib/nutrition/nutrient';
 import { useBatchedCount } from '@/lib/scheduling/useBatchedCount';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
-import { spacing } from '@/lib/theme/tokens';
+import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 const MIN_ROW_HEIGHT = 54;
@@ -117,6 +117,7 @@ export function NutrientList({
       {...SCROLL_KEYBOARD_PROPS}
     >
       <View
+        style={styles.overview}
         onLayout={(event) => {
           overviewHeight.current = event.nativeEvent.layout.height;
         }}
@@ -148,4 +149,7 @@ export function NutrientList({
   );
 }
 
-const styles = StyleSheet.create({ sectionFooter: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  overview: { gap: DENSE_PADDING, paddingBottom: DENSE_PADDING },
+  sectionFooter: { paddingTop: spacing.md },
+});

@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ComparisonTable } from '@/lib/nutrition/compare/comparisonTable';
-import { spacing } from '@/lib/theme/tokens';
+import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { listTableItems, type TableItem } from './listTableItems';
@@ -91,6 +91,7 @@ export function ComparisonList({
       header={
         <>
           <View
+            style={styles.header}
             onLayout={(event) => {
               headerHeight.current = event.nativeEvent.layout.height;
             }}
@@ -111,3 +112,5 @@ export function ComparisonList({
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: DENSE_PADDING } });

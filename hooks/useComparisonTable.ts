@@ -11,7 +11,7 @@ import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { useNutrientMatches } from './useNutrientMatches';
 
 interface ComparisonTableState {
-  /** Null until a comparison has been painted. It is stale while `isTablePending` is true. */
+  /** Null without a comparison. It is stale while `isTablePending` is true. */
   table: ComparisonTable | null;
   isTablePending: boolean;
   query: string;
@@ -19,10 +19,11 @@ interface ComparisonTableState {
   toggleCategory: (title: string) => void;
 }
 
-/** The rows start below the first screen, so they are computed after the overview is painted. */
+/** If `isDeferred` is true, the table is computed after the rest of the screen has been painted. */
 export function useComparisonTable(
   comparison: Comparison | null,
-  { significantOnly, sort }: CompareView
+  { significantOnly, sort }: CompareView,
+  isDeferred: boolean
 ): ComparisonTableState {
   const [query, setQuery] = useState('');
   const [expandedTitles, setExpandedTitles] = useState<readonly string[]>([]);
@@ -34,10 +35,10 @@ export function useComparisonTable(
     [comparison, significantOnly, sort, matchingIds, expandedTitles]
   );
   const paintedRequest = useValueAfterPaint(request, null);
+  const shownRequest = isDeferred ? paintedRequest : request;
   const table = useMemo(
-    () =>
-      paintedRequest && createComparisonTable(paintedRequest.comparison, paintedRequest.options),
-    [paintedRequest]
+    () => shownRequest && createComparisonTable(shownRequest.comparison, shownRequest.options),
+    [shownRequest]
   );
   const toggleCategory = useCallback((title: string) => {
     setExpandedTitles((titles) =>
@@ -46,7 +47,7 @@ export function useComparisonTable(
   }, []);
   return {
     table: comparison && table,
-    isTablePending: request !== paintedRequest,
+    isTablePending: request !== shownRequest,
     query,
     setQuery,
     toggleCategory,

@@ -30,6 +30,8 @@ import { useRemoveFood } from './useRemoveFood';
 
 const TWO_COLUMN_MIN_WIDTH = 744;
 const TWO_COLUMN_MAX_WIDTH = 1000;
+/** The shortest overview in one column, with a phone's system bars and the tab bar. */
+const MIN_TABLE_OFFSET = 960;
 const COUNT_WORDS = ['Two', 'Three', 'Four', 'Five', 'Six'];
 
 interface Props {
@@ -41,7 +43,7 @@ interface Props {
 
 export function CompareContent({ view, onChange, renderTitle }: Props): ReactNode {
   const { findFood } = useCatalog();
-  const { width, fontScale } = useLayout();
+  const { width, height, fontScale } = useLayout();
   const { data: loadedComparison = null, isPending } = useComparison(view);
   const [sheet, setSheet] = useState<CompareSheetState | null>(null);
   const removeFood = useRemoveFood(view, onChange);
@@ -59,11 +61,13 @@ export function CompareContent({ view, onChange, renderTitle }: Props): ReactNod
   const freeSlot = findFreeSlot(view, hasFood);
   const canCompare = foodCount >= MIN_SLOT_COUNT;
   const comparison = canCompare ? loadedComparison : null;
+  const hasTwoColumns = canCompare && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const isTableBelowViewport = !hasTwoColumns && height <= MIN_TABLE_OFFSET;
   const { table, isTablePending, query, setQuery, toggleCategory } = useComparisonTable(
     comparison,
-    view
+    view,
+    isTableBelowViewport
   );
-  const hasTwoColumns = canCompare && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const openPicker = (slot: Slot): void => setSheet({ name: 'picker', slot });
 
   // A screen that opens with its foods lays out once, when they have loaded.

@@ -188,3 +188,13 @@ describe('nested recipes', () => {
     await fc.assert(property, { seed: 18, numRuns: 100 });
   });
 });
+
+test('a recipe that is nested 10,000 deep has the energy of its only food', () => {
+  const recipes = [createRecipe('Level 0', { 'test-oats': 100 })];
+  while (recipes.length < 10_000) {
+    const nestedId = getFoodId(recipes[recipes.length - 1]);
+    recipes.push(createRecipe(`Level ${recipes.length}`, { [nestedId]: 100 }));
+  }
+  const { foods } = addRecipes(catalog, ...recipes);
+  expect(foods.get(foods.length - 1).energyKcal).toBe(400);
+});

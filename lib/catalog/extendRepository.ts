@@ -2,10 +2,10 @@ import { concatColumns } from '@/lib/nutrition/column';
 import { createLazyValue } from '@/lib/nutrition/createLazyValue';
 import type { Food } from '@/lib/nutrition/food';
 import { createIndexRange, type FoodIndexes } from '@/lib/nutrition/foodIndexes';
-import { concatFoodLists, createFoodList, listAllFoods } from '@/lib/nutrition/foodList';
+import { concatFoodLists, filterFoods, listAllFoods } from '@/lib/nutrition/foodList';
 import { findHighAmounts } from '@/lib/nutrition/highAmounts';
 import { mergeByName } from '@/lib/nutrition/mergeByName';
-import { createLayerFood, type FoodLayer } from '@/lib/nutrition/own/foodLayer';
+import { createLayerList, type FoodLayer } from '@/lib/nutrition/own/foodLayer';
 import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
 import type { RankingSource } from '@/lib/nutrition/ranking/selectFoods';
 import { filterByWords } from '@/lib/search/filterByWords';
@@ -29,20 +29,19 @@ function buildLayerIndex(foods: readonly Food[]): SearchIndex {
  * `base`. The layer's columns, profiles and search index are built on first use.
  */
 export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRepository {
-  if (layer.foods.length === 0) return base;
+  if (layer.records.length === 0) return base;
   const offset = base.foods.length;
-  const layerFoods = layer.foods.map((food, position) => createLayerFood(food, offset + position));
-  const layerList = createFoodList(layerFoods);
+  const layerList = createLayerList(layer, offset);
   const foods = concatFoodLists(base.foods, layerList);
   let indexesByName: FoodIndexes | undefined;
   let layerIndex: SearchIndex | undefined;
 
   async function loadLayerIndex(): Promise<SearchIndex> {
     const wordRules = await base.loadWordRules();
-    return (layerIndex ??= { ...buildLayerIndex(layerFoods), wordRules });
+    return (layerIndex ??= { ...buildLayerIndex(listAllFoods(layerList)), wordRules });
   }
 
-  const getNameIndex = createLazyValue(() => buildNameIndex(layerFoods));
+  const getNameIndex = createLazyValue(() => buildNameIndex(listAllFoods(layerList)));
   const wordFilterSource = {
     foods,
     loadSearchIndex: loadLayerIndex,
@@ -69,7 +68,7 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
     },
     ...cacheWordMatches(async (filters) => {
       const baseMatches = await base.filterByWords(filters);
-      const layerIndexes = createIndexRange(layerFoods.length, offset);
+      const layerIndexes = createIndexRange(layerList.length, offset);
       const layerMatches = await filterByWords(layerIndexes, wordFilterSource, filters);
       const mergeMatches = (): FoodIndexes => mergeByName(foods, baseMatches, layerMatches);
       const isUnfiltered = baseMatches.length + layerMatches.length === foods.length;
@@ -94,7 +93,7 @@ export function extendRepository(base: FoodRepository, layer: FoodLayer): FoodRe
       return mergeSearchResults(baseResult, searchFoods(scope, query));
     },
     ...cacheProfiles(async (id) => {
-      const food = layerFoods.find((other) => other.id === id);
+      const [food] = filterFoods(layerList, { id: (otherId) => otherId === id });
       if (!food) return base.get(id);
       const details = await layer.loadDetails(food.index - offset);
       return { ...food, ...details, aliasList: [], withheldValues: new Map() };

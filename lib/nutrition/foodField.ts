@@ -15,15 +15,25 @@ export interface FoodField<Value> {
 const INCLUDED = 1;
 const EXCLUDED = 2;
 
-export function createArrayField<Value>(values: readonly Value[]): FoodField<Value> {
-  const listValues = createLazyValue(() => [...new Set(values)]);
+/** Builds the dictionary on first use, by calling `readValue` for each of `length` positions. */
+export function createComputedField<Value>(
+  length: number,
+  readValue: (position: number) => Value
+): FoodField<Value> {
+  const getDictionary = createLazyValue(() => {
+    const codesByValue = new Map<Value, number>();
+    const codes = new Int32Array(length);
+    for (let position = 0; position < length; position++) {
+      const value = readValue(position);
+      codes[position] = codesByValue.get(value) ?? codesByValue.size;
+      codesByValue.set(value, codes[position]);
+    }
+    return { values: [...codesByValue.keys()], codes };
+  });
   return {
-    readValue: (position) => values[position],
-    listValues,
-    listCodes: createLazyValue(() => {
-      const codesByValue = new Map(listValues().map((value, code) => [value, code]));
-      return new Int32Array(values.map((value) => codesByValue.get(value) ?? 0));
-    }),
+    readValue,
+    listValues: () => getDictionary().values,
+    listCodes: () => getDictionary().codes,
   };
 }
 

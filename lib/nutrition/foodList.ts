@@ -1,6 +1,6 @@
 import { createLazyValue } from './createLazyValue';
 import type { Food } from './food';
-import { concatFields, createArrayField, selectByField, type FoodField } from './foodField';
+import { concatFields, createComputedField, selectByField, type FoodField } from './foodField';
 import { createIndexRange, type FoodIndexes } from './foodIndexes';
 
 /** For a smaller share of the foods, reading each one's value costs less than decoding the field. */
@@ -46,7 +46,7 @@ export function createFoodList(foods: readonly Food[]): FoodList {
   return createLazyFoodList(
     foods.length,
     (position) => foods[position],
-    (key) => createArrayField(foods.map((food) => food[key]))
+    (key) => createComputedField(foods.length, (position) => foods[position][key])
   );
 }
 

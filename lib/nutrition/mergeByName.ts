@@ -1,7 +1,9 @@
 import { compareFoodNames, getNameSortKey } from './assembleFood';
 import type { Food } from './food';
 import type { FoodIndexes } from './foodIndexes';
-import { listFoodsAt, type FoodList } from './foodList';
+import type { FoodList } from './foodList';
+
+type NameEntry = Pick<Food, 'index' | 'id' | 'name'>;
 
 /**
  * Inserts `addedIndexes` into `sortedIndexes`, which are in name order. A binary search reads few
@@ -13,8 +15,14 @@ export function mergeByName(
   addedIndexes: FoodIndexes
 ): FoodIndexes {
   const readName = foods.getField('name').readValue;
+  const readId = foods.getField('id').readValue;
+  const readEntry = (index: number): NameEntry => ({
+    index,
+    id: readId(index),
+    name: readName(index),
+  });
 
-  function findInsertionPosition(food: Food): number {
+  function findInsertionPosition(food: NameEntry): number {
     const sortKey = getNameSortKey(food.name);
     // Searches over the same range visit the same first positions, whose names are already parsed.
     let low = 0;
@@ -24,7 +32,7 @@ export function mergeByName(
       const index = sortedIndexes[middle];
       const middleKey = getNameSortKey(readName(index));
       const isBefore =
-        middleKey === sortKey ? compareFoodNames(foods.get(index), food) < 0 : middleKey < sortKey;
+        middleKey === sortKey ? compareFoodNames(readEntry(index), food) < 0 : middleKey < sortKey;
       if (isBefore) low = middle + 1;
       else high = middle;
     }
@@ -33,7 +41,7 @@ export function mergeByName(
 
   const indexes = new Int32Array(sortedIndexes.length + addedIndexes.length);
   let start = 0;
-  listFoodsAt(foods, addedIndexes)
+  Array.from(addedIndexes, readEntry)
     .sort(compareFoodNames)
     .forEach((food, insertedCount) => {
       const end = findInsertionPosition(food);

@@ -44,7 +44,8 @@ export function createOwnFoodLayer(
   nutrients: readonly Nutrient[]
 ): FoodLayer {
   return {
-    foods: foods.map(describeOwnFood),
+    records: foods,
+    describeFood: (position) => describeOwnFood(foods[position]),
     loadColumn: async (nutrientId) =>
       createColumn(foods.map((food) => readOwnValue(food, nutrientId))),
     loadDetails: async (position) => ({

@@ -1,7 +1,9 @@
 import { formatOwnFoodId, OWN_TABLE_ID } from './ownTable';
 import type { NutrientColumn } from '../column';
 import type { Food, FoodProfile } from '../food';
+import { createComputedField } from '../foodField';
 import { ANIMAL_INGREDIENTS, isFreeOf } from '../foodLabels';
+import { createLazyFoodList, type FieldKey, type FoodList } from '../foodList';
 
 /** What a record says of its food. `sourceCode` is the record's id. */
 export type LayerFood = Pick<
@@ -21,10 +23,11 @@ export type LayerFood = Pick<
   | 'energyKcal'
 >;
 
-/** Foods that the user made, to add to a repository. Values are calculated only on request. */
+/** Foods that the user made, to add to a repository. Their fields and values are calculated on request. */
 export interface FoodLayer {
-  foods: readonly LayerFood[];
-  /** The column is indexed by position in `foods`. */
+  records: readonly { id: string; name: string }[];
+  describeFood(position: number): LayerFood;
+  /** The column is indexed by position in `records`. */
   loadColumn(nutrientId: string): Promise<NutrientColumn>;
   loadDetails(position: number): Promise<Pick<FoodProfile, 'measures' | 'values'>>;
 }
@@ -63,4 +66,27 @@ export function createLayerFood(food: LayerFood, index: number): Food {
     isFortified: food.isFortified,
     isProduce: food.group === 'vegetable' || food.group === 'fruit',
   };
+}
+
+/** Lists the foods of `layer`, whose `Food.index` starts at `offset`. */
+export function createLayerList({ records, describeFood }: FoodLayer, offset: number): FoodList {
+  // The first ranking reads these fields of every food, so they do not call `describeFood`.
+  const recordReaders: { [Key in FieldKey]?: (position: number) => Food[Key] } = {
+    id: (position) => formatOwnFoodId(records[position].id),
+    name: (position) => records[position].name,
+    tableId: () => OWN_TABLE_ID,
+    variantGroup: (position) => offset + position,
+    formOrder: () => 0,
+    isEveryday: () => true,
+  };
+  const foods: FoodList = createLazyFoodList(
+    records.length,
+    (position) => createLayerFood(describeFood(position), offset + position),
+    (key) =>
+      createComputedField<unknown>(
+        records.length,
+        recordReaders[key] ?? ((position) => foods.get(position)[key])
+      )
+  );
+  return foods;
 }

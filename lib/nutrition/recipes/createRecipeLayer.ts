@@ -1,14 +1,14 @@
 import { selectByFields, type FoodList } from '../foodList';
 import { createFallbackProfile } from './foodSnapshot';
-import type { Recipe } from './recipe';
-import { createRecipeFood, UNLISTED_INDEX, type IngredientFood } from './recipeFood';
+import type { Recipe, RecipeIngredient } from './recipe';
+import { createRecipeFood, type IngredientFood } from './recipeFood';
 import { sortByDependency } from './recipeGraph';
 import { resolveRecipe, type ProfileSource } from './resolveRecipe';
 import { sumNutrient } from './sumIngredients';
 import { createColumn, readBoundedAmount, type ColumnSource, type NutrientColumn } from '../column';
 import type { FoodProfile } from '../food';
 import type { NutrientValue } from '../nutrient';
-import { createLayerFood, type FoodLayer } from '../own/foodLayer';
+import type { FoodLayer, LayerFood } from '../own/foodLayer';
 import { formatOwnFoodId } from '../own/ownTable';
 
 /** Returns the `Food.index` of each ingredient that `foods` has, by its id. */
@@ -54,16 +54,33 @@ export function createRecipeLayer(
   const sourceIndexesById = findIngredientIndexes(recipes, source.foods);
 
   const readIngredientFood = createIngredientReader(source.foods);
-  const foodsById = new Map<string, IngredientFood>();
-  sourceIndexesById.forEach((index, id) => foodsById.set(id, readIngredientFood(index)));
-  const foods = recipes.map((recipe) => {
-    const ingredientFoods = recipe.ingredients.map(
-      (ingredient) => foodsById.get(ingredient.foodId) ?? createFallbackProfile(ingredient)
-    );
-    const food = createLayerFood(createRecipeFood(recipe, ingredientFoods), UNLISTED_INDEX);
-    foodsById.set(food.id, food);
+  const positionsByFoodId = new Map(
+    recipes.map(({ id }, position) => [formatOwnFoodId(id), position])
+  );
+  const foodsByPosition = new Map<number, LayerFood>();
+
+  function describeIngredient(
+    ingredient: RecipeIngredient,
+    recipePosition: number
+  ): IngredientFood {
+    const index = sourceIndexesById.get(ingredient.foodId);
+    if (index !== undefined) return readIngredientFood(index);
+    const position = positionsByFoodId.get(ingredient.foodId) ?? Infinity;
+    if (position >= recipePosition) return createFallbackProfile(ingredient);
+    // In dependency order, deep nesting cannot overflow the call stack.
+    for (let earlier = 0; !foodsByPosition.has(position); earlier++) describeFood(earlier);
+    return describeFood(position);
+  }
+
+  function describeFood(position: number): LayerFood {
+    const cachedFood = foodsByPosition.get(position);
+    if (cachedFood) return cachedFood;
+    const recipe = recipes[position];
+    const ingredientFoods = recipe.ingredients.map((item) => describeIngredient(item, position));
+    const food = createRecipeFood(recipe, ingredientFoods);
+    foodsByPosition.set(position, food);
     return food;
-  });
+  }
 
   async function loadColumn(nutrientId: string): Promise<NutrientColumn> {
     const sourceColumn = await source.loadColumn(nutrientId);
@@ -85,7 +102,7 @@ export function createRecipeLayer(
     const profiles: FoodProfile[] = [];
     const get = async (foodId: string): Promise<FoodProfile | null> =>
       profiles.find(({ id }) => id === foodId) ?? source.get(foodId);
-    // The order of `recipes` breaks any cycle where `foods` and the columns break it.
+    // The order of `recipes` breaks any cycle where the descriptions and the columns break it.
     const usedRecipes = new Set(sortByDependency(recipes, [recipes[position]]));
     for (const recipe of recipes.slice(0, position + 1)) {
       if (usedRecipes.has(recipe)) profiles.push((await resolveRecipe({ get }, recipe)).profile);
@@ -94,5 +111,5 @@ export function createRecipeLayer(
     return { measures, values };
   }
 
-  return { foods, loadColumn, loadDetails };
+  return { records: recipes, describeFood, loadColumn, loadDetails };
 }

@@ -1,6 +1,6 @@
 import { getTotalGrams, type Recipe, type RecipeDraft } from './recipe';
 import { sumIngredients, sumNutrient } from './sumIngredients';
-import type { Food, FoodProfile, Measure } from '../food';
+import type { FoodProfile, Measure } from '../food';
 import { formatCount } from '../numbers';
 import { getExactAmount } from '../nutrient';
 import { createLayerFood, type LayerFood } from '../own/foodLayer';
@@ -15,16 +15,9 @@ export const COOKING_LOSS_NOTE =
 const MEASURE_GRAMS_DIGITS = 4;
 
 /** The fields of an ingredient that decide those of its recipe. */
-export type IngredientFood = Pick<
-  Food,
-  | 'group'
-  | 'family'
-  | 'contains'
-  | 'mayContain'
-  | 'hazards'
-  | 'isFortified'
-  | 'moistureG'
-  | 'energyKcal'
+export type IngredientFood = Omit<
+  LayerFood,
+  'sourceCode' | 'name' | 'subtitle' | 'category' | 'serving'
 >;
 
 function createMeasure(label: string, grams: number): Measure {

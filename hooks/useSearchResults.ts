@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { readValue } from '@/lib/nutrition/column';
 import { MACRO_IDS, type CompositionPart } from '@/lib/nutrition/detail/composition';
@@ -6,7 +6,6 @@ import type { Food } from '@/lib/nutrition/food';
 import { createNutrientSearch, type NutrientRequest } from '@/lib/search/nutrientSearch';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodSearchResult } from '@/lib/search/searchFoods';
-import { verifyCatalog } from '@/lib/state/startupStore';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
@@ -34,11 +33,6 @@ export function useSearchResults(criteria: SearchCriteria): QueryState<SearchRes
   const query = useDebouncedValue(criteria.query.trim(), DEBOUNCE_MS);
   const favourites = useUserDataStore((data) => (isFavouritesOnly ? data.favourites : undefined));
   const searchNutrients = useMemo(() => createNutrientSearch(nutrients), [nutrients]);
-
-  useEffect(() => {
-    // An empty query loads the index, so that it is ready for the first keystroke.
-    repository.search('', []).catch(verifyCatalog);
-  }, [repository]);
 
   const runQuery = useCallback(async (): Promise<SearchResults> => {
     const foodIds = favourites && new Set(favourites.map(({ foodId }) => foodId));

@@ -4,11 +4,15 @@ import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-ge
 
 import { radius } from '@/lib/theme/tokens';
 
+import { createSlot } from './createSlot';
 import { getKeyProps } from './getKeyProps';
 import { playHaptic } from './playHaptic';
 import { Touchable } from './Touchable';
 
 const LONG_PRESS_MS = 450;
+
+/** Each render of a detector updates its native handler. */
+const [TargetProvider, Target] = createSlot();
 
 interface Props {
   label: string;
@@ -48,23 +52,28 @@ export function LongPressTouchable({
     onLongPress();
   });
 
+  const target = (
+    <Touchable
+      onPressIn={() => {
+        isPressConsumed.current = false;
+      }}
+      onPress={() => {
+        if (!isPressConsumed.current) onPress();
+        isPressConsumed.current = false;
+      }}
+      accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
+      onAccessibilityAction={onLongPress}
+      style={[styles.target, style]}
+      {...getKeyProps(shortcutKey, onLongPress)}
+      {...touchableProps}
+    />
+  );
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Touchable
-        onPressIn={() => {
-          isPressConsumed.current = false;
-        }}
-        onPress={() => {
-          if (!isPressConsumed.current) onPress();
-          isPressConsumed.current = false;
-        }}
-        accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
-        onAccessibilityAction={onLongPress}
-        style={[styles.target, style]}
-        {...getKeyProps(shortcutKey, onLongPress)}
-        {...touchableProps}
-      />
-    </GestureDetector>
+    <TargetProvider value={target}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Target />
+      </GestureDetector>
+    </TargetProvider>
   );
 }
 

@@ -1,28 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  createContext,
   Fragment,
   memo,
-  use,
   useImperativeHandle,
   useRef,
+  useState,
   type ReactNode,
   type Ref,
 } from 'react';
 
 import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 
+import { createSlot } from './createSlot';
 import { useScrollReset } from './useScrollReset';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 const UNPAINTED_KEY = Symbol('unpainted');
 
-/** A context reaches the list's header without rendering the list, which would measure every cell. */
-const LeadingContentContext = createContext<ReactNode>(null);
-
-function LeadingContent(): ReactNode {
-  return use(LeadingContentContext);
-}
+/** Rendering the list itself would measure every cell. */
+const [LeadingContentProvider, LeadingContent] = createSlot();
 
 /** Keeps its previous children while `isPaused` is true. */
 const PausableContent = memo(
@@ -36,7 +32,10 @@ export interface ViewportFirstListHandle {
   scrollToIndex(index: number): void;
 }
 
-interface Props<T> extends Omit<VirtualListProps<T>, 'items' | 'stickyHeaderIndices' | 'listRef'> {
+interface Props<T> extends Omit<
+  VirtualListProps<T>,
+  'items' | 'stickyHeaderIndices' | 'drawDistance' | 'listRef'
+> {
   /** Returns the first `maxCount` items. */
   listItems: (maxCount: number) => readonly T[];
   /** At least as many items as the viewport shows at scroll offset 0. */
@@ -54,12 +53,14 @@ export function ViewportFirstList<T>({
   renderItem,
   header,
   footer,
+  onScroll,
   scrollResetKey,
   ref,
   ...listProps
 }: Props<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null);
   const isPainted = useValueAfterPaint(scrollResetKey, UNPAINTED_KEY) === scrollResetKey;
+  const [isAtTop, setIsAtTop] = useState(true);
   useScrollReset(listRef, scrollResetKey);
 
   useImperativeHandle(ref, () => ({
@@ -87,7 +88,7 @@ export function ViewportFirstList<T>({
     </>
   );
   return (
-    <LeadingContentContext value={leadingContent}>
+    <LeadingContentProvider value={leadingContent}>
       <PausableContent isPaused={!isPainted && !isShort}>
         <VirtualList
           listRef={listRef}
@@ -95,9 +96,15 @@ export function ViewportFirstList<T>({
           items={isPainted ? listItems(Infinity).slice(leadingCount) : []}
           renderItem={renderItem}
           footer={isPainted && !isShort && footer}
+          // At the top, FlashList mounts a viewport of items whatever the header's height.
+          drawDistance={isAtTop ? 0 : undefined}
+          onScroll={(event) => {
+            setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
+            onScroll?.(event);
+          }}
           {...listProps}
         />
       </PausableContent>
-    </LeadingContentContext>
+    </LeadingContentProvider>
   );
 }

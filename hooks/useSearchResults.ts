@@ -1,8 +1,9 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { readValue } from '@/lib/nutrition/column';
 import { MACRO_IDS, type CompositionPart } from '@/lib/nutrition/detail/composition';
 import type { Food } from '@/lib/nutrition/food';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { createNutrientSearch, type NutrientRequest } from '@/lib/search/nutrientSearch';
 import type { SearchCriteria } from '@/lib/search/searchCriteria';
 import type { FoodSearchResult } from '@/lib/search/searchFoods';
@@ -26,11 +27,14 @@ export interface SearchResults {
   getMacros(food: Food): CompositionPart[];
 }
 
+/** Searches once a keystroke is painted, and returns the results once the debounce has elapsed. */
 export function useSearchResults(criteria: SearchCriteria): QueryState<SearchResults> {
   const { repository, nutrients, findFood } = useCatalog();
   const { country } = useHomeTables();
   const { groups, tableIds, isFavouritesOnly } = criteria;
-  const query = useDebouncedValue(criteria.query.trim(), DEBOUNCE_MS);
+  const typedQuery = criteria.query.trim();
+  const isTyping = useDebouncedValue(typedQuery, DEBOUNCE_MS) !== typedQuery;
+  const query = useValueAfterPaint(typedQuery, typedQuery);
   const favourites = useUserDataStore((data) => (isFavouritesOnly ? data.favourites : undefined));
   const searchNutrients = useMemo(() => createNutrientSearch(nutrients), [nutrients]);
 
@@ -72,5 +76,9 @@ export function useSearchResults(criteria: SearchCriteria): QueryState<SearchRes
     country,
   ]);
 
-  return useCatalogQuery(runQuery);
+  const latest = useCatalogQuery(runQuery);
+  const isCurrent = !latest.isPending && query === typedQuery;
+  const [data, setData] = useState(latest.data);
+  if (isCurrent && !isTyping && data !== latest.data) setData(latest.data);
+  return { data, isPending: !isCurrent && !isTyping };
 }

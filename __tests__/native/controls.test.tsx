@@ -7,7 +7,7 @@ import { ActionButton } from '@/lib/components/ui/ActionButton';
 import { AppText } from '@/lib/components/ui/AppText';
 import { ErrorText } from '@/lib/components/ui/ErrorText';
 import { IconButton } from '@/lib/components/ui/IconButton';
-import { LongPressTouchable } from '@/lib/components/ui/LongPressTouchable';
+import { LongPressCard } from '@/lib/components/ui/LongPressCard';
 import { playHaptic } from '@/lib/components/ui/playHaptic';
 import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 
@@ -31,15 +31,9 @@ describe('a long press', () => {
   it('runs its action with haptic feedback', async () => {
     const handlers = { onPress: jest.fn(), onLongPress: jest.fn() };
     await renderOnPhone(
-      <LongPressTouchable
-        label="Egg"
-        longPressLabel="Add"
-        shortcutKey="c"
-        testID="row"
-        {...handlers}
-      >
+      <LongPressCard label="Egg" longPressLabel="Add" shortcutKey="c" testID="row" {...handlers}>
         {CONTENT}
-      </LongPressTouchable>
+      </LongPressCard>
     );
 
     fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { formatInteger } from '@/lib/nutrition/numbers';
@@ -21,7 +21,10 @@ const ZOOM_IN = {
 };
 
 /** Sits on the corner of a row's icon or, with large text, above its title. */
-export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
+export const RankBadge = memo(function RankBadge({
+  rank,
+  medal,
+}: Pick<RankedRow, 'rank' | 'medal'>): ReactNode {
   const styles = useStyles();
   const animationDuration = useTransitionMs();
   const { isSingleColumn, fontScale } = useLayout();
@@ -52,7 +55,7 @@ export function RankBadge({ rank, medal }: Pick<RankedRow, 'rank' | 'medal'>): R
       </AppText>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   badge: {

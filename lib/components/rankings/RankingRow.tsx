@@ -16,8 +16,7 @@ import { hasFacts, RowFacts } from './RowFacts';
 import { estimateMaxLength, measureLength } from '../common/captionLength';
 import { FoodLine } from '../common/FoodLine';
 import { AnimatedValueBar } from '../ui/AnimatedValueBar';
-import { LongPressTouchable } from '../ui/LongPressTouchable';
-import { Panel } from '../ui/Panel';
+import { LongPressCard } from '../ui/LongPressCard';
 import { pendingStyles } from '../ui/PendingContent';
 import { ValueBar } from '../ui/ValueBar';
 
@@ -66,50 +65,47 @@ export function RankingRow({
   const details = describeRowDetails(row, result, showsLocalName, maxLength);
   const canWrapDetails = !view.groupVariants || isCompact || fontScale > 1;
   const isDense = hasFacts(row) || (canWrapDetails && measureLength(details) > maxLength);
+  const cardStyle = [isFocused && styles.focused, isStale && pendingStyles.stale];
   const Bar = isAnimated ? AnimatedValueBar : ValueBar;
+  const formsButton = formCount > 1 && (
+    <FormsButton
+      foodTitle={food.title}
+      formCount={formCount}
+      isDense={isDense}
+      onPress={() => onOpenForms(food)}
+    />
+  );
   return (
-    <Panel
-      isFlush
-      style={[styles.card, isFocused && styles.focused, isStale && pendingStyles.stale]}
+    <LongPressCard
+      label={`Rank ${row.rank}, ${describeRow(row, subject, sourceLabel)}`}
+      testID={`ranking-row-${food.id}`}
+      onPress={() => onOpen(food)}
+      longPressLabel="Add to Compare"
+      shortcutKey="c"
+      onLongPress={() => onAddToCompare(food)}
+      cardStyle={cardStyle}
+      accessory={formsButton}
+      style={[styles.content, isDense && styles.dense]}
     >
-      <LongPressTouchable
-        label={`Rank ${row.rank}, ${describeRow(row, subject, sourceLabel)}`}
-        testID={`ranking-row-${food.id}`}
-        onPress={() => onOpen(food)}
-        longPressLabel="Add to Compare"
-        shortcutKey="c"
-        onLongPress={() => onAddToCompare(food)}
-        style={[styles.content, isDense && styles.dense]}
+      <RankBadge rank={row.rank} medal={row.medal} />
+      <FoodLine
+        food={food}
+        quantity={shortenQuantity(row.quantity)}
+        details={details}
+        sourceLabel={sourceLabel}
+        maxDetailLines={canWrapDetails ? undefined : 1}
+        detailsStyle={detailsMargin > 0 && { marginRight: detailsMargin }}
       >
-        <RankBadge rank={row.rank} medal={row.medal} />
-        <FoodLine
-          food={food}
-          quantity={shortenQuantity(row.quantity)}
-          details={details}
-          sourceLabel={sourceLabel}
-          maxDetailLines={canWrapDetails ? undefined : 1}
-          detailsStyle={detailsMargin > 0 && { marginRight: detailsMargin }}
-        >
-          {hasFacts(row) && (
-            <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
-          )}
-        </FoodLine>
-        <Bar fraction={row.barFraction} />
-      </LongPressTouchable>
-      {formCount > 1 && (
-        <FormsButton
-          foodTitle={food.title}
-          formCount={formCount}
-          isDense={isDense}
-          onPress={() => onOpenForms(food)}
-        />
-      )}
-    </Panel>
+        {hasFacts(row) && (
+          <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
+        )}
+      </FoodLine>
+      <Bar fraction={row.barFraction} />
+    </LongPressCard>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  card: { marginBottom: 6 },
   focused: { borderColor: theme.accentFill },
   content: { gap: spacing.sm, paddingHorizontal: DENSE_PADDING, paddingTop: 9, paddingBottom: 10 },
   // Six rows of three lines fit on the first screen.

@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Food } from '@/lib/nutrition/food';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
 
 import { describePoint } from './describePlot';
 import { PointFacts, type PointFactsProps } from './PointFacts';
-import { LongPressTouchable } from '../ui/LongPressTouchable';
-import { Panel } from '../ui/Panel';
+import { LongPressCard } from '../ui/LongPressCard';
 import { pendingStyles } from '../ui/PendingContent';
 
 interface Props extends PointFactsProps {
@@ -24,21 +23,19 @@ export const MarkedFoodRow = memo(function MarkedFoodRow({
 }: Props): ReactNode {
   const { plot, food } = factsProps;
   return (
-    <View style={[styles.row, isStale && pendingStyles.stale]}>
-      <LongPressTouchable
-        label={describePoint(plot, food)}
-        testID={`marked-row-${food.id}`}
-        onPress={() => onOpen(food)}
-        longPressLabel="Add to Compare"
-        shortcutKey="c"
-        onLongPress={() => onAddToCompare(food)}
-      >
-        <Panel style={styles.card}>
-          <PointFacts {...factsProps} />
-        </Panel>
-      </LongPressTouchable>
-    </View>
+    <LongPressCard
+      label={describePoint(plot, food)}
+      testID={`marked-row-${food.id}`}
+      onPress={() => onOpen(food)}
+      longPressLabel="Add to Compare"
+      shortcutKey="c"
+      onLongPress={() => onAddToCompare(food)}
+      cardStyle={isStale && pendingStyles.stale}
+      style={styles.content}
+    >
+      <PointFacts {...factsProps} />
+    </LongPressCard>
   );
 });
 
-const styles = StyleSheet.create({ row: { marginBottom: 6 }, card: { padding: DENSE_PADDING } });
+const styles = StyleSheet.create({ content: { gap: DENSE_PADDING, padding: DENSE_PADDING } });

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { useLayout } from '@/lib/theme/useLayout';
 
@@ -12,5 +14,5 @@ const MIN_CHIP_WIDTH = 70;
 export function useMountedChipCount(leadingWidth = MIN_LEADING_WIDTH): number {
   const { width, isWide } = useLayout();
   const visibleCount = Math.ceil((width - leadingWidth) / MIN_CHIP_WIDTH);
-  return useValueAfterPaint(Infinity, isWide ? Infinity : visibleCount);
+  return useDeferredValue(useValueAfterPaint(Infinity, isWide ? Infinity : visibleCount));
 }

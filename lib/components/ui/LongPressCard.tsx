@@ -6,6 +6,7 @@ import { radius } from '@/lib/theme/tokens';
 
 import { createSlot } from './createSlot';
 import { getKeyProps } from './getKeyProps';
+import { Panel } from './Panel';
 import { playHaptic } from './playHaptic';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,9 @@ interface Props {
   onLongPress: () => void;
   testID: string;
   style?: StyleProp<ViewStyle>;
+  cardStyle?: StyleProp<ViewStyle>;
+  /** Another control on the card, outside its touch target. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,12 +40,14 @@ function useLongPressGesture(onActivate: () => void): LongPressGesture {
   return gesture;
 }
 
-export function LongPressTouchable({
+export function LongPressCard({
   onPress,
   longPressLabel,
   shortcutKey,
   onLongPress,
   style,
+  cardStyle,
+  accessory,
   ...touchableProps
 }: Props): ReactNode {
   // A browser also reports a press when a long press ends.
@@ -70,11 +76,17 @@ export function LongPressTouchable({
   );
   return (
     <TargetProvider value={target}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Target />
-      </GestureDetector>
+      <Panel isFlush style={[styles.card, cardStyle]}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <Target />
+        </GestureDetector>
+        {accessory}
+      </Panel>
     </TargetProvider>
   );
 }
 
-const styles = StyleSheet.create({ target: { borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  card: { marginBottom: 6 },
+  target: { borderRadius: radius.card },
+});

@@ -1,4 +1,5 @@
 import type { FormulaTerm } from './formula';
+import { createPairCache } from '../createPairCache';
 import type { FoodIndexes } from '../foodIndexes';
 import { isTie, sumValues } from '../numbers';
 
@@ -12,10 +13,13 @@ export interface TermColumn extends FormulaTerm {
   values: Float64Array;
 }
 
-interface TermScale {
+interface TermRange {
   minimum: number;
   /** 0 if the scored foods have fewer than two distinct values. */
   range: number;
+}
+
+interface TermScale extends TermRange {
   /** The points for a norm of 1: 100 × weight ÷ Σ|weight|. */
   maxPoints: number;
 }
@@ -29,11 +33,7 @@ export interface CompositeScores {
   getPoints(foodIndex: number): number[];
 }
 
-function measureScale(
-  { values, weight }: TermColumn,
-  foodIndexes: FoodIndexes,
-  totalWeight: number
-): TermScale {
+function measureRange(values: Float64Array, foodIndexes: FoodIndexes): TermRange {
   let minimum = Infinity;
   let maximum = -Infinity;
   const count = foodIndexes.length;
@@ -43,7 +43,19 @@ function measureScale(
     if (value > maximum) maximum = value;
   }
   const range = maximum > minimum && !isTie(maximum, minimum) ? maximum - minimum : 0;
-  return { minimum, range, maxPoints: (100 * weight) / totalWeight };
+  return { minimum, range };
+}
+
+// A change of a weight changes no range.
+const getCachedRange = createPairCache<TermRange>();
+
+function measureScale(
+  { values, weight }: TermColumn,
+  foodIndexes: FoodIndexes,
+  totalWeight: number
+): TermScale {
+  const range = getCachedRange(values, foodIndexes, () => measureRange(values, foodIndexes));
+  return { ...range, maxPoints: (100 * weight) / totalWeight };
 }
 
 function computePoints(value: number, { minimum, range, maxPoints }: TermScale): number {

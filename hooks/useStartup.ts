@@ -1,18 +1,14 @@
 import { useEffect } from 'react';
 
-import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 import { validateDeferredRecords } from '@/lib/state/invalidRecordActions';
 import { loadPreferences } from '@/lib/state/preferencesStore';
 import type { ServiceProviders } from '@/lib/state/services';
 import {
-  preloadCatalogQueries,
   startServices,
   useStartupStore,
   verifyCatalogInBackground,
 } from '@/lib/state/startupStore';
 
-/** The first screen mounts its rows below the viewport first. */
-const PRELOAD_DELAY_MS = 50;
 /** The integrity check reads the whole file, so it waits for the first screens. */
 const INTEGRITY_CHECK_DELAY_MS = 4000;
 
@@ -20,7 +16,7 @@ async function runDeferredChecks(): Promise<void> {
   await Promise.all([verifyCatalogInBackground(), validateDeferredRecords()]);
 }
 
-/** Opens the services, and then preloads common queries and checks the stored data. */
+/** Opens the services, and checks the stored data a few seconds after launch. */
 export function useStartup(providers: ServiceProviders): void {
   const isReady = useStartupStore((state) => state.status === 'ready');
 
@@ -32,10 +28,6 @@ export function useStartup(providers: ServiceProviders): void {
   useEffect(() => {
     if (!isReady) return;
     const timeout = setTimeout(runDeferredChecks, INTEGRITY_CHECK_DELAY_MS);
-    const cancelPreload = runAfterPaint(preloadCatalogQueries, PRELOAD_DELAY_MS);
-    return () => {
-      clearTimeout(timeout);
-      cancelPreload();
-    };
+    return () => clearTimeout(timeout);
   }, [isReady]);
 }

@@ -8,6 +8,7 @@ import { useIsMounted } from '@/lib/scheduling/useIsMounted';
 import { applyRankingParams, updateRankingView, useRankingStore } from '@/lib/state/rankingStore';
 
 import { RankingPane } from './RankingPane';
+import { ScreenPreloader } from '../startup/ScreenPreloader';
 
 function StoredRanking(): ReactNode {
   const view = useRankingStore((state) => state.view);
@@ -21,6 +22,7 @@ export function RankingsScreen(): ReactNode {
   return (
     <ScreenFrame>
       <StoredRanking />
+      <ScreenPreloader />
     </ScreenFrame>
   );
 }

@@ -1,13 +1,12 @@
 import { create } from 'zustand';
 
 import type { CatalogInstaller } from '@/lib/catalog/catalogInstaller';
-import { preloadCommonQueries } from '@/lib/catalog/preloadCommonQueries';
 import { describeInvalidRecords } from '@/lib/user/describeInvalidRecords';
 import { UserDatabaseError, type DatabaseFault, type OpenedUserStore } from '@/lib/user/userStore';
 
 import { restoreCompareView } from './compareStore';
 import { preloadRankingColumn, restoreRankingView } from './rankingStore';
-import { selectCatalog, selectUser, useServicesStore, type ServiceProviders } from './services';
+import { selectUser, useServicesStore, type ServiceProviders } from './services';
 import { showToast } from './toastStore';
 import { publishCatalog } from './userCatalog';
 import { useUserDataStore } from './userDataStore';
@@ -145,8 +144,4 @@ export function verifyCatalog(): Promise<boolean> {
 
 export function verifyCatalogInBackground(): Promise<boolean> {
   return checkCatalog((installer) => installer.checkIntegrityInBackground());
-}
-
-export function preloadCatalogQueries(): void {
-  preloadCommonQueries(selectCatalog(useServicesStore.getState()).repository).catch(verifyCatalog);
 }

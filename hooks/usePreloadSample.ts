@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { preloadRankingFields } from '@/lib/catalog/preloadRankingFields';
 import type { FoodProfile } from '@/lib/nutrition/food';
 import { EMPTY_CRITERIA } from '@/lib/search/searchCriteria';
+import { preloadComparedFoods } from '@/lib/state/compareStore';
 
 import { useCatalog } from './useCatalog';
 import { useCatalogQuery } from './useCatalogQuery';
@@ -22,6 +23,7 @@ export function usePreloadSample(): PreloadSample | null | undefined {
   const results = useSearchResults(SAMPLE_CRITERIA).data;
   const loadSample = useCallback(async (): Promise<PreloadSample | null> => {
     if (!results?.foodResult) return null;
+    preloadComparedFoods();
     await preloadRankingFields(repository);
     const matches = results.foodResult.matches.slice(0, 2);
     const [first, second] = await Promise.all(matches.map(({ food }) => repository.get(food.id)));

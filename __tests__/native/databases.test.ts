@@ -34,8 +34,9 @@ async function writeCatalogAsset(version: string): Promise<void> {
 
 /** Opens the catalog as a new launch does, and resolves to the version that it reports. */
 async function openCatalogVersion(bundledVersion: string): Promise<string> {
-  const repository = await createCatalogInstaller(ASSET_ID, bundledVersion).open();
-  return repository.getDetails().version;
+  const installer = createCatalogInstaller(ASSET_ID, bundledVersion);
+  await installer.preload();
+  return (await installer.open()).getDetails().version;
 }
 
 /** Overwrites the last page, which leaves the schema and the version row readable. */
@@ -64,7 +65,9 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('the first catalog install', () => {
   it('does not count as an earlier install', async () => {
-    expect(await createCatalogInstaller(ASSET_ID, 'v1').isInstalled()).toBe(false);
+    const installer = createCatalogInstaller(ASSET_ID, 'v1');
+    await installer.preload();
+    expect(await installer.isInstalled()).toBe(false);
   });
 
   it('copies the asset', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createStandInProviders } from '@/dev/createStandInProviders';
 import { createMemoryFoodRepository } from '@/dev/memoryFoodRepository';
@@ -34,6 +34,18 @@ describe('Search', () => {
 
     expect(screen.getByLabelText(/^Kale, raw/)).toBeOnTheScreen();
     expect(screen.queryAllByLabelText(/^Spinach/)).toHaveLength(0);
+  });
+
+  it.each([
+    [140, 0],
+    [150, 1],
+  ])('%i ms after a keystroke, has %i matching rows', async (elapsedMs, expectedCount) => {
+    await launchAndAcceptDisclaimer({ url: 'pith://search' });
+    fireEvent.changeText(await screen.findByLabelText('Search foods'), 'kale');
+
+    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+
+    expect(screen.queryAllByLabelText(/^Kale, raw/)).toHaveLength(expectedCount);
   });
 
   it('lists one form of a food', async () => {

@@ -1,4 +1,5 @@
 const expoPreset = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
@@ -39,6 +40,8 @@ const createPhoneProject = (platform) => ({
 module.exports = {
   // With an empty cache, the first screen test also transforms React Native.
   testTimeout: 300_000,
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'node',

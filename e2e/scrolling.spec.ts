@@ -33,6 +33,34 @@ test('a swipe that starts on a row scrolls the ranking', async ({ page }) => {
   await expect(page).toHaveURL(/\/rankings/);
 });
 
+test('keeps its place when the window changes height', async ({ page }) => {
+  await openRanking(page);
+  await expect(async () => {
+    await scrollRanking(page, 1000);
+    expect(await readFirstVisibleRank(page)).toBeGreaterThan(20);
+  }).toPass();
+  const [initialRow] = await readVisibleRows(page);
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect.poll(async () => (await readVisibleRows(page)).length).toBeLessThan(7);
+  expect((await readVisibleRows(page))[0].foodId).toBe(initialRow.foodId);
+});
+
+test('"Go to it" shows the whole of a leading row', async ({ page }) => {
+  const soyIsolateId = 'usda-16122';
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.goto(`/ranking?by=protein&food=${soyIsolateId}`);
+  await expect(async () => {
+    await scrollRanking(page, 1000);
+    expect(await readFirstVisibleRank(page)).toBeGreaterThan(5);
+  }).toPass();
+
+  await getButton(page, 'Go to it').tap();
+
+  await expect(getRankingRow(page, soyIsolateId)).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('a scrolled ranking', () => {
   let visibleRow: Locator;
 

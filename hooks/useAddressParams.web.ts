@@ -13,6 +13,8 @@ import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 
 import { appliedRouteParams } from './useLinkParams';
 
+/** New parameters render every navigator, so the transitions of the change start first. */
+const TAP_DELAY_MS = 20;
 const TYPING_DEBOUNCE_MS = 300;
 
 type ParamList = Record<string, LinkParams | undefined>;
@@ -32,8 +34,6 @@ export function useAddressParams(params: LinkParams): void {
       navigation.replaceParams(nextParams);
     };
     const isTyping = document.activeElement?.matches('input:not([type="checkbox"]), textarea');
-    if (!isTyping) return runAfterPaint(replaceParams);
-    const timeout = setTimeout(replaceParams, TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
+    return runAfterPaint(replaceParams, isTyping ? TYPING_DEBOUNCE_MS : TAP_DELAY_MS);
   }, [navigation, routeParams, isFocused, params]);
 }

@@ -6,7 +6,7 @@ import {
   createComparisonTable,
   type ComparisonTable,
 } from '@/lib/nutrition/compare/comparisonTable';
-import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
+import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
 
 import { useNutrientMatches } from './useNutrientMatches';
 
@@ -34,7 +34,7 @@ export function useComparisonTable(
       comparison && { comparison, options: { significantOnly, sort, matchingIds, expandedTitles } },
     [comparison, significantOnly, sort, matchingIds, expandedTitles]
   );
-  const paintedRequest = useValueAfterPaint(request, null);
+  const paintedRequest = useDeferredValueAfterPaint(request, null);
   const shownRequest = isDeferred ? paintedRequest : request;
   const table = useMemo(
     () => shownRequest && createComparisonTable(shownRequest.comparison, shownRequest.options),

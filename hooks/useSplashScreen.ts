@@ -5,7 +5,7 @@ import { usePreferencesStore } from '@/lib/state/preferencesStore';
 import { useStartupStore } from '@/lib/state/startupStore';
 
 /** A longer start, such as one that installs the catalog, shows its progress instead. */
-const SPLASH_TIMEOUT_MS = 1000;
+const SPLASH_TIMEOUT_MS = 700;
 
 /**
  * Keeps the splash screen until `canRender` is true, and then while the services open behind it.

@@ -33,6 +33,12 @@ describe('on a later launch', () => {
     expect(SplashScreen.hide).not.toHaveBeenCalled();
   });
 
+  it('offers no tab while the services open', async () => {
+    await launchWithPendingStorage();
+
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
   it.each([
     ['the services are open', {}],
     ['the catalog fails to open', { catalogError: new Error('file is not a database') }],

@@ -10,6 +10,7 @@ import { FormulasScreen } from '../formulas/FormulasScreen';
 import { RankingsScreen } from '../rankings/RankingsScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { ServicesGate } from '../startup/ServicesGate';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -23,7 +24,9 @@ export function TabNavigator(): ReactNode {
       // The bar precedes the screens in focus order, so that a long list does not bury it.
       layout={({ state, navigation, children }) => (
         <View style={styles.reversedColumn}>
-          <TabBar state={state} navigation={navigation} />
+          <ServicesGate>
+            <TabBar state={state} navigation={navigation} />
+          </ServicesGate>
           {children}
         </View>
       )}

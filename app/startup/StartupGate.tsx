@@ -17,16 +17,15 @@ export function StartupGate({ isSplashVisible }: { isSplashVisible: boolean }): 
 
   if (!isAccepted && status !== 'blocked-by-other-tab')
     return <Welcome onAccept={acceptDisclaimer} />;
-  if (status === 'opening' && !isSplashVisible)
-    return <LoadingScreen label="Opening the food data" />;
   if (status !== 'opening' && status !== 'ready' && status !== 'reinstalling')
     return <FaultScreen {...STARTUP_MESSAGES[status]} />;
+  const isOpening = status === 'opening';
   return (
     <>
       <AppNavigator />
-      {status === 'reinstalling' && (
+      {status !== 'ready' && !isSplashVisible && (
         <View style={StyleSheet.absoluteFill}>
-          <LoadingScreen label="Reinstalling the food data" />
+          <LoadingScreen label={`${isOpening ? 'Opening' : 'Reinstalling'} the food data`} />
         </View>
       )}
     </>

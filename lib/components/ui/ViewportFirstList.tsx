@@ -1,32 +1,28 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  Fragment,
-  memo,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { Fragment, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
-import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
+import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
 
 import { createSlot } from './createSlot';
+import { PausableContent } from './PausableContent';
 import { useScrollReset } from './useScrollReset';
-import { VirtualList, type VirtualListProps } from './VirtualList';
+import { DEFAULT_DRAW_DISTANCE, VirtualList, type VirtualListProps } from './VirtualList';
 
 const UNPAINTED_KEY = Symbol('unpainted');
+const DRAW_DISTANCE_STEP = 50;
 
 /** Rendering the list itself would measure every cell. */
 const [LeadingContentProvider, LeadingContent] = createSlot();
 
-/** Keeps its previous children while `isPaused` is true. */
-const PausableContent = memo(
-  function PausableContent({ children }: { isPaused: boolean; children: ReactNode }): ReactNode {
-    return children;
-  },
-  (_previousProps, nextProps) => nextProps.isPaused
-);
+/**
+ * At offset 0, FlashList mounts a viewport of items whatever the header's height, so it needs no
+ * draw distance. That grows with `scrollOffset`, at the rate at which rows come into view.
+ */
+function getDrawDistance(scrollOffset: number): number {
+  const stepCount = Math.ceil(Math.max(0, scrollOffset) / (2 * DRAW_DISTANCE_STEP));
+  return Math.min(DEFAULT_DRAW_DISTANCE, stepCount * DRAW_DISTANCE_STEP);
+}
 
 export interface ViewportFirstListHandle {
   scrollToIndex(index: number): void;
@@ -59,47 +55,57 @@ export function ViewportFirstList<T>({
   ...listProps
 }: Props<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null);
-  const isPainted = useValueAfterPaint(scrollResetKey, UNPAINTED_KEY) === scrollResetKey;
-  const [isAtTop, setIsAtTop] = useState(true);
+  const isPainted = useDeferredValueAfterPaint(scrollResetKey, UNPAINTED_KEY) === scrollResetKey;
+  const [drawDistance, setDrawDistance] = useState(0);
+  // Once the list has scrolled, any item can be in view.
+  const showsAllItems = isPainted || drawDistance > 0;
+  const [targetIndex, setTargetIndex] = useState<number | null>(null);
   useScrollReset(listRef, scrollResetKey);
 
   useImperativeHandle(ref, () => ({
     scrollToIndex(index) {
-      const list = listRef.current;
-      if (!list) return;
-      if (index >= leadingCount) {
-        void list.scrollToIndex({ index: index - leadingCount, viewPosition: 0.5 });
-        return;
-      }
-      const overflowHeight = Math.max(0, list.getFirstItemOffset() - list.getWindowSize().height);
-      list.scrollToOffset({ offset: (overflowHeight * (index + 1)) / leadingCount });
+      if (index < leadingCount) setTargetIndex(index);
+      else void listRef.current?.scrollToIndex({ index: index - leadingCount, viewPosition: 0.5 });
     },
   }));
 
   const leadingItems = listItems(leadingCount);
   const isShort = leadingItems.length < leadingCount;
+
+  function centerLeadingItem(index: number, markerEvent: LayoutChangeEvent): void {
+    setTargetIndex(null);
+    const list = listRef.current;
+    if (!list) return;
+    const itemTop = markerEvent.nativeEvent.layout.y;
+    const meanHeight = (list.getFirstItemOffset() - itemTop) / (leadingItems.length - index);
+    const margin = Math.max(0, list.getWindowSize().height - meanHeight) / 2;
+    list.scrollToOffset({ offset: Math.max(0, itemTop - margin), animated: false });
+  }
+
   const leadingContent = (
     <>
       {header}
       {leadingItems.map((item, index) => (
-        <Fragment key={index}>{renderItem(item)}</Fragment>
+        <Fragment key={index}>
+          {index === targetIndex && <View onLayout={(event) => centerLeadingItem(index, event)} />}
+          {renderItem(item)}
+        </Fragment>
       ))}
       {isShort && footer}
     </>
   );
   return (
     <LeadingContentProvider value={leadingContent}>
-      <PausableContent isPaused={!isPainted && !isShort}>
+      <PausableContent isPaused={!showsAllItems && !isShort}>
         <VirtualList
           listRef={listRef}
           header={<LeadingContent />}
-          items={isPainted ? listItems(Infinity).slice(leadingCount) : []}
+          items={showsAllItems ? listItems(Infinity).slice(leadingCount) : []}
           renderItem={renderItem}
-          footer={isPainted && !isShort && footer}
-          // At the top, FlashList mounts a viewport of items whatever the header's height.
-          drawDistance={isAtTop ? 0 : undefined}
+          footer={showsAllItems && !isShort && footer}
+          drawDistance={drawDistance}
           onScroll={(event) => {
-            setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
+            setDrawDistance(getDrawDistance(event.nativeEvent.contentOffset.y));
             onScroll?.(event);
           }}
           {...listProps}

@@ -1,6 +1,4 @@
-import { useDeferredValue } from 'react';
-
-import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
+import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
 import { useLayout } from '@/lib/theme/useLayout';
 
 /** Lower bounds, with the gap after each. */
@@ -14,5 +12,5 @@ const MIN_CHIP_WIDTH = 70;
 export function useMountedChipCount(leadingWidth = MIN_LEADING_WIDTH): number {
   const { width, isWide } = useLayout();
   const visibleCount = Math.ceil((width - leadingWidth) / MIN_CHIP_WIDTH);
-  return useDeferredValue(useValueAfterPaint(Infinity, isWide ? Infinity : visibleCount));
+  return useDeferredValueAfterPaint(Infinity, isWide ? Infinity : visibleCount);
 }

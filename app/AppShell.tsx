@@ -33,19 +33,21 @@ export function AppShell(): ReactNode {
     arePreferencesLoaded && (areFontsLoaded || fontError !== null)
   );
   const isSplashVisible = useSplashScreen(canRender);
+  const isDark = (themeChoice === 'system' ? systemScheme : themeChoice) !== 'light';
 
-  if (!canRender) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider isDark={(themeChoice === 'system' ? systemScheme : themeChoice) !== 'light'}>
-          <RecoveryBoundary>
-            <OverlayHost>
-              <StartupGate isSplashVisible={isSplashVisible} />
-            </OverlayHost>
-          </RecoveryBoundary>
-          <ToastHost />
-        </ThemeProvider>
+        {canRender && (
+          <ThemeProvider isDark={isDark}>
+            <RecoveryBoundary>
+              <OverlayHost>
+                <StartupGate isSplashVisible={isSplashVisible} />
+              </OverlayHost>
+            </RecoveryBoundary>
+            <ToastHost />
+          </ThemeProvider>
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

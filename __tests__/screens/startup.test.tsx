@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStandInProviders } from '@/dev/createStandInProviders';
 
+import { createSpyableProviders } from './createSpyableProviders';
 import { createUserStoreWith, TIMESTAMP } from './createUserStoreWith';
 import { launchAndAcceptDisclaimer, launchApp, pressControl } from './launchApp';
 
@@ -16,6 +17,19 @@ describe('first launch', () => {
     expect(await screen.findByTestId('ranked-count')).toBeOnTheScreen();
     expect(screen.queryByLabelText('I understand')).toBeNull();
   });
+});
+
+it("shows no row of the stored ranking while a link's ranking loads", async () => {
+  const { providers, repository } = await createSpyableProviders();
+  const { loadColumn } = repository;
+  jest
+    .spyOn(repository, 'loadColumn')
+    .mockImplementation((id) => (id === 'iron' ? new Promise(() => {}) : loadColumn(id)));
+
+  await launchAndAcceptDisclaimer({ providers, url: 'pith://rankings?by=iron' });
+
+  expect(await screen.findByLabelText('Rank by Iron')).toBeOnTheScreen();
+  expect(screen.queryAllByTestId(/^ranking-row-/)).toHaveLength(0);
 });
 
 describe('a catalog that throws on open', () => {

@@ -11,7 +11,7 @@ import { OWN_TABLE_ID } from '@/lib/nutrition/own/ownTable';
 import { isMyFoods, type SearchCriteria } from '@/lib/search/searchCriteria';
 
 /** A lower bound on the width of the two chips before the groups. */
-const LEADING_WIDTH = 230;
+const LEADING_WIDTH = 250;
 
 interface Props extends Omit<SearchCriteria, 'query'> {
   onChange: (changes: Partial<SearchCriteria>) => void;

@@ -4,6 +4,8 @@ import { shallow } from 'zustand/shallow';
 import type { LinkParams } from '@/lib/nutrition/linkParams';
 import { OWN_TABLE } from '@/lib/nutrition/own/ownTable';
 import type { ViewContext } from '@/lib/nutrition/ranking/paramCodecs';
+import { loadRankingInputs } from '@/lib/nutrition/ranking/rankFoods';
+import { createDefaultContext, createRankingQuery } from '@/lib/nutrition/ranking/rankingQuery';
 import {
   INITIAL_VIEW,
   type RankingTarget,
@@ -15,6 +17,7 @@ import { getChartChanges } from '@/lib/nutrition/scatter/chartView';
 import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 import { getSetting } from '@/lib/user/userData';
 
+import { selectActivePerson } from './activePerson';
 import { selectCatalog, useServicesStore } from './services';
 import { saveSetting, useUserDataStore } from './userDataStore';
 
@@ -47,11 +50,15 @@ export function restoreRankingView(): void {
   useRankingStore.setState({ view });
 }
 
-/** Loads the view's column. The screen repeats a failed load, and reports its error. */
-export async function preloadRankingColumn(): Promise<void> {
-  const { target } = useRankingStore.getState().view;
-  const { repository } = selectCatalog(useServicesStore.getState());
-  if (target.kind === 'nutrient') await repository.loadColumn(target.id).catch(() => {});
+export async function preloadRankingInputs(): Promise<void> {
+  const catalog = selectCatalog(useServicesStore.getState());
+  const data = useUserDataStore.getState();
+  const query = createRankingQuery(useRankingStore.getState().view, {
+    ...createDefaultContext(catalog.nutrients, catalog.tables),
+    formulas: data.formulas,
+    person: selectActivePerson(data, catalog),
+  });
+  await loadRankingInputs(catalog.repository, query);
 }
 
 /** Applies `update` at once, and stores the view in the background. */

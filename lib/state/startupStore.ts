@@ -5,7 +5,7 @@ import { describeInvalidRecords } from '@/lib/user/describeInvalidRecords';
 import { UserDatabaseError, type DatabaseFault, type OpenedUserStore } from '@/lib/user/userStore';
 
 import { restoreCompareView } from './compareStore';
-import { preloadRankingColumn, restoreRankingView } from './rankingStore';
+import { preloadRankingInputs, restoreRankingView } from './rankingStore';
 import { selectUser, useServicesStore, type ServiceProviders } from './services';
 import { showToast } from './toastStore';
 import { publishCatalog } from './userCatalog';
@@ -97,7 +97,8 @@ async function openServices(
   if (!(await openCatalog(providers, reinstallCatalog))) return 'catalog-unreadable';
 
   restoreRankingView();
-  await preloadRankingColumn();
+  // The screen repeats a failed load, and reports its error.
+  await preloadRankingInputs().catch(() => {});
   restoreCompareView();
   const recoveryMessage = describeRecovery(selectUser(useServicesStore.getState()));
   if (recoveryMessage) showToast(recoveryMessage);

@@ -39,16 +39,23 @@ function computeRanking(
   return { ...query, ranking };
 }
 
-export async function rankFoods(
+/** Loads what `query` reads, after which `rankCachedFoods` can compute it. */
+export function loadRankingInputs(
   source: RankingSource,
   query: RankingQuery
-): Promise<RankingResult> {
-  const [columns, wordMatches, servingExcesses] = await Promise.all([
+): Promise<[LoadedColumns, FoodIndexes, ServingExcesses]> {
+  return Promise.all([
     loadColumns(source, listColumnIds(source, query)),
     source.filterByWords(query.filters),
     loadServingExcesses(source, query.context.person),
   ]);
-  return computeRanking(query, columns, wordMatches, servingExcesses);
+}
+
+export async function rankFoods(
+  source: RankingSource,
+  query: RankingQuery
+): Promise<RankingResult> {
+  return computeRanking(query, ...(await loadRankingInputs(source, query)));
 }
 
 /** Computes the result of `rankFoods` synchronously. Returns undefined if an input is not cached. */

@@ -10,12 +10,14 @@ import { createVersionMerge } from '../merge/createVersionMerge';
 
 const PRESET_NAMES = PRESETS.map((preset) => preset.name);
 
-const schema = z.object({
-  id: z.guid(),
-  ...formulaDraftSchema.shape,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+const schema = z.lazy(() =>
+  z.object({
+    id: z.guid(),
+    ...formulaDraftSchema.shape,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+);
 
 export type UserFormula = z.infer<typeof schema>;
 

@@ -8,12 +8,14 @@ import { timestampSchema } from './fieldSchemas';
 import type { Describer, RecordKind } from './recordKind';
 import { createVersionMerge } from '../merge/createVersionMerge';
 
-const schema = z.object({
-  id: z.guid(),
-  ...ownFoodContentSchema.shape,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+const schema = z.lazy(() =>
+  z.object({
+    id: z.guid(),
+    ...ownFoodContentSchema.shape,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+);
 
 export type UserFood = z.infer<typeof schema>;
 

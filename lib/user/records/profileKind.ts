@@ -9,7 +9,9 @@ import type { RecordKind } from './recordKind';
 import { repairNames } from './repairNames';
 import { createVersionMerge } from '../merge/createVersionMerge';
 
-const schema = z.object({ id: z.guid(), ...profileDraftSchema.shape, createdAt: timestampSchema });
+const schema = z.lazy(() =>
+  z.object({ id: z.guid(), ...profileDraftSchema.shape, createdAt: timestampSchema })
+);
 
 export type UserProfile = z.infer<typeof schema>;
 

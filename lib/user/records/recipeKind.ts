@@ -11,12 +11,14 @@ import type { RecordKind } from './recordKind';
 import { repairNames } from './repairNames';
 import { createVersionMerge } from '../merge/createVersionMerge';
 
-const schema = z.object({
-  id: z.guid(),
-  ...recipeDraftSchema.shape,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+const schema = z.lazy(() =>
+  z.object({
+    id: z.guid(),
+    ...recipeDraftSchema.shape,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+);
 
 export type UserRecipe = z.infer<typeof schema>;
 

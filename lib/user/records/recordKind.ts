@@ -14,6 +14,7 @@ export interface Describer {
 
 /** All that storage, backup and restore know about one kind of user record. */
 export interface RecordKind<T> {
+  /** A large one is lazy, so that a launch without such records does not build it. */
   schema: z.ZodType<T>;
   /**
    * For a kind with thousands of records: a quick check of a stored record, which may throw.

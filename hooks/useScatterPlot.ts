@@ -3,7 +3,12 @@ import { useCallback, useMemo } from 'react';
 import type { Food } from '@/lib/nutrition/food';
 import { isChartView } from '@/lib/nutrition/scatter/chartView';
 import { listMarkers, type Marker } from '@/lib/nutrition/scatter/listMarkers';
-import { isPlotted, loadScatterPlot, type ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
+import {
+  createCachedScatterPlot,
+  isPlotted,
+  loadScatterPlot,
+  type ScatterPlot,
+} from '@/lib/nutrition/scatter/scatterPlot';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';
@@ -22,14 +27,16 @@ export interface ScatterPlotState {
 export function useScatterPlot(ranking: RankingState, focusedFood?: Food): ScatterPlotState {
   const { repository, findFood } = useCatalog();
   const favouriteRecords = useUserDataStore((data) => data.favourites);
-  const { result } = ranking;
-  // Just after a switch to the chart, the result is still the list's.
+  // Just after a switch to the chart, the result can still be the list's.
+  const result = ranking.result && isChartView(ranking.result.view) ? ranking.result : undefined;
   const loadPlot = useCallback(
-    async () =>
-      result && isChartView(result.view) ? loadScatterPlot(repository, result) : undefined,
+    async () => result && loadScatterPlot(repository, result),
     [repository, result]
   );
-  const { data: plot, isPending } = useCatalogQuery(loadPlot);
+  const { data: plot, isPending } = useCatalogQuery(
+    loadPlot,
+    () => result && createCachedScatterPlot(repository, result)
+  );
 
   const marks = useMemo(() => {
     if (!plot) return { favourites: [], markers: [] };

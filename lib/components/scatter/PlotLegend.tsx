@@ -1,8 +1,8 @@
 import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FOOD_GROUP_LABELS, FOOD_GROUPS } from '@/lib/nutrition/food';
-import type { ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
+import { FOOD_GROUP_LABELS } from '@/lib/nutrition/food';
+import { listPlottedGroups, type ScatterPlot } from '@/lib/nutrition/scatter/scatterPlot';
 import { useTheme } from '@/lib/theme/themeContext';
 import { DENSE_PADDING, spacing } from '@/lib/theme/tokens';
 
@@ -33,11 +33,9 @@ interface Props {
 export const PlotLegend = memo(function PlotLegend({ plot, hasFavourites }: Props): ReactNode {
   const { strong } = useTheme().text;
   const getGroupColor = useGroupColor();
-  const { foods, foodIndexes } = plot;
+  const { foodIndexes } = plot;
   const { partialFlags } = plot.y.metric;
-  const groups = FOOD_GROUPS.filter((group) =>
-    foodIndexes.some((index) => foods.getField('group').readValue(index) === group)
-  );
+  const groups = listPlottedGroups(plot);
   return (
     <View aria-hidden style={styles.legend}>
       {groups.map((group) => (

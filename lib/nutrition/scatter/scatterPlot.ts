@@ -1,12 +1,13 @@
 import type { ColumnSource } from '../column';
-import type { Food } from '../food';
+import { FOOD_GROUPS, type Food, type FoodGroup } from '../food';
 import type { FoodList } from '../foodList';
+import { findCachedColumns, loadColumns, type LoadedColumns } from '../loadedColumns';
 import { createAxisScale, type AxisScale } from './axisScale';
 import { findParetoFront } from './findParetoFront';
 import type { Metric } from '../ranking/metric';
 import { listOmissions, type Omission } from '../ranking/omissions';
 import type { RankingResult } from '../ranking/rankingResult';
-import { loadMetric, type RankingSubject } from '../ranking/rankingSubject';
+import { listMetricColumnIds, type RankingSubject } from '../ranking/rankingSubject';
 import type { SortOrder } from '../ranking/rankingView';
 import { convertEnergy } from '../units';
 import { resolveSecondAxis } from './secondAxis';
@@ -54,17 +55,13 @@ function createAxis(
   return { subject, metric, order, scale, fractions };
 }
 
-export async function loadScatterPlot(
-  source: ColumnSource,
-  result: RankingResult
-): Promise<ScatterPlot> {
+function createScatterPlot(columns: LoadedColumns, result: RankingResult): ScatterPlot {
   const { ranking, subject } = result;
   const { foods, metric, order, firstPosition, partialPosition } = ranking;
   const secondAxis = resolveSecondAxis(result);
   const rankedIndexes = ranking.listFoodIndexes().slice(firstPosition);
-  const secondMetric = await loadMetric(
-    source,
-    secondAxis.subject,
+  const secondMetric = secondAxis.subject.evaluateMetric(
+    columns,
     new Int32Array(rankedIndexes),
     secondAxis.order
   );
@@ -99,8 +96,34 @@ export async function loadScatterPlot(
   };
 }
 
+function listColumnIds(source: ColumnSource, result: RankingResult): string[] {
+  return listMetricColumnIds(source, resolveSecondAxis(result).subject);
+}
+
+export async function loadScatterPlot(
+  source: ColumnSource,
+  result: RankingResult
+): Promise<ScatterPlot> {
+  return createScatterPlot(await loadColumns(source, listColumnIds(source, result)), result);
+}
+
+/** Computes the result of `loadScatterPlot` synchronously, if the second axis's columns are cached. */
+export function createCachedScatterPlot(
+  source: ColumnSource,
+  result: RankingResult
+): ScatterPlot | undefined {
+  const columns = findCachedColumns(source, listColumnIds(source, result));
+  return columns && createScatterPlot(columns, result);
+}
+
 export function isPlotted(plot: ScatterPlot, food: Food): boolean {
   return !Number.isNaN(plot.x.fractions[food.index]);
+}
+
+export function listPlottedGroups({ foods, foodIndexes }: ScatterPlot): FoodGroup[] {
+  const field = foods.getField('group');
+  const [values, codes] = [field.listValues(), field.listCodes()];
+  return FOOD_GROUPS.filter((group) => foodIndexes.some((index) => values[codes[index]] === group));
 }
 
 /** Lists the foods that are plotted at the same point as `food`, including it. */

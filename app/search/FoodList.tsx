@@ -35,6 +35,7 @@ function renderUnavailableFavourite(foodId: string): ReactNode {
   const label = `Remove ${foodId} from favourites`;
   return (
     <PickerRow
+      key={foodId}
       title={foodId}
       detail="Unavailable: this food is not in the installed food data"
       control={

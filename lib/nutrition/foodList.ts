@@ -76,6 +76,14 @@ export function selectByFields(
   return (Object.keys(tests) as FieldKey[]).reduce(applyTest, indexes);
 }
 
+export function passesFieldTests(food: Food, tests: FieldTests): boolean {
+  function passesTest<Key extends FieldKey>(key: Key): boolean {
+    const isIncluded = tests[key];
+    return !isIncluded || isIncluded(food[key]);
+  }
+  return (Object.keys(tests) as FieldKey[]).every(passesTest);
+}
+
 export function listFoodsAt(foods: FoodList, indexes: FoodIndexes): Food[] {
   return Array.from(indexes, (index) => foods.get(index));
 }

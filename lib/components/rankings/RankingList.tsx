@@ -29,7 +29,18 @@ interface Props extends Omit<SharedRowProps, 'result'> {
   ref: Ref<RankingListHandle>;
 }
 
-export function RankingList({ result, header, onScroll, ref, ...rowProps }: Props): ReactNode {
+export function RankingList({
+  result,
+  header,
+  onScroll,
+  ref,
+  getSourceLabel,
+  showsLocalName,
+  isStale,
+  onOpen,
+  onOpenForms,
+  onAddToCompare,
+}: Props): ReactNode {
   const listRef = useRef<ViewportFirstListHandle>(null);
   const leadingCount = useVisibleRowCount(MIN_ROW_HEIGHT, MIN_CONTROLS_HEIGHT);
   const listItems = (maxCount: number): RankingItem[] =>
@@ -43,8 +54,6 @@ export function RankingList({ result, header, onScroll, ref, ...rowProps }: Prop
     },
   }));
 
-  // Destructured, so that a change of `header` alone leaves `renderItem` memoised.
-  const { getSourceLabel, showsLocalName, isStale, onOpen, onOpenForms, onAddToCompare } = rowProps;
   function renderItem(item: RankingItem): ReactNode {
     if (item === 'partial-heading') return <Section title="Partial data" footnote={PARTIAL_NOTE} />;
     return (

@@ -4,8 +4,8 @@ import type { Person } from './person';
 import { createPairCache } from '../createPairCache';
 import type { Food } from '../food';
 import { setFlags } from '../foodIndexes';
-import { createAbsenceTest, isFreeOf, type Ingredient } from '../foodLabels';
-import { selectByFields, type FoodList } from '../foodList';
+import { createAbsenceTest, type Ingredient } from '../foodLabels';
+import { passesFieldTests, selectByFields, type FieldTests, type FoodList } from '../foodList';
 import { joinNames } from '../nutrientNames';
 
 const CHECK_LABEL_NOTE = 'Products vary, so always check the label.';
@@ -25,16 +25,22 @@ export function joinMarks(marks: readonly FoodMark[]): string {
   return marks.map((mark) => mark.text).join(' · ');
 }
 
+function createSuggestionTests({
+  excludedIngredients,
+  avoidedHazards,
+  hiddenGenericIds,
+}: Person): FieldTests {
+  return {
+    contains: createAbsenceTest(excludedIngredients),
+    mayContain: createAbsenceTest(excludedIngredients),
+    hazards: createAbsenceTest(avoidedHazards),
+    genericId: hiddenGenericIds.size > 0 && ((genericId) => !hiddenGenericIds.has(genericId)),
+  };
+}
+
 /** Tests whether rankings, swaps and other suggestions may offer `food` to `person`. */
-export function canSuggestFood(
-  food: Pick<Food, 'contains' | 'mayContain' | 'hazards' | 'genericId'>,
-  person: Person
-): boolean {
-  return (
-    isFreeOf(food, person.excludedIngredients) &&
-    !food.hazards.some((hazard) => person.avoidedHazards.includes(hazard)) &&
-    !person.hiddenGenericIds.has(food.genericId)
-  );
+export function canSuggestFood(food: Food, person: Person): boolean {
+  return passesFieldTests(food, createSuggestionTests(person));
 }
 
 export function hasRestrictions({
@@ -45,15 +51,8 @@ export function hasRestrictions({
   return excludedIngredients.length + avoidedHazards.length + hiddenGenericIds.size > 0;
 }
 
-/** Applies the conditions of `canSuggestFood` to each field. */
 function createRestrictedFlags(foods: FoodList, person: Person): Uint8Array {
-  const { excludedIngredients, avoidedHazards, hiddenGenericIds } = person;
-  const allowedIndexes = selectByFields(foods, {
-    contains: createAbsenceTest(excludedIngredients),
-    mayContain: createAbsenceTest(excludedIngredients),
-    hazards: createAbsenceTest(avoidedHazards),
-    genericId: hiddenGenericIds.size > 0 && ((genericId) => !hiddenGenericIds.has(genericId)),
-  });
+  const allowedIndexes = selectByFields(foods, createSuggestionTests(person));
   const flags = new Uint8Array(foods.length).fill(1);
   setFlags(flags, allowedIndexes, 0);
   return flags;

@@ -9,12 +9,10 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { omitEmptyParams, type LinkParams } from '@/lib/nutrition/linkParams';
-import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
+import { LONG_RENDER_DELAY_MS, runAfterPaint } from '@/lib/scheduling/runAfterPaint';
 
 import { appliedRouteParams } from './useLinkParams';
 
-/** New parameters render every navigator, so the transitions of the change start first. */
-const TAP_DELAY_MS = 20;
 const TYPING_DEBOUNCE_MS = 300;
 
 type ParamList = Record<string, LinkParams | undefined>;
@@ -34,6 +32,6 @@ export function useAddressParams(params: LinkParams): void {
       navigation.replaceParams(nextParams);
     };
     const isTyping = document.activeElement?.matches('input:not([type="checkbox"]), textarea');
-    return runAfterPaint(replaceParams, isTyping ? TYPING_DEBOUNCE_MS : TAP_DELAY_MS);
+    return runAfterPaint(replaceParams, isTyping ? TYPING_DEBOUNCE_MS : LONG_RENDER_DELAY_MS);
   }, [navigation, routeParams, isFocused, params]);
 }

@@ -6,7 +6,8 @@ import {
   createComparisonTable,
   type ComparisonTable,
 } from '@/lib/nutrition/compare/comparisonTable';
-import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
+import { LONG_RENDER_DELAY_MS } from '@/lib/scheduling/runAfterPaint';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 
 import { useNutrientMatches } from './useNutrientMatches';
 
@@ -34,7 +35,7 @@ export function useComparisonTable(
       comparison && { comparison, options: { significantOnly, sort, matchingIds, expandedTitles } },
     [comparison, significantOnly, sort, matchingIds, expandedTitles]
   );
-  const paintedRequest = useDeferredValueAfterPaint(request, null);
+  const paintedRequest = useValueAfterPaint(request, null, LONG_RENDER_DELAY_MS);
   const shownRequest = isDeferred ? paintedRequest : request;
   const table = useMemo(
     () => shownRequest && createComparisonTable(shownRequest.comparison, shownRequest.options),

@@ -32,7 +32,7 @@ function readMountedText(): string {
 }
 
 function advanceToNextPaint(): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(50));
+  return act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 it('mounts only the leading items before the first paint', async () => {

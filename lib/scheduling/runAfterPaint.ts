@@ -1,3 +1,6 @@
+/** A long render waits one more frame, in which animations start. */
+export const LONG_RENDER_DELAY_MS = 20;
+
 /** The callbacks for the next frame share one task, so that React batches their updates. */
 let nextBatch: Set<() => void> | undefined;
 

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { runAfterPaint } from './runAfterPaint';
 
-/** Like `useDeferredValue`, whose render can commit before the frame that it is deferred for. */
-export function useValueAfterPaint<T>(value: T, initialValue: T): T {
+/** Follows `value` `delayMs` after its paint. Unlike with `useDeferredValue`, that render always commits. */
+export function useValueAfterPaint<T>(value: T, initialValue: T, delayMs = 0): T {
   const [paintedValue, setPaintedValue] = useState(initialValue);
   useEffect(() => {
     if (value === paintedValue) return;
-    return runAfterPaint(() => setPaintedValue(value));
-  }, [value, paintedValue]);
+    return runAfterPaint(() => setPaintedValue(value), delayMs);
+  }, [value, paintedValue, delayMs]);
   return paintedValue;
 }

@@ -28,7 +28,7 @@ import { uncapitalizeName } from '@/lib/nutrition/nutrientNames';
 import { formatPersonParams } from '@/lib/nutrition/person/person';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
 import { isPlotted } from '@/lib/nutrition/scatter/scatterPlot';
-import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { showToast } from '@/lib/state/toastStore';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
@@ -82,7 +82,7 @@ export function ChartPane({
     [plot, foodLabels, favourites]
   );
   // The rows are below the chart, so they follow its paint.
-  const rows = useDeferredValueAfterPaint(latestRows, undefined);
+  const rows = useValueAfterPaint(latestRows, undefined);
 
   const [selection, setSelection] = useState<Selection>({ food: null });
   const selectFood = useCallback(

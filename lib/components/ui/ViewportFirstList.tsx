@@ -2,7 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { Fragment, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
-import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
+import { LONG_RENDER_DELAY_MS } from '@/lib/scheduling/runAfterPaint';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 
 import { createSlot } from './createSlot';
 import { PausableContent } from './PausableContent';
@@ -55,7 +56,8 @@ export function ViewportFirstList<T>({
   ...listProps
 }: Props<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null);
-  const isPainted = useDeferredValueAfterPaint(scrollResetKey, UNPAINTED_KEY) === scrollResetKey;
+  const isPainted =
+    useValueAfterPaint(scrollResetKey, UNPAINTED_KEY, LONG_RENDER_DELAY_MS) === scrollResetKey;
   const [drawDistance, setDrawDistance] = useState(0);
   // Once the list has scrolled, any item can be in view.
   const showsAllItems = isPainted || drawDistance > 0;

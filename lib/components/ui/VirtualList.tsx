@@ -12,7 +12,7 @@ import {
 import { View } from 'react-native';
 
 import { runAfterPaint } from '@/lib/scheduling/runAfterPaint';
-import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { CONTENT_WIDTH } from '@/lib/theme/tokens';
@@ -33,6 +33,7 @@ export const DEFAULT_DRAW_DISTANCE = 250;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 export interface VirtualListProps<T> {
+  /** Never change these in a transition: FlashList 2.0.2 keeps state from a discarded render. */
   items: readonly T[];
   renderItem: (item: T) => ReactNode;
   /** Items of one type recycle each other's views. */
@@ -70,7 +71,7 @@ export function VirtualList<T>({
   const SheetScrollView = useContext(SheetScrollViewContext);
   const [isMeasured, setIsMeasured] = useState(false);
   // A list that grows paints its viewport first, and only then lays out and mounts further rows.
-  const paintedCount = useDeferredValueAfterPaint(isMeasured ? items.length : 0, 0);
+  const paintedCount = useValueAfterPaint(isMeasured ? items.length : 0, 0);
   const dataCount = Math.min(items.length, Math.max(INITIAL_ITEM_COUNT, paintedCount));
   const data = dataCount < items.length ? items.slice(0, dataCount) : items;
   const isFilling = paintedCount < dataCount;

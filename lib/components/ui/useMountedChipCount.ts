@@ -1,4 +1,6 @@
-import { useDeferredValueAfterPaint } from '@/lib/scheduling/useDeferredValueAfterPaint';
+import { useDeferredValue } from 'react';
+
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { useLayout } from '@/lib/theme/useLayout';
 
 /** Lower bounds, with the gap after each. */
@@ -12,5 +14,5 @@ const MIN_CHIP_WIDTH = 70;
 export function useMountedChipCount(leadingWidth = MIN_LEADING_WIDTH): number {
   const { width, isWide } = useLayout();
   const visibleCount = Math.ceil((width - leadingWidth) / MIN_CHIP_WIDTH);
-  return useDeferredValueAfterPaint(Infinity, isWide ? Infinity : visibleCount);
+  return useDeferredValue(useValueAfterPaint(Infinity, isWide ? Infinity : visibleCount));
 }

@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { compareFoodNames } from '@/lib/nutrition/assembleFood';
 import type { Food } from '@/lib/nutrition/food';
 import type { Omission } from '@/lib/nutrition/ranking/omissions';
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { splitWords } from '@/lib/search/words';
 
 function hasAllFragments({ name, title, localName }: Food, fragments: readonly string[]): boolean {
@@ -17,7 +18,7 @@ export interface OmittedFood {
 
 /** Lists the foods of `omissions` whose names match `query`, in name order. */
 export function useOmittedFoods(omissions: readonly Omission[], query: string): OmittedFood[] {
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useValueAfterPaint(query, query);
   return useMemo(() => {
     const fragments = splitWords(deferredQuery);
     return omissions

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 
+import { createDeferred } from './createDeferred';
 import { createSpyableProviders } from './createSpyableProviders';
 import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
 
@@ -40,4 +41,18 @@ it('opens Compare from the food picker without a query', async () => {
   await userEvent.press(screen.getByTestId(`search-row-${KALE_ID}`));
 
   expect(screen.getByTestId('radar')).toBeOnTheScreen();
+});
+
+it('keeps the Back button mounted while an uncached food loads', async () => {
+  const { providers, repository } = await createSpyableProviders();
+  const { get } = repository;
+  const response = createDeferred();
+  jest.spyOn(repository, 'get').mockImplementation((id) => response.promise.then(() => get(id)));
+  await launchAndAcceptDisclaimer({ providers, url: `pith://food/${SPINACH_ID}` });
+  const initialButton = await screen.findByLabelText('Back');
+
+  await act(async () => response.resolve());
+
+  await screen.findByTestId('portion-input');
+  expect(initialButton).toBeOnTheScreen();
 });

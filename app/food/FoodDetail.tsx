@@ -26,7 +26,6 @@ import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { useLayout } from '@/lib/theme/useLayout';
 
 import { FoodExportMenu } from './FoodExportMenu';
-import { FoodTitleBar } from './FoodTitleBar';
 import { HideFoodButton } from './HideFoodButton';
 import { NutrientList } from './NutrientList';
 import { SwapsSheet } from './SwapsSheet';
@@ -42,7 +41,13 @@ import { FoodPicker } from '../search/FoodPicker';
 /** The scroll offset at which the heading has left the screen. */
 const HEADING_HEIGHT = 48;
 
-export function FoodDetail({ food, person }: { food: FoodProfile; person: Person }): ReactNode {
+interface Props {
+  food: FoodProfile;
+  person: Person;
+  onChangeIsScrolled: (isScrolled: boolean) => void;
+}
+
+export function FoodDetail({ food, person, onChangeIsScrolled }: Props): ReactNode {
   const { tables } = useCatalog();
   const { pushComparison } = useAppNavigation();
   const { isSingleColumn } = useLayout();
@@ -63,7 +68,6 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
   const table = useNutrientTable(food, portionField.portion, person);
   const recipe = useUserDataStore((data) => findRecipe(data.recipes, food));
 
-  const [isScrolled, setIsScrolled] = useState(false);
   const [sheet, setSheet] = useState<'compare' | 'swaps' | 'recipe' | 'export' | null>(null);
   const [selectedNutrientId, setSelectedNutrientId] = useState<string | null>(null);
   const selectedRow = findTableRow(table, selectedNutrientId);
@@ -98,14 +102,13 @@ export function FoodDetail({ food, person }: { food: FoodProfile; person: Person
 
   return (
     <>
-      <FoodTitleBar food={food} showsFoodTitle={isScrolled} />
       <NutrientList
         table={table}
         overview={overview}
         showsAllNutrients={view.showsAllNutrients}
         onChangeShowsAllNutrients={(showsAllNutrients) => updateView({ showsAllNutrients })}
         onSelect={setSelectedNutrientId}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
+        onScroll={(event) => onChangeIsScrolled(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
       />
       {!isSingleColumn && !isKeyboardOpen && <FooterBar>{actions}</FooterBar>}
       {sheet === 'compare' && (

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useFoodProfile } from '@/hooks/useFoodProfile';
 import { useLinkParams } from '@/hooks/useLinkParams';
@@ -17,6 +17,8 @@ export function FoodScreen({ route }: NativeStackScreenProps<StackParamList, 'Fo
   const { stage } = useLinkParams();
   const person = usePerson(stage ? parseStageParam(stage) : null);
   const food = useFoodProfile(parseId(route.params.foodId), person);
+  const detailKey = `${food?.id} ${person.servingScale}`;
+  const [scrolledKey, setScrolledKey] = useState<string | null>(null);
   if (food === null) {
     return (
       <NotFoundScreen
@@ -28,10 +30,15 @@ export function FoodScreen({ route }: NativeStackScreenProps<StackParamList, 'Fo
   }
   return (
     <ScreenFrame hasBottomInset>
-      {food ? (
-        <FoodDetail key={`${food.id} ${person.servingScale}`} food={food} person={person} />
-      ) : (
-        <FoodTitleBar />
+      {/* It stays mounted while the food loads, so that a press on Back is not lost. */}
+      <FoodTitleBar food={food} showsFoodTitle={scrolledKey === detailKey} />
+      {food && (
+        <FoodDetail
+          key={detailKey}
+          food={food}
+          person={person}
+          onChangeIsScrolled={(isScrolled) => setScrolledKey(isScrolled ? detailKey : null)}
+        />
       )}
     </ScreenFrame>
   );

@@ -9,6 +9,7 @@ import { createCompareView } from '@/lib/state/compareStore';
 
 import { CompareContent } from '../compare/CompareContent';
 import { FoodDetail } from '../food/FoodDetail';
+import { FoodTitleBar } from '../food/FoodTitleBar';
 import { FoodList } from '../search/FoodList';
 import { SearchScreen } from '../search/SearchScreen';
 
@@ -21,7 +22,8 @@ function SampleScreens({ onFinish }: { onFinish: () => void }): ReactNode {
   return (
     <DiscardedRender onFinish={onFinish}>
       <RecoveryBoundary>
-        <FoodDetail food={food} person={DEFAULT_PERSON} />
+        <FoodTitleBar food={food} />
+        <FoodDetail food={food} person={DEFAULT_PERSON} onChangeIsScrolled={doNothing} />
         <SearchScreen />
         <FoodList results={sample.results} onChange={doNothing} onSelect={doNothing} />
         <CompareContent

@@ -96,9 +96,7 @@ export function RankingRow({
         maxDetailLines={canWrapDetails ? undefined : 1}
         detailsStyle={detailsMargin > 0 && { marginRight: detailsMargin }}
       >
-        {hasFacts(row) && (
-          <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
-        )}
+        <RowFacts row={row} subject={subject} style={{ marginRight: formsButtonWidth }} />
       </FoodLine>
       <Bar fraction={row.barFraction} />
     </LongPressCard>

@@ -55,7 +55,7 @@ export function FoodResult(props: Props): ReactNode {
           maxDetailsWidth={props.isShortened ? detailsWidth : undefined}
           splitText={props.splitText}
         >
-          {props.marks.length > 0 && <MarkLine marks={props.marks} />}
+          <MarkLine marks={props.marks} />
         </FoodLine>
         <MacroBar macros={props.macros} legendStyle={forms && formsInset} />
         {(isFavourite || forms?.hasFavourite) && (

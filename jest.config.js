@@ -8,7 +8,7 @@ const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
 const sandboxInjectedGlobals = ['Array', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
 
 // These packages publish only ES modules, some as .mjs files.
-const ES_MODULE_PACKAGES = 'd3-|internmap|flatbush';
+const ES_MODULE_PACKAGES = 'd3-|internmap|flatbush|@shopify/flash-list';
 const MJS_TRANSFORM = { '\\.mjs$': 'babel-jest' };
 
 // The sheet library runs unmocked, so Babel must compile its worklets.

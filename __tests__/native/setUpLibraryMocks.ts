@@ -9,7 +9,6 @@ jest.mock(
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-// FlashList 2.0.2's own jestSetup replaces the list with an export that the package lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewportLayout = { x: 0, y: 0, width: 400, height: 900 };
   // At this row height the viewport holds every sample food.

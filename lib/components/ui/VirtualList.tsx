@@ -33,7 +33,7 @@ export const DEFAULT_DRAW_DISTANCE = 250;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 export interface VirtualListProps<T> {
-  /** Never change these in a transition: FlashList 2.0.2 keeps state from a discarded render. */
+  /** Never change these in a transition: FlashList keeps state from a discarded render. */
   items: readonly T[];
   renderItem: (item: T) => ReactNode;
   /** Items of one type recycle each other's views. */
@@ -80,7 +80,7 @@ export function VirtualList<T>({
   useScrollToTop(ref);
   useScrollReset(ref, scrollResetKey);
 
-  // FlashList 2.0.2 can ask for the key of an index that is past the end of shortened data.
+  // FlashList can ask for the key of an index that is past the end of shortened data.
   const getItemKey = useCallback(
     (item: T | undefined, index: number) =>
       item === undefined || !keyExtractor ? String(index) : keyExtractor(item),
@@ -102,7 +102,6 @@ export function VirtualList<T>({
   }
 
   return (
-    // FlashList 2.0.2 subtracts its own y in its parent from the scroll offset, so y must be 0.
     <View
       style={layoutStyles.fill}
       onLayout={() => revealFocusedInput(ref.current?.getNativeScrollRef())}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, Text, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
@@ -14,6 +14,7 @@ import { ScreenFrame } from '@/lib/components/ui/ScreenFrame';
 import { INSETS, renderOnPhone } from './renderOnPhone';
 
 jest.mock('@/lib/components/ui/playHaptic');
+jest.useFakeTimers();
 
 const CONTENT = <Text>Content</Text>;
 
@@ -35,8 +36,9 @@ describe('a long press', () => {
         {CONTENT}
       </LongPressCard>
     );
+    const detector = await waitFor(() => screen.UNSAFE_getByType(GestureDetector));
 
-    fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture);
+    fireGestureHandler(detector.props.gesture);
 
     expect(handlers.onLongPress).toHaveBeenCalledTimes(1);
     expect(playHaptic).toHaveBeenCalledWith('longPress');

@@ -2,11 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 
 import { createNavigationTheme } from '@/lib/theme/createNavigationTheme';
 import { useTheme } from '@/lib/theme/themeContext';
+import { useIsMotionReduced } from '@/lib/theme/useIsMotionReduced';
 
 import { linking } from './linking';
 import { NotFoundScreen } from './NotFoundScreen';
@@ -32,7 +32,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function AppNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  const animation = useIsMotionReduced() ? 'none' : 'slide_from_right';
   return (
     <NavigationContainer
       linking={linking}
@@ -44,37 +44,45 @@ export function AppNavigator(): ReactNode {
         screenOptions={{ headerShown: false, animation }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Food" component={FoodScreen} />
-        <Stack.Screen name="Ranking" component={PushedRankingScreen} />
-        <Stack.Screen name="Comparison" component={PushedCompareScreen} />
+        <Stack.Screen name="Food" getComponent={() => FoodScreen} />
+        <Stack.Screen name="Ranking" getComponent={() => PushedRankingScreen} />
+        <Stack.Screen name="Comparison" getComponent={() => PushedCompareScreen} />
         {/* A back swipe from anywhere would compete with the sliders. */}
         <Stack.Screen
           name="Formula"
           // Another formula opens above the editor, so that it cannot discard unsaved changes.
           getId={({ params }) => params.formulaId}
-          component={FormulaScreen}
+          getComponent={() => FormulaScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
         <Stack.Screen
           name="NewProfile"
-          component={ProfileEditorScreen}
+          getComponent={() => ProfileEditorScreen}
           options={{ title: 'New profile' }}
         />
         <Stack.Screen
           name="EditProfile"
-          component={ProfileEditorScreen}
+          getComponent={() => ProfileEditorScreen}
           options={{ title: 'Edit profile' }}
         />
         <Stack.Screen
           name="HiddenFoods"
-          component={HiddenFoodsScreen}
+          getComponent={() => HiddenFoodsScreen}
           options={{ title: 'Hidden foods' }}
         />
-        <Stack.Screen name="OwnFood" component={OwnFoodScreen} options={{ title: 'My food' }} />
-        <Stack.Screen name="Recipe" component={RecipeScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
+        <Stack.Screen
+          name="OwnFood"
+          getComponent={() => OwnFoodScreen}
+          options={{ title: 'My food' }}
+        />
+        <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen
+          name="NotFound"
+          getComponent={() => NotFoundScreen}
+          options={{ title: 'Not found' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -35,10 +35,10 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Rankings" component={RankingsScreen} />
-      <Tab.Screen name="Compare" component={CompareScreen} />
-      <Tab.Screen name="Formulas" component={FormulasScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Compare" getComponent={() => CompareScreen} />
+      <Tab.Screen name="Formulas" getComponent={() => FormulasScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

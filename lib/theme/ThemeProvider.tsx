@@ -2,43 +2,13 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import {
-  configureFonts,
-  DefaultTheme,
-  ThemeProvider as PaperThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
+import { createPaperTheme } from './createPaperTheme';
 import { ThemeContext } from './themeContext';
-import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
-import { fontFamilies } from './typography';
+import { DARK_THEME, LIGHT_THEME } from './themes';
+import { IsMotionReducedContext, useSystemMotionSetting } from './useIsMotionReduced';
 import { LayoutContext, useWindowLayout } from './useLayout';
-
-/** Importing Paper's dark theme would bundle the whole library, so both themes extend its default. */
-function createPaperTheme(theme: Theme, isMotionReduced: boolean): MD3Theme {
-  const inverse = theme.isDark ? LIGHT_THEME : DARK_THEME;
-  return {
-    ...DefaultTheme,
-    dark: theme.isDark,
-    animation: { scale: isMotionReduced ? 0 : 1 },
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' } }),
-    colors: {
-      ...DefaultTheme.colors,
-      elevation: { ...DefaultTheme.colors.elevation, level3: theme.card },
-      primary: theme.accentFill,
-      background: theme.screen,
-      surface: theme.card,
-      onSurface: theme.text.strong,
-      onSurfaceVariant: theme.text.body,
-      outline: theme.outline,
-      backdrop: theme.backdrop,
-      inverseSurface: inverse.raised,
-      inverseOnSurface: inverse.text.strong,
-      inversePrimary: inverse.text.accent,
-    },
-  };
-}
 
 interface Props {
   isDark: boolean;
@@ -48,7 +18,7 @@ interface Props {
 export function ThemeProvider({ isDark, children }: Props): ReactNode {
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
   const layout = useWindowLayout();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useSystemMotionSetting();
   const paperTheme = useMemo(
     () => createPaperTheme(theme, isMotionReduced),
     [theme, isMotionReduced]
@@ -64,7 +34,9 @@ export function ThemeProvider({ isDark, children }: Props): ReactNode {
       {/* React Native styles Android's bar only once, when the activity is created. */}
       <NavigationBar style={isDark ? 'light' : 'dark'} />
       <PaperThemeProvider theme={paperTheme}>
-        <LayoutContext value={layout}>{children}</LayoutContext>
+        <IsMotionReducedContext value={isMotionReduced}>
+          <LayoutContext value={layout}>{children}</LayoutContext>
+        </IsMotionReducedContext>
       </PaperThemeProvider>
     </ThemeContext>
   );

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import Animated from 'react-native-reanimated';
 
 import { formatInteger } from '@/lib/nutrition/numbers';
 import type { RankedRow } from '@/lib/nutrition/ranking/rankedRow';
@@ -9,6 +8,7 @@ import { medalColors } from '@/lib/theme/themes';
 import { radius, spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
+import { AnimatedView } from '../ui/AnimatedView';
 import { AppText } from '../ui/AppText';
 import { useTransitionMs } from '../ui/useTransitionMs';
 
@@ -41,7 +41,7 @@ export const RankBadge = memo(function RankBadge({
     );
   }
   return (
-    <Animated.View
+    <AnimatedView
       testID={`medal-${medal}`}
       style={[
         style,
@@ -53,7 +53,7 @@ export const RankBadge = memo(function RankBadge({
       <AppText variant="captionStrong" style={styles.medalText}>
         {rank}
       </AppText>
-    </Animated.View>
+    </AnimatedView>
   );
 });
 

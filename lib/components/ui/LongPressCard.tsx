@@ -1,19 +1,15 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
+import { useValueAfterPaint } from '@/lib/scheduling/useValueAfterPaint';
 import { radius } from '@/lib/theme/tokens';
 
-import { createSlot } from './createSlot';
 import { getKeyProps } from './getKeyProps';
+import { LongPressArea } from './LongPressArea';
 import { Panel } from './Panel';
 import { playHaptic } from './playHaptic';
 import { Touchable } from './Touchable';
-
-const LONG_PRESS_MS = 450;
-
-/** Each render of a detector updates its native handler. */
-const [TargetProvider, Target] = createSlot();
 
 interface Props {
   label: string;
@@ -31,15 +27,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** Returns one gesture for the component's lifetime, so that a recycled row does not reattach it. */
-function useLongPressGesture(onActivate: () => void): LongPressGesture {
-  const [gesture] = useState(() => Gesture.LongPress().minDuration(LONG_PRESS_MS).runOnJS(true));
-  useLayoutEffect(() => {
-    gesture.onStart(onActivate);
-  });
-  return gesture;
-}
-
 export function LongPressCard({
   onPress,
   longPressLabel,
@@ -48,41 +35,40 @@ export function LongPressCard({
   style,
   cardStyle,
   accessory,
+  children,
   ...touchableProps
 }: Props): ReactNode {
+  const isPainted = useValueAfterPaint(true, false);
   // A browser also reports a press when a long press ends.
   const isPressConsumed = useRef(false);
-  const gesture = useLongPressGesture(() => {
+  const handleLongPress = useLatestCallback(() => {
     isPressConsumed.current = true;
     playHaptic('longPress');
     onLongPress();
   });
+  const handlePress = useLatestCallback(() => {
+    if (!isPressConsumed.current) onPress();
+    isPressConsumed.current = false;
+  });
 
-  const target = (
-    <Touchable
-      onPressIn={() => {
-        isPressConsumed.current = false;
-      }}
-      onPress={() => {
-        if (!isPressConsumed.current) onPress();
-        isPressConsumed.current = false;
-      }}
-      accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
-      onAccessibilityAction={onLongPress}
-      style={[styles.target, style]}
-      {...getKeyProps(shortcutKey, onLongPress)}
-      {...touchableProps}
-    />
-  );
   return (
-    <TargetProvider value={target}>
-      <Panel isFlush style={[styles.card, cardStyle]}>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <Target />
-        </GestureDetector>
-        {accessory}
-      </Panel>
-    </TargetProvider>
+    <Panel isFlush style={[styles.card, cardStyle]}>
+      <Touchable
+        onPressIn={() => {
+          isPressConsumed.current = false;
+        }}
+        onPress={handlePress}
+        accessibilityActions={[{ name: 'longpress', label: longPressLabel }]}
+        onAccessibilityAction={onLongPress}
+        style={[styles.target, style]}
+        {...getKeyProps(shortcutKey, onLongPress)}
+        {...touchableProps}
+      >
+        {children}
+        {isPainted && <LongPressArea onLongPress={handleLongPress} />}
+      </Touchable>
+      {accessory}
+    </Panel>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { getBarExtent } from '@/lib/nutrition/barExtent';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { gradients, type Gradient } from '@/lib/theme/themes';
 import { BAR_HEIGHT } from '@/lib/theme/tokens';
 
+import { AnimatedView } from './AnimatedView';
 import { getGradientStyle } from './getGradientStyle';
 
 interface Props {
@@ -36,7 +36,7 @@ export function ValueBar({
   return (
     <View aria-hidden style={styles.track}>
       {transitionMs > 0 ? (
-        <Animated.View
+        <AnimatedView
           testID="bar-fill"
           style={[
             ...fillStyles,

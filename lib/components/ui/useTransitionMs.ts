@@ -1,7 +1,6 @@
-import { useReducedMotion } from 'react-native-reanimated';
-
 import { TRANSITION_MS } from '@/lib/theme/tokens';
+import { useIsMotionReduced } from '@/lib/theme/useIsMotionReduced';
 
 export function useTransitionMs(): number {
-  return useReducedMotion() ? 0 : TRANSITION_MS;
+  return useIsMotionReduced() ? 0 : TRANSITION_MS;
 }

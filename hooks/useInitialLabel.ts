@@ -9,9 +9,8 @@ import {
   type LabelForm,
 } from '@/lib/nutrition/own/label/labelForm';
 import { getRegionFormat } from '@/lib/nutrition/own/label/labelFormats';
-import { MAX_FOOD_NAME_LENGTH } from '@/lib/nutrition/own/ownFood';
 import { formatOwnFoodId } from '@/lib/nutrition/own/ownTable';
-import { createCopyName } from '@/lib/nutrition/recordName';
+import { createCopyName, MAX_FOOD_NAME_LENGTH } from '@/lib/nutrition/recordName';
 import { useUserDataStore } from '@/lib/state/userDataStore';
 
 import { useCatalog } from './useCatalog';

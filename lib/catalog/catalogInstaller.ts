@@ -1,6 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
+import type { CatalogDetails } from '@/lib/nutrition/table';
+
 import { copyCatalogAsset } from './copyCatalogAsset';
 import type { FoodRepository } from './foodRepository';
 import { getCatalogDirectory } from './getCatalogDirectory';
@@ -30,9 +32,9 @@ export interface CatalogInstaller {
 }
 
 /** Resolves to null for an empty database, which is what opening a missing file creates. */
-async function readInstalledVersion(database: SQLiteDatabase): Promise<string | null> {
+async function readInstalledDetails(database: SQLiteDatabase): Promise<CatalogDetails | null> {
   const schemaRow = await database.getFirstAsync('SELECT 1 FROM sqlite_master');
-  return schemaRow === null ? null : (await readDetails(database)).version;
+  return schemaRow === null ? null : readDetails(database);
 }
 
 async function openConnection(): Promise<SQLiteDatabase> {
@@ -66,19 +68,21 @@ export function createCatalogInstaller(assetId: number, bundledVersion: string):
     await copyCatalogAsset(assetId, DATABASE_NAME);
 
     const database = await getConnection();
-    const version = await readInstalledVersion(database);
-    if (version !== bundledVersion) {
-      throw new Error(`Copied catalog has version ${version}; expected ${bundledVersion}`);
+    const details = await readInstalledDetails(database);
+    if (details?.version !== bundledVersion) {
+      throw new Error(`Copied catalog has version ${details?.version}; expected ${bundledVersion}`);
     }
     await assertIntegrity(database);
-    return createSqliteFoodRepository(database);
+    return createSqliteFoodRepository(database, details);
   }
 
   /** Resolves to null if the installed version is not the bundled one. */
   async function readInstalledCatalog(): Promise<FoodRepository | null> {
     const database = await getConnection();
-    const isCurrent = (await readInstalledVersion(database)) === bundledVersion;
-    return isCurrent ? createSqliteFoodRepository(database) : null;
+    const details = await readInstalledDetails(database);
+    return details?.version === bundledVersion
+      ? createSqliteFoodRepository(database, details)
+      : null;
   }
 
   async function preload(): Promise<void> {

@@ -3,6 +3,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { ColumnSource } from '@/lib/nutrition/column';
 import { createHighAmountTest, findHighAmounts } from '@/lib/nutrition/highAmounts';
+import type { CatalogDetails } from '@/lib/nutrition/table';
 
 import { readColumns, readTopAmounts } from './columnQueries';
 import { readFoodProfiles, readFoods } from './foodQueries';
@@ -28,12 +29,13 @@ function createBatchLoader<Value>(
 }
 
 export async function createSqliteFoodRepository(
-  database: SQLiteDatabase
+  database: SQLiteDatabase,
+  loadedDetails?: CatalogDetails
 ): Promise<FoodRepository> {
   const [foods, nutrients, details] = await Promise.all([
     readFoods(database),
     readNutrients(database),
-    readDetails(database),
+    loadedDetails ?? readDetails(database),
   ]);
   const loadTopAmounts = createBatchLoader((ids) => readTopAmounts(database, ids));
   const source: ColumnSource = {

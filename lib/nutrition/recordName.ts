@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** In code points. */
 export const MAX_NAME_LENGTH = 40;
+/** In code points. It fits every name in the catalog, so that any food can be copied. */
+export const MAX_FOOD_NAME_LENGTH = 200;
 
 /** Characters that draw nothing. U+2800 is the blank Braille pattern. */
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;

@@ -29,8 +29,8 @@ async function openFile(
   index: number,
   initialRows?: readonly RecordRow[]
 ): Promise<OpenedUserStore> {
-  const { name } = files[index];
-  const database = await openDatabaseAsync(name);
+  const { name, connection } = files[index];
+  const database = connection ?? (await openDatabaseAsync(name));
   try {
     const store = await createSqliteUserStore(database, initialRows);
     const { data, invalidRecords } = await readRecords(database);

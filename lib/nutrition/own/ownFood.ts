@@ -3,10 +3,7 @@ import { z } from 'zod';
 import { FAMILIES, UNMAPPED_FAMILY } from '../families';
 import { FOOD_GROUPS } from '../food';
 import { HAZARDS, INGREDIENTS } from '../foodLabels';
-import { createStoredNameSchema, hasVisibleCharacter } from '../recordName';
-
-/** In code points. It fits every name in the catalog, so that any food can be copied. */
-export const MAX_FOOD_NAME_LENGTH = 200;
+import { createStoredNameSchema, hasVisibleCharacter, MAX_FOOD_NAME_LENGTH } from '../recordName';
 
 export const LABEL_FORMAT_IDS = ['us', 'eu', 'au', 'kr'] as const;
 const LABEL_BASES = ['serving', '100g', '100ml'] as const;

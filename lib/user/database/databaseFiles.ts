@@ -6,6 +6,8 @@ import { salvageRows, type Salvage } from './salvageRows';
 export interface DatabaseFile {
   name: string;
   condition: DatabaseCondition;
+  /** An intact primary file stays open, with its pages cached. The caller owns the connection. */
+  connection?: SQLiteDatabase;
 }
 
 /** A file that is unusable is left as it is, and the next name in this sequence takes over. */
@@ -25,15 +27,30 @@ export async function queryFile<T>(
   }
 }
 
-/** Lists the primary file and its fallbacks. The list ends with the first empty fallback. */
-export async function listDatabaseFiles(): Promise<DatabaseFile[]> {
+async function inspectPrimaryFile(): Promise<DatabaseFile> {
+  const name = getFileName(0);
+  const connection = await openDatabaseAsync(name);
+  const condition = await inspectDatabase(connection);
+  if (condition === 'intact') return { name, condition, connection };
+  await connection.closeAsync();
+  return { name, condition };
+}
+
+/** The list ends with the first empty fallback. */
+async function inspectFallbackFiles(): Promise<DatabaseFile[]> {
   const files: DatabaseFile[] = [];
-  for (let index = 0; ; index++) {
-    const name = getFileName(index);
-    const condition = await queryFile(name, inspectDatabase);
-    files.push({ name, condition });
-    if (index > 0 && condition === 'empty') return files;
+  while (files.at(-1)?.condition !== 'empty') {
+    const name = getFileName(files.length + 1);
+    files.push({ name, condition: await queryFile(name, inspectDatabase) });
   }
+  return files;
+}
+
+/** Lists the primary file and its fallbacks. */
+export async function listDatabaseFiles(): Promise<DatabaseFile[]> {
+  // In this order, a failure leaves no connection open.
+  const fallbackFiles = await inspectFallbackFiles();
+  return [await inspectPrimaryFile(), ...fallbackFiles];
 }
 
 /** Reads the last of the corrupt `files`, and the ones before it for as long as that leaves gaps. */

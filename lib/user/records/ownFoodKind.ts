@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { FOOD_GROUP_LABELS } from '@/lib/nutrition/food';
 import { formatNumber, SOURCE_DIGITS } from '@/lib/nutrition/numbers';
-import { MAX_FOOD_NAME_LENGTH, ownFoodContentSchema } from '@/lib/nutrition/own/ownFood';
+import { ownFoodContentSchema } from '@/lib/nutrition/own/ownFood';
+import { MAX_FOOD_NAME_LENGTH } from '@/lib/nutrition/recordName';
 
 import { timestampSchema } from './fieldSchemas';
 import type { Describer, RecordKind } from './recordKind';

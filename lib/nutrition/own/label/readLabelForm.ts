@@ -5,16 +5,11 @@ import { KILOJOULES_KEY, listLineBlocks, type LabelLine } from './labelFormats';
 import { getPercentBase } from './percentBases';
 import { readLabelWeights, type LabelWeights } from './readLabelWeights';
 import { findNutrient } from '../../nutrientNames';
-import { createNameSchema } from '../../recordName';
+import { createNameSchema, MAX_FOOD_NAME_LENGTH } from '../../recordName';
 import { borrowEstimates, type SimilarFood } from '../borrowEstimates';
 import { describeEnergyMismatch } from '../describeEnergyMismatch';
 import { findAmountFaults } from '../findAmountFaults';
-import {
-  MAX_FOOD_NAME_LENGTH,
-  type EnteredAmount,
-  type EnteredAmounts,
-  type OwnFoodContent,
-} from '../ownFood';
+import { type EnteredAmount, type EnteredAmounts, type OwnFoodContent } from '../ownFood';
 import { parseEnteredAmount } from '../parseEnteredAmount';
 import { roundAmount } from '../readOwnValue';
 

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 /** More tabs than this fit on one line only in the smaller font. */
 const MAX_FULL_SIZE_COUNT = 4;
+/** Only such a tab shrinks, so that no word breaks and no number is parted from its unit. */
+const WRAPPABLE_TEXT_PATTERN = /\D /;
 
 interface Tab<Value> {
   value: Value;
@@ -43,8 +45,7 @@ function UnderlineTab<Value>({
       disabled={disabled}
       testID={testID}
       onPress={() => onSelect(value)}
-      // Only a tab of several words shrinks, so that no word breaks.
-      style={[styles.tab, text.includes(' ') && layoutStyles.shrink]}
+      style={[styles.tab, WRAPPABLE_TEXT_PATTERN.test(text) && layoutStyles.shrink]}
     >
       <AppText
         variant={isDense ? 'captionStrong' : 'bodyStrong'}

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, Text } from 'react-native';
 
 import { ViewportFirstList } from '@/lib/components/ui/ViewportFirstList';
 
-import { renderOnPhone } from './renderOnPhone';
+import { FRAME, renderOnPhone } from './renderOnPhone';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -74,5 +74,34 @@ describe('after the first paint', () => {
     await screen.rerenderAsync(createList('axbcd', 'abcd'));
 
     expect(readMountedText()).toBe('axbcd.');
+  });
+});
+
+describe('a new scroll reset key', () => {
+  const { scrollTo } = ScrollView.prototype;
+
+  beforeEach(async () => {
+    await renderOnPhone(createList('abcd'));
+    await advanceToNextPaint();
+    jest.mocked(scrollTo).mockClear();
+  });
+
+  it('scrolls a scrolled list to offset 0', async () => {
+    const nativeEvent = {
+      contentOffset: { x: 0, y: 1 },
+      contentSize: FRAME,
+      layoutMeasurement: FRAME,
+    };
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), { nativeEvent });
+
+    await screen.rerenderAsync(createList('wxyz'));
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
+  it('sends no scroll command at offset 0', async () => {
+    await screen.rerenderAsync(createList('wxyz'));
+
+    expect(scrollTo).not.toHaveBeenCalled();
   });
 });

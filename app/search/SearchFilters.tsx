@@ -19,7 +19,7 @@ interface Props extends Omit<SearchCriteria, 'query'> {
 
 export function SearchFilters({ groups, tableIds, isFavouritesOnly, onChange }: Props): ReactNode {
   const { tables } = useCatalog();
-  const mountedCount = useMountedChipCount(LEADING_WIDTH);
+  const mountedCount = useMountedChipCount(FOOD_GROUPS.length + tables.length, LEADING_WIDTH);
   const isOwnOnly = isMyFoods({ tableIds });
   return (
     <ChipRow>

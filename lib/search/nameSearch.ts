@@ -25,6 +25,18 @@ function listNames({ name, synonyms }: NamedItem): string[] {
   return [name.replace(/ \(.*\)/, ''), name, ...synonyms];
 }
 
+const indexesByItems = new WeakMap<readonly NamedItem[], SearchIndex>();
+
+/** Builds the index on the first search of `items`, by any screen. */
+function getIndex(items: readonly NamedItem[]): SearchIndex {
+  const cachedIndex = indexesByItems.get(items);
+  if (cachedIndex) return cachedIndex;
+  const documents = items.map((item) => ({ names: listNames(item), forms: [] }));
+  const index = openIndex(buildIndex(documents, EMPTY_LEXICON));
+  indexesByItems.set(items, index);
+  return index;
+}
+
 function matchItems<T>(
   items: readonly T[],
   index: SearchIndex,
@@ -46,8 +58,6 @@ function matchItems<T>(
 export function createNameSearch<T extends NamedItem>(
   items: readonly T[]
 ): (query: string) => NameSearchResult<T> {
-  let index: SearchIndex | null = null;
-
   return (query) => {
     const words = splitQuery(query);
     if (words.length === 0) {
@@ -58,12 +68,7 @@ export function createNameSearch<T extends NamedItem>(
         matchedTerms: [],
       };
     }
-    index ??= openIndex(
-      buildIndex(
-        items.map((item) => ({ names: listNames(item), forms: [] })),
-        EMPTY_LEXICON
-      )
-    );
+    const index = getIndex(items);
     const literalResult = matchItems(items, index, words);
     if (literalResult.items.length > 0) return literalResult;
     for (const correction of listCorrections(index, words)) {

@@ -63,10 +63,13 @@ export async function preloadRankingInputs(): Promise<void> {
 
 /** Applies `update` at once, and stores the view in the background. */
 export function updateRankingView(update: ViewUpdate): void {
-  const previousParams = getRankingParams();
-  useRankingStore.setState(({ view }) => ({ view: changeView(view, update) }));
-  const params = getRankingParams();
-  if (!shallow(params, previousParams)) runAfterPaint(() => saveSetting('rankingView', params));
+  const previousView = useRankingStore.getState().view;
+  const view = changeView(previousView, update);
+  useRankingStore.setState({ view });
+  runAfterPaint(() => {
+    const params = formatViewParams(view);
+    if (!shallow(params, formatViewParams(previousView))) saveSetting('rankingView', params);
+  });
 }
 
 export function selectRankingTarget(target: RankingTarget): void {

@@ -35,7 +35,7 @@ export const GroupChips = memo(function GroupChips({
   leadingWidth,
   onChange,
 }: Props): ReactNode {
-  const mountedCount = useMountedChipCount(leadingWidth);
+  const mountedCount = useMountedChipCount(FOOD_GROUPS.length, leadingWidth);
   // Groups selected elsewhere, as by a link, come first so that they show. A tap moves no chip.
   const [lastTap, setLastTap] = useState<{
     selections: (readonly FoodGroup[])[];

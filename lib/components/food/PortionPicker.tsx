@@ -38,12 +38,12 @@ export function PortionPicker({
   onSelect,
 }: Props): ReactNode {
   const { isSingleColumn, isWide, fontScale } = useLayout();
-  const mountedCount = useMountedChipCount();
   const isInline = !isSingleColumn && !isWide;
   const listedPortions = listPortions(food);
   const isTypedMeasure =
     portion.label !== null && !listedPortions.some((option) => isSamePortion(option, portion));
   const options = isTypedMeasure ? [portion, ...listedPortions] : listedPortions;
+  const mountedCount = useMountedChipCount(options.length);
 
   return (
     <View style={layoutStyles.tightStack}>

@@ -6,6 +6,10 @@ import { useTheme } from '@/lib/theme/themeContext';
 import { spacing } from '@/lib/theme/tokens';
 import { useLayout } from '@/lib/theme/useLayout';
 
+import { createSlot } from './createSlot';
+
+const [ChipsProvider, Chips] = createSlot();
+
 interface Props {
   /** A control at the start of the row, which does not scroll. */
   pinned?: ReactNode;
@@ -23,15 +27,17 @@ export function ChipRow({ pinned, children }: Props): ReactNode {
       </View>
     );
   const scrollView = (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, pinned !== undefined && styles.scrollViewAfterPinned]}
-      contentContainerStyle={[styles.content, pinned !== undefined && styles.contentAfterPinned]}
-    >
-      {children}
-    </ScrollView>
+    <ChipsProvider value={children}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.scrollView, pinned !== undefined && styles.scrollViewAfterPinned]}
+        contentContainerStyle={[styles.content, pinned !== undefined && styles.contentAfterPinned]}
+      >
+        <Chips />
+      </ScrollView>
+    </ChipsProvider>
   );
   if (pinned === undefined) return scrollView;
   return (

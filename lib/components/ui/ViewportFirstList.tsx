@@ -59,10 +59,11 @@ export function ViewportFirstList<T>({
   const isPainted =
     useValueAfterPaint(scrollResetKey, UNPAINTED_KEY, LONG_RENDER_DELAY_MS) === scrollResetKey;
   const [drawDistance, setDrawDistance] = useState(0);
+  const isAtTop = drawDistance === 0;
   // Once the list has scrolled, any item can be in view.
-  const showsAllItems = isPainted || drawDistance > 0;
+  const showsAllItems = isPainted || !isAtTop;
   const [targetIndex, setTargetIndex] = useState<number | null>(null);
-  useScrollReset(listRef, scrollResetKey);
+  useScrollReset(listRef, scrollResetKey, isAtTop);
 
   useImperativeHandle(ref, () => ({
     scrollToIndex(index) {

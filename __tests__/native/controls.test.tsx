@@ -73,6 +73,14 @@ describe('a control', () => {
     expect(nativeForegroundAndroid?.type).toBe(Platform.select({ android: 'RippleAndroid' }));
   });
 
+  it('sets its border width to 0 when it loses its outline', async () => {
+    await renderOnPhone(<ActionButton emphasis="outlined" label="Save" onPress={jest.fn()} />);
+
+    await screen.rerenderAsync(<ActionButton emphasis="main" label="Save" onPress={jest.fn()} />);
+
+    expect(screen.getByLabelText('Save')).toHaveStyle({ borderWidth: 0 });
+  });
+
   it('ignores a press while it is busy', async () => {
     const onPress = jest.fn();
     await renderOnPhone(<ActionButton isBusy label="Create PDF" onPress={onPress} />);

@@ -30,6 +30,8 @@ export const useTableStyles = createThemedStyles((theme) => {
       paddingLeft: DENSE_PADDING,
       paddingRight: TOUCH_TARGET,
       paddingVertical: spacing.sm,
+      // A recycled row must reset this width, for the reason given in `Touchable`.
+      borderLeftWidth: 0,
     },
     minorContent: {
       paddingLeft: DENSE_PADDING - 3,

@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
   base: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    // Android stores NaN for a removed `borderWidth`, and then clips all the children.
+    borderWidth: 0,
     // Clips the ripple to the control's corners.
     ...(HAS_RIPPLE && { overflow: 'hidden' }),
   },

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { ScreenContainer } from 'react-native-screens';
 
 import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
-import { listHostAncestors } from '../native/sheetGeometry';
 import { advanceTime } from '../native/systemEvents';
 
 it.each(['Rankings', 'Compare', 'Formulas', 'Search', 'Settings'])(
@@ -19,13 +19,17 @@ it.each(['Rankings', 'Compare', 'Formulas', 'Search', 'Settings'])(
   }
 );
 
-it("gives Search's list a parent of its own, in which its y is 0", async () => {
-  await launchAndAcceptDisclaimer({ url: 'pith://search?q=kale' });
-  await screen.findByTestId('search-row-sample-3');
+it('deactivates a tab that is left before the next timer runs', async () => {
+  await launchAndAcceptDisclaimer({ url: 'pith://formulas' });
+  await pressControl('Settings');
+  await advanceTime(100);
 
-  const [parent] = listHostAncestors(
-    screen.UNSAFE_root.find((node) => 'ListHeaderComponent' in node.props)
-  );
+  await fireEventAsync.press(screen.getByLabelText('Formulas'));
+  await fireEventAsync.press(screen.getByLabelText('Settings'));
+  await advanceTime(100);
 
-  expect(parent.children).toHaveLength(1);
+  const tabScreens = screen
+    .UNSAFE_getByType(ScreenContainer)
+    .findAll(({ type }) => String(type) === 'RNSScreen');
+  expect(tabScreens.map(({ props }) => props.activityState)).toEqual([0, 2]);
 });

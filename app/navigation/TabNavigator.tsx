@@ -32,7 +32,8 @@ export function TabNavigator(): ReactNode {
       )}
       tabBar={() => null}
       screenLayout={renderTabScreenLayout}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // With `freezeOnBlur`, two quick switches can leave the wrong tab in view on a phone.
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Rankings" component={RankingsScreen} />
       <Tab.Screen name="Compare" getComponent={() => CompareScreen} />

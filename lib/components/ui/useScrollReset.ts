@@ -9,7 +9,6 @@ export function useScrollReset<T>(
 ): void {
   const appliedResetKey = useRef(resetKey);
   useLayoutEffect(() => {
-    // The effect also runs when a frozen tab is shown again.
     if (appliedResetKey.current === resetKey) return;
     appliedResetKey.current = resetKey;
     if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -14,6 +14,7 @@ import {
   CONTAINER_HEIGHT,
   getSheetElevation,
   layOutSheet,
+  listHostAncestors,
 } from './sheetGeometry';
 import { advanceTime, sendCloseRequest } from './systemEvents';
 
@@ -57,6 +58,14 @@ async function dragSheetDown(): Promise<void> {
   );
   await advanceTime(ANIMATION_TIMEOUT_MS);
 }
+
+it('disables pointer events on the screen under a sheet', async () => {
+  await openFilters();
+
+  const ancestors = listHostAncestors(screen.getByLabelText('Open Filters', INCLUDE_HIDDEN));
+
+  expect(ancestors.map(({ props }) => props.pointerEvents)).toContain('none');
+});
 
 describe('closing', () => {
   it('keeps the sheet mounted until its exit animation ends', async () => {

@@ -31,18 +31,11 @@ export function OverlayLayer({
       aria-hidden={isClosing}
       collapsable={false}
       onAccessibilityEscape={onRequestClose}
-      style={styles.layer}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
       {...getCoveredProps(!isActive && !isClosing)}
     >
       <IsClosingContext value={isClosing}>{children}</IsClosingContext>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'box-none',
-  },
-});

@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openDatabaseAsync } from 'expo-sqlite';
 
-import { listDatabaseFiles, salvageFiles, type DatabaseFile } from './database/databaseFiles';
+import {
+  listDatabaseFiles,
+  openConnection,
+  salvageFiles,
+  type DatabaseFile,
+} from './database/databaseFiles';
 import { mergeFallback } from './database/mergeFallback';
 import { readRecords, type RecordRow } from './database/recordRows';
 import { createSqliteUserStore } from './database/sqliteUserStore';
@@ -30,7 +34,7 @@ async function openFile(
   initialRows?: readonly RecordRow[]
 ): Promise<OpenedUserStore> {
   const { name, connection } = files[index];
-  const database = connection ?? (await openDatabaseAsync(name));
+  const database = connection ?? (await openConnection(name));
   try {
     const store = await createSqliteUserStore(database, initialRows);
     const { data, invalidRecords } = await readRecords(database);

@@ -15,11 +15,16 @@ function getFileName(index: number): string {
   return ['user.db', 'user-fallback.db'][index] ?? `user-fallback-${index}.db`;
 }
 
+/** Android closes a shared connection when any of its JavaScript objects is garbage collected. */
+export function openConnection(name: string): Promise<SQLiteDatabase> {
+  return openDatabaseAsync(name, { useNewConnection: true });
+}
+
 export async function queryFile<T>(
   name: string,
   runQuery: (database: SQLiteDatabase) => Promise<T>
 ): Promise<T> {
-  const database = await openDatabaseAsync(name);
+  const database = await openConnection(name);
   try {
     return await runQuery(database);
   } finally {
@@ -29,7 +34,7 @@ export async function queryFile<T>(
 
 async function inspectPrimaryFile(): Promise<DatabaseFile> {
   const name = getFileName(0);
-  const connection = await openDatabaseAsync(name);
+  const connection = await openConnection(name);
   const condition = await inspectDatabase(connection);
   if (condition === 'intact') return { name, condition, connection };
   await connection.closeAsync();

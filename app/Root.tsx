@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { useDeferredValue, type ReactNode } from 'react';
 
@@ -6,7 +7,11 @@ import type { ServiceProviders } from '@/lib/state/services';
 
 import { AppShell } from './AppShell';
 
+/** Android's default fade covers the first rows for 400 ms. */
+const SPLASH_FADE_MS = 150;
+
 void SplashScreen.preventAutoHideAsync();
+if (!isRunningInExpoGo()) SplashScreen.setOptions({ duration: SPLASH_FADE_MS });
 
 export function Root({ providers }: { providers: ServiceProviders }): ReactNode {
   useStartup(providers);

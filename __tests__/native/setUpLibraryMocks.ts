@@ -9,6 +9,12 @@ jest.mock(
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+jest.mock('expo-linking', () => ({
+  createURL: () => 'pith:///',
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewportLayout = { x: 0, y: 0, width: 400, height: 900 };
   // At this row height the viewport holds every sample food.

@@ -10,8 +10,6 @@ import { useServicesStore, type ServiceProviders } from '@/lib/state/services';
 import { useStartupStore } from '@/lib/state/startupStore';
 import { useToastStore } from '@/lib/state/toastStore';
 
-jest.mock('expo-linking', () => ({ createURL: () => 'pith:///', getLinkingURL: jest.fn() }));
-
 // Debounces and toast timeouts then do not depend on the machine's speed.
 jest.useFakeTimers();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { clearInitialURL } from 'expo-linking';
 import { Modal, Platform } from 'react-native';
 
 import { SearchScreen } from '@/app/search/SearchScreen';
@@ -41,6 +42,14 @@ describe('deep links', () => {
     await launchAndAcceptDisclaimer({ url: 'pith://rankings?by=iron&groups=seafood' });
 
     expect(await screen.findByLabelText(/^Rank 1, Tuna, canned, 1.5 mg/)).toBeOnTheScreen();
+  });
+
+  it('clears the launch link once it has been followed', async () => {
+    jest.mocked(clearInitialURL).mockClear();
+
+    await launchAndAcceptDisclaimer({ url: 'pith://settings' });
+
+    expect(clearInitialURL).toHaveBeenCalledTimes(1);
   });
 
   it('follows a link that arrives while the app is running', async () => {

@@ -7,7 +7,11 @@ import { acceptDisclaimer } from '@/lib/state/preferencesStore';
 import { createDeferred } from './createDeferred';
 import { launchApp } from './launchApp';
 
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(),
+  setOptions: jest.fn(),
+  hide: jest.fn(),
+}));
 
 /** Launches with storage pending, and resolves to a function that completes the start. */
 async function launchWithPendingStorage(providers = createStandInProviders()) {

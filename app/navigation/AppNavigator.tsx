@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -36,6 +37,8 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer
       linking={linking}
+      // Android mounts the app again after a change of font size or language.
+      onReady={clearInitialURL}
       theme={navigationTheme}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Pith` }}
     >

@@ -1,3 +1,5 @@
+import Papa from 'papaparse';
+
 import type { FoodRepository } from '@/lib/catalog/foodRepository';
 import { formatCsvHeader } from '@/lib/export/formatCsv';
 import {
@@ -44,6 +46,16 @@ describe('reading', () => {
       rows: [{ name: 'Whey', serving: { grams: 30 }, amounts: { protein: 80.5, sodium: 1200 } }],
       errors: [],
     });
+  });
+
+  test('Papa Parse never has to detect the line ending', async () => {
+    const parseSpy = jest.spyOn(Papa, 'parse');
+
+    await parseText(CLEAN_FILE);
+
+    const newlines = parseSpy.mock.calls.map(([, config]) => config.newline);
+    parseSpy.mockRestore();
+    expect(new Set(newlines)).toEqual(new Set(['\n']));
   });
 
   test('nutrients are found by name or synonym', async () => {

@@ -20,6 +20,8 @@ export interface CsvTable {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Papa Parse's own detection of the line ending takes quadratic time on Hermes. */
+const NEWLINE = '\n';
 /** A title may precede the header. */
 const MAX_HEADER_ROW = 30;
 const DECIMAL_PATTERN = /^<?(?:0([.,])\d+|\d+([.,])(?:\d{1,2}|\d{4,}))$/;
@@ -31,12 +33,14 @@ function isHeader(cells: readonly string[]): boolean {
 /** Papa Parse's own guess counts the fields of the first rows, so a title misleads it. */
 function findDelimiter(text: string): string | undefined {
   return DELIMITERS.find((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW }).data.some(isHeader)
+    Papa.parse<string[]>(text, { delimiter, newline: NEWLINE, preview: MAX_HEADER_ROW }).data.some(
+      isHeader
+    )
   );
 }
 
 function parseRows(text: string, delimiter: string): CsvRow[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: NEWLINE });
   const faultyIndexes = new Set(errors.map((error) => error.row));
   let nextLine = 1;
   return data.map((cells, index) => {

@@ -12,7 +12,7 @@ interface Props {
 }
 
 /**
- * Renders `children` at a priority that any input interrupts. They never commit, so they mount no
+ * Renders `children` at a priority that any input interrupts. They never commit, so they show no
  * view and run no effect.
  */
 export function DiscardedRender({ onFinish, children }: Props): ReactNode {

@@ -17,8 +17,8 @@ export const layoutStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  /** The wrapping text at the start of a `spread` line. */
-  spreadText: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  /** The wrapping text at the start of a `spread` line. With `flexShrink`, Yoga ignores its basis. */
+  spreadText: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
   tightStack: { gap: spacing.sm },
   stack: { gap: spacing.md },
   /** The centred column that holds a screen's content. */

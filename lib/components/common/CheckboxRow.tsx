@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { DENSE_PADDING } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { AppText } from '../ui/AppText';
 import { Caption } from '../ui/Caption';
@@ -19,6 +20,7 @@ interface Props {
 }
 
 export function CheckboxRow({ title, detail, value, isChecked, onPress }: Props): ReactNode {
+  const { isSingleColumn } = useLayout();
   return (
     <Touchable
       role="checkbox"
@@ -33,11 +35,11 @@ export function CheckboxRow({ title, detail, value, isChecked, onPress }: Props)
         tone={isChecked ? 'accent' : 'muted'}
       />
       <View style={layoutStyles.fill}>
-        <View style={layoutStyles.spread}>
+        <View style={!isSingleColumn && layoutStyles.spread}>
           <AppText
             variant="bodyStrong"
             tone={isChecked ? 'strong' : 'muted'}
-            style={layoutStyles.spreadText}
+            style={!isSingleColumn && layoutStyles.spreadText}
           >
             {title}
           </AppText>

@@ -94,10 +94,13 @@ export function CompositionPanel({ table }: { table: NutrientTable }): ReactNode
         <CompositionRing parts={getComposition(food)} size={ringSize}>
           <EnergyValue table={table} />
         </CompositionRing>
-        <View style={[styles.grid, isSingleColumn ? styles.stackedGrid : layoutStyles.fill]}>
-          {([...MACRO_IDS, 'water'] as const).map((id) => (
-            <ComponentValue key={id} id={id} table={table} />
-          ))}
+        {/* Yoga resolves a cell's percentage `minWidth` against the grid's parent. */}
+        <View style={isSingleColumn ? styles.stackedGrid : layoutStyles.fill}>
+          <View style={styles.grid}>
+            {([...MACRO_IDS, 'water'] as const).map((id) => (
+              <ComponentValue key={id} id={id} table={table} />
+            ))}
+          </View>
         </View>
       </View>
       {!hasBasis(food, 'dry') && (

@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
-  counts: { flexGrow: 1, flexShrink: 1, paddingVertical: 5 },
+  counts: { flexGrow: 1, maxWidth: '100%', paddingVertical: 5 },
   note: { marginTop: 3, marginBottom: 6, paddingHorizontal: spacing.xs },
 });

@@ -13,7 +13,7 @@ const TEXT_WIDTH = 56;
 const TOTAL_PADDING = 44;
 
 export function useChartSwitchWidth(): number {
-  return TEXT_WIDTH * useLayout().fontScale + TOTAL_PADDING;
+  return TEXT_WIDTH * Math.max(1, useLayout().fontScale) + TOTAL_PADDING;
 }
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 
 /** Sits in its parent's top right corner, where the count line leaves room for it. */
 export function ChartSwitch({ isChart, onChange }: Props): ReactNode {
-  const minWidth = useChartSwitchWidth();
+  const width = useChartSwitchWidth();
   return (
     <PillSwitch
       label="Show as"
@@ -31,7 +31,7 @@ export function ChartSwitch({ isChart, onChange }: Props): ReactNode {
       options={OPTIONS}
       value={isChart}
       onChange={onChange}
-      style={[styles.corner, { minWidth }]}
+      style={[styles.corner, { width }]}
     />
   );
 }

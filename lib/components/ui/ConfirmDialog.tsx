@@ -4,12 +4,15 @@ import { Dialog } from 'react-native-paper';
 
 import { createThemedStyles } from '@/lib/theme/themeContext';
 import { radius, spacing } from '@/lib/theme/tokens';
+import { useLayout } from '@/lib/theme/useLayout';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { Overlay } from './overlay/Overlay';
 import { OverlayTitle } from './overlay/OverlayTitle';
+
+const MAX_WIDTH = 400;
 
 interface Props {
   title: string;
@@ -30,6 +33,9 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactNode {
   const styles = useStyles();
+  const { width, height } = useLayout();
+  // On iOS, Paper applies `maxWidth` and `maxHeight` to an inner view of the dialog.
+  const sizeStyle = { width: Math.min(MAX_WIDTH, width * 0.88), maxHeight: height * 0.8 };
   return (
     <Overlay label={title} onRequestClose={onCancel}>
       <Dialog
@@ -37,7 +43,7 @@ export function ConfirmDialog({
         dismissable={false}
         dismissableBackButton
         onDismiss={onCancel}
-        style={styles.dialog}
+        style={[styles.dialog, sizeStyle]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <OverlayTitle title={title} />
@@ -55,9 +61,6 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles((theme) => ({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
     borderRadius: radius.sheet,
     backgroundColor: theme.card,
   },

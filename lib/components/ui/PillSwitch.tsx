@@ -70,8 +70,9 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.outline,
     backgroundColor: theme.isDark ? theme.outline : theme.card,
   },
-  option: { flexGrow: 1, minWidth: TOUCH_TARGET, alignItems: 'center', borderRadius: radius.pill },
+  option: { minWidth: TOUCH_TARGET, alignItems: 'center', borderRadius: radius.pill },
   primary: { paddingHorizontal: DENSE_PADDING, paddingVertical: spacing.sm },
-  secondary: { paddingVertical: SECONDARY_INSET + 2 },
+  // In Yoga, a growing child stretches a parent that has no width. This one's parent has a width.
+  secondary: { flexGrow: 1, paddingVertical: SECONDARY_INSET + 2 },
   large: { paddingHorizontal: 14 },
 }));

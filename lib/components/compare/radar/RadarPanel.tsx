@@ -24,8 +24,8 @@ export const RadarPanel = memo(function RadarPanel({
 
   return (
     <Panel testID="radar" style={styles.panel}>
-      <View style={styles.chart}>
-        <View aria-hidden>
+      <View>
+        <View aria-hidden style={styles.chart}>
           <RadarChart
             comparison={comparison}
             radius={chartRadius}
@@ -59,5 +59,6 @@ export const RadarPanel = memo(function RadarPanel({
 
 const styles = StyleSheet.create({
   panel: { padding: DENSE_PADDING },
-  chart: { alignItems: 'center', paddingVertical: spacing.xl },
+  // Not the parent's padding, which Yoga leaves out of the labels' percentage positions.
+  chart: { alignSelf: 'center', marginVertical: spacing.xl },
 });

@@ -59,7 +59,8 @@ export function SlotCard({ content, hasAmount, onPick, ...amountProps }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderRadius: radius.card },
+  // Android keeps drawing a `borderStyle` that is removed.
+  card: { borderWidth: 1, borderStyle: 'solid', borderRadius: radius.card },
   empty: { borderStyle: 'dashed' },
   button: {
     flexGrow: 1,

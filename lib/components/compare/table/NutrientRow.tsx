@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   },
   valueLine: { flexDirection: 'row' },
   text: { alignSelf: 'center', paddingHorizontal: CELL_GAP / 2 },
-  nameAbove: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  nameAbove: { flexGrow: 1, flexBasis: '60%' },
   difference: { alignSelf: 'center', paddingRight: CELL_GAP / 2, textAlign: 'right' },
 });

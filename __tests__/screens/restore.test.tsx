@@ -10,6 +10,7 @@ import { createDeferred } from './createDeferred';
 import { TIMESTAMP } from './createUserStoreWith';
 import { pressControl } from './launchApp';
 import { launchWithUserData } from './launchWithUserData';
+import { createOwnFood } from '../ownFoods/createOwnFood';
 import { createFormula, createSavedRanking, createUserData } from '../user/userRecords';
 
 jest.mock('@/lib/export/pickFile');
@@ -53,6 +54,17 @@ describe('Restore', () => {
     await pressControl('Replace');
 
     expect(screen.getByText(/also changes the saved ranking “Lunch”/)).toBeOnTheScreen();
+  });
+
+  it('names a favourite that is an own food in the file', async () => {
+    const food = createOwnFood('Whey', { protein: 80 });
+    const favourites = [{ foodId: `own-${food.id}`, addedAt: TIMESTAMP }];
+    await launchWithUserData('pith://settings');
+    setPickedData({ ownFoods: [food], favourites });
+
+    await pressByTestId('restore');
+
+    expect(await screen.findAllByText(/“Whey”/)).toHaveLength(2);
   });
 
   it('brings the theme to another device', async () => {

@@ -35,8 +35,10 @@ export function RankingBar({
   onBack,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isSingleColumn } = useLayout();
+  const { isCompact, isSingleColumn } = useLayout();
   const showsSubject = !isSingleColumn && isCollapsed;
+  // A small phone has no room for Back, the subject and Export together.
+  const showsExport = !(showsSubject && isCompact && onBack);
   const aboutLabel = `About ${subject.name}`;
   return (
     <View
@@ -51,7 +53,12 @@ export function RankingBar({
       <ScopeSwitch isEveryday={isEveryday} onChange={onChangeScope} />
       <View style={showsSubject ? [styles.end, layoutStyles.fill] : styles.end}>
         {showsSubject && (
-          <SubjectButton subject={subject} person={person} onPress={() => onOpenSheet('target')} />
+          <SubjectButton
+            subject={subject}
+            person={person}
+            showsPersonName={!isCompact && !onBack}
+            onPress={() => onOpenSheet('target')}
+          />
         )}
         {!showsSubject && (
           <IconButton
@@ -67,12 +74,14 @@ export function RankingBar({
             onPress={() => onOpenSheet('saved')}
           />
         )}
-        <IconButton
-          icon="share-outline"
-          label="Export"
-          testID="export-menu"
-          onPress={() => onOpenSheet('export')}
-        />
+        {showsExport && (
+          <IconButton
+            icon="share-outline"
+            label="Export"
+            testID="export-menu"
+            onPress={() => onOpenSheet('export')}
+          />
+        )}
       </View>
     </View>
   );

@@ -5,7 +5,6 @@ import type { Person } from '@/lib/nutrition/person/person';
 import { describeSubject, type RankingSubject } from '@/lib/nutrition/ranking/rankingSubject';
 import { layoutStyles } from '@/lib/theme/layoutStyles';
 import { spacing } from '@/lib/theme/tokens';
-import { useLayout } from '@/lib/theme/useLayout';
 
 import { PersonAvatar } from '../person/PersonAvatar';
 import { AppText } from '../ui/AppText';
@@ -15,12 +14,13 @@ import { Touchable } from '../ui/Touchable';
 interface Props {
   subject: RankingSubject;
   person: Person;
+  /** False leaves only the avatar. */
+  showsPersonName: boolean;
   onPress: () => void;
 }
 
 /** Names what is ranked, for whom and on which basis, in the width that the bar has left. */
-export function SubjectButton({ subject, person, onPress }: Props): ReactNode {
-  const { isCompact } = useLayout();
+export function SubjectButton({ subject, person, showsPersonName, onPress }: Props): ReactNode {
   return (
     <Touchable label={describeSubject(subject)} onPress={onPress} style={styles.subject}>
       <AppText variant="bodyStrong" tone="strong" numberOfLines={1} style={styles.subjectText}>
@@ -28,7 +28,7 @@ export function SubjectButton({ subject, person, onPress }: Props): ReactNode {
       </AppText>
       <View style={styles.basisLine}>
         <PersonAvatar person={person} size={16} />
-        {!isCompact && (
+        {showsPersonName && (
           <Caption numberOfLines={1} style={layoutStyles.shrink}>{`${person.name} ·`}</Caption>
         )}
         <Caption numberOfLines={1} style={styles.basisText}>
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  basisText: { maxWidth: '80%' },
+  basisText: { flexShrink: 0, maxWidth: '80%' },
   subjectText: { textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { createDeferred } from './createDeferred';
 import { createSpyableProviders } from './createSpyableProviders';
 import { launchAndAcceptDisclaimer, pressControl } from './launchApp';
+import { listHostAncestors } from '../native/sheetGeometry';
 
 const PAIR_URL = 'pith://compare?a=sample-1&b=sample-3';
 const TRIPLE_URL = 'pith://compare?foods=sample-1,sample-3,sample-4';
@@ -29,6 +30,11 @@ describe('two foods', () => {
   it("show an axis's raw values after a press on it", async () => {
     await pressControl(/^Iron axis/);
     expect(screen.getByTestId('radar-values')).toHaveTextContent(/^Iron.*2 mg.*1 mg$/);
+  });
+
+  it('have slot cards with an explicit solid border', () => {
+    const [card] = listHostAncestors(screen.getByLabelText(/^Food A: /));
+    expect(card).toHaveStyle({ borderStyle: 'solid' });
   });
 
   it('show a folded nutrient that matches the filter', async () => {

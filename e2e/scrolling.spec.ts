@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { SPINACH } from './support/catalog';
 import { getButton, getHeading, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getRankingRow, openRanking, readVisibleRows, waitForRows } from './support/rankings';
@@ -45,6 +46,37 @@ test('"Go to it" shows the whole of a leading row', async ({ page }) => {
   await getButton(page, 'Go to it').tap();
 
   await expect(getRankingRow(page, soyIsolateId)).toBeInViewport({ ratio: 1 });
+});
+
+test('"Go to it" reaches a row that is thousands of ranks down', async ({ page }) => {
+  await page.goto(`/ranking?by=protein&food=${SPINACH.id}`);
+
+  await getButton(page, 'Go to it').tap();
+
+  await expect(getRankingRow(page, SPINACH.id)).toBeInViewport({ ratio: 1 });
+});
+
+test('an animated scroll to the top of a long ranking mounts few rows', async ({ page }) => {
+  await openRanking(page, 'by=protein');
+  await expect(async () => {
+    await scrollRanking(page, 600_000);
+    expect(await readFirstVisibleRank(page)).toBeGreaterThan(5000);
+  }).toPass();
+
+  await openTab(page, 'Rankings');
+
+  await expect(page.getByTestId('target-picker')).toBeInViewport();
+  expect(await page.getByTestId(/^ranking-row-/).count()).toBeLessThan(50);
+});
+
+test('the top bar of a scrolled, pushed ranking shows the whole basis', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto(`/ranking?by=protein&basis=kcal&food=${SPINACH.id}`);
+
+  await getButton(page, 'Go to it').tap();
+
+  const basisText = getButton(page, 'Protein, per 100 kcal').getByText('per 100 kcal');
+  expect(await basisText.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
 
 test.describe('a scrolled ranking', () => {

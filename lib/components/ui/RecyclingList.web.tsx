@@ -1,15 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Activity, type ReactNode, type Ref } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Recycled cells are out of order in the DOM. This, with a rule in index.html, restores the focus order. */
-function OrderedCell({ index, style, ...viewProps }: ViewProps & { index: number }): ReactNode {
+function OrderedCell({
+  index,
+  style,
+  onLayout,
+  ...viewProps
+}: ViewProps & { index: number }): ReactNode {
+  // A browser reports a layout late, and a stale handler has the index of an item that is gone.
+  const handleLayout = useLatestCallback((event: LayoutChangeEvent) => onLayout?.(event));
   const orderProps = {
     dataSet: { listCell: '' },
     style: [style, { readingOrder: String(index) } as ViewStyle],
   };
-  return <View {...viewProps} {...orderProps} />;
+  return <View onLayout={handleLayout} {...viewProps} {...orderProps} />;
 }
 
 export function RecyclingList<T>(

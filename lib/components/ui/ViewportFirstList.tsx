@@ -68,7 +68,12 @@ export function ViewportFirstList<T>({
   useImperativeHandle(ref, () => ({
     scrollToIndex(index) {
       if (index < leadingCount) setTargetIndex(index);
-      else void listRef.current?.scrollToIndex({ index: index - leadingCount, viewPosition: 0.5 });
+      else
+        void listRef.current?.scrollToIndex({
+          index: index - leadingCount,
+          viewPosition: 0.5,
+          animated: false,
+        });
     },
   }));
 

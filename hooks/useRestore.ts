@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 
-import { formatOwnFoodId } from '@/lib/nutrition/own/ownTable';
 import { applyRestorePlan, getBackupData } from '@/lib/state/backupActions';
 import { InvalidBackupError } from '@/lib/user/backup/backupFormat';
 import { SIZE_LIMIT_TEXT } from '@/lib/user/backup/describeFileFault';
@@ -36,16 +35,13 @@ function describeFailure(error: unknown): string {
 }
 
 /** Returns one describer for the life of the component, so that a summary can be memoised. */
-function useInitialDescriber(incoming: UserData): Describer {
+function useInitialDescriber(): Describer {
   const { nutrients, findFood } = useCatalog();
   const describeParams = useViewDescriber();
   const [describer] = useState((): Describer => {
     const nutrientNames = new Map(nutrients.map(({ id, name }) => [id, name]));
-    const incomingFoodNames = new Map(
-      [...incoming.ownFoods, ...incoming.recipes].map(({ id, name }) => [formatOwnFoodId(id), name])
-    );
     return {
-      getFoodName: (foodId) => findFood(foodId)?.title ?? incomingFoodNames.get(foodId) ?? foodId,
+      getFoodName: (foodId) => findFood(foodId)?.title ?? foodId,
       findNutrientName: (nutrientId) => nutrientNames.get(nutrientId),
       describeRanking(params) {
         const { description, hasTarget } = describeParams(params);
@@ -58,7 +54,7 @@ function useInitialDescriber(incoming: UserData): Describer {
 
 /** Plans the merge of `incoming` under the user's choices. What is shown is what is written. */
 export function useRestore(incoming: UserData, onRestored: () => void): Restore {
-  const describer = useInitialDescriber(incoming);
+  const describer = useInitialDescriber();
   const { runAction, isRunning, error } = useFormAction(describeFailure);
   const [resolutions, setResolutions] = useState<Resolutions>(new Map());
   const [progress, setProgress] = useState(0);

@@ -1,5 +1,8 @@
+import { formatOwnFoodId } from '@/lib/nutrition/own/ownTable';
+
 import type { MergeOutcome, Resolution } from './mergeRule';
 import { formatRecordPath, type RestorePlan } from './planRestore';
+import { FOOD_KINDS } from '../records/mapFoodId';
 import type { Describer, RecordKind } from '../records/recordKind';
 import { KIND_NAMES, RECORD_KINDS, type KindName, type UserRecord } from '../userData';
 
@@ -87,8 +90,23 @@ function summarizeKind<Name extends KindName>(
   return { additions: labels.length > 0 ? [{ noun, labels }] : [], conflicts, warnings };
 }
 
+/** Returns a describer that also names the foods that `plan` adds. */
+function addPlannedFoodNames(plan: RestorePlan, describer: Describer): Describer {
+  const namesByFoodId = new Map<string, string>();
+  for (const kind of FOOD_KINDS) {
+    for (const { stored } of plan[kind]) {
+      if (stored) namesByFoodId.set(formatOwnFoodId(stored.id), stored.name);
+    }
+  }
+  return {
+    ...describer,
+    getFoodName: (foodId) => namesByFoodId.get(foodId) ?? describer.getFoodName(foodId),
+  };
+}
+
 /** Describes `plan` in the words that users see. */
-export function summarizeRestore(plan: RestorePlan, describer: Describer): RestoreSummary {
+export function summarizeRestore(plan: RestorePlan, deviceDescriber: Describer): RestoreSummary {
+  const describer = addPlannedFoodNames(plan, deviceDescriber);
   const summaries = KIND_NAMES.map((kind) => summarizeKind(kind, plan[kind], describer));
   return {
     additions: summaries.flatMap((summary) => summary.additions),

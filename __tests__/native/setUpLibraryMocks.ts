@@ -43,3 +43,8 @@ jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').C
   hotspotUpdate: () => {},
   setPressed: () => {},
 };
+
+// The preset's mock of TextInput lacks this method.
+jest.requireMock(
+  'react-native/Libraries/Components/TextInput/TextInput'
+).default.prototype.setSelection = jest.fn();

@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/lib/theme/themeContext';
 import { DENSE_PADDING, radius, spacing, TOUCH_TARGET } from '@/lib/theme/tokens';
@@ -16,6 +16,9 @@ import { textStyles } from '@/lib/theme/typography';
 import { SheetTextInput } from './keyboard/SheetTextInput';
 import { SheetPhaseContext } from './overlay/sheetContext';
 import { useImmediateValue } from './overlay/useImmediateValue';
+
+/** Android's `selectTextOnFocus` selects again at the next resize, in the middle of typing. */
+const HAS_RELIABLE_FOCUS_SELECTION = Platform.OS === 'web';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -34,6 +37,7 @@ export function InputBox({
   value,
   onChangeText,
   autoFocus,
+  selectTextOnFocus,
   ref,
   ...inputProps
 }: InputBoxProps): ReactNode {
@@ -62,11 +66,16 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={theme.text.muted}
         cursorColor={theme.accentFill}
+        selectionColor={Platform.select({ ios: theme.accentFill })}
+        selectTextOnFocus={selectTextOnFocus && HAS_RELIABLE_FOCUS_SELECTION}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         // With this hint, iOS adds a Done bar above the number pads, which have no return key.
         enterKeyHint={inputProps.multiline ? undefined : 'done'}
         onFocus={(event) => {
           setIsFocused(true);
+          if (selectTextOnFocus && !HAS_RELIABLE_FOCUS_SELECTION) {
+            inputRef.current?.setSelection(0, text?.length ?? 0);
+          }
           onFocus?.(event);
         }}
         onBlur={(event) => {
@@ -94,7 +103,9 @@ const useStyles = createThemedStyles((theme) => ({
   },
   focused: { borderColor: theme.accentFill },
   input: {
-    ...textStyles.input,
+    // With a `lineHeight`, iOS cuts a long single line off at a word.
+    fontFamily: textStyles.input.fontFamily,
+    fontSize: textStyles.input.fontSize,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
@@ -105,5 +116,5 @@ const useStyles = createThemedStyles((theme) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, lineHeight: textStyles.input.lineHeight, textAlignVertical: 'top' },
 }));

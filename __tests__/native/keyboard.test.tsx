@@ -9,9 +9,10 @@ import { ScrollColumn } from '@/lib/components/ui/ScrollColumn';
 import { TextField } from '@/lib/components/ui/TextField';
 import { VirtualList } from '@/lib/components/ui/VirtualList';
 
-import { renderOnPhone } from './renderOnPhone';
+import { FRAME, renderOnPhone } from './renderOnPhone';
 import {
   ANIMATION_TIMEOUT_MS,
+  CONTAINER_HEIGHT,
   getSheetElevation,
   layOutSheet,
   reportHeights,
@@ -79,11 +80,37 @@ describe('a sheet with a field and a footer', () => {
   });
 });
 
+it('does not raise a sheet that already fills the window', async () => {
+  await renderOnPhone(<AmountSheet />);
+  await reportHeights(screen.getByLabelText('Amount'), [2000]);
+  await reportHeights(screen.getByTestId('sheet-handle'), [12, CONTAINER_HEIGHT, FRAME.height]);
+  await advanceTime(ANIMATION_TIMEOUT_MS);
+
+  fireEvent(screen.getByLabelText('Amount'), 'focus', { nativeEvent: { target: 1 } });
+  await showKeyboard();
+  await advanceTime(ANIMATION_TIMEOUT_MS);
+
+  expect(getSheetElevation()).toBe(CONTAINER_HEIGHT - 1);
+});
+
+describe('a field that selects its text on focus', () => {
+  beforeEach(() => renderOnPhone(<TextField selectTextOnFocus label="Portion" value="150" />));
+
+  it('selects the text by a command', () => {
+    fireEvent(screen.getByLabelText('Portion'), 'focus');
+
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 3);
+  });
+
+  it('leaves the native selection prop off', () => {
+    expect(screen.getByLabelText('Portion')).toHaveProp('selectTextOnFocus', false);
+  });
+});
+
 describe('a scroll', () => {
   it.each([
     ['a screen', <ScrollColumn key="column">{FIELD}</ScrollColumn>],
     ['a list', <VirtualList key="list" items={[]} renderItem={jest.fn()} header={FIELD} />],
-    ['a sheet', <AmountSheet key="sheet" />],
   ])('in %s dismisses the keyboard', async (_name, element) => {
     await renderOnPhone(element);
     const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();

@@ -50,6 +50,7 @@ export function SheetFrame({ height, onClose, children }: Props): ReactNode {
   const sheetIndex = useSharedValue(-1);
   const [columnHeight, columnProps] = useMeasuredHeight();
   const snapPoint = getSnapPoint(height, columnHeight - topInset);
+  const isHeightClamped = snapPoint !== height;
   const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
   const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const [dismissCount, setDismissCount] = useState(0);
@@ -85,7 +86,8 @@ export function SheetFrame({ height, onClose, children }: Props): ReactNode {
           overDragResistanceFactor={0}
           activeOffsetY={DRAG_ACTIVE_OFFSET_Y}
           failOffsetX={DRAG_FAIL_OFFSET_X}
-          keyboardBehavior="interactive"
+          // While a raised sheet moves back, the library resets its content's scroll offset.
+          keyboardBehavior={isHeightClamped ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

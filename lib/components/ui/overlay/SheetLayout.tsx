@@ -20,7 +20,6 @@ import { useMeasuredHeight } from './useMeasuredHeight';
 import { FooterBar } from '../FooterBar';
 import { IconButton } from '../IconButton';
 import { revealFocusedInput } from '../keyboard/revealFocusedInput';
-import { SCROLL_KEYBOARD_PROPS } from '../keyboard/scrollKeyboardProps';
 
 export interface SheetProps {
   title: string;
@@ -81,7 +80,8 @@ export function SheetLayout({
             ref={scrollRef}
             tabIndex={0}
             onLayout={() => revealFocusedInput(scrollRef.current)}
-            {...SCROLL_KEYBOARD_PROPS}
+            // If a scroll dismissed the keyboard, the library would leave the sheet raised.
+            keyboardShouldPersistTaps="handled"
           >
             <View style={styles.content} {...contentProps}>
               {children}

@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -151,6 +152,16 @@ it('returns to the whole chart after a pinch', async () => {
   await pressControl('Show the whole chart');
 
   expect(await screen.findByRole('button', { name: 'Zoom out', disabled: true })).toBeOnTheScreen();
+});
+
+it('activates the pinch at the second touch, on Android only', async () => {
+  await launchAndAcceptDisclaimer({ url: CHART_URL });
+  await screen.findByRole('button', { name: 'Show the whole chart' });
+  const stateManager = { activate: jest.fn() };
+
+  getByGestureTestId('plot-pinch').handlers.onTouchesDown({ numberOfTouches: 2 }, stateManager);
+
+  expect(stateManager.activate).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 it('locates the focused food of a pushed ranking', async () => {

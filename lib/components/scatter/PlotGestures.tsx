@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -7,6 +7,7 @@ import { browserStyles } from './browserStyles';
 import { panViewport, zoomViewport, type Point, type Size } from './geometry/viewport';
 import type { ViewportState } from './useViewport';
 
+const IS_ANDROID = Platform.OS === 'android';
 /** Less than a scroll view's threshold (8 on Android, 10 on iOS), so that the pan activates first. */
 const MIN_PAN_DISTANCE = 6;
 const MAX_TAP_MOVEMENT = 10;
@@ -43,6 +44,10 @@ export function PlotGestures({
     .onEnd(() => scheduleOnRN(settleViewport, liveViewport.get()));
   const pinch = Gesture.Pinch()
     .withTestId('plot-pinch')
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      // Android's scroll view takes the touches after 8 dp, and a pinch activates only after 24.
+      if (IS_ANDROID && numberOfTouches === 2) stateManager.activate();
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
       liveViewport.set(
         zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY }, size)

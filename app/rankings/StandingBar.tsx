@@ -7,6 +7,7 @@ import { AppText } from '@/lib/components/ui/AppText';
 import { FooterBar } from '@/lib/components/ui/FooterBar';
 import { PendingContent } from '@/lib/components/ui/PendingContent';
 import { TextButton } from '@/lib/components/ui/TextButton';
+import { useAnnouncement } from '@/lib/components/ui/useAnnouncement';
 import type { Food } from '@/lib/nutrition/food';
 import type { RankingResult } from '@/lib/nutrition/ranking/rankingResult';
 import type { ViewUpdate } from '@/lib/nutrition/ranking/viewChanges';
@@ -25,6 +26,7 @@ interface Props {
 export function StandingBar({ food, result, isPending, onLocate, onChange }: Props): ReactNode {
   const { isSingleColumn } = useLayout();
   const { data: standing, isPending: isStandingPending } = useFoodStanding(result, food);
+  useAnnouncement(standing?.text);
   if (!standing) return null;
   const { text, isListed, revealingView } = standing;
   return (

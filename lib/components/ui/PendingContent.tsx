@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsSlow } from './useIsSlow';
 
@@ -12,8 +12,10 @@ interface Props {
 /** Dims and disables `children` while they show an earlier result in place of a slow query's. */
 export function PendingContent({ isPending, style, children }: Props): ReactNode {
   const isSlow = useIsSlow(isPending);
+  // Android keeps "busy" as the label of a view that has no other.
+  const isBusy = isPending && Platform.OS !== 'android';
   return (
-    <View aria-busy={isPending} collapsable={false} style={[style, isSlow && pendingStyles.stale]}>
+    <View aria-busy={isBusy} collapsable={false} style={[style, isSlow && pendingStyles.stale]}>
       {children}
     </View>
   );

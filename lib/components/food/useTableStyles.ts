@@ -30,7 +30,7 @@ export const useTableStyles = createThemedStyles((theme) => {
       paddingLeft: DENSE_PADDING,
       paddingRight: TOUCH_TARGET,
       paddingVertical: spacing.sm,
-      // A recycled row must reset this width, for the reason given in `Touchable`.
+      // Android stores NaN for a border width that is removed.
       borderLeftWidth: 0,
     },
     minorContent: {

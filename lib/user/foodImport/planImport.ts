@@ -4,7 +4,7 @@ import type { Nutrient, NutrientValue } from '@/lib/nutrition/nutrient';
 import { borrowEstimates, reconstructSimilarFood } from '@/lib/nutrition/own/borrowEstimates';
 import { DEFAULT_SERVING } from '@/lib/nutrition/own/createOwnFoodLayer';
 import { omitStaleLines } from '@/lib/nutrition/own/label/omitStaleLines';
-import { type EnteredAmount, type EnteredAmounts } from '@/lib/nutrition/own/ownFood';
+import type { EnteredAmount, EnteredAmounts } from '@/lib/nutrition/own/ownFood';
 import { formatOwnFoodId, isOwnFood } from '@/lib/nutrition/own/ownTable';
 import { readOwnValue } from '@/lib/nutrition/own/readOwnValue';
 import { getNameKey, MAX_FOOD_NAME_LENGTH } from '@/lib/nutrition/recordName';

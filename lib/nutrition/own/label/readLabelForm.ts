@@ -9,7 +9,7 @@ import { createNameSchema, MAX_FOOD_NAME_LENGTH } from '../../recordName';
 import { borrowEstimates, type SimilarFood } from '../borrowEstimates';
 import { describeEnergyMismatch } from '../describeEnergyMismatch';
 import { findAmountFaults } from '../findAmountFaults';
-import { type EnteredAmount, type EnteredAmounts, type OwnFoodContent } from '../ownFood';
+import type { EnteredAmount, EnteredAmounts, OwnFoodContent } from '../ownFood';
 import { parseEnteredAmount } from '../parseEnteredAmount';
 import { roundAmount } from '../readOwnValue';
 

@@ -29,8 +29,10 @@ for (const { viewport, fontSize } of DISPLAYS) {
       test(`${area} has the same layout in Yoga as in the browser`, async ({ page }) => {
         await visitStates(page, async (text) => {
           await waitForState(page, text);
-          const differences = await page.evaluate(`${BUNDLE} phoneLayout.listLayoutDifferences()`);
-          expect.soft(differences, `state "${text}"`).toEqual([]);
+          const listDifferences = () =>
+            page.evaluate(`${BUNDLE} phoneLayout.listLayoutDifferences()`);
+          // A sheet has no height until it is measured, a frame after it mounts.
+          await expect.poll(listDifferences, `state "${text}"`).toEqual([]);
         });
       });
     }
